@@ -1,0 +1,77 @@
+// Calendar dates are 'YYYY-MM-DD' strings. Only dateOf and startOfDate touch a time zone.
+import { lightFormat } from 'date-fns/lightFormat';
+
+export const HOUR_MS = 60 * 60 * 1000;
+export const DAY_MS = 24 * HOUR_MS;
+
+const WEEKDAYS = ['Mon', 'Tue', 'Wed', 'Thu', 'Fri', 'Sat', 'Sun'];
+const MONTHS = [
+  'January',
+  'February',
+  'March',
+  'April',
+  'May',
+  'June',
+  'July',
+  'August',
+  'September',
+  'October',
+  'November',
+  'December',
+];
+
+const dayNumber = (date) => Date.parse(date) / DAY_MS;
+const weekdayIndex = (date) => (new Date(date).getUTCDay() + 6) % 7;
+const monthName = (date) => MONTHS[Number(date.slice(5, 7)) - 1];
+
+/** The date that this device's calendar shows at an instant. */
+export function dateOf(instant) {
+  return lightFormat(new Date(instant), 'yyyy-MM-dd');
+}
+
+/** The first moment of a date on this device. */
+export function startOfDate(date) {
+  const [year, month, day] = date.split('-').map(Number);
+  return new Date(year, month - 1, day);
+}
+
+export function isDate(text) {
+  return /^\d{4}-\d{2}-\d{2}$/.test(text) && !isNaN(dayNumber(text)) && addDays(text, 0) === text;
+}
+
+export function addDays(date, days) {
+  return new Date((dayNumber(date) + days) * DAY_MS).toISOString().slice(0, 10);
+}
+
+/** Negative when `to` is the earlier one. */
+export function daysBetween(from, to) {
+  return dayNumber(to) - dayNumber(from);
+}
+
+/** Monday to Sunday. */
+export function weekOf(date) {
+  const monday = addDays(date, -weekdayIndex(date));
+  return WEEKDAYS.map((_, index) => addDays(monday, index));
+}
+
+export function weekdayName(date) {
+  return WEEKDAYS[weekdayIndex(date)];
+}
+
+export function monthTitle(date) {
+  return `${monthName(date)} ${date.slice(0, 4)}`;
+}
+
+function spell(date, month, today = date) {
+  const year = date.slice(0, 4);
+  return `${Number(date.slice(8))} ${month}${today.startsWith(year) ? '' : ` ${year}`}`;
+}
+
+/** "9 April", with the year when it is not that of `today`. */
+export function longDate(date, today) {
+  return spell(date, monthName(date), today);
+}
+
+export function shortDate(date, today) {
+  return spell(date, monthName(date).slice(0, 3), today);
+}

@@ -1,0 +1,60 @@
+// Every write to a room: its route, its schema and what it does. The app replays these over its
+// cache while they wait; the server makes its routes from them.
+import { v5 as hashedId } from 'uuid';
+import { RECORDS_PER_ROOM } from '../limits.js';
+import { conflict, notFound } from '../refusal.js';
+import { byId, isMember } from '../roomState.js';
+import { categoryWrites } from './categories.js';
+import { eventWrites } from './events.js';
+import { linkWrites } from './links.js';
+import { membershipWrites } from './membership.js';
+import { roomWrites } from './rooms.js';
+import { todoWrites } from './todos.js';
+
+const ID_NAMESPACE = 'c1f0b7de-5a43-4e0c-9d27-3b8a6e41f592';
+
+export const ROOM_WRITES = {
+  ...roomWrites,
+  ...membershipWrites,
+  ...categoryWrites,
+  ...todoWrites,
+  ...eventWrites,
+  ...linkWrites,
+};
+
+function requireSpace(state, { put = {} }) {
+  for (const [name, max] of Object.entries(RECORDS_PER_ROOM)) {
+    if (state[name].length + (put[name]?.length ?? 0) <= max) continue;
+    const added = put[name].filter(({ id }) => !byId(state[name]).has(id));
+    if (state[name].length + added.length > max) {
+      const things = { todos: 'to-dos', resources: 'links' }[name] ?? name;
+      throw conflict('room_limit', `A room holds up to ${max} ${things}. Delete some first.`);
+    }
+  }
+}
+
+/** Adds to a change that its author was active, which is what keeps a member from being quiet. */
+export function markActive(change, state, userId, now) {
+  const people = change.put?.people ?? [];
+  const person = byId(people).get(userId) ?? byId(state.people).get(userId);
+  const others = people.filter(({ id }) => id !== userId);
+  return {
+    ...change,
+    put: { ...change.put, people: [...others, { ...person, lastActiveAt: now }] },
+  };
+}
+
+/**
+ * The change that a write ({ type, key, roomId, id, body }, its body already parsed) makes to a
+ * room state, or a thrown Refusal. `situation` is { actor, now }, and inviteCode for a new room.
+ */
+export function decideWrite(state, write, situation) {
+  const { type, key, roomId, id, body } = write;
+  const { actor, now } = situation;
+  if (type !== 'room.create' && !isMember(state, actor.id)) throw notFound('room');
+  // Both sides derive the same ids, so a queued write can name a record that an earlier one made.
+  const deriveId = (name) => hashedId([actor.id, key, type, roomId, name].join('/'), ID_NAMESPACE);
+  const change = ROOM_WRITES[type].apply({ ...situation, state, roomId, id, body, deriveId });
+  requireSpace(state, change);
+  return markActive(change, state, actor.id, now);
+}

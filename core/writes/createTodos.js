@@ -1,0 +1,36 @@
+import { byId } from '../roomState.js';
+import { EVERYONE } from '../schemas/todo.js';
+import { comparable } from '../text.js';
+import { newCategory } from './categories.js';
+import { shareWithEveryone } from './everyone.js';
+import { idTaken } from './records.js';
+import { newTodo } from './todoRecord.js';
+
+function withNamedCategories(items, { state, roomId, deriveId }) {
+  const categories = [...state.categories];
+  function findOrAdd(name) {
+    const existing = categories.find((other) => comparable(other.name) === comparable(name));
+    if (existing) return existing;
+    categories.push(newCategory(categories, { id: deriveId(`category/${name}`), roomId, name }));
+    return categories.at(-1);
+  }
+  const placed = items.map((item) =>
+    item.category && !item.categoryId ? { ...item, categoryId: findOrAdd(item.category).id } : item,
+  );
+  return { placed, categories };
+}
+
+export function createTodos(items, context) {
+  const { state, deriveId } = context;
+  const { placed, categories } = withNamedCategories(items, context);
+  const inRoom = { ...context, state: { ...state, categories } };
+  const todos = placed.flatMap((item, index) => {
+    const fields = { ...item, id: item.id ?? deriveId(`todo/${index}`) };
+    return item.assigneeId === EVERYONE
+      ? shareWithEveryone(newTodo({ ...fields, assigneeId: null }, inRoom), inRoom)
+      : newTodo(fields, inRoom);
+  });
+  const existing = byId(state.todos);
+  if (byId(todos).size < todos.length || todos.some(({ id }) => existing.has(id))) throw idTaken();
+  return { put: { categories: categories.slice(state.categories.length), todos } };
+}

@@ -1,0 +1,51 @@
+// The rules that hold for one to-do, however it is made or changed.
+import { invalid } from '../refusal.js';
+import { isMember } from '../roomState.js';
+import { defaultCategoryOf } from './categories.js';
+
+export function checkedCategoryId(state, categoryId) {
+  if (!categoryId) return defaultCategoryOf(state).id;
+  if (state.categories.some((category) => category.id === categoryId)) return categoryId;
+  throw invalid({ categoryId: 'That category is no longer in this room.' });
+}
+
+export function assign(todo, assigneeId, { state, now }) {
+  if (assigneeId === todo.assigneeId) return todo;
+  if (assigneeId && !isMember(state, assigneeId)) {
+    throw invalid({ assigneeId: 'That person is no longer in this room.' });
+  }
+  return {
+    ...todo,
+    assigneeId,
+    assignedAt: assigneeId ? now : null,
+    // A copy that changes hands is no longer that member's share of an Everyone to-do.
+    groupId: null,
+    needsHelp: false,
+    updatedAt: now,
+  };
+}
+
+export function newTodo(fields, context) {
+  const { state, roomId, actor, now } = context;
+  const todo = {
+    id: fields.id,
+    roomId,
+    categoryId: checkedCategoryId(state, fields.categoryId),
+    title: fields.title,
+    memo: fields.memo ?? '',
+    assigneeId: null,
+    dueDate: fields.dueDate ?? null,
+    status: 'open',
+    doneAt: null,
+    doneBy: null,
+    photoKeys: [...new Set(fields.photoKeys)],
+    source: fields.source ?? 'manual',
+    groupId: null,
+    needsHelp: false,
+    createdAt: now,
+    createdBy: actor.id,
+    assignedAt: null,
+    updatedAt: now,
+  };
+  return assign(todo, fields.assigneeId ?? null, context);
+}

@@ -1,0 +1,72 @@
+import { conflict } from '../refusal.js';
+import { byId } from '../roomState.js';
+import { id, record } from '../schemas/fields.js';
+import { assignmentsSchema, newTodoList, newTodoSchema, todoEditSchema } from '../schemas/todo.js';
+import { createTodos } from './createTodos.js';
+import { editTodo } from './editTodo.js';
+import { copyFor, otherCopiesOf } from './everyone.js';
+import { collectionWrites, findRecord, requireUnusedId } from './records.js';
+import { assign } from './todoRecord.js';
+
+const NOUN = 'to-do';
+
+// A to-do that was finished, deleted or handed to someone else in the meantime is left alone.
+function assignMany(context) {
+  const current = byId(context.state.todos);
+  const todos = [...byId(context.body.assignments).values()].flatMap(({ id, from, to }) => {
+    const todo = current.get(id);
+    return todo?.status === 'open' && todo.assigneeId === from ? assign(todo, to, context) : [];
+  });
+  return { put: { todos } };
+}
+
+function takeCopy(context) {
+  const { state, id, body, actor } = context;
+  requireUnusedId(state.todos, id);
+  const todo = findRecord(state.todos, body.todoId, NOUN);
+  if (!todo.groupId) throw conflict('not_for_everyone', 'This to-do is no longer for everyone.');
+  if ([todo, ...otherCopiesOf(todo, state)].some((copy) => copy.assigneeId === actor.id)) {
+    throw conflict('has_copy', 'You already have your copy of this to-do.');
+  }
+  return { put: { todos: [copyFor(actor.id, todo, id, context)] } };
+}
+
+export const todoWrites = {
+  ...collectionWrites({
+    type: 'todo',
+    noun: NOUN,
+    collection: 'todos',
+    createSchema: newTodoSchema,
+    updateSchema: todoEditSchema,
+    create: (context) => createTodos([{ ...context.body, id: context.id }], context),
+    update: editTodo,
+    remove: (todo, { state }) => ({
+      remove: { todos: [todo, ...otherCopiesOf(todo, state)].map((copy) => copy.id) },
+    }),
+  }),
+  'todo.createMany': {
+    method: 'POST',
+    path: '/rooms/:roomId/todos/batch',
+    collection: 'todos',
+    schema: record({ todos: newTodoList.required() }),
+    creates: true,
+    many: true,
+    apply: (context) => createTodos(context.body.todos, context),
+  },
+  'todo.assignMany': {
+    method: 'POST',
+    path: '/rooms/:roomId/todos/assign',
+    collection: 'todos',
+    schema: assignmentsSchema,
+    many: true,
+    apply: assignMany,
+  },
+  'todo.takeCopy': {
+    method: 'POST',
+    path: '/rooms/:roomId/todos/copies',
+    collection: 'todos',
+    schema: record({ id: id(), todoId: id().required() }),
+    creates: true,
+    apply: takeCopy,
+  },
+};
