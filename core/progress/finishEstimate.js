@@ -1,0 +1,56 @@
+/** Chosen on the back-test's tuning seeds: `node bench/forecast.js --tune`. */
+export const FORECAST_SETTINGS = {
+  halfLifeDays: 10,
+  drift: 0.2,
+  earlySpread: 1.28,
+  lateSpread: 1.28,
+  deadlinePull: 0.5,
+};
+
+/** The recency-weighted daily pace, and how many days of evidence those weights amount to. */
+function weightedPace(counts, halfLifeDays) {
+  const decay = 0.5 ** (1 / halfLifeDays);
+  let [weights, squaredWeights, sum, sumOfSquares] = [0, 0, 0, 0];
+  for (const count of counts) {
+    weights = weights * decay + 1;
+    squaredWeights = squaredWeights * decay ** 2 + 1;
+    sum = sum * decay + count;
+    sumOfSquares = sumOfSquares * decay + count ** 2;
+  }
+  const pace = sum / weights;
+  return {
+    pace,
+    variance: sumOfSquares / weights - pace ** 2,
+    evidenceDays: weights ** 2 / squaredWeights,
+  };
+}
+
+/**
+ * Days from today until `open` to-dos are done: the likeliest number and a range meant to hold four
+ * finishes in five. `counts` has the number done on each day, today's last.
+ */
+export function estimateFinish({ counts, open, daysToEnd }, settings = FORECAST_SETTINGS) {
+  const { halfLifeDays, drift, earlySpread, lateSpread, deadlinePull } = settings;
+
+  // Today is not over, so it counts only once it helps: a morning never looks like a bad day.
+  const past = weightedPace(counts.slice(0, -1), halfLifeDays);
+  const withToday = weightedPace(counts, halfLifeDays);
+  const { pace, variance, evidenceDays } = withToday.pace > past.pace ? withToday : past;
+  const likely = open / pace;
+
+  // Three doubts, on a log scale: the pace was measured on few to-dos, the rest will come
+  // unevenly, and the pace itself will change. Working in bursts magnifies the first two.
+  const burstiness = Math.max(1, variance / pace);
+  const doubt = Math.sqrt(burstiness * (1 / (pace * evidenceDays) + 1 / open) + drift ** 2);
+
+  // A team that would run late tends to speed up as its end date comes near.
+  const hurried = (days) =>
+    daysToEnd > 0 && days > daysToEnd ? days * (daysToEnd / days) ** deadlinePull : days;
+
+  return {
+    pace,
+    likely,
+    earliest: hurried(likely * Math.exp(-earlySpread * doubt)),
+    latest: Math.max(likely, hurried(likely * Math.exp(lateSpread * doubt))),
+  };
+}

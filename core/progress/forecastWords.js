@@ -1,0 +1,67 @@
+import { longDate, shortDate } from '../dates.js';
+import { plural } from '../text.js';
+import { DAYS_NEEDED, DONE_NEEDED } from './forecast.js';
+import { percentLabel } from './percent.js';
+import { countLabel } from './standingWords.js';
+
+/** "1.5 a day", "3 a week" or "1 every 12 days". Pass Math.ceil for a pace that must be enough. */
+export function paceLabel(perDay, round = Math.round) {
+  const rounded = (value) => round(Number(value.toFixed(6)));
+  if (perDay >= 10) return `${rounded(perDay)} a day`;
+  if (perDay >= 0.95) return `${rounded(perDay * 10) / 10} a day`;
+  if (perDay >= 1 / 7) return `${rounded(perDay * 7)} a week`;
+  return `1 every ${-rounded(-1 / perDay)} days`;
+}
+
+export const paceNeededLabel = ({ paceNeeded }) => paceLabel(paceNeeded, Math.ceil);
+
+export function timingLabel({ daysLate }) {
+  if (daysLate === 0) return 'right on time';
+  return `${plural(Math.abs(daysLate), 'day')} ${daysLate < 0 ? 'early' : 'late'}`;
+}
+
+/** The one sentence that answers "will we finish in time?". */
+export function forecastSentence({ forecast, period, team }) {
+  const { kind, finish } = forecast;
+  const on = (date) => (date === period.today ? 'today' : `on ${longDate(date, period.today)}`);
+  if (kind === 'empty') return 'Add to-dos to see whether you will finish in time';
+  if (kind === 'finished') return `You finished ${on(finish.date)}, ${timingLabel(finish)}`;
+  if (kind === 'dated') return `At this pace you finish ${on(finish.date)}, ${timingLabel(finish)}`;
+  if (period.phase === 'ended')
+    return `The end date has passed with ${plural(team.open, 'to-do')} open`;
+  if (kind === 'stalled')
+    return `Work has slowed. To finish on time, do ${paceNeededLabel(forecast)}`;
+  if (period.phase === 'before') {
+    return `You start ${on(period.startDate)}. To finish on time, do ${paceNeededLabel(forecast)}`;
+  }
+  if (period.daysLeft === 1) return `To finish on time, do ${plural(team.open, 'to-do')} today`;
+  return `To finish on time, do ${paceNeededLabel(forecast)}`;
+}
+
+/** The forecast's range, or why there is no forecast yet. Null when there is nothing to add. */
+export function rangeSentence({ forecast, period }) {
+  const { kind, earliest, latest } = forecast;
+  if (kind === 'tooEarly' && period.phase !== 'ended') {
+    return `A forecast appears after ${DAYS_NEEDED} days and ${DONE_NEEDED} done`;
+  }
+  if (kind !== 'dated') return null;
+  const from = shortDate(earliest.date, period.today);
+  if (!latest) return `Likely ${from} or later`;
+  return `Likely between ${from} and ${shortDate(latest.date, period.today)}`;
+}
+
+export const growthSentence = ({ added, percentWithout }) =>
+  `${plural(added, 'to-do')} added in the last 7 days. Without the extra work you would be at ${percentLabel(percentWithout)}.`;
+
+/** What the chart shows, for someone who cannot see it. */
+export function chartInWords(progress) {
+  const { period, team } = progress;
+  return [
+    `Burn-up chart from ${longDate(period.startDate, period.today)} to ${longDate(period.endDate, period.today)}`,
+    `${countLabel(team)} done, with ${period.daysGone} of ${plural(period.days, 'day')} gone`,
+    forecastSentence(progress),
+    rangeSentence(progress),
+  ]
+    .filter(Boolean)
+    .join('. ');
+}

@@ -1,0 +1,32 @@
+import { addDays, HOUR_MS, startOfDate } from '../dates.js';
+
+const QUIET_HOURS = 72;
+const QUIET_HOURS_WHEN_SHORT_OF_TIME = 48;
+const SHORT_ROOM_DAYS = 14;
+const LAST_WEEK_DAYS = 7;
+
+const timeOf = (instant) => new Date(instant).getTime();
+
+export const isAwayOn = ({ awayUntil }, date) => Boolean(awayUntil) && awayUntil >= date;
+
+function quietAfterHours({ days, daysLeft }) {
+  const shortOfTime = days <= SHORT_ROOM_DAYS || daysLeft <= LAST_WEEK_DAYS;
+  return shortOfTime ? QUIET_HOURS_WHEN_SHORT_OF_TIME : QUIET_HOURS;
+}
+
+/** Whether a member is away or quiet, and for how many whole days they have been quiet. */
+export function presenceOf(member, openCount, period, now) {
+  const silentSince = Math.max(
+    timeOf(member.joinedAt),
+    timeOf(member.lastActiveAt ?? member.joinedAt),
+    timeOf(startOfDate(period.startDate)),
+    member.awayUntil ? timeOf(startOfDate(addDays(member.awayUntil, 1))) : 0,
+  );
+  const silentHours = (timeOf(now) - silentSince) / HOUR_MS;
+  const quiet = openCount > 0 && silentHours >= quietAfterHours(period);
+  return {
+    away: isAwayOn(member, period.today),
+    quiet,
+    quietDays: quiet ? Math.floor(silentHours / 24) : 0,
+  };
+}
