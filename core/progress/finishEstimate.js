@@ -1,15 +1,17 @@
+const HALF_LIFE_DAYS = 14;
+
 /** Chosen on the back-test's tuning seeds: `node bench/forecast.js --tune`. */
 export const FORECAST_SETTINGS = {
-  halfLifeDays: 10,
-  drift: 0.2,
-  earlySpread: 1.28,
-  lateSpread: 1.28,
-  deadlinePull: 0.5,
+  drift: 0.4,
+  earlySpread: 1.1,
+  lateSpread: 0.9,
+  earlyPull: 1.3,
+  latePull: 0.7,
 };
 
 /** The recency-weighted daily pace, and how many days of evidence those weights amount to. */
-function weightedPace(counts, halfLifeDays) {
-  const decay = 0.5 ** (1 / halfLifeDays);
+function weightedPace(counts) {
+  const decay = 0.5 ** (1 / HALF_LIFE_DAYS);
   let [weights, squaredWeights, sum, sumOfSquares] = [0, 0, 0, 0];
   for (const count of counts) {
     weights = weights * decay + 1;
@@ -29,12 +31,15 @@ function weightedPace(counts, halfLifeDays) {
  * Days from today until `open` to-dos are done: the likeliest number and a range meant to hold four
  * finishes in five. `counts` has the number done on each day, today's last.
  */
-export function estimateFinish({ counts, open, daysToEnd }, settings = FORECAST_SETTINGS) {
-  const { halfLifeDays, drift, earlySpread, lateSpread, deadlinePull } = settings;
+export function estimateFinish(
+  { counts, open, daysToEnd, shareLeft },
+  settings = FORECAST_SETTINGS,
+) {
+  const { drift, earlySpread, lateSpread, earlyPull, latePull } = settings;
 
   // Today is not over, so it counts only once it helps: a morning never looks like a bad day.
-  const past = weightedPace(counts.slice(0, -1), halfLifeDays);
-  const withToday = weightedPace(counts, halfLifeDays);
+  const past = weightedPace(counts.slice(0, -1));
+  const withToday = weightedPace(counts);
   const { pace, variance, evidenceDays } = withToday.pace > past.pace ? withToday : past;
   const likely = open / pace;
 
@@ -43,14 +48,16 @@ export function estimateFinish({ counts, open, daysToEnd }, settings = FORECAST_
   const burstiness = Math.max(1, variance / pace);
   const doubt = Math.sqrt(burstiness * (1 / (pace * evidenceDays) + 1 / open) + drift ** 2);
 
-  // A team that would run late tends to speed up as its end date comes near.
-  const hurried = (days) =>
-    daysToEnd > 0 && days > daysToEnd ? days * (daysToEnd / days) ** deadlinePull : days;
+  // A team that would run late tends to speed up, and can the more, the more of its time is left.
+  const hurried = (days, pull) =>
+    daysToEnd > 0 && days > daysToEnd
+      ? days * (daysToEnd / days) ** Math.min(1, pull * shareLeft)
+      : days;
 
   return {
     pace,
     likely,
-    earliest: hurried(likely * Math.exp(-earlySpread * doubt)),
-    latest: Math.max(likely, hurried(likely * Math.exp(lateSpread * doubt))),
+    earliest: hurried(likely, earlyPull) * Math.exp(-earlySpread * doubt),
+    latest: Math.max(likely, hurried(likely * Math.exp(lateSpread * doubt), latePull)),
   };
 }

@@ -5,6 +5,13 @@ export const DAYS_NEEDED = 3;
 export const DONE_NEEDED = 3;
 // Older days weigh nothing, and a date further past the end than this says nothing.
 const HORIZON_DAYS = 365;
+const STALL = { idleDays: 21, missedTodos: 5 };
+
+/** Three idle weeks are a stall only for a team whose pace should have filled them. */
+function hasStalled(counts, pace) {
+  const idleDays = counts.length - 1 - counts.findLastIndex((count) => count > 0);
+  return idleDays >= STALL.idleDays && idleDays * pace >= STALL.missedTodos;
+}
 
 function countsByDay(doneDays, todayIndex) {
   const firstWorked = doneDays.reduce((first, day) => Math.min(first, day), 0);
@@ -36,11 +43,11 @@ export function forecastOf({ doneDays, open }, period, settings) {
 
   const counts = countsByDay(doneDays, todayIndex);
   const { pace, likely, earliest, latest } = estimateFinish(
-    { counts, open, daysToEnd: days - 1 - todayIndex },
+    { counts, open, daysToEnd: daysLeft - 1, shareLeft: daysLeft / days },
     settings,
   );
   const inSight = (daysAhead) => daysAhead <= daysLeft + HORIZON_DAYS;
-  if (!inSight(likely)) return { kind: 'stalled', paceNeeded };
+  if (!inSight(likely) || hasStalled(counts, pace)) return { kind: 'stalled', paceNeeded };
   return {
     kind: 'dated',
     paceNeeded,

@@ -133,7 +133,7 @@ test('deleting the last open to-do makes it 100% everywhere', () => {
   const room = sixWeeks();
   const [first, second] = room.add(2, { assigneeId: 'Ben' });
   room.tick('Ben', first);
-  room.write('Ann', 'todo.delete', second);
+  room.write('Ann', 'todo.remove', second);
   const { team, members, categories } = room.progress();
   assert.deepEqual([team, members[1], ...categories].map(reading), Array(3).fill('100%, All done'));
 });
