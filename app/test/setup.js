@@ -1,0 +1,34 @@
+import 'react-native-gesture-handler/jestSetup';
+import { readFileSync } from 'node:fs';
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { configure } from '@testing-library/react-native';
+import { AppState } from 'react-native';
+import { fetch } from './native/expo/fetch.js';
+import { items as keychainItems } from './native/react-native-keychain.js';
+import { setOnline } from './network.js';
+
+jest.mock(
+  'react-native-safe-area-context',
+  () => require('react-native-safe-area-context/jest/mock').default,
+);
+
+configure({ asyncUtilTimeout: 10_000 });
+
+AppState.currentState = 'active';
+globalThis.fetch = fetch;
+
+// React Native uploads a `{ uri }` part from the phone's disk. Here each one is the app's icon.
+globalThis.FormData = class extends FormData {
+  append(field, value, ...rest) {
+    if (!value?.uri) return super.append(field, value, ...rest);
+    const bytes = readFileSync(require.resolve('../assets/icon.png'));
+    return super.append(field, new Blob([bytes], { type: value.type }), value.name);
+  }
+};
+
+beforeEach(async () => {
+  jest.clearAllMocks();
+  setOnline(true);
+  keychainItems.clear();
+  await AsyncStorage.clear();
+});

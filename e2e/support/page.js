@@ -1,0 +1,35 @@
+import assert from 'node:assert/strict';
+import path from 'node:path';
+import { AxeBuilder } from '@axe-core/playwright';
+import { PHONE, SMALL_PHONE } from './browser.js';
+
+const WCAG_AA = ['wcag2a', 'wcag2aa', 'wcag21a', 'wcag21aa', 'wcag22aa'];
+const LONG_PRESS_MS = 900;
+// React Native animates in JavaScript, where Playwright cannot tell that it has finished.
+const SETTLE_MS = 400;
+
+export const longPress = (locator) => locator.click({ delay: LONG_PRESS_MS });
+
+/** Waits for text that a person can see; screens further down the stack stay in the page. */
+export const seeText = (scope, text) =>
+  scope.getByText(text, { exact: true }).filter({ visible: true }).first().waitFor();
+
+export async function assertAccessible(page) {
+  await page.waitForTimeout(SETTLE_MS);
+  const { violations } = await new AxeBuilder({ page }).withTags(WCAG_AA).analyze();
+  const faults = violations.flatMap(({ id, help, nodes }) =>
+    nodes.map(({ html }) => `${id}: ${help}: ${html}`),
+  );
+  assert.deepEqual(faults, []);
+}
+
+/** Writes `<name>-390.png` and `<name>-320.png` into `folder`. */
+export async function saveScreenshots(page, folder, name) {
+  const original = page.viewportSize();
+  for (const size of [PHONE, SMALL_PHONE]) {
+    await page.setViewportSize(size);
+    await page.waitForTimeout(SETTLE_MS);
+    await page.screenshot({ path: path.join(folder, `${name}-${size.width}.png`) });
+  }
+  await page.setViewportSize(original);
+}
