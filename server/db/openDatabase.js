@@ -1,0 +1,33 @@
+import { mkdir } from 'node:fs/promises';
+import { join } from 'node:path';
+import { migrate } from './migrate.js';
+import { openSqlite } from './sqlite.js';
+
+async function openEngine({ dataDir, inMemory }, services) {
+  await mkdir(dataDir, { recursive: true, mode: 0o700 });
+  return openSqlite(inMemory ? ':memory:' : join(dataDir, 'goalrooms.sqlite'), services);
+}
+
+export async function openDatabase(settings, services) {
+  const { commit, locking, ...engine } = await openEngine(settings, services);
+  await migrate(engine.db);
+
+  /**
+   * Runs work(tx) in one transaction. Inside, use only tx.db, and wait for nothing slow.
+   * tx.publish sends a message to the streams, and tx.afterCommit runs a task, once it is stored.
+   */
+  async function transact(work) {
+    const messages = [];
+    const tasks = [];
+    const publish = (message) => messages.push(message);
+    const afterCommit = (task) => tasks.push(task);
+    const result = await commit(
+      (db) => work({ db, now: services.now(), locking, publish, afterCommit }),
+      messages,
+    );
+    tasks.forEach((task) => task());
+    return result;
+  }
+
+  return { ...engine, transact };
+}

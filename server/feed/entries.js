@@ -1,0 +1,67 @@
+import { randomUUID } from 'node:crypto';
+
+// The text holds no names: readers look them up by id, so a deleted account leaves none behind.
+
+function describeNewTodos(todos) {
+  const added = todos.filter(([stored]) => !stored).map(([, todo]) => todo);
+  const distinct = new Set(added.map((todo) => todo.groupId ?? todo.id)).size;
+  if (distinct === 0) return [];
+  const [{ id, title, groupId }] = added;
+  const text =
+    distinct > 1
+      ? `added ${distinct} to-dos`
+      : `added “${title}”${groupId && todos.length > 1 ? ' for everyone' : ''}`;
+  return [{ type: 'todo_created', targetId: distinct > 1 ? null : id, text }];
+}
+
+const isNew = (stored) => !stored;
+
+const RULES = [
+  {
+    collection: 'people',
+    type: 'joined',
+    when: (stored, person) => !person.leftAt && (!stored || stored.leftAt),
+    text: () => 'joined the room',
+  },
+  {
+    collection: 'todos',
+    type: 'todo_done',
+    when: (stored, todo) => stored?.status === 'open' && todo.status === 'done',
+    text: (todo) => `finished “${todo.title}”`,
+  },
+  {
+    collection: 'events',
+    type: 'event_created',
+    when: isNew,
+    text: (event) => `scheduled “${event.title}”`,
+  },
+  {
+    collection: 'resources',
+    type: 'resource_added',
+    when: isNew,
+    text: (resource) => `saved a link from ${resource.domain}`,
+  },
+];
+
+/** What the feed says about a change, from its [stored, new] record pairs. */
+export function describeChange(replaced) {
+  const entries = RULES.flatMap(({ collection, type, when, text }) =>
+    replaced[collection]
+      .filter(([stored, record]) => when(stored, record))
+      .map(([, record]) => ({ type, targetId: record.id, text: text(record) })),
+  );
+  return [...entries, ...describeNewTodos(replaced.todos)];
+}
+
+/** createdAt strictly increases within a room, so paging by it loses nothing. */
+export function stampEntries(entries, room, actorId, now) {
+  const afterLast = room.lastActivityAt ? Date.parse(room.lastActivityAt) + 1 : 0;
+  const first = Math.max(Date.parse(now), afterLast);
+  return entries.map((entry, index) => ({
+    id: randomUUID(),
+    roomId: room.id,
+    actorId,
+    ...entry,
+    createdAt: new Date(first + index).toISOString(),
+  }));
+}

@@ -1,0 +1,7 @@
+export default async function healthRoutes(app) {
+  app.get('/health', { config: { public: true } }, async () => {
+    await app.database.db.selectFrom('rooms').select('id').limit(1).execute();
+    // The app builds invite links on publicUrl when the operator has set one.
+    return { status: 'ok', publicUrl: app.settings.publicUrl };
+  });
+}

@@ -1,0 +1,39 @@
+const HEARTBEAT_MS = 15_000;
+// A reader this far behind has gone; it catches up by refetching when it returns.
+const MAX_UNSENT_BYTES = 8 * 1024 * 1024;
+
+export function eventFrame(event, data) {
+  return `event: ${event}\ndata: ${JSON.stringify(data)}\n\n`;
+}
+
+/** Turns a reply into a stream of server-sent events. `onClose` runs once, whoever ends it. */
+export function openEventStream(reply, onClose) {
+  const response = reply.hijack().raw;
+  response.writeHead(200, {
+    ...reply.getHeaders(),
+    'content-type': 'text/event-stream; charset=utf-8',
+    'cache-control': 'no-store, no-transform',
+    'x-accel-buffering': 'no',
+  });
+
+  function write(frame) {
+    if (response.writableLength > MAX_UNSENT_BYTES) response.destroy();
+    else if (!response.writableEnded) response.write(frame);
+  }
+  const beat = () => write(':\n\n');
+  const heartbeat = setInterval(beat, HEARTBEAT_MS);
+  function handleClose() {
+    clearInterval(heartbeat);
+    onClose();
+  }
+  // The caller may have gone while the route was checking access.
+  if (response.destroyed) queueMicrotask(handleClose);
+  else response.once('close', handleClose);
+  beat();
+
+  return {
+    write,
+    send: (event, data) => write(eventFrame(event, data)),
+    close: () => response.end(),
+  };
+}

@@ -1,0 +1,31 @@
+// Between records and rows. A row has its record's fields, with flags as 0 or 1 and lists as JSON.
+const FLAGS = {
+  rooms: ['archived'],
+  categories: ['isDefault'],
+  todos: ['needsHelp'],
+  events: ['allDay'],
+};
+const LISTS = { todos: ['photoKeys'], resources: ['tags'] };
+// A person's profile is read from their account, so a deleted account leaves no name behind.
+const FROM_ACCOUNT = new Set(['displayName', 'avatarUrl']);
+
+function toColumn(value) {
+  if (typeof value === 'boolean') return Number(value);
+  return Array.isArray(value) ? JSON.stringify(value) : value;
+}
+
+/** The columns in which `record` differs from `stored`; all of them for a new record. */
+export function toRow(record, stored = {}) {
+  const row = {};
+  for (const name in record) {
+    if (record[name] !== stored[name] && !FROM_ACCOUNT.has(name))
+      row[name] = toColumn(record[name]);
+  }
+  return row;
+}
+
+export function toRecord(table, { position: _position, stamp: _stamp, ...record }) {
+  for (const name of FLAGS[table] ?? []) record[name] = Boolean(record[name]);
+  for (const name of LISTS[table] ?? []) record[name] = JSON.parse(record[name]);
+  return record;
+}

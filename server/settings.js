@@ -1,0 +1,44 @@
+import { join, resolve } from 'node:path';
+import envPaths from 'env-paths';
+
+const userFolders = envPaths('goalrooms', { suffix: '' });
+
+function readPort(text = '3000') {
+  if (/^\d{1,5}$/.test(text) && Number(text) <= 65535) return Number(text);
+  throw new Error(`PORT must be a number from 0 to 65535, not "${text}".`);
+}
+
+function readAddress(name, text) {
+  if (text === undefined) return undefined;
+  if (/^https?:\/\//i.test(text) && URL.canParse(text)) return text.replace(/\/+$/, '');
+  throw new Error(`${name} must be an address that starts with http:// or https://.`);
+}
+
+function readList(text = '') {
+  return text.split(/[,\s]+/).filter(Boolean);
+}
+
+/** Checks the environment once, at start. An empty variable counts as unset. */
+export function readSettings(environment) {
+  const get = (name) => environment[name]?.trim() || undefined;
+  return {
+    port: readPort(get('PORT')),
+    host: get('HOST') ?? '127.0.0.1',
+    publicUrl: readAddress('PUBLIC_URL', get('PUBLIC_URL')),
+    dataDir: resolve(get('DATA_DIR') ?? userFolders.data),
+    databaseUrl: get('DATABASE_URL'),
+    aiModel: get('AI_MODEL'),
+    aiUrl: readAddress('AI_URL', get('AI_URL')),
+    modelsDir: resolve(get('MODELS_DIR') ?? join(userFolders.cache, 'models')),
+    linkPreviewAllow: readList(get('LINK_PREVIEW_ALLOW')),
+    rateLimits: get('RATE_LIMITS')?.toLowerCase() !== 'off',
+    appleBundleIds: readList(
+      get('APPLE_BUNDLE_IDS') ?? 'app.goalrooms app.goalrooms.preview app.goalrooms.dev',
+    ),
+    appleTeamId: get('APPLE_TEAM_ID'),
+    appleKeyId: get('APPLE_KEY_ID'),
+    appleKeyFile: get('APPLE_KEY_FILE'),
+    androidPackage: get('ANDROID_PACKAGE') ?? 'app.goalrooms',
+    androidCertificates: readList(get('ANDROID_CERT_SHA256')),
+  };
+}
