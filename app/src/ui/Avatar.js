@@ -1,0 +1,42 @@
+import { Image, StyleSheet, View } from 'react-native';
+import { splitGraphemes } from 'unicode-segmenter/grapheme';
+import AppText from './AppText.js';
+import { UserIcon } from './icons.js';
+import { avatarColors, colors, radius } from './theme.js';
+
+function colorOf(id) {
+  const hash = [...id].reduce((sum, letter) => (sum * 31 + letter.codePointAt(0)) % 9973, 0);
+  return avatarColors[hash % avatarColors.length];
+}
+
+/** Silent to screen readers unless it has a `label`. With no name it stands for nobody. */
+export default function Avatar({ id, name, imageSource, size = 36, label, style }) {
+  const [initial] = splitGraphemes(name ?? '');
+  const access = label
+    ? { accessible: true, role: 'img', 'aria-label': label }
+    : { 'aria-hidden': true };
+  const backgroundColor = id && initial ? colorOf(id) : colors.field;
+  return (
+    <View {...access} style={[styles.disc, { width: size, height: size, backgroundColor }, style]}>
+      {initial ? (
+        <AppText bold allowFontScaling={false} style={{ fontSize: size * 0.44, lineHeight: size }}>
+          {initial.toUpperCase()}
+        </AppText>
+      ) : (
+        <UserIcon size={size * 0.55} color={colors.outline} />
+      )}
+      {/* Over the initial, which shows while the picture loads and if it fails. */}
+      {imageSource && <Image source={imageSource} style={styles.picture} />}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  disc: {
+    alignItems: 'center',
+    justifyContent: 'center',
+    overflow: 'hidden',
+    borderRadius: radius.round,
+  },
+  picture: { position: 'absolute', width: '100%', height: '100%' },
+});

@@ -1,0 +1,46 @@
+import { StyleSheet, View } from 'react-native';
+import { colors, radius, sizes, spacing } from './theme.js';
+import Touchable from './Touchable.js';
+
+/** Children stand beside the box and share its target. */
+export default function Checkbox({ checked, onChange, style, children, ...touchableProps }) {
+  return (
+    <Touchable
+      role="checkbox"
+      aria-checked={checked}
+      onPress={() => onChange(!checked)}
+      style={[styles.target, style]}
+      {...touchableProps}
+    >
+      <View style={[styles.box, checked && styles.checked]}>
+        {checked && <View style={styles.tick} />}
+      </View>
+      {children}
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  target: { flexDirection: 'row', alignItems: 'center', minHeight: sizes.target },
+  box: {
+    width: 24,
+    height: 24,
+    margin: spacing.gap,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderWidth: 2,
+    borderColor: colors.brandDark,
+    borderRadius: radius.card,
+  },
+  checked: { backgroundColor: colors.brandDark },
+  // Two borders of a turned box: far cheaper than an SVG in a long list.
+  tick: {
+    width: 7,
+    height: 12,
+    marginTop: -3,
+    borderRightWidth: 2,
+    borderBottomWidth: 2,
+    borderColor: colors.inverse,
+    transform: [{ rotate: '45deg' }],
+  },
+});

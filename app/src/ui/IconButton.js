@@ -1,0 +1,31 @@
+import { StyleSheet } from 'react-native';
+import { colors, radius, sizes } from './theme.js';
+import Touchable from './Touchable.js';
+
+export default function IconButton({
+  icon: Icon,
+  color = colors.brandDark,
+  size = 22,
+  tinted,
+  style,
+  children,
+  ...touchableProps
+}) {
+  return (
+    <Touchable style={[styles.button, tinted && styles.tinted, style]} {...touchableProps}>
+      <Icon size={size} color={color} />
+      {children}
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  button: {
+    width: sizes.target,
+    height: sizes.target,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radius.round,
+  },
+  tinted: { backgroundColor: colors.tint },
+});

@@ -1,0 +1,26 @@
+import { StyleSheet, View } from 'react-native';
+import ListRow from './ListRow.js';
+import { colors, radius } from './theme.js';
+
+/** The whole row is the switch, so that it is one large target with one name. */
+export default function SwitchRow({ value, onChange, ...rowProps }) {
+  return (
+    <ListRow
+      role="switch"
+      aria-checked={value}
+      onPress={() => onChange(!value)}
+      right={
+        <View style={[styles.track, value && styles.trackOn]}>
+          <View style={styles.thumb} />
+        </View>
+      }
+      {...rowProps}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  track: { width: 48, padding: 3, borderRadius: radius.round, backgroundColor: colors.outline },
+  trackOn: { alignItems: 'flex-end', backgroundColor: colors.brandDark },
+  thumb: { width: 22, height: 22, borderRadius: radius.round, backgroundColor: colors.card },
+});

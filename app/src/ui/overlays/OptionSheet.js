@@ -1,0 +1,39 @@
+import { StyleSheet } from 'react-native';
+import { CheckIcon } from '../icons.js';
+import ListRow from '../ListRow.js';
+import { colors } from '../theme.js';
+import { closeThen } from './modalTurns.js';
+import Sheet from './Sheet.js';
+
+/** A choice of one (`value`, `onSelect`), or a menu whose options have an `onPress` each. */
+export default function OptionSheet({
+  options,
+  value,
+  onSelect,
+  onClose,
+  children,
+  ...sheetProps
+}) {
+  return (
+    <Sheet flush onClose={onClose} {...sheetProps}>
+      {options.map(({ value: optionValue, onPress, ...rowProps }) => {
+        const selected = onPress || value === undefined ? undefined : optionValue === value;
+        return (
+          <ListRow
+            key={optionValue ?? rowProps.title}
+            selected={selected}
+            right={selected && <CheckIcon size={20} color={colors.brandDark} />}
+            style={selected && styles.selected}
+            onPress={() => closeThen(onClose, onPress ?? (() => onSelect(optionValue)))}
+            {...rowProps}
+          />
+        );
+      })}
+      {children}
+    </Sheet>
+  );
+}
+
+const styles = StyleSheet.create({
+  selected: { backgroundColor: colors.tint },
+});

@@ -1,0 +1,53 @@
+import { useState } from 'react';
+import { Modal, Pressable, StyleSheet, View } from 'react-native';
+import KeyboardSafeView from '../KeyboardSafeView.js';
+import { colors, sizes } from '../theme.js';
+import ToastHost from '../ToastHost.js';
+import { createModalQueue, ModalQueueContext, useModalTurn } from './modalTurns.js';
+
+/** The one Modal of the app, shown while mounted. The scrim, Escape and Android's back close it. */
+export default function Overlay({ label, onClose, scrimColor = colors.scrim, style, children }) {
+  const hasTurn = useModalTurn();
+  const [innerQueue] = useState(createModalQueue);
+  if (!hasTurn) return null;
+
+  return (
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      aria-label={label}
+      onRequestClose={() => onClose()}
+    >
+      <ModalQueueContext value={innerQueue}>
+        <KeyboardSafeView style={{ backgroundColor: scrimColor }}>
+          <View style={[styles.column, style]} onAccessibilityEscape={() => onClose()}>
+            {children}
+            <ToastHost />
+          </View>
+          {/* Last, so that a browser focuses the content first; drawn under it all the same. */}
+          <Pressable
+            aria-hidden
+            tabIndex={-1}
+            testID="scrim"
+            onPress={() => onClose()}
+            style={styles.scrim}
+          />
+        </KeyboardSafeView>
+      </ModalQueueContext>
+    </Modal>
+  );
+}
+
+const styles = StyleSheet.create({
+  column: {
+    flex: 1,
+    zIndex: 1,
+    alignSelf: 'center',
+    width: '100%',
+    maxWidth: sizes.column,
+    overflow: 'hidden',
+    pointerEvents: 'box-none',
+  },
+  scrim: { position: 'absolute', inset: 0, cursor: 'auto' },
+});

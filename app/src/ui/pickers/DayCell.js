@@ -1,0 +1,54 @@
+import { StyleSheet, View } from 'react-native';
+import { longDate, weekdayName } from '../../../../core/dates.js';
+import AppText from '../AppText.js';
+import { colors, radius, sizes } from '../theme.js';
+import Touchable from '../Touchable.js';
+
+export default function DayCell({ date, today, selected, mark, ...touchableProps }) {
+  const isToday = date === today;
+  const words = [`${weekdayName(date)} ${longDate(date, today)}`, isToday && 'today', mark];
+  const restingTone = isToday ? 'brand' : 'default';
+  return (
+    <Touchable
+      label={words.filter(Boolean).join(', ')}
+      testID={`day-${date}`}
+      selected={selected}
+      style={styles.target}
+      {...touchableProps}
+    >
+      <View style={[styles.disc, isToday && styles.today, selected && styles.selected]}>
+        <AppText
+          variant="label"
+          tone={selected ? 'inverse' : restingTone}
+          bold={selected || isToday}
+          maxFontSizeMultiplier={1.4}
+        >
+          {Number(date.slice(8))}
+        </AppText>
+        {mark ? <View style={[styles.dot, selected && styles.selectedDot]} /> : null}
+      </View>
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  target: { height: sizes.target, alignItems: 'center', justifyContent: 'center' },
+  disc: {
+    width: 38,
+    height: 38,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radius.round,
+  },
+  today: { backgroundColor: colors.tint },
+  selected: { backgroundColor: colors.brandDark },
+  dot: {
+    position: 'absolute',
+    bottom: 4,
+    width: 5,
+    height: 5,
+    borderRadius: radius.round,
+    backgroundColor: colors.brandDark,
+  },
+  selectedDot: { backgroundColor: colors.inverse },
+});

@@ -1,0 +1,30 @@
+import { useEffect, useRef, useState } from 'react';
+import DateTimePickerModal from 'react-native-modal-datetime-picker';
+import { closeThen, useModalTurn } from '../overlays/modalTurns.js';
+import { colors } from '../theme.js';
+
+/** The phone's own picker, shown while mounted. */
+export default function SystemPickerModal({ date, onPick, onClose, ...pickerProps }) {
+  const hasTurn = useModalTurn();
+  // Android turns its wheel back whenever `date` changes, and keeps the first callbacks it gets.
+  const [openingDate] = useState(date);
+  const latest = useRef(null);
+  useEffect(() => {
+    latest.current = { onPick, onClose };
+  });
+  if (!hasTurn) return null;
+
+  return (
+    <DateTimePickerModal
+      isVisible
+      date={openingDate}
+      isDarkModeEnabled={false}
+      themeVariant="light"
+      accentColor={colors.brandDark}
+      buttonTextColorIOS={colors.brandDark}
+      onConfirm={(picked) => closeThen(latest.current.onClose, () => latest.current.onPick(picked))}
+      onCancel={() => latest.current.onClose()}
+      {...pickerProps}
+    />
+  );
+}

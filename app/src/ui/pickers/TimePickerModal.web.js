@@ -1,0 +1,45 @@
+import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import AppText from '../AppText.js';
+import Button from '../Button.js';
+import { closeThen } from '../overlays/modalTurns.js';
+import Sheet from '../overlays/Sheet.js';
+import Row from '../Row.js';
+import { colors, radius, sizes } from '../theme.js';
+import { joinTime, splitTime } from './clockTime.js';
+import NumberWheel from './NumberWheel.js';
+
+export default function TimePickerModal({ title, value, onPick, onClose }) {
+  const [openingHour, openingMinute] = splitTime(value);
+  const [hour, setHour] = useState(openingHour);
+  const [minute, setMinute] = useState(openingMinute);
+  const handleConfirm = () => closeThen(onClose, () => onPick(joinTime(hour, minute)));
+
+  return (
+    <Sheet
+      title={title}
+      onClose={onClose}
+      footer={<Button title="Confirm" onPress={handleConfirm} />}
+    >
+      <Row style={styles.wheels}>
+        <View style={styles.band} />
+        <NumberWheel label="Hour" count={24} value={hour} onChange={setHour} />
+        <AppText aria-hidden variant="header" tone="brand" bold>
+          :
+        </AppText>
+        <NumberWheel label="Minute" count={60} value={minute} onChange={setMinute} />
+      </Row>
+    </Sheet>
+  );
+}
+
+const styles = StyleSheet.create({
+  wheels: { justifyContent: 'center' },
+  band: {
+    position: 'absolute',
+    width: '100%',
+    height: sizes.target,
+    borderRadius: radius.field,
+    backgroundColor: colors.tint,
+  },
+});

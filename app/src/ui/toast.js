@@ -1,0 +1,28 @@
+import { AccessibilityInfo } from 'react-native';
+import Toast from 'react-native-toast-message';
+
+const BRIEF_MS = 3000;
+const LONG_MS = 7000;
+
+let showing = null;
+
+export function showToast({ type = 'success', title, text, action, onPress }) {
+  const toast = {
+    type,
+    text1: title,
+    text2: text,
+    props: { action, onPress },
+    visibilityTime: type === 'error' || action || onPress ? LONG_MS : BRIEF_MS,
+    onHide() {
+      if (showing === toast) showing = null;
+    },
+  };
+  showing = toast;
+  Toast.show(toast);
+  AccessibilityInfo.announceForAccessibility([title, text].filter(Boolean).join('. '));
+}
+
+/** Hands the toast of a host that has gone, as a sheet's does when it closes, to the one below. */
+export function resumeToast() {
+  if (showing) Toast.show(showing);
+}
