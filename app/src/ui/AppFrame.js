@@ -6,7 +6,7 @@ import ToastHost from './ToastHost.js';
 export default function AppFrame({ children }) {
   return (
     <View style={styles.backdrop}>
-      <View style={styles.column}>
+      <View role="main" style={styles.column}>
         {children}
         <ToastHost />
       </View>

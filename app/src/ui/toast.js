@@ -14,15 +14,16 @@ export function showToast({ type = 'success', title, text, action, onPress }) {
     props: { action, onPress },
     visibilityTime: type === 'error' || action || onPress ? LONG_MS : BRIEF_MS,
     onHide() {
-      if (showing === toast) showing = null;
+      if (showing?.toast === toast) showing = null;
     },
   };
-  showing = toast;
+  showing = { toast, until: Date.now() + toast.visibilityTime };
   Toast.show(toast);
   AccessibilityInfo.announceForAccessibility([title, text].filter(Boolean).join('. '));
 }
 
 /** Hands the toast of a host that has gone, as a sheet's does when it closes, to the one below. */
 export function resumeToast() {
-  if (showing) Toast.show(showing);
+  const timeLeft = showing ? showing.until - Date.now() : 0;
+  if (timeLeft > 0) Toast.show({ ...showing.toast, visibilityTime: timeLeft });
 }

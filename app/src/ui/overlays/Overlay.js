@@ -8,7 +8,8 @@ import { createModalQueue, ModalQueueContext, useModalTurn } from './modalTurns.
 /** The one Modal of the app, shown while mounted. The scrim, Escape and Android's back close it. */
 export default function Overlay({ label, onClose, scrimColor = colors.scrim, style, children }) {
   const hasTurn = useModalTurn();
-  const [innerQueue] = useState(createModalQueue);
+  const [covered, setCovered] = useState(false);
+  const [innerQueue] = useState(() => createModalQueue(setCovered));
   if (!hasTurn) return null;
 
   return (
@@ -17,6 +18,7 @@ export default function Overlay({ label, onClose, scrimColor = colors.scrim, sty
       statusBarTranslucent
       navigationBarTranslucent
       aria-label={label}
+      aria-hidden={covered}
       onRequestClose={() => onClose()}
     >
       <ModalQueueContext value={innerQueue}>

@@ -1,3 +1,4 @@
+import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import AppText from '../AppText.js';
@@ -6,25 +7,31 @@ import { XIcon } from '../icons.js';
 import Row from '../Row.js';
 import ScrollArea from '../ScrollArea.js';
 import { colors, radius, spacing } from '../theme.js';
+import ConfirmModal from './ConfirmModal.js';
 import Overlay from './Overlay.js';
 import RiseView from './RiseView.js';
 
+/** While it is `dirty`, closing first asks whether to throw away what was entered. */
 export default function Sheet({
   visible = true,
   title,
   subtitle,
   flush,
+  dirty,
   footer,
   onClose,
   children,
 }) {
   const insets = useSafeAreaInsets();
+  const [asking, setAsking] = useState(false);
   if (!visible) return null;
+
+  const handleClose = () => (dirty ? setAsking(true) : onClose());
 
   return (
     <Overlay
       label={title}
-      onClose={onClose}
+      onClose={handleClose}
       style={[styles.overlay, { paddingTop: insets.top + spacing.xl }]}
     >
       <RiseView style={[styles.sheet, { paddingBottom: insets.bottom }]}>
@@ -39,7 +46,7 @@ export default function Sheet({
               </AppText>
             ) : null}
           </View>
-          <IconButton icon={XIcon} label="Close" color={colors.muted} onPress={() => onClose()} />
+          <IconButton icon={XIcon} label="Close" color={colors.muted} onPress={handleClose} />
         </Row>
         <ScrollArea
           style={styles.body}
@@ -49,6 +56,15 @@ export default function Sheet({
         </ScrollArea>
         {footer && <View style={styles.footer}>{footer}</View>}
       </RiseView>
+      <ConfirmModal
+        visible={asking}
+        title="Discard your changes?"
+        cancelTitle="Keep editing"
+        confirmTitle="Discard"
+        danger
+        onConfirm={onClose}
+        onClose={() => setAsking(false)}
+      />
     </Overlay>
   );
 }
@@ -61,8 +77,13 @@ const styles = StyleSheet.create({
     borderTopRightRadius: radius.sheet,
     backgroundColor: colors.card,
   },
-  header: { padding: spacing.sm, paddingTop: spacing.md, paddingLeft: spacing.lg },
-  titles: { flex: 1 },
+  header: {
+    alignItems: 'flex-start',
+    padding: spacing.sm,
+    paddingTop: spacing.md,
+    paddingLeft: spacing.lg,
+  },
+  titles: { flex: 1, gap: 2, paddingTop: spacing.sm },
   body: { flexGrow: 0 },
   content: { gap: spacing.md, padding: spacing.lg, paddingTop: spacing.xs },
   flush: { paddingBottom: spacing.md },

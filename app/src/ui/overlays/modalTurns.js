@@ -17,16 +17,18 @@ export function closeThen(onClose, act) {
 }
 
 /** The modals that want to be shown from one screen or modal, first come first served. */
-export function createModalQueue() {
+export function createModalQueue(onBusyChange) {
   const waiting = [];
   return {
     join(onTurn) {
       waiting.push(onTurn);
+      onBusyChange?.(true);
       if (waiting.length === 1) onTurn();
     },
     leave(onTurn) {
       const place = waiting.indexOf(onTurn);
       waiting.splice(place, 1);
+      onBusyChange?.(waiting.length > 0);
       if (place === 0) waiting[0]?.();
     },
   };

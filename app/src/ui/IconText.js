@@ -1,0 +1,18 @@
+import { StyleSheet } from 'react-native';
+import AppText from './AppText.js';
+import Row from './Row.js';
+import { tones } from './theme.js';
+
+/** One small fact on a card: an icon and a few words. */
+export default function IconText({ icon: Icon, tone = 'neutral', style, ...textProps }) {
+  return (
+    <Row gap={6} style={[styles.shrink, style]}>
+      <Icon size={14} color={tones[tone].ink} />
+      <AppText variant="meta" tone={tone} style={styles.shrink} {...textProps} />
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  shrink: { flexShrink: 1 },
+});
