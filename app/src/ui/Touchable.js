@@ -1,4 +1,5 @@
 import { Pressable, StyleSheet } from 'react-native';
+import { colors } from './theme.js';
 
 /** The base of everything that can be tapped: a role, a pressed look and a disabled look. */
 export default function Touchable({
@@ -27,13 +28,19 @@ export default function Touchable({
       disabled={disabled}
       onPress={onPress}
       onKeyDown={role === 'button' ? undefined : handleKeyDown}
-      style={({ pressed }) => [disabled && styles.disabled, style, pressed && styles.pressed]}
+      style={({ pressed }) => [
+        styles.focusRing,
+        disabled && styles.disabled,
+        style,
+        pressed && styles.pressed,
+      ]}
       {...pressableProps}
     />
   );
 }
 
 const styles = StyleSheet.create({
+  focusRing: { outlineColor: colors.brandDark },
   pressed: { opacity: 0.6 },
   disabled: { opacity: 0.45 },
 });

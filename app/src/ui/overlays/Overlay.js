@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { Modal, Pressable, StyleSheet, View } from 'react-native';
+import { Modal, Platform, Pressable, StyleSheet, View } from 'react-native';
 import KeyboardSafeView from '../KeyboardSafeView.js';
 import { colors, sizes } from '../theme.js';
 import ToastHost from '../ToastHost.js';
@@ -18,7 +18,8 @@ export default function Overlay({ label, onClose, scrimColor = colors.scrim, sty
       statusBarTranslucent
       navigationBarTranslucent
       aria-label={label}
-      aria-hidden={covered}
+      // A phone hides a covered modal from screen readers by itself.
+      aria-hidden={Platform.select({ web: covered })}
       onRequestClose={() => onClose()}
     >
       <ModalQueueContext value={innerQueue}>
