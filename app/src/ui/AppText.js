@@ -9,7 +9,7 @@ const INKS = {
   ...Object.fromEntries(Object.entries(tones).map(([tone, { ink }]) => [tone, ink])),
 };
 
-/** `heading` is the level (1 to 3) at which a screen reader lists the text. */
+/** `heading` is the level (1 to 3) at which a screen reader lists the text. No text, no line. */
 export default function AppText({
   variant = 'body',
   tone = 'default',
@@ -19,6 +19,7 @@ export default function AppText({
   style,
   ...textProps
 }) {
+  if ((textProps.children ?? '') === '') return null;
   return (
     <Text
       role={heading ? 'heading' : undefined}

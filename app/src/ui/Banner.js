@@ -21,16 +21,12 @@ export default function Banner({ tone = 'info', icon, title, text, action, style
     >
       <Icon size={20} color={ink} />
       <View style={styles.words}>
-        {title ? (
-          <AppText variant="label" tone={look} bold>
-            {title}
-          </AppText>
-        ) : null}
-        {text ? (
-          <AppText variant={title ? 'meta' : 'label'} tone={look}>
-            {text}
-          </AppText>
-        ) : null}
+        <AppText variant="label" tone={look} bold>
+          {title}
+        </AppText>
+        <AppText variant={title ? 'meta' : 'label'} tone={look}>
+          {text}
+        </AppText>
       </View>
       {action && (
         <Touchable onPress={action.onPress} style={styles.action}>

@@ -14,11 +14,9 @@ export default function EmptyState({ icon: Icon, title, text, style, children })
       <AppText variant="heading" center>
         {title}
       </AppText>
-      {text ? (
-        <AppText variant="label" tone="muted" center>
-          {text}
-        </AppText>
-      ) : null}
+      <AppText variant="label" tone="muted" center>
+        {text}
+      </AppText>
       {children && <View style={styles.actions}>{children}</View>}
     </View>
   );

@@ -26,11 +26,9 @@ export default function ListRow({
         {left}
         <View style={styles.words}>
           <AppText tone={danger ? 'danger' : 'default'}>{title}</AppText>
-          {subtitle ? (
-            <AppText variant="meta" tone="muted">
-              {subtitle}
-            </AppText>
-          ) : null}
+          <AppText variant="meta" tone="muted">
+            {subtitle}
+          </AppText>
         </View>
         {right}
         {chevron && <ChevronRightIcon size={20} color={colors.outline} />}

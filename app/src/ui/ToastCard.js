@@ -24,16 +24,12 @@ export default function ToastCard({ title, text, action, edgeColor, dark, onPres
       ]}
     >
       <Words style={styles.words} {...(onPress && { onPress: dismissThen(onPress) })}>
-        {title ? (
-          <AppText variant="label" tone={dark ? 'inverse' : 'default'} bold>
-            {title}
-          </AppText>
-        ) : null}
-        {text ? (
-          <AppText variant="label" tone={dark ? 'inverse' : 'muted'}>
-            {text}
-          </AppText>
-        ) : null}
+        <AppText variant="label" tone={dark ? 'inverse' : 'default'} bold>
+          {title}
+        </AppText>
+        <AppText variant="label" tone={dark ? 'inverse' : 'muted'}>
+          {text}
+        </AppText>
       </Words>
       {action && (
         <Touchable onPress={dismissThen(action.onPress)} style={styles.action}>

@@ -17,17 +17,15 @@ export default function Field({ label, error, hint, noteId, focused, above, styl
       <View style={[styles.box, focused && styles.focused, Boolean(error) && styles.invalid]}>
         {children}
       </View>
-      {note ? (
-        <AppText
-          id={noteId}
-          role={error ? 'alert' : undefined}
-          aria-live={error ? 'polite' : undefined}
-          variant="meta"
-          tone={error ? 'danger' : 'muted'}
-        >
-          {note}
-        </AppText>
-      ) : null}
+      <AppText
+        id={noteId}
+        role={error ? 'alert' : undefined}
+        aria-live={error ? 'polite' : undefined}
+        variant="meta"
+        tone={error ? 'danger' : 'muted'}
+      >
+        {note}
+      </AppText>
     </View>
   );
 }

@@ -26,11 +26,9 @@ export default function ConfirmModal({
           <AppText variant="cardTitle" heading={2} center>
             {title}
           </AppText>
-          {text ? (
-            <AppText variant="label" tone="muted" center>
-              {text}
-            </AppText>
-          ) : null}
+          <AppText variant="label" tone="muted" center>
+            {text}
+          </AppText>
         </ScrollArea>
         <View style={styles.answers}>
           <Button

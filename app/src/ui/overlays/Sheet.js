@@ -40,11 +40,9 @@ export default function Sheet({
             <AppText variant="cardTitle" heading={2} numberOfLines={2}>
               {title}
             </AppText>
-            {subtitle ? (
-              <AppText variant="meta" tone="muted">
-                {subtitle}
-              </AppText>
-            ) : null}
+            <AppText variant="meta" tone="muted">
+              {subtitle}
+            </AppText>
           </View>
           <IconButton icon={XIcon} label="Close" color={colors.muted} onPress={handleClose} />
         </Row>
