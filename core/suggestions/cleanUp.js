@@ -1,0 +1,43 @@
+// What a model writes is never trusted: these turn it into a title, a category, or nothing.
+import { TEXT_LIMITS } from '../limits.js';
+import { cleanLine, comparable, fitsIn } from '../text.js';
+import { termsOf } from './words.js';
+
+const LIST_MARK = /^(?:[-*•#]+\s*|\d+[.)]\s+|\[[ x]?\]\s*)+/i;
+const NOT_PROSE = /https?:|www\.|<\/?[a-z|]|[{}\ufffd]|\[.*\]/i;
+
+export function capitalise(text) {
+  // "iOS" and "eBay" keep their spelling.
+  return text.replace(/^\p{Ll}(?!\p{Lu})/u, (letter) => letter.toUpperCase());
+}
+
+function cleanPhrase(text) {
+  const phrase = cleanLine(text)
+    .replace(/\*\*|`/g, '')
+    .replace(LIST_MARK, '')
+    .replace(/^["“]([^"“”]*)["”]\.?$/, '$1')
+    .replace(/[\s.。:;,!]+$/, '');
+  return /\p{L}/u.test(phrase) && !NOT_PROSE.test(phrase) ? capitalise(phrase) : null;
+}
+
+export function cleanTitle(text) {
+  const title = cleanPhrase(text);
+  return title && fitsIn(title, TEXT_LIMITS.todoTitle) ? title : null;
+}
+
+/** A category name within the limit, spelt as in `existing` if it is one of those. */
+export function cleanCategory(text, existing = []) {
+  const phrase = cleanPhrase(text);
+  if (!phrase) return null;
+  const fits = (name) => fitsIn(name, TEXT_LIMITS.categoryName);
+  const name = [
+    phrase,
+    phrase.split(/ (?:and|&|for|of|the) |[,:(/]/)[0].trim(),
+    phrase.split(' ')[0],
+  ]
+    .filter(Boolean)
+    .find(fits);
+  if (!name) return null;
+  const key = (other) => termsOf(other).join(' ') || comparable(other);
+  return existing.find((other) => key(other) === key(name)) ?? name;
+}

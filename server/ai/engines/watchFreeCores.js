@@ -1,0 +1,25 @@
+import os from 'node:os';
+
+const SAMPLE_MS = 400;
+// A core that is a third in use is still worth a thread.
+const TOLERATED_USE = 0.35;
+
+function sample() {
+  const idleMs = os.cpus().reduce((sum, { times }) => sum + times.idle, 0);
+  const { user, system } = process.cpuUsage();
+  return { at: performance.now(), oursForTheTakingMs: idleMs + (user + system) / 1000 };
+}
+
+/**
+ * Reports how many cores other processes leave free. llama.cpp's threads spin while they wait for
+ * each other, so one thread more than there are free cores slows everything many times over.
+ */
+export function watchFreeCores(onChange) {
+  let before = sample();
+  setInterval(() => {
+    const now = sample();
+    const cores = (now.oursForTheTakingMs - before.oursForTheTakingMs) / (now.at - before.at);
+    onChange(Math.max(1, Math.floor(cores + TOLERATED_USE)));
+    before = now;
+  }, SAMPLE_MS).unref();
+}
