@@ -1,0 +1,3 @@
+export function useMediaSource() {
+  return null;
+}

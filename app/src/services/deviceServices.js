@@ -1,0 +1,26 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { fetch } from 'expo/fetch';
+import { API_URL } from '../config/environment';
+import { pushGateway } from '../notifications/pushGateway.js';
+import { createApiClient } from './apiClient.js';
+import { reportError } from './crashReports';
+import { listenToDevice } from './deviceEvents.js';
+import { createDeviceStorage } from './deviceStorage.js';
+import { newId } from './newId.js';
+import { queuedFiles } from './queuedFiles';
+import { savedSession } from './savedSession';
+
+/** Everything outside the store that the store uses. */
+export function createDeviceServices() {
+  return {
+    api: createApiClient({ baseUrl: API_URL, fetch }),
+    storage: createDeviceStorage(AsyncStorage),
+    savedSession,
+    queuedFiles,
+    pushGateway,
+    listenToDevice,
+    reportError,
+    newId,
+    now: () => Date.now(),
+  };
+}

@@ -1,0 +1,63 @@
+import { createSelector } from '@reduxjs/toolkit';
+import { memoizeByObject } from '../../../core/memoize.js';
+import { Refusal } from '../../../core/refusal.js';
+import {
+  applyChange,
+  byId,
+  isMember,
+  membersOf,
+  nameOf,
+  NO_ROOM,
+  sortCategories,
+} from '../../../core/roomState.js';
+import { decideWrite, ROOM_WRITES } from '../../../core/writes/catalog.js';
+import { selectUserId } from './sessionSlice.js';
+
+/** The room after a queued write, or a thrown Refusal. Remembered, so a new write replays only itself. */
+export const replay = memoizeByObject((state) =>
+  memoizeByObject((write) =>
+    applyChange(state, decideWrite(state, write, { actor: write.actor, now: write.queuedAt })),
+  ),
+);
+
+/** Every room by id as the user sees it: confirmed, with waiting writes on top. */
+const selectRoomStates = createSelector(
+  [(state) => state.rooms.byId, (state) => state.outbox.pending, selectUserId],
+  (confirmed, pending, userId) => {
+    const states = { ...confirmed };
+    for (const write of pending.filter(({ type }) => ROOM_WRITES[type])) {
+      try {
+        states[write.roomId] = replay(states[write.roomId] ?? NO_ROOM)(write);
+      } catch (error) {
+        // It is in the confirmed state already, or the server is about to refuse it too.
+        if (!(error instanceof Refusal)) throw error;
+      }
+    }
+    return Object.fromEntries(Object.entries(states).filter(([, room]) => isMember(room, userId)));
+  },
+);
+
+/** Room states, the nearest end first. */
+export const selectRoomList = createSelector([selectRoomStates], (states) =>
+  Object.values(states).sort(
+    ({ room: a }, { room: b }) => a.endDate.localeCompare(b.endDate) || a.id.localeCompare(b.id),
+  ),
+);
+
+/** False until the list has come from the server once. */
+export const selectRoomsLoaded = (state) => state.rooms.loaded;
+
+/** The open room unless another is named. Without one, its `room` is null and its lists empty. */
+export function selectRoomState(state, roomId = state.rooms.currentId) {
+  return selectRoomStates(state)[roomId] ?? NO_ROOM;
+}
+
+export const selectRoom = (state) => selectRoomState(state).room;
+export const selectCurrentRoomId = (state) => selectRoom(state)?.id ?? null;
+export const selectMembers = (state) => membersOf(selectRoomState(state));
+export const selectCategories = (state) => sortCategories(selectRoomState(state).categories);
+export const selectName = (state, userId) => nameOf(selectRoomState(state), userId);
+
+export function selectRecord(state, collection, id) {
+  return byId(selectRoomState(state)[collection]).get(id);
+}

@@ -1,0 +1,37 @@
+import { selectIsVisible, selectWakings } from '../deviceSlice.js';
+import { addNewActivity, catchUpFeed } from '../feedSlice.js';
+import { closeGapBefore, refreshRoom } from '../roomActions.js';
+import { revisionIn, roomChanged, roomGone } from '../roomsSlice.js';
+import { followStream } from './followStream.js';
+import { runWhile } from './watch.js';
+
+// A hidden tab gives up its stream, since browsers allow only six connections to a host.
+function selectConnectionKey(state) {
+  const { currentId, byId } = state.rooms;
+  return selectIsVisible(state) && byId[currentId] && `${currentId}/${selectWakings(state)}`;
+}
+
+/** Keeps the open room and its feed live. */
+export function followRoom(session) {
+  const { dispatch, getState } = session.store;
+
+  runWhile(session.store, selectConnectionKey, session.signal, (_, signal) => {
+    const roomId = getState().rooms.currentId;
+    const handlers = {
+      ready: ({ revision }) =>
+        Promise.all([
+          revision !== revisionIn(getState().rooms, roomId) && dispatch(refreshRoom(roomId)),
+          dispatch(catchUpFeed(roomId, signal)),
+        ]),
+      async change(change) {
+        await dispatch(closeGapBefore(change));
+        dispatch(roomChanged(change));
+      },
+      activity: (entry) => dispatch(addNewActivity(roomId, [entry])),
+    };
+    followStream(session, `/rooms/${roomId}/feed`, signal, {
+      onEvent: (name, data) => handlers[name]?.(data),
+      onGone: () => dispatch(roomGone(roomId)),
+    });
+  });
+}

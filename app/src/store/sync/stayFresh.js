@@ -1,0 +1,47 @@
+import { selectIsOnline, selectIsVisible, selectWakings } from '../deviceSlice.js';
+import { refreshRoomList } from '../roomActions.js';
+import { accountLoaded } from '../sessionSlice.js';
+import { runWhile, watch } from './watch.js';
+
+async function refreshAccount({ store, services: { api } }) {
+  const before = store.getState().session.user;
+  const [user, { publicUrl }] = await Promise.all([api.get('/me'), api.get('/health')]);
+  // A profile edit confirmed meanwhile may be newer than this answer.
+  if (store.getState().session.user === before) store.dispatch(accountLoaded({ user, publicUrl }));
+}
+
+/** Refetches the account and rooms at the start, on return to the app and after being offline. */
+export function stayFresh(session) {
+  const { store, services, pacer, signal } = session;
+
+  async function keepTrying(task, stop) {
+    for (let attempt = 0; !stop.aborted; attempt += 1) {
+      if (
+        await task().then(
+          () => true,
+          () => false,
+        )
+      )
+        return;
+      await pacer.pause(attempt, stop);
+    }
+  }
+
+  const selectRefreshKey = (state) =>
+    selectIsVisible(state) && selectIsOnline(state) && `${selectWakings(state)}`;
+  runWhile(store, selectRefreshKey, signal, (_, stop) =>
+    keepTrying(
+      () => Promise.all([refreshAccount(session), store.dispatch(refreshRoomList())]),
+      stop,
+    ),
+  );
+
+  const selectIsSearching = (state) => selectIsVisible(state) && !selectIsOnline(state);
+  runWhile(store, selectIsSearching, signal, async (_, stop) => {
+    await pacer.pause(0, stop);
+    await keepTrying(() => services.api.get('/health', { signal: stop }), stop);
+  });
+
+  watch(store, selectWakings, signal, pacer.wake);
+  watch(store, selectIsOnline, signal, (online) => online && pacer.wake());
+}

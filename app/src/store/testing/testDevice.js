@@ -1,0 +1,76 @@
+// The app's real store, outbox and API client in Node. Only the device itself is stood in for.
+import { randomUUID } from 'node:crypto';
+import { createApiClient } from '../../services/apiClient.js';
+import { createDeviceStorage } from '../../services/deviceStorage.js';
+import { createLocalPushGateway } from '../../notifications/localPushGateway.js';
+import { createAppStore } from '../createAppStore.js';
+import { queueWrite } from '../outbox/outboxActions.js';
+import { startSync } from '../sync/startSync.js';
+import { until } from '../sync/watch.js';
+
+const WAIT_MS = 20_000;
+
+function memoryBackend(entries) {
+  return {
+    getAllKeys: async () => [...entries.keys()],
+    getItem: async (key) => entries.get(key) ?? null,
+    setItem: async (key, value) => void entries.set(key, value),
+    removeItem: async (key) => void entries.delete(key),
+    multiRemove: async (keys) => keys.forEach((key) => entries.delete(key)),
+  };
+}
+
+/** A device whose storage outlives `restart`. `person` ({ token, user }) is signed in on it. */
+export async function startDevice(baseUrl, person, overrides = {}) {
+  const entries = new Map();
+  let session = person ? { token: person.token, user: person.user } : null;
+
+  const device = {
+    entries,
+    backend: memoryBackend(entries),
+    errors: [],
+    dispatch: (action) => device.store.dispatch(action),
+    select: (selector, ...args) => selector(device.store.getState(), ...args),
+    save: (type, target) => device.dispatch(queueWrite(type, target)),
+
+    async waitFor(selector) {
+      const value = await until(device.store, selector, AbortSignal.timeout(WAIT_MS));
+      if (!value) throw new Error(`The device never reached: ${selector}`);
+      return value;
+    },
+
+    async start() {
+      device.services = {
+        api: createApiClient({ baseUrl, fetch }),
+        storage: createDeviceStorage(device.backend),
+        savedSession: {
+          load: async () => session,
+          save: async (next) => void (session = next),
+          clear: async () => void (session = null),
+        },
+        pushGateway: createLocalPushGateway(),
+        listenToDevice({ onVisible, onNetworkChange }) {
+          Object.assign(device, { setVisible: onVisible, changeNetwork: onNetworkChange });
+          return () => {};
+        },
+        reportError: (error) => void device.errors.push(error),
+        newId: randomUUID,
+        now: () => Date.now(),
+        firstRetryMs: 5,
+        ...overrides,
+      };
+      device.store = createAppStore(device.services);
+      device.stop = startSync(device.store, device.services);
+      await device.waitFor((state) => state.session.status !== 'loading');
+    },
+
+    async restart() {
+      device.stop();
+      // Lets storage finish what it was asked for, as it would within moments of a tap.
+      await device.services.storage.loadInvite();
+      await device.start();
+    },
+  };
+  await device.start();
+  return device;
+}
