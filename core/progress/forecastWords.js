@@ -1,8 +1,6 @@
 import { longDate, shortDate } from '../dates.js';
 import { plural } from '../text.js';
 import { DAYS_NEEDED, DONE_NEEDED } from './forecast.js';
-import { percentLabel } from './percent.js';
-import { countLabel } from './standingWords.js';
 
 /** "1.5 a day", "3 a week" or "1 every 12 days". Pass Math.ceil for a pace that must be enough. */
 export function paceLabel(perDay, round = Math.round) {
@@ -50,18 +48,3 @@ export function rangeSentence({ forecast, period }) {
   return `Likely between ${from} and ${shortDate(latest.date, period.today)}`;
 }
 
-export const growthSentence = ({ added, percentWithout }) =>
-  `${plural(added, 'to-do')} added in the last 7 days. Without the extra work you would be at ${percentLabel(percentWithout)}.`;
-
-/** What the chart shows, for someone who cannot see it. */
-export function chartInWords(progress) {
-  const { period, team } = progress;
-  return [
-    `Burn-up chart from ${longDate(period.startDate, period.today)} to ${longDate(period.endDate, period.today)}`,
-    `${countLabel(team)} done, with ${period.daysGone} of ${plural(period.days, 'day')} gone`,
-    forecastSentence(progress),
-    rangeSentence(progress),
-  ]
-    .filter(Boolean)
-    .join('. ');
-}

@@ -4,7 +4,7 @@ import fc from 'fast-check';
 import { addDays, HOUR_MS } from '../dates.js';
 import { isMember } from '../roomState.js';
 import { burnUp } from './burnUp.js';
-import { chartInWords } from './forecastWords.js';
+import { chartInWords } from './chartWords.js';
 import { splitEvenly } from './splitEvenly.js';
 import { statusReason } from './standingWords.js';
 import { summaryText } from './summary.js';
