@@ -47,4 +47,3 @@ export function rangeSentence({ forecast, period }) {
   if (!latest) return `Likely ${from} or later`;
   return `Likely between ${from} and ${shortDate(latest.date, period.today)}`;
 }
-

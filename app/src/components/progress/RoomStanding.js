@@ -1,3 +1,34 @@
-export default function RoomStanding() {
-  return null;
+import { StyleSheet, View } from 'react-native';
+import { useSelector } from 'react-redux';
+import { countLabel } from '../../../../core/progress/standingWords.js';
+import { selectProgress } from '../../store/progressSelectors.js';
+import AppText from '../../ui/AppText.js';
+import Badge from '../../ui/Badge.js';
+import ProgressBar from '../../ui/ProgressBar.js';
+import Row from '../../ui/Row.js';
+import { spacing } from '../../ui/theme.js';
+import { roomMark } from './marks.js';
+
+export default function RoomStanding({ roomId }) {
+  const progress = useSelector((state) => selectProgress(state, roomId));
+  if (!progress) return null;
+  const { team } = progress;
+
+  return (
+    <View style={styles.standing}>
+      <Row wrap>
+        <AppText variant="heading">{`${team.percent ?? 0}%`}</AppText>
+        <AppText variant="meta" tone="muted" style={styles.count}>
+          {team.total > 0 && `${countLabel(team)} done`}
+        </AppText>
+        <Badge {...roomMark(progress)} />
+      </Row>
+      <ProgressBar percent={team.percent} />
+    </View>
+  );
 }
+
+const styles = StyleSheet.create({
+  standing: { gap: spacing.sm },
+  count: { flexGrow: 1 },
+});

@@ -1,3 +1,49 @@
+import { useNavigation } from '@react-navigation/native';
+import { StyleSheet } from 'react-native';
+import { useSelector } from 'react-redux';
+import { forecastSentence } from '../../../../core/progress/forecastWords.js';
+import { selectProgress } from '../../store/progressSelectors.js';
+import AppText from '../../ui/AppText.js';
+import Badge from '../../ui/Badge.js';
+import Card from '../../ui/Card.js';
+import { ChevronRightIcon } from '../../ui/icons.js';
+import Row from '../../ui/Row.js';
+import { colors, spacing } from '../../ui/theme.js';
+import Touchable from '../../ui/Touchable.js';
+import { roomMark } from './marks.js';
+import NextStepRow from './NextStepRow.js';
+import WorkAgainstTime from './WorkAgainstTime.js';
+import WrapUpButtons from './WrapUpButtons.js';
+
 export default function TeamProgressCard() {
-  return null;
+  const navigation = useNavigation();
+  const progress = useSelector(selectProgress);
+  if (!progress) return null;
+  const { period, team } = progress;
+
+  return (
+    <Card flush>
+      <Touchable onPress={() => navigation.navigate('Team')} style={styles.standing}>
+        <Row gap={spacing.xs}>
+          <Row spread wrap gap={spacing.xs} style={styles.title}>
+            <AppText variant="heading">Team progress</AppText>
+            <Badge {...roomMark(progress)} />
+          </Row>
+          <ChevronRightIcon size={20} color={colors.outline} />
+        </Row>
+        <WorkAgainstTime progress={progress} />
+        <AppText variant="label">{forecastSentence(progress)}</AppText>
+      </Touchable>
+      {(period.phase === 'ended' || team.status === 'done') && (
+        <WrapUpButtons period={period} style={styles.wrapUp} />
+      )}
+      <NextStepRow progress={progress} />
+    </Card>
+  );
 }
+
+const styles = StyleSheet.create({
+  standing: { gap: spacing.gap, paddingHorizontal: spacing.card, paddingVertical: spacing.md },
+  title: { flex: 1 },
+  wrapUp: { paddingHorizontal: spacing.card, paddingBottom: spacing.md },
+});

@@ -1,0 +1,18 @@
+import ProgressRing from '../../ui/ProgressRing.js';
+import PersonAvatar from '../rooms/PersonAvatar.js';
+import { ringTone } from './marks.js';
+
+/** A line without an id is Unassigned, and gets the avatar that stands for nobody. */
+export default function PersonRing({ line, size, thickness = 4, style }) {
+  return (
+    <ProgressRing
+      percent={line.percent}
+      size={size}
+      thickness={thickness}
+      tone={ringTone(line)}
+      style={style}
+    >
+      <PersonAvatar userId={line.id} size={size - 3 * thickness} />
+    </ProgressRing>
+  );
+}

@@ -1,0 +1,34 @@
+import { useState } from 'react';
+import { StyleSheet } from 'react-native';
+import Button from '../../ui/Button.js';
+import { CalendarPlusIcon, ShareIcon } from '../../ui/icons.js';
+import Row from '../../ui/Row.js';
+import ExtendSheet from './ExtendSheet.js';
+import SummarySheet from './SummarySheet.js';
+
+/** The summary, and once the end date has passed, the offer to extend. */
+export default function WrapUpButtons({ period, style }) {
+  const [sheet, setSheet] = useState(null);
+  const close = () => setSheet(null);
+  const look = { small: true, variant: 'secondary', style: styles.button };
+
+  return (
+    <Row wrap style={style}>
+      <Button {...look} icon={ShareIcon} title="Summary" onPress={() => setSheet('summary')} />
+      {period.phase === 'ended' && (
+        <Button
+          {...look}
+          icon={CalendarPlusIcon}
+          title="Extend"
+          onPress={() => setSheet('extend')}
+        />
+      )}
+      {sheet === 'summary' && <SummarySheet onClose={close} />}
+      {sheet === 'extend' && <ExtendSheet onClose={close} />}
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  button: { flexGrow: 1 },
+});

@@ -1,0 +1,44 @@
+import { timingLabel } from '../../../../core/progress/forecastWords.js';
+import { awayLabel, statusLabel } from '../../../../core/progress/standingWords.js';
+import {
+  CheckCheckIcon,
+  CheckIcon,
+  CircleDashedIcon,
+  ClockIcon,
+  LifeBuoyIcon,
+  MoonIcon,
+  PlaneIcon,
+} from '../../ui/icons.js';
+
+// A mark is a Badge's props. Each has words and an icon of its own, so none rests on colour.
+const STATUS_LOOKS = {
+  nothing: { tone: 'neutral', icon: CircleDashedIcon },
+  done: { tone: 'success', icon: CheckCheckIcon },
+  onTrack: { tone: 'brand', icon: CheckIcon },
+  behind: { tone: 'warning', icon: ClockIcon },
+};
+
+export const statusMark = (line) => ({ title: statusLabel(line), ...STATUS_LOOKS[line.status] });
+
+export const ringTone = ({ status }) => STATUS_LOOKS[status].tone;
+
+/** What a person's status leaves unsaid. */
+export function presenceMarks(line, today) {
+  return [
+    line.needsHelp > 0 && { title: 'Needs help', tone: 'danger', icon: LifeBuoyIcon },
+    line.quiet && { title: 'Quiet', tone: 'info', icon: MoonIcon },
+    line.away && { title: awayLabel(line, today), tone: 'neutral', icon: PlaneIcon },
+  ].filter(Boolean);
+}
+
+export const marksOf = (line, today) => [statusMark(line), ...presenceMarks(line, today)];
+
+/** The room's standing: by its forecast once it has one, and until then by what was expected. */
+export function roomMark({ forecast, team }) {
+  if (forecast.kind === 'empty') return { ...STATUS_LOOKS.nothing, title: 'No to-dos yet' };
+  if (forecast.kind === 'stalled') return { ...STATUS_LOOKS.behind, title: 'Slowed down' };
+  if (forecast.kind !== 'dated') return statusMark(team);
+  const { daysLate } = forecast.finish;
+  const title = daysLate === 0 ? 'On time' : timingLabel(forecast.finish);
+  return { ...STATUS_LOOKS[daysLate > 0 ? 'behind' : 'onTrack'], title };
+}
