@@ -2,16 +2,27 @@ import { fileURLToPath } from 'node:url';
 import autoload from '@fastify/autoload';
 import compress from '@fastify/compress';
 import Fastify from 'fastify';
+import { createAi } from './ai/createAi.js';
 import { requireSignIn } from './auth/requireSignIn.js';
 import { openDatabase } from './db/openDatabase.js';
 import { createStreams } from './feed/streams.js';
 import { answerErrors } from './http/errors.js';
+import { limitRates } from './http/rateLimits.js';
 import { readRequests } from './http/requests.js';
+import { sendSecurityHeaders } from './http/securityHeaders.js';
 import { createRoomStore } from './rooms/roomStore.js';
+
+// For receiving a request, a photo on a slow connection included. Streams are not cut by it.
+const REQUEST_TIMEOUT_MS = 120_000;
 
 /** The whole server, not yet listening. Each area's routes.js is found by its name. */
 export async function buildServer(settings, { clock = { now: () => Date.now() } } = {}) {
-  const app = Fastify({ logger: { level: 'warn' }, forceCloseConnections: 'idle' });
+  const app = Fastify({
+    logger: { level: 'warn' },
+    forceCloseConnections: 'idle',
+    trustProxy: settings.trustedProxies.length > 0 && settings.trustedProxies,
+    requestTimeout: REQUEST_TIMEOUT_MS,
+  });
   const now = () => new Date(clock.now()).toISOString();
   const streams = createStreams();
   const database = await openDatabase(settings, { now, streams, log: app.log });
@@ -21,12 +32,18 @@ export async function buildServer(settings, { clock = { now: () => Date.now() } 
   app.decorate('database', database);
   app.decorate('streams', streams);
   app.decorate('rooms', createRoomStore(database));
+  app.decorate('ai', createAi({ settings, log: console }));
+  app.decorate('routeTable', []);
+  app.addHook('onRoute', (route) => app.routeTable.push(route));
   app.addHook('preClose', async () => streams.closeAll());
+  app.addHook('preClose', async () => app.ai.close());
   app.addHook('onClose', () => database.close());
 
+  await sendSecurityHeaders(app);
   answerErrors(app);
   readRequests(app);
   requireSignIn(app);
+  if (settings.rateLimits) limitRates(app);
   await app.register(compress, { globalDecompression: false, encodings: ['gzip'] });
   await app.register(autoload, {
     dir: fileURLToPath(new URL('.', import.meta.url)),

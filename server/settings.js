@@ -32,6 +32,7 @@ export function readSettings(environment) {
     modelsDir: resolve(get('MODELS_DIR') ?? join(userFolders.cache, 'models')),
     linkPreviewAllow: readList(get('LINK_PREVIEW_ALLOW')),
     rateLimits: get('RATE_LIMITS')?.toLowerCase() !== 'off',
+    trustedProxies: readList(get('TRUSTED_PROXIES')),
     appleBundleIds: readList(
       get('APPLE_BUNDLE_IDS') ?? 'app.goalrooms app.goalrooms.preview app.goalrooms.dev',
     ),

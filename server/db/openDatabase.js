@@ -3,8 +3,9 @@ import { join } from 'node:path';
 import { migrate } from './migrate.js';
 import { openSqlite } from './sqlite.js';
 
-async function openEngine({ dataDir, inMemory }, services) {
+async function openEngine({ dataDir, databaseUrl, inMemory }, services) {
   await mkdir(dataDir, { recursive: true, mode: 0o700 });
+  if (databaseUrl) return (await import('./postgres.js')).openPostgres(databaseUrl, services);
   return openSqlite(inMemory ? ':memory:' : join(dataDir, 'goalrooms.sqlite'), services);
 }
 

@@ -1,4 +1,7 @@
+import { Refusal } from '../../core/refusal.js';
 import { eventFrame, openEventStream } from '../http/eventStream.js';
+
+export const STREAMS_PER_USER = 40;
 
 export const roomChannel = (roomId) => `room/${roomId}`;
 export const userChannel = (userId) => `user/${userId}`;
@@ -20,6 +23,9 @@ export function createStreams() {
 
   function open(channel, request, reply) {
     const { user, sessionId } = request;
+    if (byUser.get(user.id)?.size >= STREAMS_PER_USER) {
+      throw new Refusal(429, 'too_often', 'This account is open in too many places at once.');
+    }
     const listener = { channel, sessionId };
     listener.stream = openEventStream(reply, () => {
       removeFrom(byChannel, channel, listener);

@@ -5,6 +5,7 @@ import { buildServer } from '../buildServer.js';
 import { readSettings } from '../settings.js';
 import { apiClient } from './apiClient.js';
 import { signUp } from './people.js';
+import { createTestDatabase } from './testDatabase.js';
 
 /** Follows real time until it is set; a set clock stands still. */
 function createClock() {
@@ -28,7 +29,12 @@ function createClock() {
  */
 export async function startTestServer(environment = {}, overrides = {}) {
   const DATA_DIR = await mkdtemp(join(tmpdir(), 'goalrooms-test-'));
-  const defaults = { DATA_DIR, RATE_LIMITS: 'off', AI_MODEL: environment.AI_URL ? 'test' : 'off' };
+  const defaults = {
+    DATA_DIR,
+    DATABASE_URL: 'DATABASE_URL' in environment ? undefined : await createTestDatabase(),
+    RATE_LIMITS: 'off',
+    AI_MODEL: environment.AI_URL ? 'test' : 'off',
+  };
   const settings = { ...readSettings({ ...defaults, ...environment }), ...overrides };
   const clock = createClock();
   let port = 0;

@@ -1,0 +1,34 @@
+import { Kysely, PostgresDialect } from 'kysely';
+import pg from 'pg';
+import { receiveMessages, sendMessages } from './postgresRelay.js';
+
+const POOL_SIZE = 16;
+const CONNECT_TIMEOUT_MS = 10_000;
+const UNIQUE_VIOLATION = '23505';
+
+export async function openPostgres(connectionString, services) {
+  const connection = { connectionString, connectionTimeoutMillis: CONNECT_TIMEOUT_MS };
+  const stopReceiving = await receiveMessages(connection, services);
+
+  const pool = new pg.Pool({ ...connection, max: POOL_SIZE });
+  // A broken connection fails its next query and is replaced; unheard, it would end the process.
+  const ignore = () => {};
+  pool.on('error', ignore);
+  pool.on('connect', (client) => client.on('error', ignore));
+  const db = new Kysely({ dialect: new PostgresDialect({ pool }) });
+
+  return {
+    db,
+    commit: (work, messages) =>
+      db.transaction().execute(async (transaction) => {
+        const result = await work(transaction);
+        if (messages.length > 0) await sendMessages(transaction, messages);
+        return result;
+      }),
+    snapshot: (work) => db.transaction().setIsolationLevel('repeatable read').execute(work),
+    // Unlike FOR UPDATE, this lets other transactions add rows that refer to the locked one.
+    locking: (query) => query.forNoKeyUpdate(),
+    isDuplicate: (error) => error.code === UNIQUE_VIOLATION,
+    close: () => Promise.all([stopReceiving(), db.destroy()]),
+  };
+}

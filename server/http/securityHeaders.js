@@ -1,0 +1,24 @@
+import helmet from '@fastify/helmet';
+
+export function sendSecurityHeaders(app) {
+  return app.register(helmet, {
+    // Promising HTTPS would lock browsers out of a server that has none.
+    strictTransportSecurity: Boolean(app.settings.publicUrl?.startsWith('https:')) && {
+      includeSubDomains: false,
+    },
+    contentSecurityPolicy: {
+      useDefaults: false,
+      directives: {
+        defaultSrc: ["'self'"],
+        // react-native-web writes its styles at run time.
+        styleSrc: ["'self'", "'unsafe-inline'"],
+        imgSrc: ["'self'", 'blob:', 'data:'],
+        connectSrc: ["'self'", 'blob:', 'data:'],
+        baseUri: ["'none'"],
+        formAction: ["'self'"],
+        frameAncestors: ["'none'"],
+        objectSrc: ["'none'"],
+      },
+    },
+  });
+}
