@@ -1,5 +1,5 @@
 import { AiUnavailableError } from './AiUnavailableError.js';
-import { ENGLISH } from './language.js';
+import { mayBeEnglish } from './language.js';
 import { readPage, writeLinkSummary } from './linkSummary.js';
 import { isEnglishOnly } from './models/catalogue.js';
 import { supplyEmbedded, supplyRemote } from './modelSupply.js';
@@ -39,7 +39,7 @@ export function createAi({ settings, log }) {
   function engineFor(language) {
     const { state, engine, model } = current;
     if (!engine) throw new AiUnavailableError(state === 'unavailable' ? 'failed' : state);
-    if (language !== ENGLISH && isEnglishOnly(model)) throw new AiUnavailableError('language');
+    if (!mayBeEnglish(language) && isEnglishOnly(model)) throw new AiUnavailableError('language');
     return engine;
   }
 
@@ -64,9 +64,10 @@ export function createAi({ settings, log }) {
       if (current.state === 'ready') setImmediate(listener);
     },
     /** Takes a brief from plans/brief.js. A refusal that needs no model is thrown at once. */
-    suggestTodos(brief, { signal, onWaiting, onTodo, seed } = {}) {
+    suggestTodos(brief, { signal, onWaiting, onTodo } = {}) {
       const engine = engineFor(brief.language);
-      const job = (turn) => writePlan(engine, brief, { signal: turn, onTodo, seed });
+      const englishOnly = isEnglishOnly(current.model);
+      const job = (turn) => writePlan(engine, brief, { signal: turn, onTodo, englishOnly });
       return queue.forPerson(job, { signal, onWaiting }).catch(asUnavailable(signal));
     },
     async summariseLink(link, { signal } = {}) {

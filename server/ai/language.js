@@ -1,60 +1,66 @@
-import { francAll } from 'franc-min';
-import { FUNCTION_WORDS, stemOf, wordSet, wordsOf } from '../../core/suggestions/words.js';
+import { franc } from 'franc-min';
+import { stemOf, termsOf, wordSet, wordsOf } from '../../core/suggestions/words.js';
 import { WORKED_PLANS } from './plans/workedPlans.js';
 
 export const ENGLISH = { name: 'English' };
+/** Latin letters, but not English. */
+export const FOREIGN = {};
+/** A few words in Latin letters that could be either, such as "Marathon laufen". */
+export const UNSURE = {};
 
 // Japanese comes before Chinese, since it uses Han letters too.
 const SCRIPTS = [
   { name: 'Korean', letters: /\p{sc=Hangul}/u },
   { name: 'Japanese', letters: /[\p{sc=Hiragana}\p{sc=Katakana}\p{sc=Han}]/u, sign: /[ぁ-ヺ]/ },
   { name: 'Chinese', letters: /\p{sc=Han}/u },
-  { letters: /(?!\p{sc=Latin})\p{L}/u },
+  { letters: /(?![\p{sc=Latin}\p{sc=Common}])\p{L}/u },
 ];
 
-const LATIN_LANGUAGES = 'eng spa por fra deu ita nld swe pol ces ron tur vie ind tgl'.split(' ');
-const FOREIGN_FUNCTION_WORDS = wordSet(`
-  al au aux avec bestehen che com con da dan dans das de del della dem den der des di die do du e
-  een ein eine einen el em en es et ett för für gli het il im la las le les los mit na nel nos
-  nossa nosso notre nuestra nuestro o och onze os ou para per por pour que sur um uma un una und
-  une unser unsere unseren untuk van voor w y yang zu zum zur`);
-const ENGLISH_STEMS = new Set(
-  [...FUNCTION_WORDS, ...WORKED_PLANS.flatMap(({ text }) => wordsOf(text))].map(stemOf),
+// franc is reliable on a paragraph, and no better than a guess on a goal.
+const WORDS_FOR_FRANC = 40;
+
+const ENGLISH_MARKERS = wordSet('about and by each every for from into my of our the to we with');
+const FOREIGN_MARKERS = wordSet(`
+  al au aux avec che com con da dan dans das de del della dem den der des di die du een ein eine
+  einen el em en es et ett gli het il im la las le les los mit na nel nos nossa nosso notre nuestra
+  nuestro och onze os ou para por pour que sur um uma un una und une unser unsere unseren untuk voor
+  y yang zu zum zur`);
+const ACCENTED = /(?![a-z])\p{sc=Latin}/u;
+// Such as "Rio de Janeiro" or "Les Misérables", after the first word.
+const NAME = /\s\p{Lu}\S*(?: \p{Ll}{2,3}(?= \p{Lu}))?/gu;
+const ENGLISH_TERMS = new Set(WORKED_PLANS.flatMap(({ text }) => termsOf(text)));
+const ENGLISH_VERBS = new Set(
+  WORKED_PLANS.flatMap(({ goal, stages }) => [goal, ...stages.flatMap(({ todos }) => todos)])
+    .map((title) => stemOf(wordsOf(title)[0]))
+    .filter((verb) => /^[a-z]+$/.test(verb)),
 );
-// How close to franc's best guess English must come. It is a poor judge of a few words.
-const PLAUSIBLY_ENGLISH = 0.7;
 
-function otherScript(text, words) {
-  const script = SCRIPTS.find(({ letters, sign = letters }) => sign.test(text));
-  if (!script) return null;
-  const inScript = words.filter((word) => script.letters.test(word));
-  const english = words.filter((word) => ENGLISH_STEMS.has(stemOf(word)) && /^[a-z]+$/.test(word));
-  // "Learn 한글 in a month" is English, and "AWS Solutions Architect 합격" is Korean.
-  return english.length > 2 * inScript.length ? null : script;
-}
-
-function readsAsEnglish(text, words) {
-  const isForeign = (word) => FOREIGN_FUNCTION_WORDS.has(word) && word !== 'do';
-  const foreign = words.filter((word) => isForeign(word) || /[^a-z\d]/.test(word)).length;
-  const english = words.filter((word) => !isForeign(word) && ENGLISH_STEMS.has(stemOf(word)));
-  const surelyEnglish = english.filter((word) => word.length > 2).length;
-  if (foreign > 0) return surelyEnglish >= foreign && english.length * 3 >= words.length;
-  if (surelyEnglish * 3 >= words.length) return true;
-  const scores = new Map(francAll(text, { only: LATIN_LANGUAGES, minLength: 12 }));
-  return (scores.get('eng') ?? 1) >= PLAUSIBLY_ENGLISH;
-}
-
-/** ENGLISH, a script with its `letters`, or {} for another language in Latin letters. */
+/** ENGLISH, FOREIGN, UNSURE, or a script with its `letters` and perhaps a language's `name`. */
 export function languageOf(text) {
   const words = wordsOf(text).filter((word) => /\p{L}/u.test(word));
-  return otherScript(text, words) ?? (readsAsEnglish(text, words) ? ENGLISH : {});
+  const count = (test) => words.filter(test).length;
+  const opensWithVerb = ENGLISH_VERBS.has(stemOf(words[0] ?? ''));
+  const english = count((word) => ENGLISH_MARKERS.has(word)) + (opensWithVerb ? 1 : 0);
+
+  const script = SCRIPTS.find(({ letters, sign = letters }) => sign.test(text));
+  // "Learn 한글 in a month" is English, and "AWS Solutions Architect 합격" is Korean.
+  if (script && count((word) => script.letters.test(word)) > english) return script;
+
+  const isForeign = (word) => FOREIGN_MARKERS.has(word) || ACCENTED.test(word);
+  const foreign = wordsOf(opensWithVerb ? text.replace(NAME, '') : text).filter(isForeign).length;
+  const isFamiliar = () => termsOf(words.join(' ')).every((term) => ENGLISH_TERMS.has(term));
+  if (english > foreign || (foreign === 0 && isFamiliar())) return ENGLISH;
+  if (words.length >= WORDS_FOR_FRANC) return franc(text) === 'eng' ? ENGLISH : FOREIGN;
+  return foreign >= 2 && english === 0 ? FOREIGN : UNSURE;
 }
+
+export const mayBeEnglish = (language) => language === ENGLISH || language === UNSURE;
 
 /** Whether a line that the model wrote can pass for `language`. It errs towards yes. */
 export function isWrittenIn(language, text) {
   if (language.letters) return language.letters.test(text);
   const found = languageOf(text);
-  if (language === ENGLISH) return !found.letters;
-  const isPlainlyEnglish = found === ENGLISH && /\b(the|and|with|our)\b/i.test(text);
-  return !found.letters && !isPlainlyEnglish;
+  if (found.letters) return false;
+
+  return mayBeEnglish(language) || found !== ENGLISH;
 }

@@ -19,13 +19,16 @@ function render(stages, endsWithGoal) {
     .join('\n');
 }
 
+export const lineMessages = (prompt) =>
+  toMessages(prompt, (stages) => render(stages, prompt.endsWithGoal));
+
 /**
  * Holds the reply to its outline by writing the labels itself. The model writes one line after each,
  * and a line that the draft refuses is drawn again with a different first word.
  */
 export async function writeByLine(engine, { prompt, draft, sampling, signal }) {
   const { outline, endsWithGoal } = prompt;
-  const messages = toMessages(prompt, (stages) => render(stages, endsWithGoal));
+  const messages = lineMessages(prompt);
   let reply = '';
   let seed = sampling.seed;
 

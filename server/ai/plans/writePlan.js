@@ -1,22 +1,43 @@
 import { randomInt } from 'node:crypto';
 import { AiUnavailableError } from '../AiUnavailableError.js';
+import { UNSURE } from '../language.js';
 import { createDraft } from './planDraft.js';
 import { buildPrompt } from './prompts.js';
 import { readSteer } from './steer.js';
 import { writeAsJson } from './writeAsJson.js';
-import { writeByLine } from './writeByLine.js';
+import { lineMessages, writeByLine } from './writeByLine.js';
 
 const FEWEST_IN_A_PLAN = 5;
 const TEMPERATURE = { plan: 0.2, more: 0.5 };
 
+/**
+ * A model that writes only English still knows other languages when it sees them. The question
+ * follows the plan's own examples, so that they stay in its cache.
+ */
+async function requireEnglish(engine, prompt, goal, signal) {
+  const ask = `Which language is this written in?\n"${goal}"`;
+  const messages = lineMessages({ ...prompt, ask });
+  const request = { messages, begun: 'It is written in', temperature: 0, maxTokens: 2 };
+  const { text } = await engine.write(request, { signal });
+  if (/^ (?!English)[A-Z]/.test(text)) throw new AiUnavailableError('language');
+}
+
 /** The model's checked and dated to-dos for a brief; `onTodo` hears of each as it is written. */
-export async function writePlan(engine, brief, { signal, onTodo, seed = randomInt(2 ** 30) }) {
+export async function writePlan(engine, brief, { signal, onTodo, englishOnly }) {
   const wishes = readSteer(brief.steer);
   const prompt = buildPrompt(brief, wishes);
+  if (englishOnly && brief.language === UNSURE && engine.continuesReplies) {
+    await requireEnglish(engine, prompt, brief.goal, signal);
+  }
   const draft = createDraft({ brief, prompt, wishes, onTodo });
   const write = engine.continuesReplies ? writeByLine : writeAsJson;
   const temperature = prompt.endsWithGoal ? TEMPERATURE.plan : TEMPERATURE.more;
-  await write(engine, { prompt, draft, signal, sampling: { temperature, seed } });
+  await write(engine, {
+    prompt,
+    draft,
+    signal,
+    sampling: { temperature, seed: randomInt(2 ** 30) },
+  });
 
   const { todos, faults } = draft;
   const count = (kind) => faults.filter((fault) => fault === kind).length;
