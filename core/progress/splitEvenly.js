@@ -17,9 +17,6 @@ function evenLevel(hands, count) {
   }
 }
 
-export const unassignedOpen = (state) =>
-  state.todos.filter((todo) => !todo.assigneeId && !isDone(todo));
-
 /**
  * Deals `items` (anything with an optional `dueDate`, saved or not) among the room's members, and
  * returns a member's id for each, in the same order. Open loads end as level as they can, each item
@@ -57,4 +54,10 @@ export function splitEvenly(state, items) {
     assigneeIds[index] = hand.member.id;
   }
   return assigneeIds;
+}
+
+/** Who would get each of the room's unassigned open to-dos: [{ todo, to }], soonest due first. */
+export function splitPreview(state) {
+  const todos = state.todos.filter((todo) => !todo.assigneeId && !isDone(todo)).sort(byDueDate);
+  return splitEvenly(state, todos).map((to, index) => ({ todo: todos[index], to }));
 }

@@ -1,3 +1,4 @@
+import { timeAgo } from '../dateLabels.js';
 import { shortDate } from '../dates.js';
 import { plural } from '../text.js';
 
@@ -9,6 +10,21 @@ export const statusLabel = ({ status, behindBy }) =>
 export const countLabel = ({ done, total }) => `${done} of ${total}`;
 
 export const awayLabel = ({ awayUntil }, today) => `Away until ${shortDate(awayUntil, today)}`;
+
+export const activeLabel = ({ lastActiveAt }, now) => `Active ${timeAgo(lastActiveAt, now)}`;
+
+/** How many could use a hand: "2 behind · 1 quiet". Empty when nobody could. */
+export function attentionLabel(members) {
+  const counts = {
+    behind: members.filter(({ status }) => status === 'behind').length,
+    quiet: members.filter(({ quiet }) => quiet).length,
+    'asking for help': members.filter(({ needsHelp }) => needsHelp > 0).length,
+  };
+  return Object.entries(counts)
+    .filter(([, count]) => count > 0)
+    .map(([what, count]) => `${count} ${what}`)
+    .join(' · ');
+}
 
 /** Why a quiet member might welcome a nudge: "No activity for 4 days, 2 overdue". */
 export function quietReason({ quietDays, overdue }) {

@@ -8,6 +8,7 @@ import {
   LifeBuoyIcon,
   MoonIcon,
   PlaneIcon,
+  TrendingUpIcon,
 } from '../../ui/icons.js';
 
 // A mark is a Badge's props. Each has words and an icon of its own, so none rests on colour.
@@ -18,6 +19,8 @@ const STATUS_LOOKS = {
   behind: { tone: 'warning', icon: ClockIcon },
 };
 
+export const HELP_MARK = { title: 'Needs help', tone: 'danger', icon: LifeBuoyIcon };
+
 export const statusMark = (line) => ({ title: statusLabel(line), ...STATUS_LOOKS[line.status] });
 
 export const ringTone = ({ status }) => STATUS_LOOKS[status].tone;
@@ -25,13 +28,20 @@ export const ringTone = ({ status }) => STATUS_LOOKS[status].tone;
 /** What a person's status leaves unsaid. */
 export function presenceMarks(line, today) {
   return [
-    line.needsHelp > 0 && { title: 'Needs help', tone: 'danger', icon: LifeBuoyIcon },
+    line.needsHelp > 0 && HELP_MARK,
     line.quiet && { title: 'Quiet', tone: 'info', icon: MoonIcon },
     line.away && { title: awayLabel(line, today), tone: 'neutral', icon: PlaneIcon },
   ].filter(Boolean);
 }
 
-export const marksOf = (line, today) => [statusMark(line), ...presenceMarks(line, today)];
+export function marksOf(line, today) {
+  const ahead = line.status === 'onTrack' && line.aheadBy > 0;
+  return [
+    statusMark(line),
+    ...(ahead ? [{ title: `${line.aheadBy} ahead`, tone: 'success', icon: TrendingUpIcon }] : []),
+    ...presenceMarks(line, today),
+  ];
+}
 
 /** The room's standing: by its forecast once it has one, and until then by what was expected. */
 export function roomMark({ forecast, team }) {

@@ -1,0 +1,14 @@
+import Card from '../../ui/Card.js';
+import PersonRow from './PersonRow.js';
+
+/** In joining order, which never changes: this is not a leaderboard. */
+export default function PeopleCard({ progress: { members, unassigned, period } }) {
+  return (
+    <Card flush>
+      {members.map((member, index) => (
+        <PersonRow key={member.id} line={member} today={period.today} divider={index > 0} />
+      ))}
+      {unassigned.total > 0 && <PersonRow line={unassigned} today={period.today} divider />}
+    </Card>
+  );
+}

@@ -1,0 +1,59 @@
+import { StyleSheet, View } from 'react-native';
+import { useSelector } from 'react-redux';
+import { percentLabel } from '../../../../core/progress/percent.js';
+import {
+  activeLabel,
+  countLabel,
+  quietReason,
+  statusReason,
+} from '../../../../core/progress/standingWords.js';
+import { selectNow } from '../../store/deviceSlice.js';
+import { selectUserId } from '../../store/sessionSlice.js';
+import AppText from '../../ui/AppText.js';
+import Card from '../../ui/Card.js';
+import Row from '../../ui/Row.js';
+import { spacing } from '../../ui/theme.js';
+import AwayControl from '../nudges/AwayControl.js';
+import NudgeButton from '../nudges/NudgeButton.js';
+import MarkBadges from './MarkBadges.js';
+import PersonRing from './PersonRing.js';
+import { UNASSIGNED_NAME } from './unassigned.js';
+
+export default function PersonCard({ line, period }) {
+  const now = useSelector(selectNow);
+  const isMe = useSelector((state) => selectUserId(state) === line.id);
+  const silence = line.quiet ? ` ${quietReason({ quietDays: line.quietDays })}.` : '';
+
+  return (
+    <Card style={styles.card}>
+      <Row gap={spacing.card}>
+        <PersonRing line={line} size={92} thickness={7} />
+        <View style={styles.words}>
+          <AppText variant="cardTitle" heading={2}>
+            {line.displayName ?? UNASSIGNED_NAME}
+          </AppText>
+          <Row wrap style={styles.rate}>
+            <AppText variant="figure">{percentLabel(line.percent)}</AppText>
+            {line.total > 0 && (
+              <AppText variant="label" tone="muted">{`${countLabel(line)} done`}</AppText>
+            )}
+          </Row>
+          {line.id && (
+            <AppText variant="meta" tone="muted">
+              {activeLabel(line, now)}
+            </AppText>
+          )}
+        </View>
+      </Row>
+      <MarkBadges line={line} today={period.today} />
+      <AppText variant="label">{statusReason(line, period) + silence}</AppText>
+      {line.id && (isMe ? <AwayControl /> : <NudgeButton toId={line.id} />)}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { gap: spacing.md },
+  words: { flex: 1 },
+  rate: { alignItems: 'baseline', rowGap: 0 },
+});

@@ -1,0 +1,53 @@
+import { useMemo, useState } from 'react';
+import { useSelector } from 'react-redux';
+import { activityByDay, workOf } from '../../../../core/progress/personWork.js';
+import { selectProgress, selectRoomTodos } from '../../store/progressSelectors.js';
+import EmptyState from '../../ui/EmptyState.js';
+import { DoorOpenIcon } from '../../ui/icons.js';
+import Screen from '../../ui/Screen.js';
+import ActivityCard from './ActivityCard.js';
+import PersonCard from './PersonCard.js';
+import { UNASSIGNED } from './unassigned.js';
+import WorkActions from './WorkActions.js';
+import WorkList from './WorkList.js';
+
+function PersonPage({ line, period }) {
+  const todos = useSelector(selectRoomTodos);
+  const [chosenId, setChosenId] = useState(null);
+  const { id = null } = line;
+  const { today } = period;
+  const work = useMemo(() => workOf(todos, id, today), [todos, id, today]);
+  const activity = useMemo(() => id && activityByDay(todos, id, today), [todos, id, today]);
+  const listProps = { today, onMore: setChosenId };
+
+  return (
+    <Screen>
+      <PersonCard line={line} period={period} />
+      <WorkList title="Overdue" urgent todos={work.overdue} {...listProps} />
+      <WorkList title="Upcoming" todos={work.upcoming} {...listProps} />
+      {activity && <ActivityCard days={activity} />}
+      <WorkList title="Done" todos={work.done} {...listProps} />
+      {chosenId && (
+        <WorkActions key={chosenId} todoId={chosenId} onClose={() => setChosenId(null)} />
+      )}
+    </Screen>
+  );
+}
+
+export default function PersonScreen({ route }) {
+  const progress = useSelector(selectProgress);
+  if (!progress) return null;
+  const { userId } = route.params;
+  const line =
+    userId === UNASSIGNED ? progress.unassigned : progress.members.find(({ id }) => id === userId);
+  if (line) return <PersonPage line={line} period={progress.period} />;
+  return (
+    <Screen>
+      <EmptyState
+        icon={DoorOpenIcon}
+        title="Not in this room"
+        text="When someone leaves, their to-dos move to Unassigned in Team progress."
+      />
+    </Screen>
+  );
+}
