@@ -11,7 +11,7 @@ function evenLevel(hands, count) {
   let spare = count;
   for (;;) {
     const step = hands.filter(({ load }) => load <= level).length;
-    if (step > spare) return { level, spare };
+    if (step > spare) return { level, leftOver: spare };
     spare -= step;
     level += 1;
   }
@@ -32,7 +32,8 @@ export function splitEvenly(state, items) {
     .map(({ dueDate, assigneeId }) => ({ dueDate, holder: handOf.get(assigneeId) }));
   for (const { holder } of held) holder.load += 1;
 
-  let { level, spare } = evenLevel(hands, items.length);
+  const { level, leftOver } = evenLevel(hands, items.length);
+  let spare = leftOver;
   const hasRoom = ({ load }) => load < level || (load === level && spare > 0);
   function takerOf(dueDate) {
     const present = hands.filter(({ member }) => !isAwayOn(member, dueDate ?? state.room.endDate));
