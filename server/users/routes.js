@@ -1,7 +1,10 @@
+import { mediaUrl } from '../../core/media.js';
 import { byId } from '../../core/roomState.js';
 import { profileSchema } from '../../core/schemas/account.js';
+import { requireOwnUpload } from '../media/access.js';
 import { allRoomIds } from '../rooms/queries.js';
 import { writeHandler } from '../writes/writeHandler.js';
+import { deleteUser } from './deleteUser.js';
 import { lockUser, userView } from './queries.js';
 
 export default async function userRoutes(app) {
@@ -20,12 +23,25 @@ export default async function userRoutes(app) {
     { schema: { body: profileSchema.partial() } },
     writeHandler(app, async (tx, { user: { id }, body }) => {
       const user = await lockUser(tx, id);
-      const { displayName = user.displayName } = body;
+      const { displayName = user.displayName, avatarKey } = body;
+      const avatarUrl = avatarKey === undefined ? user.avatarUrl : mediaUrl(avatarKey);
       const notifyPrefs = JSON.stringify({ ...user.notifyPrefs, ...body.notifyPrefs });
-      const update = tx.db.updateTable('users').set({ displayName, notifyPrefs });
+      const update = tx.db.updateTable('users').set({ displayName, avatarUrl, notifyPrefs });
       await update.where('id', '=', id).execute();
-      if (displayName !== user.displayName) await showProfileInRooms(tx, id, { displayName });
+      if (displayName !== user.displayName || avatarUrl !== user.avatarUrl) {
+        await showProfileInRooms(tx, id, { displayName, avatarUrl });
+      }
+      // Last, because every transaction locks rooms before images.
+      if (avatarKey) await requireOwnUpload(tx, avatarKey, id, 'avatarKey');
       return { body: await userView(tx.db, id) };
+    }),
+  );
+
+  app.delete(
+    '/me',
+    writeHandler(app, async (tx, { user }) => {
+      await deleteUser(app, tx, user.id);
+      return { status: 204 };
     }),
   );
 }
