@@ -8,7 +8,7 @@ import { useMediaSource } from '../photos/useMediaSource.js';
 function PersonAvatar({ userId, size, label }) {
   const name = useSelector((state) => selectRecord(state, 'people', userId)?.displayName);
   const avatarUrl = useSelector((state) => selectRecord(state, 'people', userId)?.avatarUrl);
-  const imageSource = useMediaSource(avatarUrl);
+  const imageSource = useMediaSource(avatarUrl, 'thumbnail');
   return <Avatar id={userId} name={name} imageSource={imageSource} size={size} label={label} />;
 }
 
