@@ -26,7 +26,9 @@ function isValid(todos, { startDate, endDate }) {
 export function scorePlan({ goal, language, specifics, steps }, todos, period) {
   const titles = todos.map(({ title }) => title);
   const isMatched = (pattern) => titles.some((title) => new RegExp(pattern, 'i').test(title));
-  const [[foundLanguage]] = francAll(titles.join('. '), { only: Object.values(FRANC_CODES) });
+  // Given every language to choose from, franc takes some terse English for French.
+  const only = [FRANC_CODES[language], 'eng', 'kor', 'cmn'];
+  const [[foundLanguage]] = francAll(titles.join('. '), { only });
   const shown = closestPlan(goal)?.stages.flatMap((stage) => stage.todos) ?? [];
   return {
     valid: isValid(todos, period),

@@ -3,7 +3,7 @@ import { TEXT_LIMITS } from '../limits.js';
 import { cleanLine, comparable, fitsIn } from '../text.js';
 import { termsOf } from './words.js';
 
-const LIST_MARK = /^(?:[-*•#]+\s*|\d+[.)]\s+|\[[ x]?\]\s*)+/i;
+const LIST_MARK = /^(?:[-*•#]+\s*|\d+[.)]\s+|\[[ x]?\]\s*|finally,\s*)+/i;
 const NOT_PROSE = /https?:|www\.|<\/?[a-z|]|[{}\ufffd]|\[.*\]/i;
 
 export function capitalise(text) {

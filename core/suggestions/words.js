@@ -38,13 +38,18 @@ export function termsOf(text) {
     .flatMap((word) => (UNSPACED.test(word) ? letterPairs(word) : stemOf(word)));
 }
 
+// One of these is enough to make other work of it: a practice exam is not the exam.
+const MARKS_ANOTHER_ROUND =
+  /^(practi[cs]|mock|trial|test|rehears.*|dress|first|second|third|last|final|\d.*)$/;
+
 /** Whether two titles ask for the same work: nearly all of their terms are shared. */
 export function saysTheSame(first, second) {
   if (comparable(first) === comparable(second)) return true;
   const [fewer, more] = [first, second]
     .map((text) => new Set(termsOf(text)))
     .sort((a, b) => a.size - b.size);
-  const shared = [...fewer].filter((term) => more.has(term)).length;
-  if (shared === fewer.size && shared >= 2 && more.size - shared <= 1) return true;
-  return shared / (fewer.size + more.size - shared) >= 0.75;
+  const unshared = [...more].filter((term) => !fewer.has(term));
+  if (unshared.some((term) => MARKS_ANOTHER_ROUND.test(term))) return false;
+  const shared = more.size - unshared.length;
+  return shared / (fewer.size + unshared.length) >= 2 / 3;
 }

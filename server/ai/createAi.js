@@ -38,7 +38,7 @@ export function createAi({ settings, log }) {
 
   function engineFor(language) {
     const { state, engine, model } = current;
-    if (!engine) throw new AiUnavailableError(state === 'unavailable' ? 'failed' : state);
+    if (!engine) throw new AiUnavailableError(state === 'unavailable' ? 'missing' : state);
     if (!mayBeEnglish(language) && isEnglishOnly(model)) throw new AiUnavailableError('language');
     return engine;
   }

@@ -42,7 +42,7 @@ function startChild(program, { onProgress, log }) {
     }
   }
 
-  return { call, stop, exited, pid: child.pid };
+  return { call, stop, exited };
 }
 
 /**
@@ -77,7 +77,6 @@ export function createEmbeddedEngine({
   return {
     continuesReplies: true,
     load,
-    processId: () => child.pid,
     async write(request, { signal }) {
       await load();
       return child.call('write', request, signal, stuckAfterMs);

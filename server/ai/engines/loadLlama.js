@@ -7,7 +7,7 @@ import {
 } from 'node-llama-cpp';
 import { watchFreeCores } from './watchFreeCores.js';
 
-const CONTEXT_TOKENS = 2048;
+const CONTEXT_TOKENS = 1536;
 // A prompt is read in pieces, so that a cancellation is noticed within one of them.
 const READ_TOKENS = 48;
 // Memory bandwidth, not arithmetic, is the limit beyond this.
@@ -31,18 +31,21 @@ export async function loadLlama(modelPath, { maxThreads = MOST_USEFUL_THREADS, o
   llama.maxThreads = threads;
   const context = await model.createContext({
     contextSize: CONTEXT_TOKENS,
+    sequences: 2,
     batchSize: READ_TOKENS * 2,
     threads: { ideal: threads, min: 1 },
   });
   watchFreeCores((free) => (llama.maxThreads = Math.min(threads, free)));
   // Checkpoints let a model with recurrent layers reuse the start of the last prompt.
-  const sequence = context.getSequence({ checkpoints: { interval: READ_TOKENS, max: 16 } });
+  const newCache = () => context.getSequence({ checkpoints: { interval: READ_TOKENS, max: 8 } });
+  // Whole plans have a cache to themselves, so that other work never pushes their examples out.
+  const caches = { wholePlans: newCache(), other: newCache() };
   const chat = resolveChatWrapper(model, {
     customWrapperSettings: { qwen: { thoughts: 'discourage' } },
   });
 
   /** Reads what the last request has not left in the cache, and returns the unread end. */
-  async function readPrompt({ messages, begun = '', maxTokens }, signal) {
+  async function readPrompt(sequence, { messages, begun = '', maxTokens }, signal) {
     const chatHistory = [...messages, { role: 'assistant', content: begun }].map(toChatItem);
     const tokens = chat.generateContextState({ chatHistory }).contextText.tokenize(model.tokenizer);
     if (tokens.length + maxTokens > CONTEXT_TOKENS) throw new Error('The prompt is too long');
@@ -62,11 +65,12 @@ export async function loadLlama(modelPath, { maxThreads = MOST_USEFUL_THREADS, o
 
   return async function write(request, signal) {
     const { schema, temperature, seed, maxTokens, notStarting = [] } = request;
+    const sequence = request.isWholePlan ? caches.wholePlans : caches.other;
     const written = [];
     const firstTokens = notStarting.map((start) => model.tokenize(start)[0]);
     const atStart = new TokenBias(model.tokenizer).set(firstTokens, 'never');
     const afterwards = new TokenBias(model.tokenizer);
-    const tokens = sequence.evaluate(await readPrompt(request, signal), {
+    const tokens = sequence.evaluate(await readPrompt(sequence, request, signal), {
       temperature,
       seed,
       minP: 0.1,

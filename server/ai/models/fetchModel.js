@@ -30,7 +30,7 @@ async function downloadSources({ base, sources }, folder, onProgress) {
       const url = `${base}/${source.name}`;
       const download = await downloadFile({ url, savePath, retry: DOWNLOAD_RETRY });
       download.on('progress', (status) => onProgress((finished + status.transferredBytes) / total));
-      await download.download();
+      await download.download().finally(() => download.close());
     }
     if ((await checksumOf(savePath)) !== source.sha256) {
       await rm(savePath);

@@ -2,7 +2,7 @@ import { cleanCategory, cleanTitle } from '../../../core/suggestions/cleanUp.js'
 import { createScheduler } from '../../../core/suggestions/dueDates.js';
 import { MOST_SUGGESTIONS } from '../../../core/suggestions/requestSchema.js';
 import { saysTheSame, termsOf } from '../../../core/suggestions/words.js';
-import { isWrittenIn } from '../language.js';
+import { ENGLISH, isWrittenIn } from '../language.js';
 import { countIn } from './prompts.js';
 
 // Beyond this many of a room's titles, only exact repeats are looked for, to keep the API quick.
@@ -27,6 +27,7 @@ export function createDraft({ brief, prompt, wishes, onTodo }) {
   function faultIn(title) {
     if (!title) return 'malformed';
     if (!isWrittenIn(brief.language, title)) return 'language';
+    if (brief.language === ENGLISH && !title.includes(' ')) return 'malformed';
     if (knownExactly.has(title.toLowerCase())) return 'repeat';
     if (taken.some((other) => saysTheSame(title, other))) return 'repeat';
     const terms = termsOf(title);

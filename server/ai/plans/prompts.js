@@ -1,4 +1,4 @@
-// A prompt is { instruction, examples: [{ ask, stages }], ask, outline }, whichever way the reply
+// A prompt is { instruction, examples: [{ ask, stages }], ask, outline, finish? }, whichever way the reply
 // is written. The outline has a { count, name? } for each stage of the reply.
 // What never changes comes first, because the model keeps the start of its last prompt.
 import { plural } from '../../../core/text.js';
@@ -6,7 +6,7 @@ import { closestPlan, readPlan } from './workedPlans.js';
 
 // A CPU reads some 50 words a second, so a room is described by a few short titles.
 const MOST_LISTED = 14;
-const LISTED_LETTERS = 60;
+const LISTED_LETTERS = 70;
 const FEW_TODOS = 3;
 
 const INSTRUCTION =
@@ -35,8 +35,8 @@ const BREAKDOWNS = [
   Steps: Sketch the search screen; Build the search box and results list; Connect it to the bird data; Handle empty results and errors; Test the screen on a phone`,
 ].map(readPlan);
 
-const quote = (text) => `"${text.replace(/\s+/g, ' ').replaceAll('"', "'")}"`;
-const shorten = (title) => [...title].slice(0, LISTED_LETTERS).join('');
+export const quote = (text) => `"${text.replace(/\s+/g, ' ').replaceAll('"', "'")}"`;
+export const shorten = (title) => [...title].slice(0, LISTED_LETTERS).join('');
 const lines = (...parts) => parts.filter(Boolean).join('\n');
 const outlineOf = (stages) => stages.map(({ todos }) => ({ count: todos.length }));
 
@@ -56,13 +56,12 @@ function describe({ goal, steer, teamSize, days, language, done = [], open = [] 
   );
 }
 
-const askForPlan = (brief, outline) => lines(describe(brief), `Plan ${countIn(outline)} to-dos.`);
 const askForMore = (brief, outline) =>
   lines(describe(brief), `Add ${countIn(outline)} different to-dos that are still missing.`);
-const askForSteps = (brief, outline) =>
+const askForSteps = ({ todo, ...brief }, outline) =>
   lines(
     describe(brief),
-    `Break only this to-do into ${countIn(outline)} steps: ${quote(brief.todo)}`,
+    `Ignore the rest of the goal. Split one to-do into ${countIn(outline)} small steps: ${quote(todo)}`,
   );
 
 function example(plan, ask, brief, stages = plan.stages) {
@@ -70,14 +69,16 @@ function example(plan, ask, brief, stages = plan.stages) {
 }
 
 function wholePlan(brief, { topic }) {
-  const plans = [...GENERAL_PLANS, closestPlan(brief.goal)].filter(Boolean);
+  const closest = closestPlan(brief.goal);
+  const plans = closest ? [...GENERAL_PLANS, closest] : GENERAL_PLANS;
   const outline = outlineOf(plans.at(-1).stages);
   if (topic) outline[1] = { name: topic, count: 4 };
   return {
-    examples: plans.map((plan) => example(plan, askForPlan)),
-    ask: askForPlan(brief, outline),
+    examples: plans.map((plan) => ({ ...example(plan, describe), finish: plan.goal })),
+    ask: lines(describe(brief), closest && 'Adapt the last plan to this goal.'),
     outline,
-    endsWithGoal: true,
+    finish: brief.goal,
+    isWholePlan: true,
   };
 }
 
@@ -102,9 +103,11 @@ function morePlan(brief, { topic }) {
 function breakdown({ goal, steer, language, todo }) {
   const outline = [{ name: 'Steps', count: 5 }];
   return {
-    examples: BREAKDOWNS.map((plan) =>
-      example(plan, askForSteps, { goal: plan.kind.replace(/[[\]]/g, ''), todo: plan.goal }),
-    ),
+    examples: BREAKDOWNS.map((plan) => ({
+      ...example(plan, askForSteps, { goal: plan.kind.replace(/[[\]]/g, ''), todo: plan.goal }),
+      finish: plan.goal,
+    })),
+    finish: todo.title,
     ask: askForSteps({ goal, steer, language, todo: todo.title }, outline),
     outline,
   };
@@ -122,7 +125,7 @@ export function toMessages({ instruction, examples, ask }, render) {
     { role: 'system', content: instruction },
     ...examples.flatMap((shown) => [
       { role: 'user', content: shown.ask },
-      { role: 'assistant', content: render(shown.stages) },
+      { role: 'assistant', content: render(shown) },
     ]),
     { role: 'user', content: ask },
   ];

@@ -41,7 +41,7 @@ function readAsItComes(draft) {
 /** Asks for the whole plan at once, held to a JSON schema. A refused line is left out. */
 export async function writeAsJson(engine, { prompt, draft, sampling, signal }) {
   const request = {
-    messages: toMessages(prompt, (categories) => JSON.stringify({ categories })),
+    messages: toMessages(prompt, ({ stages }) => JSON.stringify({ categories: stages })),
     schema: planSchema(prompt.outline),
     maxTokens: REPLY_TOKENS,
     ...sampling,

@@ -5,10 +5,10 @@ import { createDraft } from './planDraft.js';
 import { buildPrompt } from './prompts.js';
 import { readSteer } from './steer.js';
 import { writeAsJson } from './writeAsJson.js';
-import { lineMessages, writeByLine } from './writeByLine.js';
+import { lineRequest, writeByLine } from './writeByLine.js';
 
 const FEWEST_IN_A_PLAN = 5;
-const TEMPERATURE = { plan: 0.2, more: 0.5 };
+const TEMPERATURE = { plan: 0.2, more: 0.4 };
 
 /**
  * A model that writes only English still knows other languages when it sees them. The question
@@ -16,8 +16,8 @@ const TEMPERATURE = { plan: 0.2, more: 0.5 };
  */
 async function requireEnglish(engine, prompt, goal, signal) {
   const ask = `Which language is this written in?\n"${goal}"`;
-  const messages = lineMessages({ ...prompt, ask });
-  const request = { messages, begun: 'It is written in', temperature: 0, maxTokens: 2 };
+  const common = lineRequest({ ...prompt, ask });
+  const request = { ...common, begun: 'It is written in', temperature: 0, maxTokens: 2 };
   const { text } = await engine.write(request, { signal });
   if (/^ (?!English)[A-Z]/.test(text)) throw new AiUnavailableError('language');
 }
@@ -31,7 +31,7 @@ export async function writePlan(engine, brief, { signal, onTodo, englishOnly }) 
   }
   const draft = createDraft({ brief, prompt, wishes, onTodo });
   const write = engine.continuesReplies ? writeByLine : writeAsJson;
-  const temperature = prompt.endsWithGoal ? TEMPERATURE.plan : TEMPERATURE.more;
+  const temperature = prompt.isWholePlan ? TEMPERATURE.plan : TEMPERATURE.more;
   await write(engine, {
     prompt,
     draft,
