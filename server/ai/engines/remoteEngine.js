@@ -20,7 +20,13 @@ async function readStream(stream, onText) {
 
 /** The operator's own llama.cpp or Ollama server, through the chat route that both have. */
 export function createRemoteEngine({ url, modelName }) {
-  const client = axios.create({ baseURL: url, maxContentLength: LONGEST_REPLY_BYTES });
+  const client = axios.create({
+    baseURL: url,
+    maxContentLength: LONGEST_REPLY_BYTES,
+    // llama-server drops a connection after a streamed reply, which fails a request that reuses it.
+    headers: { connection: 'close' },
+    proxy: false,
+  });
   let model = modelName;
 
   return {

@@ -2,6 +2,7 @@
 // is written. The outline has a { count, name? } for each stage of the reply.
 // What never changes comes first, because the model keeps the start of its last prompt.
 import { plural } from '../../../core/text.js';
+import { ENGLISH } from '../language.js';
 import { closestPlan, readPlan } from './workedPlans.js';
 
 // A CPU reads some 50 words a second, so a room is described by a few short titles.
@@ -26,13 +27,14 @@ const GENERAL_PLANS = [
   Share: Back up the files in two places; Send the album to the family`,
 ].map(readPlan);
 
+// The one stage of each is the to-do that is broken down.
 const BREAKDOWNS = [
-  `Book [the venue] | Hold a [book swap]
-  Steps: Estimate the number of guests; Shortlist three venues; Ask each for prices and free dates; Visit the best one; Sign and pay the deposit`,
-  `Write the section on [costs] | Finish our report on [solar power]
-  Steps: Collect figures on solar power costs; Outline the main points; Draft the section; Add a chart and the sources; Proofread the costs section`,
-  `Build the [search] screen | Release a [bird] guide app
-  Steps: Sketch the search screen; Build the search box and results list; Connect it to the bird data; Handle empty results and errors; Test the screen on a phone`,
+  `Hold a [book swap]
+  Book the venue: Estimate the number of guests; Shortlist three venues; Visit the best venue; Sign and pay the deposit`,
+  `Finish our report on [solar power]
+  Write the section on costs: Collect figures on solar power costs; Outline the main points; Draft the costs section; Proofread the costs section`,
+  `Release a [bird] guide app
+  Build the search screen: Sketch the search screen; Build the search box and results list; Connect it to the bird data; Test searching on a phone`,
 ].map(readPlan);
 
 export const quote = (text) => `"${text.replace(/\s+/g, ' ').replaceAll('"', "'")}"`;
@@ -61,7 +63,7 @@ const askForMore = (brief, outline) =>
 const askForSteps = ({ todo, ...brief }, outline) =>
   lines(
     describe(brief),
-    `Ignore the rest of the goal. Split one to-do into ${countIn(outline)} small steps: ${quote(todo)}`,
+    `Split only this to-do into ${countIn(outline)} small steps: ${quote(todo)}`,
   );
 
 function example(plan, ask, brief, stages = plan.stages) {
@@ -93,7 +95,10 @@ function exampleOfMore(plan) {
 }
 
 function morePlan(brief, { topic }) {
-  const stages = brief.categories.length > 1 ? brief.categories.slice(0, 3) : Array(3).fill();
+  // Left to name stages while avoiding a whole plan, a small model circles around one idea.
+  const closest = brief.language === ENGLISH && closestPlan(brief.goal);
+  const usual = closest ? closest.stages.map(({ name }) => name) : Array(3).fill();
+  const stages = (brief.categories.length > 1 ? brief.categories : usual).slice(0, 3);
   const outline = topic
     ? [{ name: topic, count: 5 }]
     : stages.map((name) => ({ name, count: 6 / stages.length }));
@@ -101,13 +106,9 @@ function morePlan(brief, { topic }) {
 }
 
 function breakdown({ goal, steer, language, todo }) {
-  const outline = [{ name: 'Steps', count: 5 }];
+  const outline = [{ name: todo.title, count: 4 }];
   return {
-    examples: BREAKDOWNS.map((plan) => ({
-      ...example(plan, askForSteps, { goal: plan.kind.replace(/[[\]]/g, ''), todo: plan.goal }),
-      finish: plan.goal,
-    })),
-    finish: todo.title,
+    examples: BREAKDOWNS.map((plan) => example(plan, askForSteps, { todo: plan.stages[0].name })),
     ask: askForSteps({ goal, steer, language, todo: todo.title }, outline),
     outline,
   };

@@ -8,6 +8,7 @@ const TODO_TOKENS = 48;
 // The labels tell a small model where it is, and remind it of the goal just before the end. That
 // is what makes a plan reach the goal's last step.
 function stageLabel(at, stageCount, finish) {
+  if (stageCount === 1) return 'Steps for:';
   if (at < stageCount - 1) return at === 0 ? 'First stage:' : 'Next stage:';
   return finish ? `Last stage, reaching ${quote(shorten(finish))}:` : 'Last stage:';
 }

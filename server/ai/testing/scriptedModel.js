@@ -55,7 +55,9 @@ export async function startScriptedModel(options = {}) {
       if (delayMs) await sleep(delayMs);
     }
     send({ delta: {}, finish_reason: cutOff ? 'length' : 'stop' });
-    response.end('data: [DONE]\n\n');
+    // As llama-server does, unannounced.
+    const { socket } = response;
+    response.end('data: [DONE]\n\n', () => socket?.end());
   }
 
   const server = createServer(async (request, response) => {
