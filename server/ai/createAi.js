@@ -10,7 +10,8 @@ const LIMITS = {
   longestLine: 6,
   longestBacklog: 200,
   jobMs: 120_000,
-  trialMs: 180_000,
+  trialMs: 60_000,
+  lastTrialMs: 300_000,
   retryModelsMs: 600_000,
   checkRemoteMs: 15_000,
 };

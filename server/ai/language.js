@@ -1,6 +1,6 @@
 import { franc } from 'franc-min';
 import { stemOf, termsOf, wordSet, wordsOf } from '../../core/suggestions/words.js';
-import { WORKED_PLANS } from './plans/workedPlans.js';
+import { LIBRARY_TERMS, WORKED_PLANS } from './plans/workedPlans.js';
 
 export const ENGLISH = { name: 'English' };
 /** Latin letters, but not English. */
@@ -28,7 +28,6 @@ const FOREIGN_MARKERS = wordSet(`
 const ACCENTED = /(?![a-z])\p{sc=Latin}/u;
 // Such as "Rio de Janeiro" or "Les Misérables", after the first word.
 const NAME = /\s\p{Lu}\S*(?: \p{Ll}{2,3}(?= \p{Lu}))?/gu;
-const ENGLISH_TERMS = new Set(WORKED_PLANS.flatMap(({ text }) => termsOf(text)));
 const ENGLISH_VERBS = new Set(
   WORKED_PLANS.flatMap(({ goal, stages }) => [goal, ...stages.flatMap(({ todos }) => todos)])
     .map((title) => stemOf(wordsOf(title)[0]))
@@ -48,7 +47,7 @@ export function languageOf(text) {
 
   const isForeign = (word) => FOREIGN_MARKERS.has(word) || ACCENTED.test(word);
   const foreign = wordsOf(opensWithVerb ? text.replace(NAME, '') : text).filter(isForeign).length;
-  const isFamiliar = () => termsOf(words.join(' ')).every((term) => ENGLISH_TERMS.has(term));
+  const isFamiliar = () => termsOf(words.join(' ')).every((term) => LIBRARY_TERMS.has(term));
   if (english > foreign || (foreign === 0 && isFamiliar())) return ENGLISH;
   if (words.length >= WORDS_FOR_FRANC) return franc(text) === 'eng' ? ENGLISH : FOREIGN;
   return foreign >= 2 && english === 0 ? FOREIGN : UNSURE;

@@ -43,7 +43,9 @@ export function supplyEmbedded({ settings, log, report, limits }) {
       await engine.load();
       onProgress = null;
       const brief = briefFor({ goal: TRIAL_GOAL });
-      await requireTrialPlan(engine, brief, AbortSignal.timeout(limits.trialMs));
+      // A machine too slow for this model is better served by the next, if there is one.
+      const trialMs = model === models.at(-1) ? limits.lastTrialMs : limits.trialMs;
+      await requireTrialPlan(engine, brief, AbortSignal.timeout(trialMs));
       log.info(`AI: ${model.name} is ready`);
       report({ state: 'ready', model: model.name, engine });
       return true;

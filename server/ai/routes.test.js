@@ -65,10 +65,13 @@ test('a reply of 14 to-dos with repeats and rubbish gives 10 valid ones', async 
   }
 });
 
-test("a line about the worked plan's own subject is dropped", async (t) => {
-  const plan = [{ name: 'Race', todos: ['Fly to Lisbon', 'Run the Seoul marathon'] }];
+test("a line about the worked plan's own subject is dropped, and an everyday one kept", async (t) => {
+  const plan = [
+    { name: 'Race', todos: ['Fly to Lisbon', 'Make slides', 'Run the Seoul marathon'] },
+  ];
   const { ask } = await startWithModel(t, { plan });
   assert.deepEqual(titlesOf((await ask({ goal: 'Run the Seoul marathon' })).todos), [
+    'Make slides',
     'Run the Seoul marathon',
   ]);
 });

@@ -8,7 +8,11 @@ const STUCK_AFTER_MS = 15_000;
 function startChild(program, { onProgress, log }) {
   const child = fork(program, { execArgv: [], stdio: ['ignore', 'ignore', 'inherit', 'ipc'] });
   let pending;
-  const exited = new Promise((resolve) => child.once('exit', (code, by) => resolve(by ?? code)));
+  const exited = new Promise((resolve) => {
+    child.once('exit', (code, signal) => resolve(signal ?? code));
+    // A process that could not be started never exits.
+    if (!child.pid) child.once('error', ({ code }) => resolve(code));
+  });
   exited.then((cause) => pending?.reject(new Error(`The model's process ended (${cause})`)));
   child.on('error', (error) => pending?.reject(error));
   child.on('message', ({ progress, warning, settled, result, error }) => {

@@ -1,4 +1,3 @@
-import axios from 'axios';
 import { createParser } from 'eventsource-parser';
 
 const LONGEST_REPLY_BYTES = 2_000_000;
@@ -20,13 +19,15 @@ async function readStream(stream, onText) {
 
 /** The operator's own llama.cpp or Ollama server, through the chat route that both have. */
 export function createRemoteEngine({ url, modelName }) {
-  const client = axios.create({
-    baseURL: url,
-    maxContentLength: LONGEST_REPLY_BYTES,
-    // llama-server drops a connection after a streamed reply, which fails a request that reuses it.
-    headers: { connection: 'close' },
-    proxy: false,
-  });
+  const client = import('axios').then(({ default: axios }) =>
+    axios.create({
+      baseURL: url,
+      maxContentLength: LONGEST_REPLY_BYTES,
+      // llama-server drops a connection after a streamed reply, which fails a request that reuses it.
+      headers: { connection: 'close' },
+      proxy: false,
+    }),
+  );
   let model = modelName;
 
   return {
@@ -34,7 +35,9 @@ export function createRemoteEngine({ url, modelName }) {
     continuesReplies: false,
     /** The model's name. It throws while the server is down or still loading. */
     async findModel(signal) {
-      const { data } = await client.get('models', {
+      const { data } = await (
+        await client
+      ).get('models', {
         signal,
         timeout: 5000,
         validateStatus: (status) => status < 500,
@@ -55,7 +58,9 @@ export function createRemoteEngine({ url, modelName }) {
         chat_template_kwargs: { enable_thinking: false },
         reasoning_effort: 'none',
       };
-      const { data } = await client.post('chat/completions', body, {
+      const { data } = await (
+        await client
+      ).post('chat/completions', body, {
         signal,
         responseType: 'stream',
       });

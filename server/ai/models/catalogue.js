@@ -59,7 +59,8 @@ export const MODELS = {
 
 /** The embedded models to try, best first. The operator's own choice has no fallback. */
 export function modelsToTry(aiModel, memoryBytes) {
-  if (Object.hasOwn(MODELS, aiModel)) return [MODELS[aiModel]];
+  const key = aiModel?.toLowerCase();
+  if (Object.hasOwn(MODELS, key)) return [MODELS[key]];
   if (aiModel) return [{ name: aiModel.split(/[\\/]/).at(-1), address: aiModel }];
   return memoryBytes < ROOM_FOR_A_LARGE_MODEL
     ? [MODELS.small]

@@ -4,6 +4,7 @@ import { MOST_SUGGESTIONS } from '../../../core/suggestions/requestSchema.js';
 import { saysTheSame, termsOf } from '../../../core/suggestions/words.js';
 import { ENGLISH, isWrittenIn } from '../language.js';
 import { countIn } from './prompts.js';
+import { peculiarTerms } from './workedPlans.js';
 
 // Beyond this many of a room's titles, only exact repeats are looked for, to keep the API quick.
 const COMPARED_TITLES = 300;
@@ -11,7 +12,7 @@ const COMPARED_TITLES = 300;
 /** Terms that belong to an example's goal and not to this one, such as "Lisbon" in a Seoul race. */
 function strayTerms({ examples, ask }) {
   const own = new Set(termsOf(ask));
-  return examples.flatMap(({ plan }) => plan.particulars).filter((term) => !own.has(term));
+  return examples.flatMap(({ plan }) => peculiarTerms(plan)).filter((term) => !own.has(term));
 }
 
 /** Checks each line that the model offers, and dates and announces those that it keeps. */

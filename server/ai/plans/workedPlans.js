@@ -36,9 +36,21 @@ export const WORKED_PLANS = readdirSync(LIBRARY)
   )
   .map(readPlan);
 
+const termsByPlan = WORKED_PLANS.map((plan) => [plan, new Set(termsOf(plan.text))]);
+export const LIBRARY_TERMS = new Set(termsByPlan.flatMap(([, terms]) => [...terms]));
+
+/** The terms that only this plan's subject calls for: "Lisbon", but not "slides" or "book". */
+export function peculiarTerms(plan) {
+  const isCommon = (term) =>
+    termsByPlan.some(([other, terms]) => other !== plan && terms.has(term));
+  return plan.particulars.filter((term) => !isCommon(term));
+}
+
 const pairOf = (terms) => terms.toSorted().join('+');
 const cuesIn = (text) =>
   text.split(' ').flatMap((cue) => (cue.includes('+') ? pairOf(termsOf(cue)) : termsOf(cue)));
+
+const CUES = new Set(WORKED_PLANS.flatMap(({ kind }) => cuesIn(kind)));
 
 const index = new MiniSearch({
   fields: ['kind', 'hints'],
@@ -53,13 +65,13 @@ const SUBJECT = /\s(?:about|on|for|with|that)\s.*/is;
 
 /** The worked plan of the most similar kind, if the goal names any. */
 export function closestPlan(goal) {
-  const terms = [...new Set(termsOf(goal))];
+  const terms = [...new Set(termsOf(goal))].filter((term) => LIBRARY_TERMS.has(term));
   const pairs = terms.flatMap((term, at) =>
     terms.slice(0, at).map((other) => pairOf([term, other])),
   );
   const leading = new Set(termsOf(goal.replace(SUBJECT, '')));
   const weightOf = (term) => (leading.has(term) ? 1 : 0.4);
-  const matches = index.search([...terms, ...pairs].join(' '), {
+  const matches = index.search([...terms, ...pairs.filter((pair) => CUES.has(pair))].join(' '), {
     tokenize: (query) => query.split(' '),
     boostTerm: (cue) => cue.split('+').reduce((sum, term) => sum + weightOf(term), 0),
     filter: ({ match }) => Object.values(match).some((fields) => fields.includes('kind')),
