@@ -10,6 +10,9 @@ export const signInAsync = jest.fn(async () => {
   throw Object.assign(new Error('The user canceled'), { code: 'ERR_REQUEST_CANCELED' });
 });
 
+export const formatFullName = ({ givenName, familyName }) =>
+  [givenName, familyName].filter(Boolean).join(' ');
+
 export function AppleAuthenticationButton({ onPress }) {
   return <Pressable role="button" aria-label="Sign in with Apple" onPress={onPress} />;
 }

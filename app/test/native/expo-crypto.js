@@ -1,4 +1,8 @@
-import { webcrypto } from 'node:crypto';
+import { createHash, webcrypto } from 'node:crypto';
 
 export const randomUUID = () => webcrypto.randomUUID();
 export const getRandomValues = (array) => webcrypto.getRandomValues(array);
+
+export const CryptoDigestAlgorithm = { SHA256: 'SHA-256' };
+export const digestStringAsync = async (algorithm, text) =>
+  createHash(algorithm).update(text).digest('hex');

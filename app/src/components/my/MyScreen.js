@@ -1,3 +1,43 @@
-export default function MyScreen() {
-  return null;
+import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
+import { useContext } from 'react';
+import { useSelector } from 'react-redux';
+import { APP_VERSION } from '../../config/environment';
+import { selectUserId } from '../../store/sessionSlice.js';
+import AppText from '../../ui/AppText.js';
+import Card from '../../ui/Card.js';
+import { MessageCircleIcon } from '../../ui/icons.js';
+import ListRow from '../../ui/ListRow.js';
+import Screen from '../../ui/Screen.js';
+import NotificationSettings from '../nudges/NotificationSettings.js';
+import DeleteAccountCard from './DeleteAccountCard.js';
+import LeaveRoomRow from './LeaveRoomRow.js';
+import ProfileCard from './ProfileCard.js';
+import SignOutRow from './SignOutRow.js';
+
+/** A tab of the room, and also a screen of its own above the Room list. */
+export default function MyScreen({ navigation }) {
+  const isTab = useContext(BottomTabBarHeightContext) !== undefined;
+  const userId = useSelector(selectUserId);
+  if (!userId) return null;
+
+  return (
+    <Screen edges={isTab ? [] : ['bottom']}>
+      <ProfileCard />
+      <NotificationSettings />
+      <Card flush>
+        <ListRow
+          icon={MessageCircleIcon}
+          title="Contact us"
+          chevron
+          onPress={() => navigation.navigate('Contact')}
+        />
+        {isTab && <LeaveRoomRow />}
+        <SignOutRow />
+      </Card>
+      <DeleteAccountCard />
+      <AppText variant="meta" tone="muted" center>
+        Goal Rooms {APP_VERSION}
+      </AppText>
+    </Screen>
+  );
 }

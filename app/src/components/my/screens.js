@@ -1,1 +1,11 @@
-export const myScreens = [];
+import ContactScreen from './ContactScreen.js';
+
+export const myScreens = [
+  {
+    name: 'Contact',
+    component: ContactScreen,
+    title: 'Contact us',
+    path: 'contact',
+    needsRoom: false,
+  },
+];

@@ -1,3 +1,96 @@
-export default function TodoPhotos() {
-  return null;
+import { useState } from 'react';
+import { ActivityIndicator, StyleSheet, View } from 'react-native';
+import { useDispatch, useSelector } from 'react-redux';
+import { PHOTOS_PER_TODO } from '../../../../core/limits.js';
+import { queueImage } from '../../store/mediaUploads.js';
+import { selectRecord } from '../../store/roomSelectors.js';
+import { useSave } from '../../store/useSave.js';
+import Card from '../../ui/Card.js';
+import { ImagePlusIcon } from '../../ui/icons.js';
+import Row from '../../ui/Row.js';
+import SectionHeader from '../../ui/SectionHeader.js';
+import { colors, radius } from '../../ui/theme.js';
+import Touchable from '../../ui/Touchable.js';
+import PhotoPicker from './PhotoPicker.js';
+import PhotoTile from './PhotoTile.js';
+import PhotoViewerModal from './PhotoViewerModal.js';
+
+const SLOTS = Array.from({ length: PHOTOS_PER_TODO }, (_, index) => index);
+
+export default function TodoPhotos({ todoId }) {
+  const dispatch = useDispatch();
+  const save = useSave();
+  const todo = useSelector((state) => selectRecord(state, 'todos', todoId));
+  const [shownKey, setShownKey] = useState(null);
+  if (!todo) return null;
+
+  const { roomId, photoKeys } = todo;
+  // Keys are added and removed one by one, so that teammates' photos are never overwritten.
+  const edit = (body) => save('todo.update', { roomId, id: todoId, body });
+
+  async function handlePick(uri) {
+    const upload = await dispatch(queueImage(uri));
+    edit({ addPhotoKeys: [upload.id] });
+  }
+
+  function renderSlot(index, { openMenu, isBusy }) {
+    const key = photoKeys[index];
+    if (key) {
+      return (
+        <PhotoTile
+          key={key}
+          photoKey={key}
+          label={`Photo ${index + 1}`}
+          onPress={() => setShownKey(key)}
+        />
+      );
+    }
+    if (index > photoKeys.length) return null;
+    return (
+      <Touchable label="Add photo" disabled={isBusy} onPress={openMenu} style={styles.add}>
+        {isBusy ? (
+          <ActivityIndicator aria-hidden color={colors.brandDark} />
+        ) : (
+          <ImagePlusIcon size={24} color={colors.brandDark} />
+        )}
+      </Touchable>
+    );
+  }
+
+  return (
+    <Card>
+      <SectionHeader title="Photos" detail={`${photoKeys.length} of ${PHOTOS_PER_TODO}`} />
+      <PhotoPicker title="Add photo" limit={PHOTOS_PER_TODO - photoKeys.length} onPick={handlePick}>
+        {(picker) => (
+          <Row>
+            {SLOTS.map((index) => (
+              <View key={index} style={styles.slot}>
+                {renderSlot(index, picker)}
+              </View>
+            ))}
+          </Row>
+        )}
+      </PhotoPicker>
+      {photoKeys.includes(shownKey) && (
+        <PhotoViewerModal
+          photoKeys={photoKeys}
+          photoKey={shownKey}
+          onShow={setShownKey}
+          onRemove={(key) => edit({ removePhotoKeys: [key] })}
+          onClose={() => setShownKey(null)}
+        />
+      )}
+    </Card>
+  );
 }
+
+const styles = StyleSheet.create({
+  slot: { flex: 1 },
+  add: {
+    aspectRatio: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radius.card,
+    backgroundColor: colors.tint,
+  },
+});

@@ -1,0 +1,41 @@
+import { Image, StyleSheet } from 'react-native';
+import AppText from '../../ui/AppText.js';
+import Button from '../../ui/Button.js';
+import IconButton from '../../ui/IconButton.js';
+import { ImagePlusIcon, XIcon } from '../../ui/icons.js';
+import Row from '../../ui/Row.js';
+import { colors, radius, spacing } from '../../ui/theme.js';
+
+export default function ScreenshotField({ uri, isBusy, disabled, onAdd, onRemove }) {
+  if (!uri) {
+    return (
+      <Button
+        title="Attach a screenshot"
+        variant="secondary"
+        small
+        icon={ImagePlusIcon}
+        busy={isBusy}
+        disabled={disabled}
+        onPress={onAdd}
+      />
+    );
+  }
+  return (
+    <Row gap={spacing.md}>
+      <Image source={{ uri }} style={styles.preview} />
+      <AppText style={styles.words}>Screenshot attached</AppText>
+      <IconButton icon={XIcon} label="Remove screenshot" disabled={disabled} onPress={onRemove} />
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  preview: {
+    width: 56,
+    height: 72,
+    borderWidth: StyleSheet.hairlineWidth,
+    borderColor: colors.border,
+    borderRadius: radius.card,
+  },
+  words: { flex: 1 },
+});

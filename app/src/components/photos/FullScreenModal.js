@@ -1,0 +1,38 @@
+import { StatusBar } from 'expo-status-bar';
+import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import AppText from '../../ui/AppText.js';
+import IconButton from '../../ui/IconButton.js';
+import { XIcon } from '../../ui/icons.js';
+import Overlay from '../../ui/overlays/Overlay.js';
+import Row from '../../ui/Row.js';
+import { colors, sizes, spacing } from '../../ui/theme.js';
+
+/** The black frame that the viewer and the camera share. */
+export default function FullScreenModal({ title, action, controls, onClose, children }) {
+  const { top, bottom } = useSafeAreaInsets();
+  return (
+    <Overlay label={title} onClose={onClose} scrimColor={colors.black}>
+      <StatusBar style="light" />
+      <View style={[styles.fill, { paddingTop: top, paddingBottom: bottom }]}>
+        <Row style={styles.bar}>
+          <IconButton icon={XIcon} label="Close" color={colors.inverse} onPress={onClose} />
+          <AppText tone="inverse" center aria-live="polite" style={styles.fill}>
+            {title}
+          </AppText>
+          <View style={styles.action}>{action}</View>
+        </Row>
+        <View style={styles.fill}>{children}</View>
+        <Row gap={spacing.xxl} style={styles.bar}>
+          {controls}
+        </Row>
+      </View>
+    </Overlay>
+  );
+}
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  bar: { justifyContent: 'center', minHeight: sizes.header, padding: spacing.sm },
+  action: { width: sizes.target },
+});

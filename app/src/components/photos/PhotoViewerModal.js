@@ -1,0 +1,69 @@
+import { useState } from 'react';
+import { ActivityIndicator, ScrollView, StyleSheet } from 'react-native';
+import { useSelector } from 'react-redux';
+import { selectIsOnline } from '../../store/deviceSlice.js';
+import AppText from '../../ui/AppText.js';
+import IconButton from '../../ui/IconButton.js';
+import { ChevronLeftIcon, ChevronRightIcon, TrashIcon } from '../../ui/icons.js';
+import ConfirmModal from '../../ui/overlays/ConfirmModal.js';
+import { colors } from '../../ui/theme.js';
+import FullScreenModal from './FullScreenModal.js';
+import MediaImage from './MediaImage.js';
+
+const MAX_ZOOM = 4;
+
+export default function PhotoViewerModal({ photoKeys, photoKey, onShow, onRemove, onClose }) {
+  const isOnline = useSelector(selectIsOnline);
+  const [isConfirming, setIsConfirming] = useState(false);
+  const index = photoKeys.indexOf(photoKey);
+
+  const control = (icon, label, onPress) => (
+    <IconButton icon={icon} label={label} color={colors.inverse} onPress={onPress} />
+  );
+  const step = (by) => () => onShow(photoKeys.at((index + by) % photoKeys.length));
+  const steps = (
+    <>
+      {control(ChevronLeftIcon, 'Previous photo', step(-1))}
+      {control(ChevronRightIcon, 'Next photo', step(1))}
+    </>
+  );
+
+  return (
+    <FullScreenModal
+      title={`Photo ${index + 1} of ${photoKeys.length}`}
+      action={control(TrashIcon, 'Remove photo', () => setIsConfirming(true))}
+      controls={photoKeys.length > 1 && steps}
+      onClose={onClose}
+    >
+      <ScrollView key={photoKey} maximumZoomScale={MAX_ZOOM} contentContainerStyle={styles.stage}>
+        <MediaImage
+          photoKey={photoKey}
+          size="full"
+          resizeMode="contain"
+          placeholder={
+            isOnline ? (
+              <ActivityIndicator aria-label="Loading the photo" color={colors.inverse} />
+            ) : (
+              <AppText tone="inverse" center>
+                This photo shows once you are online.
+              </AppText>
+            )
+          }
+        />
+      </ScrollView>
+      <ConfirmModal
+        visible={isConfirming}
+        title="Remove this photo?"
+        text="It is removed for everyone in the room."
+        confirmTitle="Remove"
+        danger
+        onConfirm={() => onRemove(photoKey)}
+        onClose={() => setIsConfirming(false)}
+      />
+    </FullScreenModal>
+  );
+}
+
+const styles = StyleSheet.create({
+  stage: { flex: 1, alignItems: 'center', justifyContent: 'center' },
+});

@@ -1,0 +1,45 @@
+import { conflict } from '../../../core/refusal.js';
+import { selectIsOnline } from './deviceSlice.js';
+import { queueImage } from './mediaUploads.js';
+import { discardWrite, queueWrite } from './outbox/outboxActions.js';
+import { selectPendingWrites, selectRefusedWrites } from './outbox/outboxSlice.js';
+import { forgetSession } from './sessionActions.js';
+import { selectUserId } from './sessionSlice.js';
+import { until } from './sync/watch.js';
+
+const ANSWER_WAIT_MS = 8000;
+
+/** Needs a connection; rejects with a Refusal. */
+export const deleteAccount =
+  () =>
+  async (dispatch, getState, { api, storage, queuedFiles }) => {
+    const userId = selectUserId(getState());
+    await api.request('DELETE', '/me');
+    await dispatch(forgetSession());
+    await Promise.all([storage.clearWrites(userId), queuedFiles.clear(userId)]);
+  };
+
+/**
+ * Resolves with true once the server has the inquiry, or false if it is left waiting in the outbox.
+ * A refused one rejects and leaves the outbox, since the form still holds it.
+ */
+export async function sendInquiry(store, { screenshotUri, ...fields }) {
+  const upload = screenshotUri && (await store.dispatch(queueImage(screenshotUri)));
+  const body = { ...fields, screenshotKey: upload ? upload.id : null };
+  const inquiry = store.dispatch(queueWrite('inquiry.create', { body }));
+  const isWaiting = (state) => selectPendingWrites(state).some(({ key }) => key === inquiry.key);
+
+  const patience = new AbortController();
+  const timer = setTimeout(() => patience.abort(), ANSWER_WAIT_MS);
+  await until(store, (state) => !isWaiting(state) || !selectIsOnline(state), patience.signal);
+  clearTimeout(timer);
+
+  const state = store.getState();
+  // Signing out empties the outbox too, but sends nothing.
+  if (isWaiting(state) || !selectUserId(state)) return false;
+  const keys = [upload?.key, inquiry.key];
+  const refused = selectRefusedWrites(state).filter(({ key }) => keys.includes(key));
+  if (refused.length === 0) return true;
+  await Promise.all(refused.map((write) => store.dispatch(discardWrite(write))));
+  throw conflict(refused[0].refusal.code, refused[0].refusal.message);
+}
