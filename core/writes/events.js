@@ -1,1 +1,24 @@
-export const eventWrites = {};
+import { eventEditSchema, eventSchema, newEventSchema } from '../schemas/event.js';
+import { parse } from '../schemas/fields.js';
+import { collectionWrites } from './records.js';
+
+const NO_TIMES = { startTime: null, endTime: null };
+
+const putEvent = (event) => ({
+  put: { events: [event.allDay ? { ...event, ...NO_TIMES } : event] },
+});
+
+export const eventWrites = collectionWrites({
+  type: 'event',
+  collection: 'events',
+  createSchema: newEventSchema,
+  updateSchema: eventEditSchema,
+  create: ({ id, roomId, body, actor }) =>
+    putEvent({ id, roomId, allDay: false, note: '', ...body, createdBy: actor.id }),
+  update(event, { body }) {
+    // Giving an all-day event a time says that it is one no longer.
+    const allDay = event.allDay && !body.startTime && !body.endTime;
+    // One time may be sent alone, so their order is checked on the result.
+    return putEvent({ ...event, ...parse(eventSchema, { ...event, allDay, ...body }) });
+  },
+});

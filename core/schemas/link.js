@@ -1,0 +1,34 @@
+import { findLink, hasOtherScheme } from '../links/address.js';
+import { LINK_LIMITS } from '../links/limits.js';
+import { TEXT_LIMITS } from '../limits.js';
+import { choice, cleaned, id, line, record } from './fields.js';
+
+export const NO_LINK_FOUND = 'No link found';
+
+function faultOf(text) {
+  if (hasOtherScheme(text)) return 'Use a link that starts with http:// or https://.';
+  if (text.length > LINK_LIMITS.address) return `Use ${LINK_LIMITS.address} characters or fewer.`;
+  return findLink(text) === text ? null : NO_LINK_FOUND;
+}
+
+const url = cleaned((text) => findLink(text) ?? text.trim())
+  .required('Paste or type a link.')
+  .test('link', (text, { createError }) => {
+    const message = text && faultOf(text);
+    return !message || createError({ message });
+  });
+
+export const folderSchema = record({
+  name: line(TEXT_LIMITS.folderName).required('Enter a name.'),
+});
+
+export const addressSchema = record({ url });
+
+export const linkSchema = addressSchema.shape({ folderId: id().required('Choose a folder.') });
+
+/** An empty title goes back to the domain. Setting aiState to pending is Retry. */
+export const linkEditSchema = linkSchema
+  .partial()
+  .shape({ title: line(LINK_LIMITS.title), aiState: choice('pending') });
+
+export const summaryRequestSchema = record({ resourceId: id().required() });
