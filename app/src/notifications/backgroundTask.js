@@ -1,1 +1,31 @@
-export {};
+import { BackgroundTaskResult, registerTaskAsync, unregisterTaskAsync } from 'expo-background-task';
+import { defineTask } from 'expo-task-manager';
+import { createDeviceServices } from '../services/deviceServices.js';
+import { deliverInbox } from './deliverPushes.js';
+import { raise } from './systemTray';
+
+const TASK = 'collect-notifications';
+// The shortest that Android allows. iOS picks its own times.
+const INTERVAL_MINUTES = 15;
+
+async function collect(services) {
+  const loadToken = async () => (await services.savedSession.load())?.token;
+  const token = await loadToken();
+  if (!token) return;
+  services.api.setToken(token);
+  await deliverInbox(services, {
+    show: raise,
+    isSignedIn: async () => (await loadToken()) === token,
+  });
+}
+
+// At module scope, because the system starts the task without rendering the app.
+defineTask(TASK, () =>
+  collect(createDeviceServices()).then(
+    () => BackgroundTaskResult.Success,
+    () => BackgroundTaskResult.Failed,
+  ),
+);
+
+export const startCollecting = () => registerTaskAsync(TASK, { minimumInterval: INTERVAL_MINUTES });
+export const stopCollecting = () => unregisterTaskAsync(TASK);

@@ -1,3 +1,40 @@
+import { useState } from 'react';
+import { useSelector } from 'react-redux';
+import { selectSentNudges, selectWaitingNudges } from '../../store/notifications/nudgeSelectors.js';
+import NudgeSheet from './NudgeSheet.js';
+import OpenTodoSheet from './OpenTodoSheet.js';
+import PermissionCard from './PermissionCard.js';
+import ReceivedCard from './ReceivedCard.js';
+import SentCard from './SentCard.js';
+import SuggestionCard from './SuggestionCard.js';
+import { useReplies } from './useReplies.js';
+
+// The sheets live here because the cards that open them can go while they are open.
 export default function NudgeCards() {
-  return null;
+  const reply = useReplies();
+  const waiting = useSelector(selectWaitingNudges);
+  const sent = useSelector(selectSentNudges);
+  const [nudgedId, setNudgedId] = useState(null);
+  const [help, setHelp] = useState(null);
+
+  return (
+    <>
+      {waiting.length > 0 && <ReceivedCard nudges={waiting} onChangeHelp={setHelp} />}
+      {sent.map((nudge) => (
+        <SentCard key={nudge.id} nudge={nudge} />
+      ))}
+      {waiting.length === 0 && <SuggestionCard onNudge={setNudgedId} />}
+      {waiting.length === 0 && <PermissionCard />}
+      {nudgedId && <NudgeSheet toId={nudgedId} onClose={() => setNudgedId(null)} />}
+      {help && (
+        <OpenTodoSheet
+          title="Where do you need help?"
+          userId={help.nudges[0].toId}
+          value={help.todoId}
+          onSelect={(todoId) => reply(help.nudges, { reply: 'need_help', todoId })}
+          onClose={() => setHelp(null)}
+        />
+      )}
+    </>
+  );
 }

@@ -1,1 +1,49 @@
-export function followNotifications() {}
+import { selectIsVisible, selectWakings } from '../deviceSlice.js';
+import { followStream } from '../sync/followStream.js';
+import { onAbort, runWhile } from '../sync/watch.js';
+import { pushTokenMade } from './notificationsSlice.js';
+import { ignoreRefusal, refreshNudges, showPushes } from './nudgeActions.js';
+
+async function registerDevice({ store, services: { api, pushGateway, newId } }) {
+  const token = store.getState().notifications.pushToken ?? `local:${newId()}`;
+  if (pushGateway.registrations.includes(token)) return;
+  store.dispatch(pushTokenMade(token));
+  await api.post('/me/push-tokens', { token });
+  pushGateway.register(token);
+}
+
+/** Keeps pushes and nudge cards coming, whichever room is open and while the app is hidden. */
+export function followNotifications(session) {
+  const { store, services, signal } = session;
+  const { tabs } = services.pushGateway;
+  const unhurried = (work) => work.catch(ignoreRefusal).catch(services.reportError);
+
+  function refreshCards() {
+    tabs.tellOthers();
+    return store.dispatch(refreshNudges());
+  }
+
+  // A handler that fails ends the stream, and the next `ready` catches up.
+  const handlers = {
+    ready() {
+      unhurried(registerDevice(session));
+      return Promise.all([refreshCards(), store.dispatch(showPushes())]);
+    },
+    refresh: refreshCards,
+    // Not awaited, so that the card does not queue behind the acknowledgement.
+    notification: (push) => void unhurried(store.dispatch(showPushes([push]))),
+  };
+  const onEvent = (name, data) => handlers[name]?.(data);
+
+  const selectConnectionKey = (state) =>
+    (selectIsVisible(state) || !tabs.needsView) && `${selectWakings(state)}`;
+  runWhile(store, selectConnectionKey, signal, (_, stop) =>
+    tabs.takeTurns(selectIsVisible(store.getState()), stop, (turn) =>
+      followStream(session, '/me/feed?cards=true', turn, { onEvent }),
+    ),
+  );
+  onAbort(
+    signal,
+    tabs.onTold(() => unhurried(store.dispatch(refreshNudges()))),
+  );
+}

@@ -1,0 +1,71 @@
+import { chatMessage } from '../../../../core/nudges/words.js';
+import { Refusal } from '../../../../core/refusal.js';
+import { byId } from '../../../../core/roomState.js';
+import { deliverInbox, deliverPushes } from '../../notifications/deliverPushes.js';
+import { refreshRoom } from '../roomActions.js';
+import { selectCurrentRoomId, selectRecord, selectRoomState } from '../roomSelectors.js';
+import { roomOpened } from '../roomsSlice.js';
+import { selectPublicUrl, selectToken, selectUserId } from '../sessionSlice.js';
+import { nudgeSent, nudgesLoaded } from './notificationsSlice.js';
+
+/** For work that the next connection does again anyway. */
+export const ignoreRefusal = (error) => {
+  if (!(error instanceof Refusal)) throw error;
+};
+
+export const refreshNudges =
+  () =>
+  async (dispatch, getState, { api }) => {
+    const before = getState().notifications.nudges;
+    const nudges = await api.get('/me/nudges');
+    // What was stored meanwhile may be newer than this answer.
+    if (getState().notifications.nudges !== before) return dispatch(refreshNudges());
+    dispatch(nudgesLoaded(nudges));
+
+    // Only the open room is kept live, and whether a nudge waits depends on its room's to-dos.
+    const userId = selectUserId(getState());
+    const unanswered = nudges.filter(
+      ({ toId, reply, dismissed }) => toId === userId && !reply && !dismissed,
+    );
+    const roomIds = new Set(unanswered.map(({ roomId }) => roomId));
+    roomIds.delete(selectCurrentRoomId(getState()));
+    await Promise.all([...roomIds].map((roomId) => dispatch(refreshRoom(roomId))));
+  };
+
+/** Needs a connection. Resolves with the Nudge, or rejects with a Refusal. */
+export const sendNudge =
+  (body) =>
+  async (dispatch, getState, { api }) => {
+    const nudge = await api.post(`/rooms/${selectCurrentRoomId(getState())}/nudges`, body);
+    dispatch(nudgeSent(nudge));
+    return nudge;
+  };
+
+export const chatMessageFor =
+  (nudge) =>
+  (_, getState, { api }) => {
+    const todo = selectRecord(getState(), 'todos', nudge.todoId);
+    return chatMessage(nudge, todo?.title, selectPublicUrl(getState()) ?? api.baseUrl);
+  };
+
+/** Shows these pushes, or without any, all that the server holds. */
+export const showPushes = (pushes) => (_, getState, services) => {
+  const token = selectToken(getState());
+  const options = { isSignedIn: () => Boolean(token) && selectToken(getState()) === token };
+  return pushes ? deliverPushes(services, pushes, options) : deliverInbox(services, options);
+};
+
+/** Opens a push's room, and resolves with what of it is still there: { room, todo }. */
+export const openRoomOf =
+  ({ roomId, todoId }) =>
+  async (dispatch, getState) => {
+    const find = () => {
+      const { room, todos } = selectRoomState(getState(), roomId);
+      return { room, todo: byId(todos).get(todoId) };
+    };
+    if (!find().room || (todoId && !find().todo)) {
+      await dispatch(refreshRoom(roomId)).catch(ignoreRefusal);
+    }
+    if (find().room) dispatch(roomOpened(roomId));
+    return find();
+  };
