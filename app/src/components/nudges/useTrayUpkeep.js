@@ -23,6 +23,7 @@ function selectSettledIds(state) {
 /** Runs the background task while signed in, and takes back notifications that no longer hold. */
 export function useTrayUpkeep() {
   const store = useStore();
+  const token = useSelector(selectToken);
   const settledIds = useSelector(selectSettledIds);
 
   useEffect(() => {
@@ -30,7 +31,7 @@ export function useTrayUpkeep() {
   }, [settledIds]);
 
   useEffect(() => {
-    const token = selectToken(store.getState());
+    if (!token) return;
     startCollecting().catch(reportError);
     return () => {
       // Android also unmounts an app that is merely closed.
@@ -38,5 +39,5 @@ export function useTrayUpkeep() {
       stopCollecting().catch(reportError);
       pushGateway.inTurn(() => withdraw(() => true)).catch(reportError);
     };
-  }, [store]);
+  }, [store, token]);
 }

@@ -1,0 +1,135 @@
+import assert from 'node:assert/strict';
+import { after, test } from 'node:test';
+import { setTimeout as sleep } from 'node:timers/promises';
+import { inboxOf, startTeam } from '../../../../server/nudges/testTeam.js';
+import { createRoom } from '../../../../server/testing/people.js';
+import { startTestServer } from '../../../../server/testing/startTestServer.js';
+import { deliverInbox } from '../../notifications/deliverPushes.js';
+import { createLocalPushGateway } from '../../notifications/localPushGateway.js';
+import { selectPendingWrites } from '../outbox/outboxSlice.js';
+import { selectRoomsLoaded } from '../roomSelectors.js';
+import { roomOpened } from '../roomsSlice.js';
+import { signOut } from '../sessionActions.js';
+import { startDevice } from '../testing/testDevice.js';
+import { sendNudge, showPushes } from './nudgeActions.js';
+import { selectIsNudgeWaiting, selectSentNudges, selectWaitingNudges } from './nudgeSelectors.js';
+
+const server = await startTestServer();
+after(() => server.close());
+
+async function eventually(check) {
+  for (let tries = 0; !(await check()); tries += 1) {
+    assert.ok(tries < 1000, `Never true: ${check}`);
+    await sleep(10);
+  }
+}
+const isInboxEmpty = (person) => async () => (await inboxOf(person)).length === 0;
+
+/** A device in the room, with `shown` listing the pushes that reached its screen. */
+async function openRoom(t, person, room) {
+  const pushGateway = createLocalPushGateway();
+  const shown = [];
+  pushGateway.onReceive((push) => void shown.push(push));
+  const device = await startDevice(server.url, person, { pushGateway });
+  t.after(() => device.stop());
+  await device.waitFor(selectRoomsLoaded);
+  device.dispatch(roomOpened(room.id));
+  await eventually(() => pushGateway.registrations.length > 0);
+  return Object.assign(device, { shown });
+}
+
+test('a push arrives in any room, marks its own room, and is acknowledged', async (t) => {
+  const { ben, room, addTodo, nudge } = await startTeam(server);
+  const device = await openRoom(t, ben, await createRoom([ben]));
+  await nudge({ todoId: (await addTodo('Slides')).id });
+  await device.waitFor((state) => selectIsNudgeWaiting(state, room.id));
+  await eventually(isInboxEmpty(ben));
+  assert.equal(device.select(selectIsNudgeWaiting), true);
+  assert.deepEqual(device.select(selectWaitingNudges), []);
+  assert.equal(device.shown.length, 1);
+  assert.deepEqual((await ben.get('/me')).pushTokens, device.services.pushGateway.registrations);
+});
+
+test('a nudge to someone offline survives a server restart and shows once', async (t) => {
+  const { ben, room, nudge } = await startTeam(server);
+  const device = await openRoom(t, ben, room);
+  device.stop();
+  await nudge({ message: 'Hello?' });
+  await server.stop();
+  await server.start();
+  await device.restart();
+  await eventually(isInboxEmpty(ben));
+  await device.restart();
+  await device.dispatch(showPushes());
+  assert.deepEqual(
+    device.shown.map(({ message }) => message),
+    ['Hello?'],
+  );
+});
+
+test('a lost acknowledgement, a restart and a race still show a push once', async (t) => {
+  const { ben, nudge } = await startTeam(server);
+  const device = await startDevice(server.url, ben);
+  t.after(() => device.stop());
+  await nudge();
+  const show = t.mock.fn(() => true);
+  const start = (api) => ({
+    api,
+    pushGateway: createLocalPushGateway({ storage: device.backend }),
+  });
+
+  const first = start({ get: ben.get, post: () => Promise.reject(new Error('Lost')) });
+  await Promise.allSettled([deliverInbox(first, { show }), deliverInbox(first, { show })]);
+  assert.equal((await inboxOf(ben)).length, 1);
+  await deliverInbox(start(ben), { show });
+  assert.equal(show.mock.callCount(), 1);
+  assert.deepEqual(await inboxOf(ben), []);
+});
+
+test('a push that could not be shown stays in the inbox', async () => {
+  const { ben, nudge } = await startTeam(server);
+  await nudge();
+  const services = { api: ben, pushGateway: createLocalPushGateway() };
+  await deliverInbox(services);
+  services.pushGateway.onReceive(() => false);
+  await deliverInbox(services);
+  assert.equal((await inboxOf(ben)).length, 1);
+});
+
+test('a push already fetched is not shown after a sign-out', async (t) => {
+  const { ben, room } = await startTeam(server);
+  const device = await openRoom(t, ben, room);
+  const signingOut = device.dispatch(signOut());
+  device.services.pushGateway.inTurn(() => signingOut);
+  await device.dispatch(showPushes([{ id: 'late', type: 'nudge' }]));
+  assert.deepEqual(device.shown, []);
+});
+
+test('offline, a nudge is refused, while a reply waits and then reaches the sender', async (t) => {
+  const { ana, ben, cy, room, nudge } = await startTeam(server);
+  const [sender, recipient] = [await openRoom(t, ana, room), await openRoom(t, ben, room)];
+  const { id } = await nudge();
+  await recipient.waitFor((state) => selectWaitingNudges(state).length);
+  await server.stop();
+
+  await assert.rejects(sender.dispatch(sendNudge({ toId: cy.id })), { code: 'offline' });
+  assert.deepEqual(sender.select(selectPendingWrites), []);
+  recipient.save('nudge.reply', { id, body: { reply: 'on_it' } });
+  assert.deepEqual(recipient.select(selectWaitingNudges), []);
+
+  await server.start();
+  await sender.waitFor((state) => selectSentNudges(state)[0]?.reply === 'on_it');
+  assert.deepEqual(await inboxOf(cy), []);
+});
+
+test('with nudges off the card still comes, silently, and clears with its to-do', async (t) => {
+  const { ben, room, addTodo, nudge } = await startTeam(server);
+  await ben.patch('/me', { notifyPrefs: { nudge: false } });
+  const device = await openRoom(t, ben, room);
+  const todo = await addTodo('Slides');
+  await nudge({ todoId: todo.id });
+  await device.waitFor((state) => selectWaitingNudges(state).length);
+  device.save('todo.update', { id: todo.id, body: { status: 'done' } });
+  assert.deepEqual(device.select(selectWaitingNudges), []);
+  assert.deepEqual(device.shown, []);
+});

@@ -1,0 +1,85 @@
+import assert from 'node:assert/strict';
+import { test } from 'node:test';
+import { inTimeZone } from '../progress/testRoom.js';
+import { nextTryAt, outcomeOf, waitingFor } from './cards.js';
+import { outcomeWords } from './outcomeWords.js';
+import { pushWords, retrySentence } from './words.js';
+
+const SENT_AT = '2027-04-09T12:00:00.000Z';
+const LATER = '2027-04-09T13:00:00.000Z';
+
+const nudge = (fields) => ({
+  roomId: 'room',
+  fromId: 'Ana',
+  toId: 'Ben',
+  createdAt: SENT_AT,
+  ...fields,
+});
+const todo = (fields) => ({ id: 'slides', assigneeId: 'Ben', status: 'open', ...fields });
+const done = (fields) => todo({ status: 'done', doneAt: LATER, doneBy: 'Ben', ...fields });
+const room = (...todos) => ({
+  room: { id: 'room' },
+  people: ['Ana', 'Ben', 'Cy'].map((id) => ({ id, displayName: id })),
+  todos,
+});
+
+test('a nudge about a to-do waits only while that to-do is open and theirs', () => {
+  const count = (state) => waitingFor('Ben', [nudge({ todoId: 'slides' })], state).length;
+  const states = [room(todo()), room(done()), room(todo({ assigneeId: 'Cy' })), room()];
+  assert.deepEqual(states.map(count), [1, 0, 0, 0]);
+});
+
+test("a reply answers that sender's earlier nudges, but not later ones or anyone else's", () => {
+  const nudges = [
+    nudge({ id: 'earlier' }),
+    nudge({ id: 'other sender', fromId: 'Cy' }),
+    nudge({ id: 'answered', reply: 'on_it' }),
+    nudge({ id: 'other room', roomId: 'elsewhere' }),
+    nudge({ id: 'later' }),
+  ];
+  assert.deepEqual(
+    waitingFor('Ben', nudges, room()).map(({ id }) => id),
+    ['later', 'other sender'],
+  );
+});
+
+test('the sender is told only what happened, and who did it', () => {
+  function told(fields, ...todos) {
+    const [sent, state] = [nudge({ repliedAt: LATER, ...fields }), room(...todos)];
+    return Object.values(outcomeWords(sent, outcomeOf(sent, state), state, LATER)).join(' / ');
+  }
+  const before = done({ id: 'old', doneAt: '2027-04-08T12:00:00.000Z' });
+  assert.equal(told({}, before), 'You nudged Ben / Sent 1 hour ago');
+  assert.equal(
+    told({ reply: 'on_it' }, before, done()),
+    'Ben is on it / Replied just now · 1 to-do done since',
+  );
+  const help = { reply: 'need_help', helpTodoId: 'slides' };
+  assert.match(told(help, todo()), /^Ben could use a hand/);
+  assert.match(told(help, todo({ assigneeId: 'Ana' })), /^You took it over/);
+  assert.match(told(help, done({ doneBy: 'Cy' })), /^Cy got it done/);
+});
+
+test('the time to try again is local, and never too early', () => {
+  const nudges = [nudge({ createdAt: '2027-04-09T12:00:30.000Z', roomId: 'elsewhere' })];
+  const retryAt = nextTryAt('Ana', 'Ben', nudges, LATER);
+  assert.equal(nextTryAt('Ana', 'Ben', nudges, retryAt), null);
+  assert.equal(nextTryAt('Cy', 'Ben', nudges, LATER), null);
+  const sentence = (zone) => inTimeZone(zone, () => retrySentence(retryAt, '2027-04-09'));
+  assert.equal(sentence('America/New_York'), 'You can nudge again at 14:01.');
+  assert.equal(sentence('Asia/Bangkok'), 'You can nudge again tomorrow at 01:01.');
+});
+
+test('each push says who, what and in which room', () => {
+  const words = (push) => pushWords({ fromName: 'Ana', roomName: 'Bio', ...push }, '2027-04-09');
+  assert.deepEqual(words({ type: 'assigned', count: 3, todoTitle: 'Slides' }), {
+    title: 'Ana gave you 3 to-dos · Bio',
+    text: '“Slides” and 2 more',
+  });
+  const event = { type: 'event', eventTitle: 'Rehearsal', date: '2027-04-11', startTime: '19:30' };
+  assert.equal(words(event).text, 'Rehearsal, 11 Apr at 19:30');
+  assert.deepEqual(words({ type: 'nudge_reply', reply: 'away', until: '2027-04-12' }), {
+    title: 'Ana is away until 12 Apr · Bio',
+    text: '',
+  });
+});
