@@ -26,7 +26,9 @@ async function createChannel() {
 /** 'granted', 'askable' or 'denied'. Android says "denied" before the first prompt as well. */
 export async function readPermission(wasAsked) {
   const { granted, status, canAskAgain } = await Notifications.getPermissionsAsync();
-  if (granted) return 'granted';
+  if (status === 'granted') return 'granted';
+  // The permission is held, but Android has the app's notifications switched off.
+  if (granted) return 'denied';
   return canAskAgain && !(wasAsked && status === 'denied') ? 'askable' : 'denied';
 }
 

@@ -37,13 +37,11 @@ export function followNotifications(session) {
 
   const selectConnectionKey = (state) =>
     (selectIsVisible(state) || !tabs.needsView) && `${selectWakings(state)}`;
-  runWhile(store, selectConnectionKey, signal, (_, stop) =>
+  runWhile(store, selectConnectionKey, signal, (_, stop) => {
+    const stopListening = tabs.onTold(() => unhurried(store.dispatch(refreshNudges())));
+    onAbort(stop, stopListening);
     tabs.takeTurns(selectIsVisible(store.getState()), stop, (turn) =>
       followStream(session, '/me/feed?cards=true', turn, { onEvent }),
-    ),
-  );
-  onAbort(
-    signal,
-    tabs.onTold(() => unhurried(store.dispatch(refreshNudges()))),
-  );
+    );
+  });
 }
