@@ -1,19 +1,22 @@
+import { StatusBar } from 'expo-status-bar';
 import { useEffect, useState } from 'react';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { Provider } from 'react-redux';
-import ErrorBoundary from './src/components/ErrorBoundary.js';
+import Navigation from './src/components/navigation/Navigation.js';
 import { startAppStore } from './src/store/appStore.js';
 import AppFrame from './src/ui/AppFrame.js';
+import { useAppFonts } from './src/ui/fonts';
 
 export default function App() {
   const [{ store, stop }] = useState(startAppStore);
+  const hasFonts = useAppFonts();
   useEffect(() => stop, [stop]);
+
   return (
     <Provider store={store}>
       <SafeAreaProvider>
-        <AppFrame>
-          <ErrorBoundary />
-        </AppFrame>
+        <StatusBar style="dark" />
+        <AppFrame>{hasFonts && <Navigation />}</AppFrame>
       </SafeAreaProvider>
     </Provider>
   );

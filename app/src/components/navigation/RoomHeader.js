@@ -1,0 +1,60 @@
+import { useState } from 'react';
+import { StyleSheet } from 'react-native';
+import { useSelector } from 'react-redux';
+import { selectRoom } from '../../store/roomSelectors.js';
+import AppText from '../../ui/AppText.js';
+import IconButton from '../../ui/IconButton.js';
+import { ChevronDownIcon, LayoutGridIcon } from '../../ui/icons.js';
+import { colors, sizes, spacing } from '../../ui/theme.js';
+import Touchable from '../../ui/Touchable.js';
+import WaitingDot from '../nudges/WaitingDot.js';
+import DDayBadge from '../rooms/DDayBadge.js';
+import RoomSwitcherSheet from '../rooms/RoomSwitcherSheet.js';
+import HeaderBar from './HeaderBar.js';
+
+export default function RoomHeader({ navigation }) {
+  const name = useSelector((state) => selectRoom(state)?.name);
+  const endDate = useSelector((state) => selectRoom(state)?.endDate);
+  const [isSwitching, setIsSwitching] = useState(false);
+  if (!name) return <HeaderBar />;
+
+  return (
+    <HeaderBar
+      left={
+        <IconButton
+          icon={LayoutGridIcon}
+          label="All rooms"
+          onPress={() => navigation.popTo('Rooms')}
+        />
+      }
+      right={<DDayBadge endDate={endDate} style={styles.dDay} />}
+    >
+      <Touchable
+        label={`${name}, switch room`}
+        style={styles.switcher}
+        onPress={() => setIsSwitching(true)}
+      >
+        <AppText variant="cardTitle" numberOfLines={1} style={styles.name}>
+          {name}
+        </AppText>
+        <ChevronDownIcon size={20} color={colors.brandDark} style={styles.chevron} />
+        <WaitingDot />
+      </Touchable>
+      {isSwitching && (
+        <RoomSwitcherSheet navigation={navigation} onClose={() => setIsSwitching(false)} />
+      )}
+    </HeaderBar>
+  );
+}
+
+const styles = StyleSheet.create({
+  switcher: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.xs,
+    minHeight: sizes.target,
+  },
+  name: { flexShrink: 1 },
+  chevron: { flexShrink: 0 },
+  dDay: { marginRight: spacing.sm },
+});

@@ -1,0 +1,28 @@
+import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import { useSelector } from 'react-redux';
+import { selectCurrentRoomId } from '../../store/roomSelectors.js';
+import PausedWhileHidden from './PausedWhileHidden.js';
+import { TABS } from './screens.js';
+import TabBar from './TabBar.js';
+
+const Tabs = createBottomTabNavigator();
+const drawTabBar = (props) => <TabBar {...props} />;
+
+export default function RoomNavigator() {
+  const roomId = useSelector(selectCurrentRoomId);
+
+  return (
+    <Tabs.Navigator
+      tabBar={drawTabBar}
+      screenOptions={{ headerShown: false }}
+      // The key keeps one room's filters and drafts out of the next.
+      screenLayout={({ children }) => (
+        <PausedWhileHidden key={roomId}>{children}</PausedWhileHidden>
+      )}
+    >
+      {TABS.map(({ name, component, title, icon }) => (
+        <Tabs.Screen key={name} name={name} component={component} options={{ title, icon }} />
+      ))}
+    </Tabs.Navigator>
+  );
+}

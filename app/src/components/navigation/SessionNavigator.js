@@ -1,0 +1,104 @@
+import {
+  DefaultTheme,
+  NavigationContainer,
+  useNavigationContainerRef,
+} from '@react-navigation/native';
+import { createStackNavigator } from '@react-navigation/stack';
+import { useEffect, useMemo, useRef } from 'react';
+import { StyleSheet } from 'react-native';
+import { enableScreens } from 'react-native-screens';
+import { useSelector, useStore } from 'react-redux';
+import { selectUserId } from '../../store/sessionSlice.js';
+import { colors } from '../../ui/theme.js';
+import NotificationHost from '../nudges/NotificationHost.js';
+import ShareHost from '../resources/ShareHost.js';
+import { createLinking, stackAt } from './linking.js';
+import RoomHeader from './RoomHeader.js';
+import RoomNavigator from './RoomNavigator.js';
+import { needsRoom, SIGNED_OUT_SCREENS, STACK_SCREENS } from './screens.js';
+import StackFrame from './StackFrame.js';
+import StackHeader from './StackHeader.js';
+
+// Phones have this on already. On the web it takes hidden screens out of the page's layout.
+enableScreens();
+
+const Stack = createStackNavigator();
+const THEME = {
+  ...DefaultTheme,
+  colors: {
+    ...DefaultTheme.colors,
+    primary: colors.brandDark,
+    background: colors.page,
+    border: colors.border,
+  },
+};
+const DOCUMENT_TITLE = {
+  formatter: (options) => [options?.title, 'Goal Rooms'].filter(Boolean).join(' · '),
+};
+
+const drawScreens = (screens) =>
+  screens.map(({ name, component, title, options }) => (
+    <Stack.Screen key={name} name={name} component={component} options={{ title, ...options }} />
+  ));
+const drawFrame = ({ route, children }) => (
+  <StackFrame needsRoom={needsRoom(route.name)}>{children}</StackFrame>
+);
+const drawStackHeader = (props) => <StackHeader {...props} />;
+const drawRoomHeader = ({ navigation }) => <RoomHeader navigation={navigation} />;
+
+export default function SessionNavigator({ initialState }) {
+  const store = useStore();
+  const userId = useSelector(selectUserId);
+  const container = useNavigationContainerRef();
+  const linking = useMemo(() => createLinking(store), [store]);
+  const shownUserId = useRef(userId);
+  // The sign-in screen's `next` is the link that was opened while signed out.
+  const nextPath = useRef('');
+
+  function handleStateChange() {
+    const [first] = container.getRootState().routes;
+    if (first.name === 'SignIn') nextPath.current = first.params?.next ?? '';
+  }
+
+  useEffect(() => {
+    if (shownUserId.current === userId || !container.isReady()) return;
+    shownUserId.current = userId;
+    if (userId) container.resetRoot(stackAt(nextPath.current, store.getState()));
+  }, [userId, container, store]);
+
+  return (
+    <NavigationContainer
+      ref={container}
+      linking={linking}
+      initialState={initialState}
+      theme={THEME}
+      documentTitle={DOCUMENT_TITLE}
+      onReady={handleStateChange}
+      onStateChange={handleStateChange}
+    >
+      <Stack.Navigator screenOptions={{ headerMode: 'screen', cardStyle: styles.card }}>
+        {userId ? (
+          <Stack.Group screenOptions={{ header: drawStackHeader }} screenLayout={drawFrame}>
+            {drawScreens(STACK_SCREENS)}
+            <Stack.Screen
+              name="Room"
+              component={RoomNavigator}
+              options={{ header: drawRoomHeader }}
+            />
+          </Stack.Group>
+        ) : (
+          <Stack.Group screenOptions={{ headerShown: false }}>
+            {drawScreens(SIGNED_OUT_SCREENS)}
+          </Stack.Group>
+        )}
+      </Stack.Navigator>
+      {userId && <NotificationHost />}
+      <ShareHost />
+    </NavigationContainer>
+  );
+}
+
+const styles = StyleSheet.create({
+  // Without it a browser lets the card grow with its content, and no list is virtualised.
+  card: { flex: 1 },
+});

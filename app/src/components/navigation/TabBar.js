@@ -1,0 +1,57 @@
+import { StyleSheet, View } from 'react-native';
+import AppText from '../../ui/AppText.js';
+import { colors, sizes } from '../../ui/theme.js';
+import Touchable from '../../ui/Touchable.js';
+
+export default function TabBar({ state, descriptors, navigation, insets }) {
+  function handlePress({ key, name }) {
+    // A list that is already in view hears this and scrolls to its top.
+    navigation.emit({ type: 'tabPress', target: key, canPreventDefault: true });
+    navigation.navigate(name);
+  }
+
+  return (
+    <View role="tablist" aria-label="Room" style={[styles.bar, { paddingBottom: insets.bottom }]}>
+      {state.routes.map((route, index) => {
+        const { title, icon: Icon } = descriptors[route.key].options;
+        const isShown = index === state.index;
+        return (
+          <Touchable
+            key={route.key}
+            role="tab"
+            aria-selected={isShown}
+            style={styles.tab}
+            onPress={() => handlePress(route)}
+          >
+            <Icon
+              size={24}
+              strokeWidth={isShown ? 2.25 : 1.75}
+              color={isShown ? colors.brandDark : colors.muted}
+            />
+            <AppText
+              variant="meta"
+              tone={isShown ? 'brand' : 'muted'}
+              bold={isShown}
+              numberOfLines={1}
+              maxFontSizeMultiplier={1.1}
+              style={styles.title}
+            >
+              {title}
+            </AppText>
+          </Touchable>
+        );
+      })}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  bar: {
+    flexDirection: 'row',
+    borderTopWidth: StyleSheet.hairlineWidth,
+    borderTopColor: colors.border,
+    backgroundColor: colors.card,
+  },
+  tab: { flex: 1, minHeight: sizes.header, alignItems: 'center', justifyContent: 'center', gap: 2 },
+  title: { fontSize: 11, lineHeight: 14 },
+});

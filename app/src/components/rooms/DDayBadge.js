@@ -1,0 +1,28 @@
+import { StyleSheet, View } from 'react-native';
+import { useSelector } from 'react-redux';
+import { dDayLabel } from '../../../../core/dateLabels.js';
+import { selectToday } from '../../store/deviceSlice.js';
+import AppText from '../../ui/AppText.js';
+import { radius, spacing, tones } from '../../ui/theme.js';
+
+export default function DDayBadge({ endDate, style }) {
+  const today = useSelector(selectToday);
+  const isLastDay = endDate === today;
+  return (
+    <View style={[styles.pill, isLastDay && styles.lastDay, style]}>
+      <AppText variant="meta" tone={isLastDay ? 'warning' : 'default'} bold numberOfLines={1}>
+        {dDayLabel(endDate, today)}
+      </AppText>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  pill: {
+    paddingHorizontal: spacing.gap,
+    paddingVertical: 6,
+    borderRadius: radius.round,
+    backgroundColor: tones.neutral.ground,
+  },
+  lastDay: { backgroundColor: tones.warning.ground },
+});
