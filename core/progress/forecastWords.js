@@ -6,7 +6,7 @@ import { DAYS_NEEDED, DONE_NEEDED } from './forecast.js';
 export function paceLabel(perDay, round = Math.round) {
   const rounded = (value) => round(Number(value.toFixed(6)));
   if (perDay >= 10) return `${rounded(perDay)} a day`;
-  if (perDay >= 0.95) return `${rounded(perDay * 10) / 10} a day`;
+  if (perDay >= 0.6) return `${rounded(perDay * 10) / 10} a day`;
   if (perDay >= 1 / 7) return `${rounded(perDay * 7)} a week`;
   return `1 every ${-rounded(-1 / perDay)} days`;
 }
@@ -18,23 +18,29 @@ export function timingLabel({ daysLate }) {
   return `${plural(Math.abs(daysLate), 'day')} ${daysLate < 0 ? 'early' : 'late'}`;
 }
 
-/** The one sentence that answers "will we finish in time?". */
-export function forecastSentence({ forecast, period, team }) {
+/** The one sentence that answers "will we finish in time?", as [lead-in, answer]. */
+export function forecastParts({ forecast, period, team }) {
   const { kind, finish } = forecast;
-  const on = (date) => (date === period.today ? 'today' : `on ${longDate(date, period.today)}`);
-  if (kind === 'empty') return 'Add to-dos to see whether you will finish in time';
-  if (kind === 'finished') return `You finished ${on(finish.date)}, ${timingLabel(finish)}`;
-  if (kind === 'dated') return `At this pace you finish ${on(finish.date)}, ${timingLabel(finish)}`;
-  if (period.phase === 'ended')
-    return `The end date has passed with ${plural(team.open, 'to-do')} open`;
-  if (kind === 'stalled')
-    return `Work has slowed. To finish on time, do ${paceNeededLabel(forecast)}`;
-  if (period.phase === 'before') {
-    return `You start ${on(period.startDate)}. To finish on time, do ${paceNeededLabel(forecast)}`;
-  }
-  if (period.daysLeft === 1) return `To finish on time, do ${plural(team.open, 'to-do')} today`;
-  return `To finish on time, do ${paceNeededLabel(forecast)}`;
+  const finishing = (lead) =>
+    finish.date === period.today
+      ? [lead, `today, ${timingLabel(finish)}`]
+      : [`${lead} on`, `${longDate(finish.date, period.today)}, ${timingLabel(finish)}`];
+  if (kind === 'empty') return ['Add to-dos to see whether you will finish in time'];
+  if (kind === 'finished') return finishing('You finished');
+  if (kind === 'dated') return finishing('At this pace you finish');
+
+  const open = plural(team.open, 'to-do');
+  if (period.phase === 'ended') return ['The end date has passed with', `${open} open`];
+  const needed =
+    period.daysLeft === 1 && period.phase === 'running'
+      ? `${open} today`
+      : paceNeededLabel(forecast);
+  const start = `You start on ${longDate(period.startDate, period.today)}. `;
+  const news = kind === 'stalled' ? 'Work has slowed. ' : period.phase === 'before' ? start : '';
+  return [`${news}To finish on time,`, `do ${needed}`];
 }
+
+export const forecastSentence = (progress) => forecastParts(progress).join(' ');
 
 /** The forecast's range, or why there is no forecast yet. Null when there is nothing to add. */
 export function rangeSentence({ forecast, period }) {

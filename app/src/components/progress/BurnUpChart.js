@@ -64,11 +64,11 @@ export default function BurnUpChart({ progress, days }) {
           )}
         </View>
       </View>
-      <Row aria-hidden wrap gap={spacing.md} style={styles.key}>
+      <Row aria-hidden wrap gap={0} style={styles.key}>
         {lineNames.map((name) => (
           <Row key={name} gap={spacing.xs}>
-            <Svg width={18} height={6}>
-              <Path d="M1.5,3H16.5" {...CHART_LINES[name]} />
+            <Svg width={16} height={6}>
+              <Path d="M1.5,3H14.5" {...CHART_LINES[name]} />
             </Svg>
             <AppText variant="meta" tone="muted">
               {name}
@@ -91,5 +91,5 @@ const styles = StyleSheet.create({
   plot: { height: HEIGHT, userSelect: 'none' },
   // Touches must land on the plot, so that their position is measured from its edge.
   drawing: { position: 'absolute', pointerEvents: 'none' },
-  key: { justifyContent: 'center', rowGap: 0 },
+  key: { justifyContent: 'space-evenly' },
 });

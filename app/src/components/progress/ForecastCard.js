@@ -14,6 +14,7 @@ import ProgressRing from '../../ui/ProgressRing.js';
 import Row from '../../ui/Row.js';
 import { colors, spacing } from '../../ui/theme.js';
 import BurnUpChart from './BurnUpChart.js';
+import ForecastText from './ForecastText.js';
 import { roomMark } from './marks.js';
 import PaceFigures from './PaceFigures.js';
 
@@ -49,7 +50,7 @@ export default function ForecastCard({ progress }) {
           </AppText>
         </ProgressRing>
         <View style={styles.words}>
-          <AppText variant="heading">{forecastSentence(progress)}</AppText>
+          <ForecastText progress={progress} />
           {range && (
             <AppText variant="meta" tone="muted">
               {range}

@@ -43,7 +43,7 @@ export default function PersonRow({ line, today, divider }) {
             {overdue > 0 && (
               <AppText variant="meta" tone="danger">{` · ${overdue} overdue`}</AppText>
             )}
-            {total > 0 && ` · ${doneThisWeek} this week`}
+            {doneThisWeek > 0 && ` · ${doneThisWeek} this week`}
             {total > 0 && id && '\n'}
             {id && activeLabel(line, now)}
           </AppText>

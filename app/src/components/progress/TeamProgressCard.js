@@ -1,7 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { StyleSheet } from 'react-native';
 import { useSelector } from 'react-redux';
-import { forecastSentence } from '../../../../core/progress/forecastWords.js';
 import { selectProgress } from '../../store/progressSelectors.js';
 import AppText from '../../ui/AppText.js';
 import Badge from '../../ui/Badge.js';
@@ -10,6 +9,7 @@ import { ChevronRightIcon } from '../../ui/icons.js';
 import Row from '../../ui/Row.js';
 import { colors, spacing } from '../../ui/theme.js';
 import Touchable from '../../ui/Touchable.js';
+import ForecastText from './ForecastText.js';
 import { roomMark } from './marks.js';
 import NextStepRow from './NextStepRow.js';
 import WorkAgainstTime from './WorkAgainstTime.js';
@@ -32,7 +32,7 @@ export default function TeamProgressCard() {
           <ChevronRightIcon size={20} color={colors.outline} />
         </Row>
         <WorkAgainstTime progress={progress} />
-        <AppText variant="label">{forecastSentence(progress)}</AppText>
+        <ForecastText progress={progress} />
       </Touchable>
       {(period.phase === 'ended' || team.status === 'done') && (
         <WrapUpButtons period={period} style={styles.wrapUp} />
