@@ -1,4 +1,6 @@
 const HALF_LIFE_DAYS = 14;
+// However much a late team may hurry, it may also slip: the range never ends on the date itself.
+const LEAST_SLIP = 1.1;
 
 /** Chosen on the back-test's tuning seeds: `node bench/forecast.js --tune`. */
 export const FORECAST_SETTINGS = {
@@ -58,6 +60,6 @@ export function estimateFinish(
     pace,
     likely,
     earliest: hurried(likely, earlyPull) * Math.exp(-earlySpread * doubt),
-    latest: Math.max(likely, hurried(likely * Math.exp(lateSpread * doubt), latePull)),
+    latest: Math.max(likely * LEAST_SLIP, hurried(likely * Math.exp(lateSpread * doubt), latePull)),
   };
 }

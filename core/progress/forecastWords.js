@@ -31,13 +31,12 @@ export function forecastParts({ forecast, period, team }) {
 
   const open = plural(team.open, 'to-do');
   if (period.phase === 'ended') return ['The end date has passed with', `${open} open`];
-  const needed =
-    period.daysLeft === 1 && period.phase === 'running'
-      ? `${open} today`
-      : paceNeededLabel(forecast);
-  const start = `You start on ${longDate(period.startDate, period.today)}. `;
-  const news = kind === 'stalled' ? 'Work has slowed. ' : period.phase === 'before' ? start : '';
-  return [`${news}To finish on time,`, `do ${needed}`];
+  const pace = paceNeededLabel(forecast);
+  if (period.phase === 'before') {
+    return [`You start on ${longDate(period.startDate, period.today)}.`, `Aim for ${pace}`];
+  }
+  const lead = kind === 'stalled' ? 'Work has slowed. To finish on time,' : 'To finish on time,';
+  return [lead, `do ${period.daysLeft === 1 ? `${open} today` : pace}`];
 }
 
 export const forecastSentence = (progress) => forecastParts(progress).join(' ');
@@ -45,7 +44,7 @@ export const forecastSentence = (progress) => forecastParts(progress).join(' ');
 /** The forecast's range, or why there is no forecast yet. Null when there is nothing to add. */
 export function rangeSentence({ forecast, period }) {
   const { kind, earliest, latest } = forecast;
-  if (kind === 'tooEarly' && period.phase !== 'ended') {
+  if (kind === 'tooEarly' && period.phase !== 'ended' && period.days > DAYS_NEEDED) {
     return `A forecast appears after ${DAYS_NEEDED} days and ${DONE_NEEDED} done`;
   }
   if (kind !== 'dated') return null;

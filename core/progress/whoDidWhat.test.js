@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { burnUp } from './burnUp.js';
+import { dayInWords } from './chartWords.js';
 import { nextStep } from './nextStep.js';
 import { activityByDay, workOf } from './personWork.js';
 import { summaryText } from './summary.js';
@@ -95,4 +96,16 @@ Still open: 2
 ○ Task 2 (Ben)
 ○ Task 4 (unassigned)`,
   );
+});
+
+test('a day of the chart is read out with its figures, past or to come', () => {
+  const room = march();
+  const ids = room.add(28);
+  [1, 2, 3, 4].forEach((day) => room.at(`2027-03-0${day}T12:00`).tick('Ann', ids[day]));
+  room.add(3);
+  const progress = room.at('2027-03-05T12:00').progress();
+  const read = (day) => Object.values(dayInWords(day, chartOf(room).days, progress)).flat();
+  assert.deepEqual(read(1), ['Tue 2 Mar', '2 of 28 done', 'ideal 2']);
+  assert.deepEqual(read(3), ['Thu 4 Mar', '4 of 31 done', 'ideal 4', '3 added']);
+  assert.deepEqual(read(9), ['Wed 10 Mar', 'forecast 9 of 31', 'ideal 10']);
 });

@@ -1,4 +1,4 @@
-import { useMemo, useState } from 'react';
+import { memo, useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 import { chartInWords, dayInWords } from '../../../../core/progress/chartWords.js';
@@ -14,7 +14,7 @@ const STEPS = { increment: 1, decrement: -1, ArrowRight: 1, ArrowLeft: -1 };
 const SCREEN_READER_ACTIONS = [{ name: 'increment' }, { name: 'decrement' }];
 
 /** A slider over the days: a finger, the arrow keys and a screen reader all read the same figures. */
-export default function BurnUpChart({ progress, days }) {
+function BurnUpChart({ progress, days }) {
   const [width, setWidth] = useState(0);
   const [touchedDay, setTouchedDay] = useState(null);
   const geometry = useMemo(
@@ -85,6 +85,8 @@ export default function BurnUpChart({ progress, days }) {
     </View>
   );
 }
+
+export default memo(BurnUpChart);
 
 const styles = StyleSheet.create({
   chart: { gap: spacing.xs },

@@ -37,15 +37,15 @@ export default function ForecastCard({ progress }) {
 
   return (
     <Card style={styles.card}>
-      <Row gap={spacing.card}>
+      <Row gap={spacing.md}>
         <ProgressRing
           percent={team.percent}
-          size={76}
-          thickness={7}
+          size={64}
+          thickness={6}
           tone={roomMark(progress).tone}
           label="Work done"
         >
-          <AppText variant="heading" maxFontSizeMultiplier={1.2}>
+          <AppText bold maxFontSizeMultiplier={1.2}>
             {percentLabel(team.percent)}
           </AppText>
         </ProgressRing>

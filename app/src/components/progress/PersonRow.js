@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSelector } from 'react-redux';
 import { percentLabel } from '../../../../core/progress/percent.js';
@@ -9,12 +10,12 @@ import AppText from '../../ui/AppText.js';
 import Row from '../../ui/Row.js';
 import { colors, spacing } from '../../ui/theme.js';
 import Touchable from '../../ui/Touchable.js';
-import NudgeButton from '../nudges/NudgeButton.js';
 import MarkBadges from './MarkBadges.js';
+import NudgeIconButton from './NudgeIconButton.js';
 import PersonRing from './PersonRing.js';
 import { UNASSIGNED, UNASSIGNED_NAME } from './unassigned.js';
 
-export default function PersonRow({ line, today, divider }) {
+function PersonRow({ line, today, divider }) {
   const navigation = useNavigation();
   const now = useSelector(selectNow);
   const isMe = useSelector((state) => selectUserId(state) === line.id);
@@ -51,12 +52,14 @@ export default function PersonRow({ line, today, divider }) {
       </Touchable>
       {id && !isMe && (
         <View style={styles.action}>
-          <NudgeButton toId={id} />
+          <NudgeIconButton label={`Nudge ${displayName}`} toId={id} />
         </View>
       )}
     </Row>
   );
 }
+
+export default memo(PersonRow);
 
 const styles = StyleSheet.create({
   divider: { borderTopWidth: StyleSheet.hairlineWidth, borderTopColor: colors.border },

@@ -14,8 +14,8 @@ import { CircleCheckIcon, EllipsisIcon, HandIcon } from '../../ui/icons.js';
 import ListRow from '../../ui/ListRow.js';
 import Row from '../../ui/Row.js';
 import { colors, spacing } from '../../ui/theme.js';
-import NudgeButton from '../nudges/NudgeButton.js';
 import { HELP_MARK } from './marks.js';
+import NudgeIconButton from './NudgeIconButton.js';
 import { useReassign } from './useReassign.js';
 
 function whenAndWho(todo, tickerName, today) {
@@ -34,7 +34,9 @@ function WorkRow({ todo, today, divider, onMore }) {
 
   const actions = (
     <Row gap={0}>
-      {assigneeId && isOverdue(todo, today) && <NudgeButton toId={assigneeId} todoId={id} />}
+      {assigneeId && assigneeId !== myId && isOverdue(todo, today) && (
+        <NudgeIconButton label={`Nudge about ${title}`} toId={assigneeId} todoId={id} />
+      )}
       <IconButton icon={EllipsisIcon} label={`Options for ${title}`} onPress={() => onMore(id)} />
     </Row>
   );

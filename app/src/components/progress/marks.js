@@ -44,8 +44,9 @@ export function marksOf(line, today) {
 }
 
 /** The room's standing: by its forecast once it has one, and until then by what was expected. */
-export function roomMark({ forecast, team }) {
-  if (forecast.kind === 'empty') return { ...STATUS_LOOKS.nothing, title: 'No to-dos yet' };
+export function roomMark({ forecast, period, team }) {
+  if (forecast.kind === 'empty') return { ...STATUS_LOOKS.nothing, title: 'No to-dos' };
+  if (period.phase === 'before') return { ...STATUS_LOOKS.nothing, title: 'Not started' };
   if (forecast.kind === 'stalled') return { ...STATUS_LOOKS.behind, title: 'Slowed down' };
   if (forecast.kind !== 'dated') return statusMark(team);
   const { daysLate } = forecast.finish;

@@ -1,0 +1,19 @@
+import { test } from 'node:test';
+import { buildDemo } from '../server/demo/buildDemo.js';
+import { launchBrowser, openDevice } from './support/browser.js';
+import { assertAccessible, seeText } from './support/page.js';
+
+test("opening the demo's address leads to its team without signing in", async (t) => {
+  const browser = await launchBrowser();
+  const app = await buildDemo({ AI_MODEL: 'off' });
+  t.after(() => browser.close().then(() => app.close()));
+  const url = await app.listen({ port: 0, host: app.settings.host });
+  const { timeZone } = Intl.DateTimeFormat().resolvedOptions();
+  const page = await (await openDevice(browser, url, { timezoneId: timeZone })).newPage();
+
+  await page.goto('/');
+  await page.getByText('Leftovers').first().click();
+  await page.getByRole('button', { name: /^Team progress/ }).click();
+  for (const mark of ['4 ahead', 'Behind by 2', 'Needs help', 'Quiet']) await seeText(page, mark);
+  await assertAccessible(page);
+});
