@@ -7,7 +7,7 @@ export const FORECAST_SETTINGS = {
   drift: 0.4,
   earlySpread: 1.1,
   lateSpread: 0.9,
-  earlyPull: 1.3,
+  earlyPull: 1.2,
   latePull: 0.7,
 };
 
