@@ -71,7 +71,7 @@ test('deleting the last open to-do shows 100% on both devices without a refresh'
   await ana.delete(`/todos/${second.id}`);
   for (const text of ['100%', 'All done']) await seeText(lineOf(anas, ben), text);
   await button(bens, 'Ben, 100%').waitFor();
-  await seeText(bens, 'You finished on 22 March, 20 days early');
+  await seeText(bens, 'You finished today, 20 days early');
   await button(bens, 'Summary').click();
   await bens.getByRole('dialog').getByText('Ben: 1 of 1 done (100%)').waitFor();
   await assertAccessible(bens);

@@ -1,10 +1,10 @@
 import { memo, useMemo, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 import { chartInWords, dayInWords } from '../../../../core/progress/chartWords.js';
 import AppText from '../../ui/AppText.js';
 import Row from '../../ui/Row.js';
-import { spacing } from '../../ui/theme.js';
+import { sizes, spacing } from '../../ui/theme.js';
 import BurnUpDrawing from './BurnUpDrawing.js';
 import { chartGeometry } from './chartGeometry.js';
 import { CHART_LINES } from './chartLines.js';
@@ -15,7 +15,9 @@ const SCREEN_READER_ACTIONS = [{ name: 'increment' }, { name: 'decrement' }];
 
 /** A slider over the days: a finger, the arrow keys and a screen reader all read the same figures. */
 function BurnUpChart({ progress, days }) {
-  const [width, setWidth] = useState(0);
+  // Starting from the width that it will have saves waiting a frame to be measured.
+  const pageWidth = Math.min(useWindowDimensions().width, sizes.column);
+  const [width, setWidth] = useState(pageWidth - 2 * (spacing.lg + spacing.card));
   const [touchedDay, setTouchedDay] = useState(null);
   const geometry = useMemo(
     () => chartGeometry(progress, days, width, HEIGHT),
@@ -46,7 +48,7 @@ function BurnUpChart({ progress, days }) {
         onAccessibilityAction={({ nativeEvent }) => handleStep(nativeEvent.actionName)}
         onKeyDown={({ key }) => handleStep(key)}
         onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
-        onStartShouldSetResponder={() => width > 0}
+        onStartShouldSetResponder={() => true}
         onResponderGrant={handleTouch}
         onResponderMove={handleTouch}
         style={styles.plot}
