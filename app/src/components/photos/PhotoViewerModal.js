@@ -6,7 +6,7 @@ import AppText from '../../ui/AppText.js';
 import IconButton from '../../ui/IconButton.js';
 import { ChevronLeftIcon, ChevronRightIcon, TrashIcon } from '../../ui/icons.js';
 import ConfirmModal from '../../ui/overlays/ConfirmModal.js';
-import { colors } from '../../ui/theme.js';
+import { colors, spacing } from '../../ui/theme.js';
 import FullScreenModal from './FullScreenModal.js';
 import MediaImage from './MediaImage.js';
 
@@ -44,7 +44,7 @@ export default function PhotoViewerModal({ photoKeys, photoKey, onShow, onRemove
             isOnline ? (
               <ActivityIndicator aria-label="Loading the photo" color={colors.inverse} />
             ) : (
-              <AppText tone="inverse" center>
+              <AppText tone="inverse" center style={styles.notice}>
                 This photo shows once you are online.
               </AppText>
             )
@@ -66,4 +66,5 @@ export default function PhotoViewerModal({ photoKeys, photoKey, onShow, onRemove
 
 const styles = StyleSheet.create({
   stage: { flex: 1, alignItems: 'center', justifyContent: 'center' },
+  notice: { padding: spacing.xl },
 });
