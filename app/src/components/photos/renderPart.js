@@ -1,4 +1,5 @@
 // For tests: one component on the app's real store, against the run's real server.
+import { afterEach, expect } from '@jest/globals';
 import { renderAsync, waitFor } from '@testing-library/react-native';
 import { Provider } from 'react-redux';
 import { savedSession } from '../../services/savedSession';
