@@ -1,16 +1,46 @@
+import { useScrollToTop } from '@react-navigation/native';
+import { useRef } from 'react';
+import { FlatList, StyleSheet } from 'react-native';
+import { useSelector } from 'react-redux';
+import { selectFeed } from '../../store/feedSlice.js';
 import Screen from '../../ui/Screen.js';
-import WeekStrip from '../calendar/WeekStrip.js';
-import NudgeCards from '../nudges/NudgeCards.js';
-import MemberRow from '../progress/MemberRow.js';
-import TeamProgressCard from '../progress/TeamProgressCard.js';
+import { spacing } from '../../ui/theme.js';
+import FeedFooter from './FeedFooter.js';
+import FeedRow from './FeedRow.js';
+import HomeSummary from './HomeSummary.js';
+import { useOlderActivity } from './useOlderActivity.js';
+
+const SUMMARY = <HomeSummary />;
 
 export default function HomeScreen() {
+  const feed = useSelector(selectFeed);
+  const { hasFailed, loadOlder } = useOlderActivity();
+  const list = useRef(null);
+  useScrollToTop(list);
+
   return (
-    <Screen edges={[]}>
-      <MemberRow onInvite={() => {}} />
-      <NudgeCards />
-      <TeamProgressCard />
-      <WeekStrip />
+    <Screen scroll={false} edges={[]}>
+      <FlatList
+        ref={list}
+        testID="home"
+        data={feed?.items}
+        renderItem={({ item, index }) => (
+          <FeedRow entry={item} isFirst={index === 0} isLast={index === feed.items.length - 1} />
+        )}
+        ListHeaderComponent={SUMMARY}
+        ListFooterComponent={<FeedFooter feed={feed} hasFailed={hasFailed} onRetry={loadOlder} />}
+        onEndReached={hasFailed ? undefined : loadOlder}
+        onEndReachedThreshold={0.5}
+        initialNumToRender={6}
+        windowSize={5}
+        // The nudge sheet is mounted inside this list, and its buttons must take the first tap.
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={styles.content}
+      />
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  content: { padding: spacing.lg },
+});

@@ -32,7 +32,8 @@ const isSignedOutRoute = (route) => SIGNED_OUT_SCREENS.some(({ name }) => name =
 
 function routeAt(path) {
   const invite = INVITE_PATH.exec(path)?.[2];
-  if (invite) return { name: 'Join', params: { code: readInviteCode(invite) ?? invite } };
+  if (invite)
+    return { name: 'Join', params: { code: readInviteCode(`/join/${invite}`) ?? invite } };
   try {
     return getStateFromPath(path, config)?.routes.at(-1);
   } catch (error) {

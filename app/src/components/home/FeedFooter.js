@@ -1,0 +1,29 @@
+import { StyleSheet } from 'react-native';
+import { useSelector } from 'react-redux';
+import { selectIsOnline } from '../../store/deviceSlice.js';
+import Banner from '../../ui/Banner.js';
+import { CloudOffIcon } from '../../ui/icons.js';
+import LoadingState from '../../ui/LoadingState.js';
+import { spacing } from '../../ui/theme.js';
+
+export default function FeedFooter({ feed, hasFailed, onRetry }) {
+  const isOnline = useSelector(selectIsOnline);
+  if (feed && !feed.hasOlder) return null;
+  if (hasFailed) {
+    return (
+      <Banner
+        icon={CloudOffIcon}
+        text="Older activity did not load."
+        action={{ label: 'Try again', onPress: onRetry }}
+        style={styles.afterRows}
+      />
+    );
+  }
+  if (!feed && !isOnline)
+    return <Banner icon={CloudOffIcon} text="Activity appears when you are back online." />;
+  return <LoadingState text="Loading activity…" />;
+}
+
+const styles = StyleSheet.create({
+  afterRows: { marginTop: spacing.gap },
+});

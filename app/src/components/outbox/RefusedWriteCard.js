@@ -1,0 +1,98 @@
+import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useDispatch, useSelector } from 'react-redux';
+import { byId } from '../../../../core/roomState.js';
+import { discardWrite, retryWrite } from '../../store/outbox/outboxActions.js';
+import { selectRoomState } from '../../store/roomSelectors.js';
+import { useSave } from '../../store/useSave.js';
+import AppText from '../../ui/AppText.js';
+import Button from '../../ui/Button.js';
+import { copyText } from '../../ui/copyText.js';
+import ConfirmModal from '../../ui/overlays/ConfirmModal.js';
+import Row from '../../ui/Row.js';
+import { colors, radius, spacing } from '../../ui/theme.js';
+import { describeWrite, mergedMemo, typedText } from './describeWrite.js';
+
+function selectRivalMemo(state, { refusal, roomId, id }) {
+  if (refusal.code !== 'memo_changed') return undefined;
+  return byId(selectRoomState(state, roomId).todos).get(id)?.memo;
+}
+
+function Quote({ label, text }) {
+  if (!text) return null;
+  return (
+    <View style={styles.quote}>
+      <AppText variant="meta" tone="muted">
+        {label}
+      </AppText>
+      <AppText variant="label" selectable>
+        {text}
+      </AppText>
+    </View>
+  );
+}
+
+export default function RefusedWriteCard({ write }) {
+  const dispatch = useDispatch();
+  const save = useSave();
+  const rivalMemo = useSelector((state) => selectRivalMemo(state, write));
+  const [isAsking, setIsAsking] = useState(false);
+  const text = typedText(write);
+  const discard = () => dispatch(discardWrite(write));
+
+  function handleMerge() {
+    const body = { ...write.body, memo: mergedMemo(rivalMemo, write.body), baseMemo: rivalMemo };
+    if (save('todo.update', { roomId: write.roomId, id: write.id, body })) discard();
+  }
+
+  return (
+    <View testID="refused-write" style={styles.card}>
+      <AppText bold>{describeWrite(write)}</AppText>
+      <AppText variant="label" tone="danger">
+        {write.refusal.message}
+      </AppText>
+      <Quote label="The memo now" text={rivalMemo} />
+      <Quote label="You wrote" text={text} />
+      <Row wrap>
+        {rivalMemo === undefined ? (
+          <Button
+            title="Try again"
+            variant="secondary"
+            small
+            onPress={() => dispatch(retryWrite(write))}
+          />
+        ) : (
+          <Button title="Add mine below" variant="secondary" small onPress={handleMerge} />
+        )}
+        {text !== '' && (
+          <Button title="Copy" variant="plain" small onPress={() => copyText(text)} />
+        )}
+        <Button
+          title="Discard"
+          variant="dangerPlain"
+          small
+          onPress={text ? () => setIsAsking(true) : discard}
+        />
+      </Row>
+      <ConfirmModal
+        visible={isAsking}
+        title="Discard what you wrote?"
+        cancelTitle="Keep it"
+        confirmTitle="Discard"
+        danger
+        onConfirm={discard}
+        onClose={() => setIsAsking(false)}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: {
+    gap: spacing.sm,
+    paddingTop: spacing.md,
+    borderTopWidth: StyleSheet.hairlineWidth,
+    borderTopColor: colors.border,
+  },
+  quote: { gap: 2, padding: spacing.md, borderRadius: radius.field, backgroundColor: colors.field },
+});

@@ -1,0 +1,47 @@
+const NOUNS = {
+  room: 'room',
+  category: 'category',
+  todo: 'to-do',
+  event: 'event',
+  folder: 'folder',
+  resource: 'link',
+};
+const VERBS = { create: 'Add', update: 'Edit', remove: 'Delete' };
+
+const PHRASES = {
+  'room.create': 'Create room',
+  'room.leave': 'Leave room',
+  'member.setAway': 'Change your time away',
+  'todo.createMany': 'Add to-dos',
+  'todo.assignMany': 'Assign to-dos',
+  'todo.takeCopy': 'Take a to-do',
+  'media.upload': 'Upload a photo',
+  'me.update': 'Edit your profile',
+  'inquiry.create': 'Send your message',
+  'nudge.reply': 'Answer a nudge',
+  'nudge.dismiss': 'Dismiss a nudge',
+};
+
+const TYPED_FIELDS = ['displayName', 'name', 'title', 'goal', 'url', 'memo', 'note', 'message'];
+
+/** What the user was doing, such as: Edit to-do “Slides”. */
+export function describeWrite({ type, subject }) {
+  const [thing, action] = type.split('.');
+  const phrase = PHRASES[type] ?? `${VERBS[action]} ${NOUNS[thing]}`;
+  return subject ? `${phrase} “${subject}”` : phrase;
+}
+
+/** Everything in a write that the user typed. */
+export function typedText({ body = {} }) {
+  return [body, ...(body.todos ?? [])]
+    .flatMap((record) => TYPED_FIELDS.map((field) => record[field]))
+    .filter(Boolean)
+    .join('\n');
+}
+
+/** The teammate's memo with the refused one under it, less the beginning that both share. */
+export function mergedMemo(current, { memo, baseMemo }) {
+  const isAddition = baseMemo && memo.startsWith(baseMemo) && current.includes(baseMemo);
+  const mine = isAddition ? memo.slice(baseMemo.length).trim() : memo;
+  return [current, mine].filter(Boolean).join('\n\n');
+}
