@@ -11,7 +11,10 @@ export const countLabel = ({ done, total }) => `${done} of ${total}`;
 
 export const awayLabel = ({ awayUntil }, today) => `Away until ${shortDate(awayUntil, today)}`;
 
-export const activeLabel = ({ lastActiveAt }, now) => `Active ${timeAgo(lastActiveAt, now)}`;
+const silenceLabel = ({ quietDays }) => `No activity for ${plural(quietDays, 'day')}`;
+
+export const activeLabel = (member, now) =>
+  member.quiet ? silenceLabel(member) : `Active ${timeAgo(member.lastActiveAt, now)}`;
 
 /** How many could use a hand: "2 behind · 1 quiet". Empty when nobody could. */
 export function attentionLabel(members) {
@@ -27,10 +30,8 @@ export function attentionLabel(members) {
 }
 
 /** Why a quiet member might welcome a nudge: "No activity for 4 days, 2 overdue". */
-export function quietReason({ quietDays, overdue }) {
-  const silence = `No activity for ${plural(quietDays, 'day')}`;
-  return overdue > 0 ? `${silence}, ${overdue} overdue` : silence;
-}
+export const quietReason = (member) =>
+  silenceLabel(member) + (member.overdue > 0 ? `, ${member.overdue} overdue` : '');
 
 /** One sentence on how a line came by its status. */
 export function statusReason(line, period) {

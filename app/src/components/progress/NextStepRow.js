@@ -3,13 +3,13 @@ import { useSelector } from 'react-redux';
 import { dueLabel } from '../../../../core/dateLabels.js';
 import { selectNextStep } from '../../store/progressSelectors.js';
 import { selectName } from '../../store/roomSelectors.js';
-import { HandHelpingIcon, HandIcon, ListPlusIcon, TargetIcon } from '../../ui/icons.js';
+import { HandHelpingIcon, UserCheckIcon, ListPlusIcon, TargetIcon } from '../../ui/icons.js';
 import ListRow from '../../ui/ListRow.js';
 
 const STEP_LOOKS = {
   mine: { icon: TargetIcon, why: () => 'Next for you' },
   help: { icon: HandHelpingIcon, why: (name) => `${name} asked for help` },
-  take: { icon: HandIcon, why: () => 'Nobody has this yet' },
+  take: { icon: UserCheckIcon, why: () => 'Nobody has this yet' },
 };
 
 export default function NextStepRow({ progress: { period, team } }) {

@@ -1,12 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import { useSelector } from 'react-redux';
 import { percentLabel } from '../../../../core/progress/percent.js';
-import {
-  activeLabel,
-  countLabel,
-  quietReason,
-  statusReason,
-} from '../../../../core/progress/standingWords.js';
+import { activeLabel, countLabel, statusReason } from '../../../../core/progress/standingWords.js';
 import { selectNow } from '../../store/deviceSlice.js';
 import { selectUserId } from '../../store/sessionSlice.js';
 import AppText from '../../ui/AppText.js';
@@ -22,7 +17,6 @@ import { UNASSIGNED_NAME } from './unassigned.js';
 export default function PersonCard({ line, period }) {
   const now = useSelector(selectNow);
   const isMe = useSelector((state) => selectUserId(state) === line.id);
-  const silence = line.quiet ? ` ${quietReason({ quietDays: line.quietDays })}.` : '';
 
   return (
     <Card style={styles.card}>
@@ -46,7 +40,7 @@ export default function PersonCard({ line, period }) {
         </View>
       </Row>
       <MarkBadges line={line} today={period.today} />
-      <AppText variant="label">{statusReason(line, period) + silence}</AppText>
+      <AppText variant="label">{statusReason(line, period)}</AppText>
       {line.id && (isMe ? <AwayControl /> : <NudgeButton toId={line.id} />)}
     </Card>
   );

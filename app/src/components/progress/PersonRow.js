@@ -52,7 +52,7 @@ function PersonRow({ line, today, divider }) {
       </Touchable>
       {id && !isMe && (
         <View style={styles.action}>
-          <NudgeIconButton label={`Nudge ${displayName}`} toId={id} />
+          <NudgeIconButton subject={displayName} toId={id} />
         </View>
       )}
     </Row>

@@ -6,7 +6,7 @@ import { selectProgress } from '../../store/progressSelectors.js';
 import { selectRecord } from '../../store/roomSelectors.js';
 import { selectUserId } from '../../store/sessionSlice.js';
 import { useSave } from '../../store/useSave.js';
-import { ArrowRightLeftIcon, BellRingIcon, CalendarClockIcon, HandIcon } from '../../ui/icons.js';
+import { ArrowRightLeftIcon, HandIcon, CalendarClockIcon, UserCheckIcon } from '../../ui/icons.js';
 import ListRow from '../../ui/ListRow.js';
 import OptionSheet from '../../ui/overlays/OptionSheet.js';
 import Sheet from '../../ui/overlays/Sheet.js';
@@ -85,7 +85,7 @@ export default function WorkActions({ todoId, onClose }) {
   return (
     <Sheet flush title={todo.title} onClose={onClose}>
       {isOthers && !groupId && (
-        <ListRow icon={HandIcon} title="Take this one" onPress={handleTake} />
+        <ListRow icon={UserCheckIcon} title="Take this one" onPress={handleTake} />
       )}
       {!groupId && (
         <ListRow
@@ -101,7 +101,7 @@ export default function WorkActions({ todoId, onClose }) {
         onPress={() => setStep('date')}
       />
       {isOthers && assigneeId && (
-        <ListRow icon={BellRingIcon} title="Nudge about this" onPress={() => setStep('nudge')} />
+        <ListRow icon={HandIcon} title="Nudge about this" onPress={() => setStep('nudge')} />
       )}
     </Sheet>
   );

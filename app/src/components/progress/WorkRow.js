@@ -10,7 +10,7 @@ import { selectUserId } from '../../store/sessionSlice.js';
 import Badge from '../../ui/Badge.js';
 import Button from '../../ui/Button.js';
 import IconButton from '../../ui/IconButton.js';
-import { CircleCheckIcon, EllipsisIcon, HandIcon } from '../../ui/icons.js';
+import { CircleCheckIcon, EllipsisIcon, UserCheckIcon } from '../../ui/icons.js';
 import ListRow from '../../ui/ListRow.js';
 import Row from '../../ui/Row.js';
 import { colors, spacing } from '../../ui/theme.js';
@@ -35,7 +35,7 @@ function WorkRow({ todo, today, divider, onMore }) {
   const actions = (
     <Row gap={0}>
       {assigneeId && assigneeId !== myId && isOverdue(todo, today) && (
-        <NudgeIconButton label={`Nudge about ${title}`} toId={assigneeId} todoId={id} />
+        <NudgeIconButton subject={`about ${title}`} toId={assigneeId} todoId={id} />
       )}
       <IconButton icon={EllipsisIcon} label={`Options for ${title}`} onPress={() => onMore(id)} />
     </Row>
@@ -57,7 +57,7 @@ function WorkRow({ todo, today, divider, onMore }) {
             <Button
               small
               variant="secondary"
-              icon={HandIcon}
+              icon={UserCheckIcon}
               title="Take this one"
               onPress={() => reassign([{ todo, to: myId }], 'It is yours now')}
             />

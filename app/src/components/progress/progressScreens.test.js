@@ -14,7 +14,7 @@ import MemberRow from './MemberRow.js';
 import { progressScreens } from './screens.js';
 import TeamProgressCard from './TeamProgressCard.js';
 
-const { TEST_API_URL } = process.env;
+const TEST_API_URL = process.env.TEST_API_URL;
 const Stack = createStackNavigator();
 const dateIn = (days) => addDays(dateOf(Date.now()), days);
 const onInvite = jest.fn();
