@@ -1,3 +1,102 @@
-export default function RoomPlanCard() {
-  return null;
+import { useEffect, useEffectEvent, useMemo, useState } from 'react';
+import { Keyboard, StyleSheet } from 'react-native';
+import { useSelector } from 'react-redux';
+import { EVERYONE } from '../../../../core/schemas/todo.js';
+import { cleanParagraphs, plural } from '../../../../core/text.js';
+import { selectUserId } from '../../store/sessionSlice.js';
+import AppText from '../../ui/AppText.js';
+import Banner from '../../ui/Banner.js';
+import Button from '../../ui/Button.js';
+import Card from '../../ui/Card.js';
+import { SparklesIcon } from '../../ui/icons.js';
+import { spacing } from '../../ui/theme.js';
+import ChipGroup from './ChipGroup.js';
+import PlanHeading from './PlanHeading.js';
+import PlanReview from './PlanReview.js';
+import { asNewTodo, usePlan } from './usePlan.js';
+
+const CATEGORIES = ['Uncategorised'];
+
+/** The optional step of Create room. `onChange` gets the ticked to-dos, ready for `room.create`. */
+export default function RoomPlanCard({ goal: typedGoal, startDate, endDate, onChange }) {
+  const goal = cleanParagraphs(typedGoal ?? '');
+  const myId = useSelector(selectUserId);
+  const plan = usePlan({ goal, startDate, endDate });
+  const [assigneeId, setAssigneeId] = useState(null);
+  const [isEarly, setIsEarly] = useState(false);
+
+  const todos = useMemo(
+    () => plan.items.filter(({ ticked }) => ticked).map((item) => asNewTodo(item, assigneeId)),
+    [plan.items, assigneeId],
+  );
+  const report = useEffectEvent(onChange);
+  useEffect(() => {
+    report(todos);
+  }, [todos]);
+
+  const missing = (!goal && 'Write the goal first.') || (!endDate && 'Choose the end date first.');
+  function handleSuggest() {
+    setIsEarly(Boolean(missing));
+    if (missing) return;
+    Keyboard.dismiss();
+    plan.ask();
+  }
+
+  if (!plan.request) {
+    return (
+      <Card style={styles.card}>
+        <PlanHeading
+          title="Start with a plan"
+          text="Optional. AI drafts dated to-dos for your goal, and you keep the ones you like."
+        />
+        <Button
+          variant="secondary"
+          icon={SparklesIcon}
+          title="Suggest to-dos"
+          onPress={handleSuggest}
+        />
+        <AppText role="alert" variant="meta" tone="danger">
+          {(isEarly && missing) || null}
+        </AppText>
+      </Card>
+    );
+  }
+
+  const isStale = goal !== '' && goal !== plan.request.goal && plan.items.length > 0;
+  const outcome =
+    todos.length > 0
+      ? `${plural(todos.length, 'to-do')} will be added with the room.`
+      : 'Tick the ones to keep. The room can be created without any.';
+  return (
+    <Card style={styles.card}>
+      <PlanHeading
+        title="Start with a plan"
+        text={plan.items.length > 0 ? outcome : 'You can create the room now and ask again later.'}
+      />
+      {isStale && (
+        <Banner
+          text="The goal has changed since these were written."
+          action={{ label: 'Update', onPress: () => plan.ask() }}
+        />
+      )}
+      <PlanReview plan={plan} categories={CATEGORIES} />
+      {todos.length > 0 && (
+        <ChipGroup
+          label="Who does them?"
+          hint={assigneeId === EVERYONE ? 'Each teammate is offered a copy on joining.' : null}
+          options={[
+            { value: null, title: 'Decide later' },
+            { value: myId, title: 'Me' },
+            { value: EVERYONE, title: 'Everyone' },
+          ]}
+          value={assigneeId}
+          onChange={setAssigneeId}
+        />
+      )}
+    </Card>
+  );
 }
+
+const styles = StyleSheet.create({
+  card: { gap: spacing.md },
+});

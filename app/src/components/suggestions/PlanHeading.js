@@ -1,0 +1,31 @@
+import { StyleSheet, View } from 'react-native';
+import AppText from '../../ui/AppText.js';
+import { SparklesIcon } from '../../ui/icons.js';
+import Row from '../../ui/Row.js';
+import { colors, radius, spacing } from '../../ui/theme.js';
+
+export default function PlanHeading({ icon: Icon = SparklesIcon, title, text }) {
+  return (
+    <Row gap={spacing.md} style={styles.heading}>
+      <View style={styles.disc}>
+        <Icon size={20} color={colors.brandDark} />
+      </View>
+      <View style={styles.words}>
+        <AppText variant="heading" heading={2} numberOfLines={3}>
+          {title}
+        </AppText>
+        <AppText variant="meta" tone="muted" style={styles.text}>
+          {text}
+        </AppText>
+      </View>
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  heading: { alignItems: 'flex-start' },
+  disc: { padding: spacing.gap, borderRadius: radius.round, backgroundColor: colors.tint },
+  words: { flex: 1 },
+  // Room for two lines, so that changing words do not move the list under a thumb.
+  text: { minHeight: 36 },
+});

@@ -1,0 +1,63 @@
+import { ActivityIndicator, StyleSheet, View } from 'react-native';
+import AppText from '../../ui/AppText.js';
+import Banner from '../../ui/Banner.js';
+import Button from '../../ui/Button.js';
+import { DownloadIcon, HourglassIcon, PencilIcon, WifiOffIcon } from '../../ui/icons.js';
+import ProgressBar from '../../ui/ProgressBar.js';
+import Row from '../../ui/Row.js';
+import { colors, radius, spacing } from '../../ui/theme.js';
+
+const FAILURE_LOOKS = {
+  goal_too_vague: { tone: 'info', icon: PencilIcon, title: 'Say a little more about the goal' },
+  interrupted: { icon: WifiOffIcon, title: 'Suggestions stopped early' },
+};
+
+function waitingWords({ phase, position, progress }) {
+  if (phase === 'offline') {
+    const text = 'Suggestions start as soon as you are back online.';
+    return { icon: WifiOffIcon, title: 'Waiting for a connection', text };
+  }
+  if (phase === 'waiting') {
+    const text = position > 1 ? `You are number ${position} in line.` : 'You are next.';
+    return { icon: HourglassIcon, title: 'Waiting in line', text };
+  }
+  const title =
+    progress < 1
+      ? `Downloading the language model, ${Math.floor(progress * 100)}%`
+      : 'Getting the language model ready';
+  return { icon: DownloadIcon, title, text: 'Suggestions start when the server has it ready.' };
+}
+
+/** What the request is doing, or why it failed. Nothing once it has ended well. */
+export default function PlanStatus({ status, onStop }) {
+  const { phase, progress, code, text } = status;
+  if (phase === 'failed') {
+    return (
+      <Banner tone="warning" title="Suggestions unavailable" text={text} {...FAILURE_LOOKS[code]} />
+    );
+  }
+  if (phase === 'asking' || phase === 'writing') {
+    return (
+      <Row gap={spacing.gap} style={styles.working}>
+        <ActivityIndicator aria-hidden color={colors.brandDark} />
+        <AppText role="status" aria-live="polite" variant="label" tone="brand" style={styles.words}>
+          {phase === 'asking' ? 'Thinking about your goal…' : 'Writing suggestions…'}
+        </AppText>
+        <Button small variant="plain" title="Stop" onPress={onStop} />
+      </Row>
+    );
+  }
+  if (!['offline', 'waiting', 'downloading'].includes(phase)) return null;
+  return (
+    <View style={styles.waiting}>
+      <Banner {...waitingWords(status)} action={{ label: 'Stop', onPress: onStop }} />
+      {progress < 1 && <ProgressBar label="Model download" percent={Math.floor(progress * 100)} />}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  working: { paddingLeft: spacing.md, borderRadius: radius.field, backgroundColor: colors.tint },
+  words: { flex: 1, paddingVertical: spacing.sm },
+  waiting: { gap: spacing.sm },
+});

@@ -1,0 +1,24 @@
+import { StyleSheet, View } from 'react-native';
+import { EVERYONE } from '../../../../core/schemas/todo.js';
+import { UsersIcon } from '../../ui/icons.js';
+import { colors, radius } from '../../ui/theme.js';
+import PersonAvatar from '../rooms/PersonAvatar.js';
+
+/** `assigneeId` is a person's id, EVERYONE or null. */
+export default function AssigneeAvatar({ assigneeId, size = 36 }) {
+  if (assigneeId !== EVERYONE) return <PersonAvatar userId={assigneeId} size={size} />;
+  return (
+    <View aria-hidden style={[styles.disc, { width: size, height: size }]}>
+      <UsersIcon size={size * 0.55} color={colors.brandDark} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  disc: {
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radius.round,
+    backgroundColor: colors.tint,
+  },
+});

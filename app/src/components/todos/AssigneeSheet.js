@@ -1,0 +1,38 @@
+import { useSelector } from 'react-redux';
+import { awayLabel } from '../../../../core/progress/standingWords.js';
+import { EVERYONE } from '../../../../core/schemas/todo.js';
+import { selectProgress } from '../../store/progressSelectors.js';
+import { selectUserId } from '../../store/sessionSlice.js';
+import OptionSheet from '../../ui/overlays/OptionSheet.js';
+import { UNASSIGNED_NAME } from '../progress/unassigned.js';
+import AssigneeAvatar from './AssigneeAvatar.js';
+
+const FOR_EVERYONE = {
+  value: EVERYONE,
+  title: 'Everyone',
+  subtitle: 'Each member ticks their own',
+};
+
+/** `value` and the choice are a person's id, EVERYONE or null. Each person shows their load. */
+export default function AssigneeSheet({ visible = true, allowEveryone, ...sheetProps }) {
+  const myId = useSelector(selectUserId);
+  const progress = useSelector((state) => (visible ? selectProgress(state) : null));
+  if (!progress) return null;
+
+  const people = [...progress.members]
+    .sort((a, b) => (b.id === myId) - (a.id === myId))
+    .map((member) => ({
+      value: member.id,
+      title: member.id === myId ? `${member.displayName} (me)` : member.displayName,
+      subtitle: [`${member.open} open`, member.away && awayLabel(member, progress.period.today)]
+        .filter(Boolean)
+        .join(' · '),
+    }));
+  const options = [
+    ...people,
+    ...(allowEveryone ? [FOR_EVERYONE] : []),
+    { value: null, title: UNASSIGNED_NAME },
+  ].map((option) => ({ ...option, left: <AssigneeAvatar assigneeId={option.value} /> }));
+
+  return <OptionSheet title="Who takes it?" options={options} {...sheetProps} />;
+}
