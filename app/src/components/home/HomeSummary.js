@@ -1,5 +1,7 @@
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useSelector } from 'react-redux';
+import { selectRoomState } from '../../store/roomSelectors.js';
 import SectionHeader from '../../ui/SectionHeader.js';
 import { spacing } from '../../ui/theme.js';
 import WeekStrip from '../calendar/WeekStrip.js';
@@ -10,18 +12,26 @@ import InviteSheet from '../rooms/InviteSheet.js';
 import FirstStepsCard from './FirstStepsCard.js';
 import GoalCard from './GoalCard.js';
 
+// Someone who has begun ticking things off alone needs no introduction.
+function selectIsNew(state) {
+  const { people, todos } = selectRoomState(state);
+  return people.length === 1 && todos.every((todo) => todo.status === 'open');
+}
+
 /** All of home that stands above the feed. */
 export default function HomeSummary() {
+  const isNew = useSelector(selectIsNew);
+  const hasTodos = useSelector((state) => selectRoomState(state).todos.length > 0);
   const [isInviting, setIsInviting] = useState(false);
   const handleInvite = () => setIsInviting(true);
 
   return (
     <View style={styles.summary}>
       <GoalCard />
-      <FirstStepsCard onInvite={handleInvite} />
+      {isNew && <FirstStepsCard hasTodos={hasTodos} onInvite={handleInvite} />}
       <MemberRow onInvite={handleInvite} />
       <NudgeCards />
-      <TeamProgressCard />
+      {(hasTodos || !isNew) && <TeamProgressCard />}
       <WeekStrip />
       <SectionHeader title="Activity" />
       {isInviting && <InviteSheet onClose={() => setIsInviting(false)} />}

@@ -4,7 +4,7 @@ import { Platform } from 'react-native';
 import ConfirmModal from '../../ui/overlays/ConfirmModal.js';
 
 /** While `dirty`, any way of leaving the screen first asks whether to throw its input away. */
-export default function DiscardGuard({ dirty }) {
+export default function DiscardGuard({ dirty, title = 'Discard your changes?' }) {
   const navigation = useNavigation();
   const [heldAction, setHeldAction] = useState(null);
   usePreventRemove(dirty, ({ data }) => setHeldAction(data.action));
@@ -19,7 +19,7 @@ export default function DiscardGuard({ dirty }) {
   return (
     <ConfirmModal
       visible={heldAction !== null}
-      title="Discard your changes?"
+      title={title}
       cancelTitle="Keep editing"
       confirmTitle="Discard"
       danger

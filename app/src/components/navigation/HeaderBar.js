@@ -9,7 +9,7 @@ export default function HeaderBar({ left, right, children }) {
     <View style={[styles.bar, { paddingTop: top, minHeight: sizes.header + top }]}>
       <View style={styles.end}>{left}</View>
       <View style={styles.middle}>{children}</View>
-      <View style={[styles.end, styles.right]}>{right}</View>
+      <View style={[styles.end, styles.right]}>{right ?? <View style={styles.spacer} />}</View>
     </View>
   );
 }
@@ -26,5 +26,6 @@ const styles = StyleSheet.create({
   },
   end: { flexGrow: 1, minWidth: sizes.target, flexDirection: 'row', alignItems: 'center' },
   right: { justifyContent: 'flex-end' },
+  spacer: { width: sizes.target },
   middle: { flexShrink: 1 },
 });

@@ -5,7 +5,7 @@ import {
 } from '@react-navigation/native';
 import { createStackNavigator } from '@react-navigation/stack';
 import { useEffect, useMemo, useRef } from 'react';
-import { StyleSheet } from 'react-native';
+import { Platform, StyleSheet } from 'react-native';
 import { enableScreens } from 'react-native-screens';
 import { useSelector, useStore } from 'react-redux';
 import { selectUserId } from '../../store/sessionSlice.js';
@@ -20,7 +20,7 @@ import StackFrame from './StackFrame.js';
 import StackHeader from './StackHeader.js';
 
 // Phones have this on already. On the web it takes hidden screens out of the page's layout.
-enableScreens();
+if (Platform.OS === 'web') enableScreens();
 
 const Stack = createStackNavigator();
 const THEME = {

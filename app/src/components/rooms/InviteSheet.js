@@ -65,7 +65,7 @@ export default function InviteSheet({ onClose }) {
   return (
     <Sheet
       title="Invite teammates"
-      subtitle={`${memberCount} of ${MEMBERS_PER_ROOM} places taken. Anyone with the code can join.`}
+      subtitle={`Anyone with the code can join · ${memberCount} of ${MEMBERS_PER_ROOM}`}
       onClose={onClose}
     >
       {memberCount >= MEMBERS_PER_ROOM && (

@@ -1,7 +1,7 @@
-import { useEffect, useEffectEvent, useState } from 'react';
+import { useEffect, useEffectEvent, useRef, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { useSelector } from 'react-redux';
-import { addDays, daysBetween } from '../../../../core/dates.js';
+import { daysBetween } from '../../../../core/dates.js';
 import { roomSchema } from '../../../../core/schemas/room.js';
 import { plural } from '../../../../core/text.js';
 import { selectToday } from '../../store/deviceSlice.js';
@@ -13,15 +13,9 @@ import SubmitButton from '../../ui/forms/SubmitButton.js';
 import Screen from '../../ui/Screen.js';
 import { spacing } from '../../ui/theme.js';
 import DiscardGuard from '../navigation/DiscardGuard.js';
+import { endPresets } from './periodPresets.js';
 
-const PRESET_WEEKS = [2, 4, 8];
-
-// Both the first and the last day count.
-const endPresets = (startDate) =>
-  PRESET_WEEKS.map((weeks) => ({
-    title: plural(weeks, 'week'),
-    date: addDays(startDate, weeks * 7 - 1),
-  }));
+const DATES_OFFSET = 200;
 
 const lengthOf = ({ startDate, endDate }) =>
   endDate >= startDate ? `${plural(daysBetween(startDate, endDate) + 1, 'day')} in all` : undefined;
@@ -33,10 +27,18 @@ const lengthOf = ({ startDate, endDate }) =>
 export default function RoomForm({ initialValues, submitTitle, onSave, onSaved, children }) {
   const today = useSelector(selectToday);
   const [saved, setSaved] = useState(null);
+  const scroller = useRef(null);
   const leave = useEffectEvent(onSaved);
   useEffect(() => {
     if (saved) leave(saved);
   }, [saved]);
+
+  // The form itself brings only faulty text into view, and the dates may lie below the fold.
+  async function handleSubmitPress({ submitForm, values }) {
+    await submitForm();
+    if (values.name && values.goal && values.endDate < values.startDate)
+      scroller.current?.scrollTo({ y: DATES_OFFSET });
+  }
 
   return (
     <Form
@@ -44,8 +46,17 @@ export default function RoomForm({ initialValues, submitTitle, onSave, onSaved, 
       validationSchema={roomSchema}
       onSubmit={async (values, { setErrors }) => setSaved(onSave(values, setErrors))}
     >
-      {({ values, dirty }) => (
-        <Screen footer={<SubmitButton title={submitTitle} disabled={saved !== null} />}>
+      {({ values, dirty, submitForm }) => (
+        <Screen
+          scrollRef={scroller}
+          footer={
+            <SubmitButton
+              title={submitTitle}
+              disabled={saved !== null}
+              onPress={() => handleSubmitPress({ submitForm, values })}
+            />
+          }
+        >
           <Card style={styles.fields}>
             <FormTextField
               name="name"

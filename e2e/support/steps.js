@@ -1,0 +1,20 @@
+import { PASSWORD } from '../../server/testing/people.js';
+
+export const button = (scope, name) => scope.getByRole('button', { name, exact: true });
+export const field = (scope, name) => scope.getByRole('textbox', { name, exact: true });
+export const tab = (page, name) => page.getByRole('tab', { name, exact: true });
+export const roomSwitcher = (page, roomName) => button(page, `${roomName}, switch room`);
+
+export async function signIn(page, { email }, password = PASSWORD) {
+  await field(page, 'E-mail').fill(email);
+  await field(page, 'Password').fill(password);
+  await button(page, 'Sign in').click();
+}
+
+/** Waits until the device has stored this text, so that a restart will find it. */
+export function waitUntilStored(page, text) {
+  return page.waitForFunction(
+    (wanted) => JSON.stringify(globalThis.localStorage).includes(wanted),
+    text,
+  );
+}
