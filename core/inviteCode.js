@@ -5,7 +5,7 @@ export const INVITE_CODE_LENGTH = 6;
 const CODE = `([A-Z0-9]{${INVITE_CODE_LENGTH}})`;
 const BARE = new RegExp(`^${CODE}$`);
 const IN_LINK = new RegExp(`/JOIN/${CODE}(?![A-Z0-9])`);
-const IN_SENTENCE = new RegExp(`CODE:? +${CODE}(?![A-Z0-9])`);
+const IN_SENTENCE = new RegExp(`CODE(?: IS|:) *${CODE}(?![A-Z0-9])`);
 
 /** The code in what was typed or pasted (a code, a link or a whole invitation), or null. */
 export function readInviteCode(text) {

@@ -1,0 +1,50 @@
+import assert from 'node:assert/strict';
+import { test } from 'node:test';
+import fc from 'fast-check';
+import { readInviteCode } from './inviteCode.js';
+import { displayName } from './schemas/account.js';
+import { cleanLine, cleanParagraphs, fitsIn } from './text.js';
+
+test('a character is what a person sees as one', () => {
+  for (const name of [`${'a'.repeat(19)}👨‍👩‍👧‍👦`, `${'가'.repeat(19)}풋`]) {
+    assert.equal(displayName.validateSync(name), name);
+    assert.equal(displayName.validateSync(name.normalize('NFD')), name);
+    assert.throws(() => displayName.validateSync(`${name}x`), /20 characters or fewer/);
+  }
+});
+
+test('one character cannot carry unlimited marks', () => {
+  assert.equal(fitsIn(`a${'\u0301'.repeat(5000)}`, 20), false);
+});
+
+test('pasted text is cleaned', () => {
+  assert.equal(cleanLine('\ufeff Read\r\n\tchapter\u200b 3\u00a0'), 'Read chapter 3');
+  assert.equal(cleanParagraphs(' one\r\n\r\ntwo\u0000 '), 'one\n\ntwo');
+  assert.equal(cleanLine('\u3164\u200d '), '');
+});
+
+test('cleaning twice changes nothing more, and leaves text that a database can store', () => {
+  const property = fc.property(fc.string({ unit: 'binary' }), (text) => {
+    const cleaned = cleanLine(`${text}\ud83d`);
+    assert.equal(cleanLine(cleaned), cleaned);
+    assert.ok(cleaned.isWellFormed() && !cleaned.includes('\0'));
+  });
+  fc.assert(property, { seed: 1, numRuns: 500 });
+});
+
+test('an invite code is read however it was typed or pasted', () => {
+  const forms = [
+    'abc234',
+    ' ABC-234 ',
+    'abc 234',
+    'ＡＢＣ２３４',
+    'https://example.com/join/abc234/?utm_source=kakao',
+    'goalrooms://join/ABC234',
+    'Join “Code review” on Goal Rooms: https://example.com/join/ABC234\nCode: ABC234',
+    'Join “Code review” on Goal Rooms. Code: ABC234',
+  ];
+  for (const form of forms) assert.equal(readInviteCode(form), 'ABC234', form);
+  for (const form of ['', 'ABC23', 'ABC2345', '/join/ABC2345']) {
+    assert.equal(readInviteCode(form), null, form);
+  }
+});
