@@ -5,6 +5,8 @@ import { LINK_LIMITS } from './limits.js';
 const WEB_SCHEME = /^https?:\/\//i;
 // "example.com:8080" and "Source:https://…" have a colon, but no scheme before it.
 const OTHER_SCHEME = /^(?!https?:)[a-z][a-z\d+.-]*:(?!\d|https?:\/\/)\S+$/i;
+// Linkify knows only ASCII sentence marks, and would take these as part of the address.
+const PROSE_MARKS = /[“”‘«»…。、，！？]|’(?!\p{L})/gu;
 const TRACKING = /^(utm_\w+|fbclid|gclid|dclid|gbraid|wbraid|msclkid|igshid|igsh|mc_[ce]id)(=|$)/i;
 
 export function isWebAddress(text) {
@@ -24,9 +26,8 @@ export function findLink(given) {
   // An address alone is taken whole, since a last bracket or full stop can be part of it.
   if (isWebAddress(text)) return withPlainScheme(text);
   if (hasOtherScheme(text)) return null;
-  const links = find(text, 'url', { defaultProtocol: 'https' }).filter(({ href }) =>
-    isWebAddress(href),
-  );
+  const found = find(text.replace(PROSE_MARKS, ' '), 'url', { defaultProtocol: 'https' });
+  const links = found.filter(({ href }) => isWebAddress(href));
   // A headline such as "Amazon.com: …" often comes before the link that was meant.
   const link = links.find(({ value }) => WEB_SCHEME.test(value)) ?? links[0];
   return link ? withPlainScheme(link.href) : null;
