@@ -26,9 +26,10 @@ export const addressSchema = record({ url });
 
 export const linkSchema = addressSchema.shape({ folderId: id().required('Choose a folder.') });
 
-/** An empty title goes back to the domain. Setting aiState to pending is Retry. */
-export const linkEditSchema = linkSchema
-  .partial()
-  .shape({ title: line(LINK_LIMITS.title), aiState: choice('pending') });
+/** An empty title goes back to the domain. */
+export const linkFormSchema = linkSchema.shape({ title: line(LINK_LIMITS.title) });
+
+/** Setting aiState to pending is Retry. */
+export const linkEditSchema = linkFormSchema.partial().shape({ aiState: choice('pending') });
 
 export const summaryRequestSchema = record({ resourceId: id().required() });

@@ -1,3 +1,122 @@
-export default function WeekStrip() {
-  return null;
+import { useNavigation } from '@react-navigation/native';
+import { StyleSheet, View } from 'react-native';
+import { useSelector } from 'react-redux';
+import { longDate, weekdayName, weekOf } from '../../../../core/dates.js';
+import { selectEventsByDate } from '../../store/calendarSelectors.js';
+import { selectToday } from '../../store/deviceSlice.js';
+import AppText from '../../ui/AppText.js';
+import Card from '../../ui/Card.js';
+import Row from '../../ui/Row.js';
+import { colors, radius, sizes, spacing } from '../../ui/theme.js';
+import Touchable from '../../ui/Touchable.js';
+import { timeLabel } from './eventTimes.js';
+
+const SHOWN_PER_DAY = 3;
+
+function Day({ date, isToday, hasEvents }) {
+  const text = { tone: isToday ? 'brand' : 'muted', bold: isToday, maxFontSizeMultiplier: 1.2 };
+  return (
+    <View style={[styles.day, isToday && styles.today]}>
+      <AppText variant="meta" numberOfLines={1} {...text}>
+        {weekdayName(date)}
+      </AppText>
+      <AppText variant="label" {...text} tone={isToday ? 'brand' : 'default'}>
+        {Number(date.slice(8))}
+      </AppText>
+      <View style={[styles.dot, hasEvents && styles.shownDot]} />
+    </View>
+  );
 }
+
+function DayEvents({ date, today, events, onPress }) {
+  const shown = events.slice(0, SHOWN_PER_DAY);
+  const more = events.length > shown.length ? `${events.length - shown.length} more` : null;
+  const day = date === today ? 'Today' : weekdayName(date);
+  const spoken = shown.map((event) => `${event.title}, ${timeLabel(event)}`);
+  return (
+    <Touchable
+      label={`${day} ${longDate(date, today)}: ${[...spoken, more].filter(Boolean).join('; ')}`}
+      style={styles.events}
+      onPress={onPress}
+    >
+      <AppText variant="label" tone={date < today ? 'muted' : 'brand'} bold style={styles.name}>
+        {day}
+      </AppText>
+      <View style={styles.list}>
+        {shown.map(({ id, title, startTime }) => (
+          <Row key={id}>
+            <AppText variant="label" numberOfLines={1} style={styles.title}>
+              {title}
+            </AppText>
+            <AppText variant="meta" tone="muted">
+              {startTime ?? 'All day'}
+            </AppText>
+          </Row>
+        ))}
+        <AppText variant="meta" tone="muted">
+          {more}
+        </AppText>
+      </View>
+    </Touchable>
+  );
+}
+
+export default function WeekStrip() {
+  const navigation = useNavigation();
+  const today = useSelector(selectToday);
+  const eventsByDate = useSelector(selectEventsByDate);
+  const week = weekOf(today);
+  const busyDates = week.filter((date) => eventsByDate[date]);
+  const open = (date) => navigation.navigate('Calendar', { date });
+
+  return (
+    <Card flush role="region" aria-label="This week">
+      <Touchable
+        label="This week, open the calendar"
+        style={styles.top}
+        onPress={() => open(today)}
+      >
+        <Row spread wrap>
+          <AppText variant="heading">This week</AppText>
+          <AppText variant="meta" tone="muted">
+            {busyDates.length === 0 ? 'No events' : null}
+          </AppText>
+        </Row>
+        <Row gap={0}>
+          {week.map((date) => (
+            <Day key={date} date={date} isToday={date === today} hasEvents={date in eventsByDate} />
+          ))}
+        </Row>
+      </Touchable>
+      {busyDates.map((date) => (
+        <DayEvents
+          key={date}
+          date={date}
+          today={today}
+          events={eventsByDate[date]}
+          onPress={() => open(date)}
+        />
+      ))}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  top: { gap: spacing.sm, paddingHorizontal: spacing.card, paddingVertical: spacing.gap },
+  day: { flex: 1, alignItems: 'center', paddingVertical: 6, borderRadius: radius.field },
+  today: { backgroundColor: colors.tint },
+  dot: { width: 5, height: 5, marginTop: 2, borderRadius: radius.round },
+  shownDot: { backgroundColor: colors.brandDark },
+  events: {
+    flexDirection: 'row',
+    gap: spacing.sm,
+    minHeight: sizes.target,
+    paddingHorizontal: spacing.card,
+    paddingVertical: spacing.md,
+    borderTopWidth: StyleSheet.hairlineWidth,
+    borderTopColor: colors.border,
+  },
+  name: { minWidth: 48 },
+  list: { flex: 1, gap: spacing.xs },
+  title: { flex: 1 },
+});

@@ -1,1 +1,5 @@
-export const resourcesScreens = [];
+import FolderScreen from './FolderScreen.js';
+
+export const resourcesScreens = [
+  { name: 'Folder', component: FolderScreen, title: 'Folder', path: 'folders/:folderId' },
+];

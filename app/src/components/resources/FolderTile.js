@@ -1,0 +1,35 @@
+import { StyleSheet, View } from 'react-native';
+import { useSelector } from 'react-redux';
+import { plural } from '../../../../core/text.js';
+import { selectLinksIn } from '../../store/linkSelectors.js';
+import AppText from '../../ui/AppText.js';
+import Card from '../../ui/Card.js';
+import { FolderIcon } from '../../ui/icons.js';
+import { colors, radius, spacing } from '../../ui/theme.js';
+
+export default function FolderTile({ folder, style, onPress }) {
+  const count = useSelector((state) => plural(selectLinksIn(state, folder.id).length, 'link'));
+  return (
+    <Card label={`${folder.name}, ${count}`} style={style} onPress={onPress}>
+      <View style={styles.disc}>
+        <FolderIcon size={26} strokeWidth={1.75} color={colors.brandDark} />
+      </View>
+      <AppText variant="label" center numberOfLines={2} style={styles.name}>
+        {folder.name}
+      </AppText>
+      <AppText variant="meta" tone="muted">
+        {count}
+      </AppText>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  disc: {
+    marginBottom: spacing.xs,
+    padding: spacing.card,
+    borderRadius: radius.round,
+    backgroundColor: colors.field,
+  },
+  name: { alignSelf: 'stretch' },
+});

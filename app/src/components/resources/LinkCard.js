@@ -1,0 +1,73 @@
+import { memo } from 'react';
+import { Image, Linking, StyleSheet, View } from 'react-native';
+import AppText from '../../ui/AppText.js';
+import Card from '../../ui/Card.js';
+import IconButton from '../../ui/IconButton.js';
+import { EllipsisIcon, GlobeIcon } from '../../ui/icons.js';
+import Row from '../../ui/Row.js';
+import { colors, radius, spacing } from '../../ui/theme.js';
+import { showToast } from '../../ui/toast.js';
+import Touchable from '../../ui/Touchable.js';
+import { useMediaSource } from '../photos/useMediaSource.js';
+import LinkSummary from './LinkSummary.js';
+
+const PICTURE_SIZE = 64;
+
+const openLink = (url) =>
+  Linking.openURL(url).catch(() =>
+    showToast({ type: 'error', title: 'No app can open this link' }),
+  );
+
+function LinkCard({ link, onOptions }) {
+  const { url, title, domain, imageUrl } = link;
+  const source = useMediaSource(imageUrl, 'thumbnail');
+  return (
+    <Card role="article" style={styles.card}>
+      <Row gap={0} style={styles.top}>
+        <Touchable role="link" style={styles.page} onPress={() => openLink(url)}>
+          <View style={styles.picture}>
+            <GlobeIcon size={26} strokeWidth={1.5} color={colors.outline} />
+            {source && <Image testID="link-image" alt="" source={source} style={styles.image} />}
+          </View>
+          <View style={styles.words}>
+            <AppText bold numberOfLines={3}>
+              {title}
+            </AppText>
+            <AppText variant="meta" tone="muted" numberOfLines={1}>
+              {/* Without a title of its own, only its address tells a link from its neighbours. */}
+              {title === domain ? url.replace(/^https?:\/\/(www\.)?/, '') : domain}
+            </AppText>
+          </View>
+        </Touchable>
+        <IconButton
+          icon={EllipsisIcon}
+          label={`Options for ${title}`}
+          color={colors.muted}
+          style={styles.options}
+          onPress={() => onOptions(link)}
+        />
+      </Row>
+      <LinkSummary link={link} />
+    </Card>
+  );
+}
+
+export default memo(LinkCard);
+
+const styles = StyleSheet.create({
+  card: { gap: spacing.md },
+  top: { alignItems: 'flex-start' },
+  page: { flex: 1, flexDirection: 'row', gap: spacing.md },
+  picture: {
+    width: PICTURE_SIZE,
+    height: PICTURE_SIZE,
+    alignItems: 'center',
+    justifyContent: 'center',
+    overflow: 'hidden',
+    borderRadius: radius.card,
+    backgroundColor: colors.field,
+  },
+  image: { position: 'absolute', width: PICTURE_SIZE, height: PICTURE_SIZE },
+  words: { flex: 1, justifyContent: 'center', gap: 2 },
+  options: { marginTop: -spacing.gap, marginRight: -spacing.gap },
+});

@@ -1,0 +1,15 @@
+import { memoizeByObject } from '../../../core/memoize.js';
+import { selectRoomState } from './roomSelectors.js';
+
+const startOf = ({ startTime }) => startTime ?? '';
+
+const groupByDate = memoizeByObject((events) => {
+  const days = {};
+  for (const event of [...events].sort((a, b) => startOf(a).localeCompare(startOf(b)))) {
+    (days[event.date] ??= []).push(event);
+  }
+  return days;
+});
+
+/** From each date that has events to those events: all-day ones first, then by their start. */
+export const selectEventsByDate = (state) => groupByDate(selectRoomState(state).events);
