@@ -7,6 +7,9 @@ import { button, field, tab, waitUntilStored } from './support/steps.js';
 
 const isApi = ({ pathname }) => !/^\/($|app|_expo|assets|favicon)/.test(pathname);
 
+const seeNoMore = (page, text) =>
+  page.getByText(text).filter({ visible: true }).first().waitFor({ state: 'detached' });
+
 async function start(t) {
   const product = await startProduct(t);
   const [ana, ben] = [await product.signUp('Ana'), await product.signUp('Ben')];
@@ -48,7 +51,7 @@ test('the app starts from what it has stored when the server cannot be reached',
   await seeText(page, 'Offline');
 
   await page.unrouteAll();
-  await page.getByText('Offline').waitFor({ state: 'detached' });
+  await seeNoMore(page, 'Offline');
 });
 
 test('to-dos added while the server answers 503 wait through a restart and arrive once', async (t) => {
@@ -63,7 +66,10 @@ test('to-dos added while the server answers 503 wait through a restart and arriv
   await seeText(page, '3 waiting');
 
   await page.unrouteAll();
-  await page.getByText(/\d waiting/).waitFor({ state: 'detached' });
+  await page.waitForFunction(
+    () => !Object.keys(globalThis.localStorage).some((key) => key.includes('/outbox/')),
+  );
+  await seeNoMore(page, /\d waiting/);
   assert.deepEqual(
     (await ana.get(`/rooms/${room.id}/todos`)).map(({ title }) => title),
     titles,
@@ -89,10 +95,7 @@ test('a wait is shown only once it is long, and a full device is named', async (
 
   await page.clock.resume();
   await (await held).continue();
-  await page
-    .getByText(/This device is full|1 waiting/)
-    .first()
-    .waitFor({ state: 'detached' });
+  await seeNoMore(page, /This device is full|1 waiting/);
 });
 
 test("a refused memo can be added under the teammate's", async (t) => {
@@ -126,8 +129,5 @@ test('the text of an edit to a deleted to-do is kept until it is discarded', asy
   await button(page, 'Review').click();
   await button(page, 'Discard').click();
   await button(page.getByRole('dialog', { name: 'Discard what you wrote?' }), 'Discard').click();
-  await page
-    .getByText(/Couldn't save/)
-    .first()
-    .waitFor({ state: 'detached' });
+  await seeNoMore(page, /Couldn't save/);
 });

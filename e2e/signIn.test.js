@@ -19,6 +19,7 @@ test('a refused sign-in says so and keeps what was typed', async (t) => {
   await button(page, 'Close').click();
   await signIn(page, { email: ` ${ana.email.toUpperCase()} ` });
   await seeText(page, 'No rooms yet — create one or enter a code.');
+  await page.waitForURL('/app/rooms');
 });
 
 test('a name is counted as a person sees it, and one too long stays in its field', async (t) => {

@@ -30,8 +30,8 @@ export default function HomeSummary() {
       <GoalCard />
       {isNew && <FirstStepsCard hasTodos={hasTodos} onInvite={handleInvite} />}
       <MemberRow onInvite={handleInvite} />
-      <NudgeCards />
       {(hasTodos || !isNew) && <TeamProgressCard />}
+      <NudgeCards />
       <WeekStrip />
       <SectionHeader title="Activity" />
       {isInviting && <InviteSheet onClose={() => setIsInviting(false)} />}

@@ -9,11 +9,13 @@ import PausedWhileHidden from './PausedWhileHidden.js';
 const Tabs = createBottomTabNavigator();
 
 function Counter({ route }) {
-  return <Text>{`${route.name} ${useSelector((count) => count)}`}</Text>;
+  return <Text>{`${route.name} ${useSelector(({ count }) => count)}`}</Text>;
 }
 
 test('a hidden tab skips store updates, and catches up when it shows', async () => {
-  const store = configureStore({ reducer: (count = 0, { type }) => count + (type === 'tick') });
+  const store = configureStore({
+    reducer: { count: (count = 0, { type }) => count + (type === 'tick') },
+  });
   const navigation = createNavigationContainerRef();
   render(
     <Provider store={store}>

@@ -39,8 +39,10 @@ test('an edit that the server refuses is listed with its text', async () => {
   await fill('Goal', 'Win the science fair');
   await press('Save');
   await screen.findByText('1 waiting');
+  screen.unmount();
+  setOnline(true);
   await ana.post(`/rooms/${room.id}/leave`, {});
-  await act(async () => setOnline(true));
+  await launchApp(ana);
 
   await screen.findByText('No rooms yet — create one or enter a code.');
   await press('Review');
