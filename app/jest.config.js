@@ -48,5 +48,7 @@ function projectFor(platform) {
 
 module.exports = {
   projects: ['ios', 'android'].map(projectFor),
+  globalSetup: '<rootDir>/test/startServer.js',
+  globalTeardown: '<rootDir>/test/stopServer.js',
   testTimeout: 60_000,
 };

@@ -2,10 +2,13 @@ import 'react-native-gesture-handler/jestSetup';
 import { readFileSync } from 'node:fs';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { configure } from '@testing-library/react-native';
-import { AppState } from 'react-native';
+import { AppState, Platform } from 'react-native';
 import { fetch } from './native/expo/fetch.js';
 import { items as keychainItems } from './native/react-native-keychain.js';
 import { setOnline } from './network.js';
+
+// Without this address the app would fall back to port 3000, where a real server may be running.
+if (!process.env.TEST_API_URL) throw new Error('The test server is not running.');
 
 jest.mock(
   'react-native-safe-area-context',
@@ -14,6 +17,8 @@ jest.mock(
 
 configure({ asyncUtilTimeout: 10_000 });
 
+// Animations then finish at once, inside act().
+Object.defineProperty(Platform, 'isDisableAnimations', { value: true });
 AppState.currentState = 'active';
 globalThis.fetch = fetch;
 

@@ -23,11 +23,11 @@ module.exports = async function startServer() {
     stdio: ['ignore', 'pipe', 'inherit'],
   });
   const ended = once(server, 'exit').then(() => rmSync(dataDir, { recursive: true }));
-  process.once('exit', () => server.kill());
+  process.once('exit', () => server.kill('SIGKILL'));
 
   process.env.TEST_API_URL = await readAddress(server);
   globalThis.stopTestServer = () => {
-    server.kill();
+    server.kill('SIGKILL');
     return ended;
   };
 };
