@@ -47,7 +47,9 @@ const slice = createSlice({
       append(plan, { ...todo, span: plan.span, source: 'ai', ticked, edited: false });
     },
     itemTicked(plan, { payload: { key, ticked } }) {
-      itemOf(plan, key).ticked = ticked;
+      // A tap can land just as a new try replaces the row.
+      const item = itemOf(plan, key);
+      if (item) item.ticked = ticked;
     },
     allTicked(plan, { payload: ticked }) {
       for (const item of plan.items) item.ticked = ticked;

@@ -4,7 +4,7 @@ import Chip from '../../ui/Chip.js';
 import Row from '../../ui/Row.js';
 
 /** A labelled choice of one among a few `options`: [{ value, title }]. */
-export default function ChipGroup({ label, hint, options, value, onChange }) {
+export default function ChipGroup({ label, options, value, onChange }) {
   return (
     <View role="group" aria-label={label} style={styles.group}>
       <AppText variant="meta" tone="muted">
@@ -21,9 +21,6 @@ export default function ChipGroup({ label, hint, options, value, onChange }) {
           />
         ))}
       </Row>
-      <AppText variant="meta" tone="muted">
-        {hint}
-      </AppText>
     </View>
   );
 }

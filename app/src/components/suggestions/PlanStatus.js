@@ -9,6 +9,7 @@ import { colors, radius, spacing } from '../../ui/theme.js';
 
 const FAILURE_LOOKS = {
   goal_too_vague: { tone: 'info', icon: PencilIcon, title: 'Say a little more about the goal' },
+  invalid: { tone: 'info', icon: PencilIcon, title: 'Check the goal and its dates' },
   interrupted: { icon: WifiOffIcon, title: 'Suggestions stopped early' },
 };
 

@@ -24,7 +24,7 @@ export default function RetryControls({ busy, steerable, hint, onAsk, onAddOwn }
       {!busy && steerable && (
         <TextField
           label="Steer it (optional)"
-          placeholder="More on the presentation"
+          placeholder="e.g. more on the presentation"
           value={typed}
           error={error}
           hint={hint}

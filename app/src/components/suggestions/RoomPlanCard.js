@@ -1,18 +1,15 @@
 import { useEffect, useEffectEvent, useMemo, useState } from 'react';
 import { Keyboard, StyleSheet } from 'react-native';
-import { useSelector } from 'react-redux';
-import { EVERYONE } from '../../../../core/schemas/todo.js';
 import { cleanParagraphs, plural } from '../../../../core/text.js';
-import { selectUserId } from '../../store/sessionSlice.js';
 import AppText from '../../ui/AppText.js';
 import Banner from '../../ui/Banner.js';
 import Button from '../../ui/Button.js';
 import Card from '../../ui/Card.js';
 import { SparklesIcon } from '../../ui/icons.js';
 import { spacing } from '../../ui/theme.js';
-import ChipGroup from './ChipGroup.js';
 import PlanHeading from './PlanHeading.js';
 import PlanReview from './PlanReview.js';
+import ShareField from './ShareField.js';
 import { asNewTodo, usePlan } from './usePlan.js';
 
 const CATEGORIES = ['Uncategorised'];
@@ -20,7 +17,6 @@ const CATEGORIES = ['Uncategorised'];
 /** The optional step of Create room. `onChange` gets the ticked to-dos, ready for `room.create`. */
 export default function RoomPlanCard({ goal: typedGoal, startDate, endDate, onChange }) {
   const goal = cleanParagraphs(typedGoal ?? '');
-  const myId = useSelector(selectUserId);
   const plan = usePlan({ goal, startDate, endDate });
   const [assigneeId, setAssigneeId] = useState(null);
   const [isEarly, setIsEarly] = useState(false);
@@ -66,7 +62,7 @@ export default function RoomPlanCard({ goal: typedGoal, startDate, endDate, onCh
   const outcome =
     todos.length > 0
       ? `${plural(todos.length, 'to-do')} will be added with the room.`
-      : 'Tick the ones to keep. The room can be created without any.';
+      : 'Tick the ones to keep, or create the room without any.';
   return (
     <Card style={styles.card}>
       <PlanHeading
@@ -80,19 +76,7 @@ export default function RoomPlanCard({ goal: typedGoal, startDate, endDate, onCh
         />
       )}
       <PlanReview plan={plan} categories={CATEGORIES} />
-      {todos.length > 0 && (
-        <ChipGroup
-          label="Who does them?"
-          hint={assigneeId === EVERYONE ? 'Each teammate is offered a copy on joining.' : null}
-          options={[
-            { value: null, title: 'Decide later' },
-            { value: myId, title: 'Me' },
-            { value: EVERYONE, title: 'Everyone' },
-          ]}
-          value={assigneeId}
-          onChange={setAssigneeId}
-        />
-      )}
+      {todos.length > 0 && <ShareField value={assigneeId} onChange={setAssigneeId} />}
     </Card>
   );
 }

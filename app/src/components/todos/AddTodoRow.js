@@ -7,6 +7,7 @@ import AppText from '../../ui/AppText.js';
 import Button from '../../ui/Button.js';
 import { PlusIcon } from '../../ui/icons.js';
 import { colors, sizes, spacing, type } from '../../ui/theme.js';
+import { showToast } from '../../ui/toast.js';
 import { useDraft } from './DraftsProvider.js';
 import { groupCard } from './groupCard.js';
 import { GROWS, returnKeyProps } from './growingInput.js';
@@ -29,7 +30,9 @@ function AddTodoRow({ categoryId, assigneeId, onTyping }) {
       todos.length > 1
         ? save('todo.createMany', { body: { todos } })
         : save('todo.create', { body: todos[0] });
-    if (write) setText('');
+    if (!write) return;
+    setText('');
+    if (todos.length > 1) showToast({ title: `Added ${todos.length} to-dos` });
   }
 
   function handleAddPress() {

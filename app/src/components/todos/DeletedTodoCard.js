@@ -25,7 +25,7 @@ export default function DeletedTodoCard({ todo, onRestored, children }) {
     <>
       <Banner
         tone="warning"
-        title="A teammate deleted this to-do"
+        title="This to-do has been deleted"
         text="Its words are still here until you leave."
       />
       <Card>{children}</Card>

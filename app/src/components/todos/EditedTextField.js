@@ -10,7 +10,7 @@ import { GROWS } from './growingInput.js';
 
 /** The field for a `useTextEdit`, which saves on leaving it, and the choice when two people edit. */
 export default function EditedTextField({ edit, label, joinable, inputStyle, ...fieldProps }) {
-  const { text, error, theirs, isUnsaved } = edit;
+  const { text, error, theirs, isUnsaved, isStuck } = edit;
   const noun = label.toLowerCase();
 
   function handleSave() {
@@ -29,8 +29,7 @@ export default function EditedTextField({ edit, label, joinable, inputStyle, ...
         inputStyle={[GROWS, inputStyle]}
         right={
           isUnsaved &&
-          !error &&
-          theirs === null && (
+          !isStuck && (
             <IconButton
               icon={CheckIcon}
               label={`Save ${noun}`}

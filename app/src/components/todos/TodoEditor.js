@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { useEffect, useEffectEvent, useRef, useState } from 'react';
+import { useEffect, useEffectEvent, useState } from 'react';
 import { Keyboard, StyleSheet } from 'react-native';
 import { useSelector } from 'react-redux';
 import { isDone } from '../../../../core/progress/todoFacts.js';
@@ -11,12 +11,12 @@ import { ListTreeIcon, TrashIcon } from '../../ui/icons.js';
 import ConfirmModal from '../../ui/overlays/ConfirmModal.js';
 import Screen from '../../ui/Screen.js';
 import { sizes, type } from '../../ui/theme.js';
+import DiscardGuard from '../navigation/DiscardGuard.js';
 import TodoPhotos from '../photos/TodoPhotos.js';
 import DeletedTodoCard from './DeletedTodoCard.js';
 import EditedTextField from './EditedTextField.js';
 import EveryoneCard from './EveryoneCard.js';
 import { returnKeyProps } from './growingInput.js';
-import LeaveGuard from './LeaveGuard.js';
 import TodoChoicesCard from './TodoChoicesCard.js';
 import TodoStatusCard from './TodoStatusCard.js';
 import { useTextEdit } from './useTextEdit.js';
@@ -27,7 +27,6 @@ export default function TodoEditor({ todo, isDeleted }) {
   const title = useTextEdit(todo, 'title', { isDeleted });
   const memo = useTextEdit(todo, 'memo', { isDeleted });
   const [step, setStep] = useState('editing');
-  const isDeletedByMe = useRef(false);
   const commitAll = () => [title.commit(), memo.commit()].every(Boolean);
   const showInstead = (todoId) => navigation.setParams({ todoId });
 
@@ -38,11 +37,12 @@ export default function TodoEditor({ todo, isDeleted }) {
     if (!isVisible) handleHidden();
   }, [isVisible]);
 
+  useEffect(() => {
+    if (step === 'leaving') navigation.goBack();
+  }, [step, navigation]);
+
   function handleDelete() {
-    if (!save('todo.remove', { id: todo.id })) return;
-    isDeletedByMe.current = true;
-    setStep('leaving');
-    navigation.goBack();
+    if (save('todo.remove', { id: todo.id })) setStep('leaving');
   }
 
   const titleField = (
@@ -103,12 +103,7 @@ export default function TodoEditor({ todo, isDeleted }) {
           />
         </>
       )}
-      <LeaveGuard
-        active={title.isUnsaved || memo.isUnsaved}
-        mayLeave={() => isDeletedByMe.current || commitAll()}
-        title="Discard what you typed?"
-        text="It has not been saved."
-      />
+      <DiscardGuard dirty={step !== 'leaving' && (title.isStuck || memo.isStuck)} />
     </Screen>
   );
 }

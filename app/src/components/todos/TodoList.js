@@ -1,4 +1,4 @@
-import { useCallback, useEffect, useRef, useState } from 'react';
+import { useCallback, useMemo, useRef, useState } from 'react';
 import { FlatList, StyleSheet, View } from 'react-native';
 import { shallowEqual, useSelector } from 'react-redux';
 import { selectUserId } from '../../store/sessionSlice.js';
@@ -12,13 +12,18 @@ import { useKeepInView } from './useKeepInView.js';
 
 const keyOf = (key) => key;
 
+// A FlatList that grows drops its last cells for a moment, which would take the focus from an add
+// field near the end. The bottom margin is made of cells, so that those are the ones dropped.
+const MARGIN = 'margin:';
+const MARGIN_KEYS = Array.from({ length: spacing.xl }, (_, index) => MARGIN + index);
+
 export default function TodoList({ filter, onOpen, onAssign, onCategoryOptions, ...listProps }) {
   const myId = useSelector(selectUserId);
   const [foldedIds, setFoldedIds] = useState([]);
   const keys = useSelector((state) => selectListKeys(state, filter, foldedIds), shallowEqual);
+  const cells = useMemo(() => (keys.length > 0 ? keys.concat(MARGIN_KEYS) : keys), [keys]);
   const list = useRef(null);
   const { onTyping, onScroll, reveal } = useKeepInView(list);
-  useEffect(reveal, [reveal, keys]);
 
   const handleFold = useCallback(
     (id) => setFoldedIds((ids) => (ids.includes(id) ? ids.filter((x) => x !== id) : [...ids, id])),
@@ -27,6 +32,7 @@ export default function TodoList({ filter, onOpen, onAssign, onCategoryOptions, 
 
   const renderItem = useCallback(
     ({ item: key }) => {
+      if (key.startsWith(MARGIN)) return <View style={styles.margin} />;
       if (key.startsWith(HEAD)) {
         const categoryId = key.slice(HEAD.length);
         return (
@@ -59,7 +65,7 @@ export default function TodoList({ filter, onOpen, onAssign, onCategoryOptions, 
       key={filter}
       ref={list}
       testID="todo-list"
-      data={keys}
+      data={cells}
       keyExtractor={keyOf}
       renderItem={renderItem}
       initialNumToRender={13}
@@ -72,6 +78,7 @@ export default function TodoList({ filter, onOpen, onAssign, onCategoryOptions, 
       scrollEventThrottle={16}
       onScroll={onScroll}
       onLayout={reveal}
+      onContentSizeChange={reveal}
       contentContainerStyle={styles.content}
       {...listProps}
     />
@@ -79,6 +86,7 @@ export default function TodoList({ filter, onOpen, onAssign, onCategoryOptions, 
 }
 
 const styles = StyleSheet.create({
-  content: { paddingHorizontal: spacing.lg, paddingBottom: spacing.xl },
+  content: { paddingHorizontal: spacing.lg },
+  margin: { height: 1 },
   cap: { height: spacing.sm },
 });

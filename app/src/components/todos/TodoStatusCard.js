@@ -11,7 +11,7 @@ import AppText from '../../ui/AppText.js';
 import Badge from '../../ui/Badge.js';
 import Button from '../../ui/Button.js';
 import Card from '../../ui/Card.js';
-import { HandIcon } from '../../ui/icons.js';
+import { HandHelpingIcon, UsersIcon } from '../../ui/icons.js';
 import Row from '../../ui/Row.js';
 import { spacing } from '../../ui/theme.js';
 import NudgeButton from '../nudges/NudgeButton.js';
@@ -37,9 +37,13 @@ export default function TodoStatusCard({ todo, children }) {
   return (
     <Card urgent={overdue}>
       {groupId && (
-        <AppText variant="meta" tone="muted">
-          {isMine ? 'Your' : `${holder}’s`} copy of a to-do for everyone
-        </AppText>
+        <Row>
+          <Badge
+            tone="brand"
+            icon={UsersIcon}
+            title={`For everyone · ${isMine ? 'your' : `${holder}’s`} copy`}
+          />
+        </Row>
       )}
       {children}
       <Row spread wrap>
@@ -66,7 +70,7 @@ export default function TodoStatusCard({ todo, children }) {
           {!isMine && !groupId && (
             <Button
               small
-              icon={HandIcon}
+              icon={HandHelpingIcon}
               title="Take it over"
               onPress={() => reassign([{ todo, to: myId }], 'It is yours now')}
             />

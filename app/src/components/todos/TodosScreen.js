@@ -5,7 +5,6 @@ import { useSelector } from 'react-redux';
 import { selectHasTodos } from '../../store/todoSelectors.js';
 import Button from '../../ui/Button.js';
 import EmptyState from '../../ui/EmptyState.js';
-import IconButton from '../../ui/IconButton.js';
 import { FolderPlusIcon, ListChecksIcon, SparklesIcon } from '../../ui/icons.js';
 import Row from '../../ui/Row.js';
 import Screen from '../../ui/Screen.js';
@@ -47,12 +46,19 @@ export default function TodosScreen() {
   const handleCategoryOptions = useCallback((categoryId) => setSheet({ categoryId }), []);
   const handleSuggest = () => navigation.navigate('Suggest');
 
-  function handleCategoryAdded() {
-    setFilter('all');
-    showToast({ title: 'Category added' });
-  }
+  const handleCategoryAdded = () => showToast({ title: 'Category added' });
 
-  const welcome = filter === 'all' && (
+  const newCategory = (
+    <Button
+      small
+      variant={hasTodos ? 'secondary' : 'plain'}
+      title="Add category"
+      icon={FolderPlusIcon}
+      onPress={() => setSheet({ newCategory: true })}
+      style={styles.tool}
+    />
+  );
+  const welcome = (
     <EmptyState
       icon={SparklesIcon}
       title="No to-dos yet"
@@ -60,48 +66,51 @@ export default function TodosScreen() {
       style={styles.welcome}
     >
       <Button title="Suggest to-dos" icon={SparklesIcon} onPress={handleSuggest} />
+      {newCategory}
     </EmptyState>
+  );
+  const tools = (
+    <Row wrap style={styles.tools}>
+      <Button
+        small
+        variant="secondary"
+        title="Suggest more"
+        icon={SparklesIcon}
+        onPress={handleSuggest}
+        style={styles.tool}
+      />
+      {newCategory}
+    </Row>
+  );
+  const header = (
+    <>
+      {filter === 'all' && (hasTodos ? tools : welcome)}
+      <CopiesOffer />
+    </>
   );
   const nothingHere = (
     <EmptyState icon={ListChecksIcon} {...NOTHING_HERE[filter]}>
       <Button title="Show all" variant="secondary" onPress={() => setFilter('all')} />
     </EmptyState>
   );
-  const more = filter === 'all' && hasTodos && (
-    <Button
-      variant="secondary"
-      title="Suggest more"
-      icon={SparklesIcon}
-      onPress={handleSuggest}
-      style={styles.more}
-    />
-  );
 
   return (
     <Screen scroll={false} edges={[]}>
-      <Row gap={0} style={styles.bar}>
-        <TextTabs
-          label="Show"
-          options={FILTERS}
-          value={filter}
-          onChange={setFilter}
-          style={styles.tabs}
-        />
-        <IconButton
-          icon={FolderPlusIcon}
-          label="Add a category"
-          onPress={() => setSheet({ newCategory: true })}
-        />
-      </Row>
+      <TextTabs
+        label="Show"
+        options={FILTERS}
+        value={filter}
+        onChange={setFilter}
+        style={styles.tabs}
+      />
       <DraftsProvider>
         <TodoList
           filter={filter}
           onOpen={handleOpen}
           onAssign={handleAssign}
           onCategoryOptions={handleCategoryOptions}
-          ListHeaderComponent={hasTodos ? <CopiesOffer /> : welcome || null}
+          ListHeaderComponent={header}
           ListEmptyComponent={filter === 'all' ? null : nothingHere}
-          ListFooterComponent={more || null}
         />
       </DraftsProvider>
       {sheet?.todoId && <TodoAssigneeSheet todoId={sheet.todoId} onClose={close} />}
@@ -112,8 +121,8 @@ export default function TodosScreen() {
 }
 
 const styles = StyleSheet.create({
-  bar: { paddingTop: spacing.xs, paddingLeft: 6, paddingRight: spacing.sm },
-  tabs: { flexGrow: 1, flexShrink: 1 },
-  welcome: { paddingBottom: spacing.md },
-  more: { marginTop: spacing.lg },
+  tabs: { marginTop: spacing.xs, marginHorizontal: 6 },
+  welcome: { paddingTop: spacing.xl, paddingBottom: 0 },
+  tools: { marginTop: spacing.xs },
+  tool: { flexGrow: 1, paddingHorizontal: spacing.xs },
 });

@@ -8,5 +8,8 @@ export function duePresets(today, endDate) {
     { title: 'In a week', date: addDays(today, 7) },
   ];
   if (!endDate || endDate < today) return soon;
-  return [...soon.filter(({ date }) => date < endDate), { title: 'Last day', date: endDate }];
+  return [...soon.filter(({ date }) => date < endDate), { title: 'Last day', date: endDate }].slice(
+    0,
+    soon.length,
+  );
 }

@@ -1,0 +1,204 @@
+import assert from 'node:assert/strict';
+import { test } from 'node:test';
+import { startScriptedModel } from '../server/ai/testing/scriptedModel.js';
+import { assertAccessible, seeText } from './support/page.js';
+import { startProduct } from './support/product.js';
+import { button, checkbox, choose, field, inDays, startTeam, tab } from './todosKit.js';
+
+const suggestion = (page, title) => checkbox(page, new RegExp(`^${title}`));
+const titlesOf = (todos) => todos.map(({ title }) => title);
+const lastAsk = (model) => model.requests.at(-1).messages.at(-1).content;
+
+async function startModel(t, script) {
+  const model = await startScriptedModel(script);
+  t.after(model.close);
+  return model;
+}
+
+/** The filled-in Create room form; `create` sends it and gives the stored room and its to-dos. */
+async function startNewRoom(t, model, goal = 'Present our river study') {
+  const product = await startProduct(t, model && { AI_URL: model.url });
+  const ana = await product.signUp('Ana');
+  const page = await product.open(ana);
+  await button(page, /^Create/).click();
+  await field(page, 'Room name').fill('Biology');
+  await field(page, 'Goal').fill(goal);
+  await button(page, '4 weeks').click();
+
+  async function create() {
+    const saved = page.waitForResponse(
+      (answer) => answer.url().endsWith('/rooms') && answer.request().method() === 'POST',
+    );
+    await button(page, 'Create room').click();
+    await saved;
+    const [room] = await ana.get('/rooms');
+    return { room, todos: await ana.get(`/rooms/${room.id}/todos`) };
+  }
+  return { product, page, create, suggest: () => button(page, 'Suggest to-dos').click() };
+}
+
+test('Acceptance check 5: keeping 3 suggestions makes exactly 3 to-dos with source ai', async (t) => {
+  const { page, suggest, create } = await startNewRoom(t, await startModel(t));
+  await suggest();
+  const kept = ['Agree on the scope', 'Outline the work', 'Hand in the final version'];
+  for (const title of kept) await suggestion(page, title).click();
+  await seeText(page, '3 of 8 ticked');
+  await assertAccessible(page);
+
+  const { todos } = await create();
+  assert.deepEqual(
+    todos.map(({ title, source }) => [title, source]),
+    kept.map((title) => [title, 'ai']),
+  );
+  await tab(page, 'To-dos').click();
+  for (const text of [...kept, 'Research', 'Make', 'Finish']) await seeText(page, text);
+});
+
+test('suggestions arrive one by one, and a steered retry keeps what was chosen', async (t) => {
+  const model = await startModel(t, { holdAfter: 3 });
+  const { page, suggest, create } = await startNewRoom(t, model);
+  await suggest();
+  await suggestion(page, 'Agree on the scope').click();
+  await button(page, 'Edit Compare notes').click();
+  await field(page, 'Title').fill('Compare our notes');
+  await choose(page, 'Tomorrow');
+  await choose(page, 'Save');
+  await button(page, 'Add my own').click();
+  await field(page, 'Title').fill('Ask the teacher');
+  await choose(page, 'Add to the list');
+  await seeText(page, '3 of 4 ticked');
+  await button(page, 'Stop').click();
+  await model.requests[0].closed;
+
+  model.script({ fail: true });
+  await button(page, 'Try again').click();
+  await seeText(page, 'Suggestions unavailable');
+  await seeText(page, '3 of 4 ticked');
+
+  model.script({ plan: [{ name: 'Slides', todos: ['Draw the charts', 'Rehearse the talk'] }] });
+  await field(page, 'Steer it (optional)').fill('more on the slides');
+  await page.keyboard.press('Enter');
+  await seeText(page, '3 of 5 ticked');
+  assert.match(lastAsk(model), /slides/i);
+  await button(page, 'Tick all').click();
+  const { todos } = await create();
+  assert.deepEqual(
+    todos.map(({ title, source }) => `${source}: ${title}`),
+    [
+      'ai: Agree on the scope',
+      'ai: Compare our notes',
+      'manual: Ask the teacher',
+      'ai: Draw the charts',
+      'ai: Rehearse the talk',
+    ],
+  );
+  assert.equal(todos[1].dueDate, inDays(1));
+});
+
+test('shortening the period moves the suggested dates inside it', async (t) => {
+  const { page, suggest, create } = await startNewRoom(t, await startModel(t));
+  await suggest();
+  await seeText(page, '0 of 8 ticked');
+  await button(page, 'Tick all').click();
+  await button(page, '2 weeks').click();
+  const { room, todos } = await create();
+  assert.equal(todos.length, 8);
+  assert.ok(todos.every(({ dueDate }) => dueDate >= room.startDate && dueDate <= room.endDate));
+});
+
+test('without a model, suggestions are unavailable and the room is still created', async (t) => {
+  const { page, suggest, create } = await startNewRoom(t);
+  await suggest();
+  await seeText(page, 'Suggestions unavailable');
+  await seeText(page, 'AI is turned off on this server.');
+  await assertAccessible(page);
+  const { room, todos } = await create();
+  assert.deepEqual([room.name, todos], ['Biology', []]);
+});
+
+test('a missing or vague goal gets a hint, and a better one gets a plan', async (t) => {
+  const { page, suggest } = await startNewRoom(t, await startModel(t), '');
+  await suggest();
+  await seeText(page, 'Write the goal first.');
+  await field(page, 'Goal').fill('do stuff');
+  await suggest();
+  await page.getByText('Add what you want to have finished').waitFor();
+  await field(page, 'Goal').fill('Present our river study');
+  await button(page, 'Try again').click();
+  await seeText(page, '0 of 8 ticked');
+  await field(page, 'Goal').fill('Present our lake study');
+  await seeText(page, 'The goal has changed since these were written.');
+});
+
+test('a request waits out being offline, a download and the line, then runs by itself', async (t) => {
+  const model = await startModel(t, { holdAfter: 0 });
+  const { product, page, suggest } = await startNewRoom(t, model);
+  const ben = await product.signUp('Ben');
+  await ben.stream('/ai/todos', { goal: 'Plan a wedding' });
+  await model.asked(1);
+  const status = t.mock.method(product.app.ai, 'status', () => ({
+    state: 'downloading',
+    progress: 0.42,
+  }));
+
+  await page.context().setOffline(true);
+  await suggest();
+  await seeText(page, 'Waiting for a connection');
+  await page.context().setOffline(false);
+  await seeText(page, 'Downloading the language model, 42%');
+  await assertAccessible(page);
+  status.mock.restore();
+  await seeText(page, 'Waiting in line');
+  model.script();
+  model.release();
+  await seeText(page, '0 of 8 ticked');
+});
+
+test('an empty room’s plan is split evenly, and Suggest more adds one for everyone', async (t) => {
+  const model = await startModel(t);
+  const { ana, ben, openList, stored } = await startTeam(t, undefined, { AI_URL: model.url });
+  const [page, bens] = await Promise.all([openList(ana), openList(ben)]);
+  await button(page, 'Suggest to-dos').click();
+  await seeText(page, '0 of 8 ticked');
+  await button(page, 'Tick all').click();
+  await button(page, /^Who does them/).click();
+  await choose(page, /^Split evenly/);
+  await seeText(page, 'For Ben');
+  await assertAccessible(page);
+  await button(page, 'Add 8 to-dos').click();
+  const split = await stored((todos) => todos.length === 8);
+  assert.equal(split.filter(({ assigneeId }) => assigneeId === ben.id).length, 4);
+
+  model.script({ plan: [{ name: 'Finish', todos: ['Compare notes', 'Rehearse the talk'] }] });
+  await button(page, 'Suggest more').click();
+  await suggestion(page, 'Rehearse the talk').click();
+  await seeText(page, '1 of 1 ticked');
+  await button(page, /^Who does them/).click();
+  await choose(page, /^Everyone/);
+  await button(page, 'Add 1 to-do').click();
+  await button(bens, 'Assign Rehearse the talk, now Everyone').waitFor();
+});
+
+test('Break this down adds steps beside the to-do, for its assignee', async (t) => {
+  const steps = ['Choose a layout', 'Draw the charts'];
+  const model = await startModel(t, { plan: [{ name: 'Steps', todos: steps }] });
+  const { ana, ben, todos, openTodo, stored } = await startTeam(
+    t,
+    ({ ben }) => [{ title: 'Make the poster', category: 'Fair', assigneeId: ben.id }],
+    { AI_URL: model.url },
+  );
+  const page = await openTodo(ana, todos[0]);
+  await button(page, 'Break this down').click();
+  await seeText(page, '0 of 2 ticked');
+  await button(page, 'Tick all').click();
+  await button(page, 'Back').click();
+  await choose(page, 'Keep editing');
+  await button(page, 'Add 2 to-dos').click();
+  await checkbox(page, 'Draw the charts').waitFor();
+
+  const [, ...added] = await stored((all) => all.length === 3);
+  assert.deepEqual(titlesOf(added), steps);
+  for (const { categoryId, assigneeId } of added) {
+    assert.deepEqual([categoryId, assigneeId], [todos[0].categoryId, ben.id]);
+  }
+});
