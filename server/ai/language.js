@@ -19,7 +19,9 @@ const SCRIPTS = [
 // franc is reliable on a paragraph, and no better than a guess on a goal.
 const WORDS_FOR_FRANC = 40;
 
-const ENGLISH_MARKERS = wordSet('about and by each every for from into my of our the to we with');
+const ENGLISH_MARKERS = wordSet(`
+  about and before by each every for from how into my of our that the this to under using we which
+  who with without your`);
 const FOREIGN_MARKERS = wordSet(`
   al au aux avec che com con da dan dans das de del della dem den der des di die du een ein eine
   einen el em en es et ett gli het il im la las le les los mit na nel nos nossa nosso notre nuestra

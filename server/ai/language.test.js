@@ -5,6 +5,7 @@ import { ENGLISH, FOREIGN, isWrittenIn, languageOf, mayBeEnglish } from './langu
 test('an English goal is English despite foreign names', () => {
   const goals = [
     'Pass JLPT N2',
+    'Extension that blocks spoilers',
     'Visit Rio de Janeiro',
     'Perform Les Misérables',
     'Learn 한글 in a month',

@@ -30,6 +30,7 @@ export function supplyEmbedded({ settings, log, report, limits }) {
   }
 
   async function tryModel(model) {
+    let trial;
     let onProgress = showProgress(model.name);
     report({ state: 'downloading', model: model.name });
     engine = createEmbeddedEngine({
@@ -45,12 +46,14 @@ export function supplyEmbedded({ settings, log, report, limits }) {
       const brief = briefFor({ goal: TRIAL_GOAL });
       // A machine too slow for this model is better served by the next, if there is one.
       const trialMs = model === models.at(-1) ? limits.lastTrialMs : limits.trialMs;
-      await requireTrialPlan(engine, brief, AbortSignal.timeout(trialMs));
+      trial = AbortSignal.timeout(trialMs);
+      await requireTrialPlan(engine, brief, trial);
       log.info(`AI: ${model.name} is ready`);
       report({ state: 'ready', model: model.name, engine });
       return true;
     } catch (error) {
-      if (!stopping.signal.aborted) log.warn(`AI: cannot use ${model.name}: ${error.message}`);
+      const cause = trial?.aborted ? 'its trial plan took too long' : error.message;
+      if (!stopping.signal.aborted) log.warn(`AI: cannot use ${model.name}: ${cause}`);
       await engine.close();
       return false;
     }
