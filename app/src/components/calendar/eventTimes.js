@@ -1,8 +1,12 @@
+import { joinTime, splitTime } from '../../ui/pickers/clockTime.js';
+
 const LAST_MINUTE = 24 * 60 - 1;
 const USUAL_MINUTES = 60;
 
-const minutesOf = (time) => Number(time.slice(0, 2)) * 60 + Number(time.slice(3));
-const twoDigits = (number) => String(number).padStart(2, '0');
+function minutesOf(time) {
+  const [hour, minute] = splitTime(time);
+  return hour * 60 + minute;
+}
 
 export const timeLabel = ({ allDay, startTime, endTime }) =>
   allDay ? 'All day' : `${startTime}–${endTime}`;
@@ -11,5 +15,5 @@ export const timeLabel = ({ allDay, startTime, endTime }) =>
 export function endAfterMove({ startTime, endTime }, newStart) {
   const length = minutesOf(endTime) - minutesOf(startTime);
   const end = Math.min(minutesOf(newStart) + (length > 0 ? length : USUAL_MINUTES), LAST_MINUTE);
-  return `${twoDigits(Math.floor(end / 60))}:${twoDigits(end % 60)}`;
+  return joinTime(Math.floor(end / 60), end % 60);
 }

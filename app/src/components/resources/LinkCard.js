@@ -1,5 +1,6 @@
 import { memo } from 'react';
-import { Image, Linking, StyleSheet, View } from 'react-native';
+import { Linking, StyleSheet, View } from 'react-native';
+import { mediaKeyOf } from '../../../../core/media.js';
 import AppText from '../../ui/AppText.js';
 import Card from '../../ui/Card.js';
 import IconButton from '../../ui/IconButton.js';
@@ -8,7 +9,7 @@ import Row from '../../ui/Row.js';
 import { colors, radius, spacing } from '../../ui/theme.js';
 import { showToast } from '../../ui/toast.js';
 import Touchable from '../../ui/Touchable.js';
-import { useMediaSource } from '../photos/useMediaSource.js';
+import MediaImage from '../photos/MediaImage.js';
 import LinkSummary from './LinkSummary.js';
 
 const PICTURE_SIZE = 64;
@@ -20,14 +21,17 @@ const openLink = (url) =>
 
 function LinkCard({ link, onOptions }) {
   const { url, title, domain, imageUrl } = link;
-  const source = useMediaSource(imageUrl, 'thumbnail');
   return (
     <Card role="article" style={styles.card}>
       <Row gap={0} style={styles.top}>
         <Touchable role="link" style={styles.page} onPress={() => openLink(url)}>
-          <View style={styles.picture}>
-            <GlobeIcon size={26} strokeWidth={1.5} color={colors.outline} />
-            {source && <Image testID="link-image" alt="" source={source} style={styles.image} />}
+          <View aria-hidden style={styles.picture}>
+            <MediaImage
+              key={imageUrl}
+              photoKey={mediaKeyOf(imageUrl)}
+              size="thumbnail"
+              placeholder={<GlobeIcon size={26} strokeWidth={1.5} color={colors.outline} />}
+            />
           </View>
           <View style={styles.words}>
             <AppText bold numberOfLines={3}>
@@ -67,7 +71,6 @@ const styles = StyleSheet.create({
     borderRadius: radius.card,
     backgroundColor: colors.field,
   },
-  image: { position: 'absolute', width: PICTURE_SIZE, height: PICTURE_SIZE },
   words: { flex: 1, justifyContent: 'center', gap: 2 },
   options: { marginTop: -spacing.gap, marginRight: -spacing.gap },
 });

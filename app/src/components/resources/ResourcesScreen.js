@@ -22,7 +22,7 @@ export default function ResourcesScreen({ navigation }) {
   const cell = [styles.cell, width / fontScale < THREE_COLUMNS_WIDTH && styles.wideCell];
 
   return (
-    <Screen title="Resources" edges={[]}>
+    <Screen edges={[]}>
       <View style={styles.grid}>
         {folders.map((folder) => (
           <View key={folder.id} style={cell}>
