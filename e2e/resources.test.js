@@ -81,7 +81,7 @@ test('a blocked page and a failed summary offer Retry, and tags filter the list'
   await button(page, 'AI').click();
   await linkCard(page, ARTICLE_TITLE).waitFor({ state: 'detached' });
   assert.equal(await shown(), 1);
-  await button(page, 'guide').click();
+  await button(page, 'Guide').click();
   await seeText(page, ARTICLE_TITLE);
   assert.equal(await shown(), 2);
 });

@@ -73,6 +73,7 @@ test('a share by someone with no room waits for their first', async (t) => {
   await button(page, 'Continue').click();
   await page.getByRole('button', { name: /^Join/ }).click();
   await page.getByRole('textbox').fill(room.inviteCode);
+  await page.keyboard.press('Enter');
   await seeText(page, '1 member');
   await button(page, 'Join').click();
   await button(picker(page), 'Save').click();

@@ -105,6 +105,22 @@ test('a stop in the middle of a fetch or a summary loses neither', async (t) => 
   assert.equal(site.requests.filter((path) => path === '/rivers').length, 1);
 });
 
+test(
+  'on SQLite, a start after a crash does not wait for old claims',
+  { skip: isTestingPostgres },
+  async (t) => {
+    const { save, settled, linkWhen, server } = await startWithSite(t, {
+      linkLimits: { claimMs: 1e9 },
+    });
+    t.mock.method(server.app.ai, 'status', () => ({ state: 'downloading' }));
+    const link = await linkWhen(await save('/rivers'), ({ imageUrl }) => imageUrl);
+    assert.ok(await claimJob(server.app, 'summary', 0));
+    await server.stop();
+    await server.start();
+    assert.deepEqual(result(await settled(link)), DONE);
+  },
+);
+
 test('the job of a server that died is taken over, but not for ever', async (t) => {
   const { save, settled, linkWhen, server } = await startWithSite(t, {
     linkLimits: { pollMs: 50 },
