@@ -9,7 +9,7 @@ import { renderPart } from '../photos/renderPart.js';
 import AppleSignInButton from './AppleSignInButton.js';
 
 const BUTTON = ['button', { name: 'Sign in with Apple' }];
-const press = async () => fireEventAsync.press(await screen.findByRole(...BUTTON));
+const press = () => fireEventAsync.press(screen.getByRole(...BUTTON));
 
 async function renderButton() {
   const onError = jest.fn();

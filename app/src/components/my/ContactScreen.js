@@ -10,8 +10,8 @@ import SubmitButton from '../../ui/forms/SubmitButton.js';
 import Screen from '../../ui/Screen.js';
 import { spacing } from '../../ui/theme.js';
 import { showToast } from '../../ui/toast.js';
+import DiscardGuard from '../navigation/DiscardGuard.js';
 import PhotoPicker from '../photos/PhotoPicker.js';
-import DiscardGuardModal from './DiscardGuardModal.js';
 import ScreenshotField from './ScreenshotField.js';
 
 const BLANK = { message: '', screenshotUri: null, appVersion: APP_VERSION };
@@ -37,7 +37,7 @@ export default function ContactScreen({ navigation }) {
 
   return (
     <Form initialValues={BLANK} validationSchema={inquirySchema} onSubmit={handleSubmit}>
-      {({ values, isSubmitting, setFieldValue }) => (
+      {({ values, dirty, isSubmitting, setFieldValue }) => (
         <PhotoPicker onPick={(uri) => setFieldValue('screenshotUri', uri)}>
           {({ openLibrary, isBusy }) => (
             <Screen footer={<SubmitButton title="Send" busyTitle="Sending…" disabled={isBusy} />}>
@@ -58,7 +58,7 @@ export default function ContactScreen({ navigation }) {
                   onRemove={() => setFieldValue('screenshotUri', null)}
                 />
               </Card>
-              <DiscardGuardModal />
+              <DiscardGuard dirty={dirty && !isSubmitting} title="Discard your message?" />
             </Screen>
           )}
         </PhotoPicker>

@@ -6,12 +6,14 @@ import { savedSession } from '../../services/savedSession';
 import { startAppStore } from '../../store/appStore.js';
 import AppFrame from '../../ui/AppFrame.js';
 
+// Without it the app would call the default port, where a real server may be running.
+if (!process.env.TEST_API_URL) throw new Error('The test server is not running.');
+
 let stopStore;
 afterEach(() => stopStore?.());
 
 /** Rendering again is a restart: the device keeps its storage and files. */
 export async function renderPart(element, person, isReady = () => true) {
-  if (!process.env.TEST_API_URL) throw new Error('The test server is not running.');
   stopStore?.();
   if (person) await savedSession.save({ token: person.token, user: person.user });
   const { store, stop } = startAppStore();
