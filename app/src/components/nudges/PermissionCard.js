@@ -3,7 +3,7 @@ import { promptAnswered, selectPrompt } from '../../store/notifications/notifica
 import { selectMembers } from '../../store/roomSelectors.js';
 import Button from '../../ui/Button.js';
 import Card from '../../ui/Card.js';
-import { BellRingIcon } from '../../ui/icons.js';
+import { BellIcon } from '../../ui/icons.js';
 import CardHeading from './CardHeading.js';
 import { usePermission } from './usePermission.js';
 
@@ -26,7 +26,7 @@ export default function PermissionCard() {
       <Button
         small
         variant="secondary"
-        icon={BellRingIcon}
+        icon={BellIcon}
         title="Turn on notifications"
         onPress={ask}
       />

@@ -7,7 +7,7 @@ import { selectRoomState } from '../../store/roomSelectors.js';
 import { useSave } from '../../store/useSave.js';
 import Button from '../../ui/Button.js';
 import Card from '../../ui/Card.js';
-import { HandHelpingIcon, ShareIcon } from '../../ui/icons.js';
+import { HandIcon, ShareIcon } from '../../ui/icons.js';
 import { shareText } from '../../ui/shareText';
 import PersonAvatar from '../rooms/PersonAvatar.js';
 import CardHeading from './CardHeading.js';
@@ -33,11 +33,11 @@ export default function SentCard({ nudge }) {
         onDismiss={() => save('nudge.dismiss', { id: nudge.id })}
       />
       <TodoLink todoId={todo?.id} />
-      {stage === 'need_help' && todo?.needsHelp && (
+      {stage === 'need_help' && todo?.needsHelp && !todo.groupId && (
         <Button
           small
-          icon={HandHelpingIcon}
-          title="Take it over"
+          icon={HandIcon}
+          title="Take this one"
           onPress={() => save('todo.update', { id: todo.id, body: { assigneeId: nudge.fromId } })}
         />
       )}

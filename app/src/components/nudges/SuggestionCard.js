@@ -5,7 +5,7 @@ import { suggestionSkipped } from '../../store/notifications/notificationsSlice.
 import { selectSuggestedMember } from '../../store/notifications/nudgeSelectors.js';
 import Button from '../../ui/Button.js';
 import Card from '../../ui/Card.js';
-import { HandIcon } from '../../ui/icons.js';
+import { BellRingIcon } from '../../ui/icons.js';
 import PersonAvatar from '../rooms/PersonAvatar.js';
 import CardHeading from './CardHeading.js';
 
@@ -28,7 +28,7 @@ export default function SuggestionCard({ onNudge }) {
       <Button
         small
         variant="secondary"
-        icon={HandIcon}
+        icon={BellRingIcon}
         title={`Nudge ${displayName}`}
         onPress={() => onNudge(userId)}
       />

@@ -1,0 +1,184 @@
+import { act, fireEvent, render, screen, waitFor } from '@testing-library/react-native';
+import * as BackgroundTask from 'expo-background-task';
+import * as Notifications from 'expo-notifications';
+import { AppState, Linking, Platform, Share } from 'react-native';
+import { inboxOf, startTeam } from '../../../../server/nudges/testTeam.js';
+import { createRoom, signUp } from '../../../../server/testing/people.js';
+import App from '../../../App.js';
+import { tasks } from '../../../test/native/expo-task-manager.js';
+import { DENIED, GRANTED } from '../../../test/permissions.js';
+import { savedSession } from '../../services/savedSession';
+
+const { TEST_API_URL } = process.env;
+const isAndroid = Platform.OS === 'android';
+// Before the first prompt, Android 13 reports "denied", since notifications are not enabled yet.
+const NOT_ASKED = { ...DENIED, status: isAndroid ? 'denied' : 'undetermined', canAskAgain: true };
+
+const { scheduleNotificationAsync: raise, getPermissionsAsync: getPermissions } = Notifications;
+const runTask = () => tasks.get('collect-notifications')({ data: null, error: null });
+const press = async (name) => fireEvent.press(await screen.findByRole('button', { name }));
+const tapOn = (request) => ({ notification: { request } });
+const isAcknowledged = (person) => waitFor(async () => expect(await inboxOf(person)).toEqual([]));
+
+async function onPhoneOf(name) {
+  const team = await startTeam({ signUp: (each) => signUp(TEST_API_URL, each) });
+  const { token, user } = team[name];
+  await savedSession.save({ token, user });
+  return team;
+}
+
+async function openApp() {
+  render(<App />);
+  await screen.findByText('Team progress');
+}
+
+const openMy = async () => fireEvent.press(await screen.findByText('My'));
+
+function setAppState(status) {
+  const listeners = AppState.addEventListener.mock.calls.filter(([name]) => name === 'change');
+  return act(async () => listeners.forEach(([, listener]) => listener(status)));
+}
+
+beforeEach(() => {
+  getPermissions.mockResolvedValue(GRANTED);
+  Notifications.getPresentedNotificationsAsync.mockImplementation(async () =>
+    raise.mock.calls.map(([request]) => ({ request })),
+  );
+});
+
+test('with the app closed, the task raises each push once, on the channel', async () => {
+  const { ben, nudge } = await onPhoneOf('ben');
+  await nudge({ message: 'Need a hand?' });
+  const results = await Promise.all([runTask(), runTask()]);
+
+  expect(results).toEqual(Array(2).fill(BackgroundTask.BackgroundTaskResult.Success));
+  expect(raise.mock.calls).toMatchObject([
+    [
+      {
+        content: { title: 'Ana nudged you · Biology project', body: 'Need a hand?' },
+        trigger: isAndroid ? { channelId: 'team' } : null,
+      },
+    ],
+  ]);
+  expect(await inboxOf(ben)).toEqual([]);
+});
+
+test('without permission the task leaves the push for the app to show', async () => {
+  const { ben, nudge } = await onPhoneOf('ben');
+  getPermissions.mockResolvedValue(DENIED);
+  await nudge();
+  await runTask();
+  expect(raise).not.toHaveBeenCalled();
+
+  await openApp();
+  await screen.findByText('Ana nudged you · Biology project');
+  await isAcknowledged(ben);
+});
+
+test('a sign-out while the task runs stops it', async () => {
+  const { cy, nudge } = await onPhoneOf('ben');
+  await nudge();
+  await nudge({}, cy);
+  raise.mockImplementationOnce(() => savedSession.clear());
+  await runTask();
+  await runTask();
+  expect(raise).toHaveBeenCalledTimes(1);
+});
+
+test('the task racing the hidden app raises one, which an answer takes back', async () => {
+  const { ben, nudge } = await onPhoneOf('ben');
+  await openApp();
+  expect(BackgroundTask.registerTaskAsync).toHaveBeenCalledWith('collect-notifications', {
+    minimumInterval: 15,
+  });
+  await setAppState('background');
+  await act(() => nudge().then(runTask));
+  await isAcknowledged(ben);
+  await setAppState('active');
+
+  await press('On it');
+  expect(raise).toHaveBeenCalledTimes(1);
+  const [[{ identifier }]] = raise.mock.calls;
+  await waitFor(() =>
+    expect(Notifications.dismissNotificationAsync).toHaveBeenCalledWith(identifier),
+  );
+});
+
+test('a tap that starts the app opens the right room and to-do, once', async () => {
+  const { ben, addTodo, nudge } = await onPhoneOf('ben');
+  await createRoom([ben], { name: 'Another room' });
+  await nudge({ todoId: (await addTodo('Draw the map')).id });
+  await runTask();
+  Notifications.getLastNotificationResponse.mockReturnValueOnce(tapOn(raise.mock.calls[0][0]));
+
+  render(<App />);
+  await screen.findByDisplayValue('Draw the map');
+  expect(Notifications.clearLastNotificationResponse).toHaveBeenCalledTimes(1);
+  await press('Back');
+  await screen.findByText('Ana nudged you');
+});
+
+test('a tap while the app runs switches rooms', async () => {
+  const { ana, ben } = await onPhoneOf('ben');
+  await openApp();
+  await setAppState('background');
+  const other = await createRoom([ana, ben], { name: 'Choir' });
+  await ana.post(`/rooms/${other.id}/nudges`, { toId: ben.id });
+  await waitFor(() => expect(raise).toHaveBeenCalled());
+
+  const [[listener]] = Notifications.addNotificationResponseReceivedListener.mock.calls;
+  await setAppState('active');
+  await act(async () => listener(tapOn(raise.mock.calls[0][0])));
+  await screen.findByRole('button', { name: /^Choir/ });
+  await screen.findByText('Ana nudged you');
+});
+
+test('permission is asked on a tap, after the channel; a refusal leads to Settings', async () => {
+  await onPhoneOf('ben');
+  getPermissions.mockResolvedValue(NOT_ASKED);
+  let channelsAtPrompt;
+  Notifications.requestPermissionsAsync.mockImplementationOnce(async () => {
+    channelsAtPrompt = Notifications.setNotificationChannelAsync.mock.calls.length;
+    // Android would ask a second time.
+    getPermissions.mockResolvedValue({ ...DENIED, canAskAgain: isAndroid });
+  });
+  await openApp();
+  expect(Notifications.requestPermissionsAsync).not.toHaveBeenCalled();
+  await press('Turn on notifications');
+  await waitFor(() => expect(channelsAtPrompt).toBe(isAndroid ? 1 : 0));
+
+  await openMy();
+  await press('Open Settings');
+  expect(Linking.openSettings).toHaveBeenCalled();
+  await setAppState('background');
+  getPermissions.mockResolvedValue(GRANTED);
+  await setAppState('active');
+  await press('Show a test notification');
+  expect(screen.queryByText('Notifications are off')).toBeNull();
+  await waitFor(() => expect(raise).toHaveBeenCalledTimes(1));
+});
+
+test('signing out stops the task and clears the tray', async () => {
+  const { ana, ben, path } = await onPhoneOf('ben');
+  await ana.post(`${path}/todos`, { title: 'Slides', assigneeId: ben.id });
+  await runTask();
+  await openApp();
+  await openMy();
+  await press('Sign out');
+
+  await waitFor(() => expect(Notifications.dismissNotificationAsync).toHaveBeenCalledTimes(1));
+  expect(BackgroundTask.unregisterTaskAsync).toHaveBeenCalledWith('collect-notifications');
+});
+
+test('a nudge can be passed on through the share sheet, with a link to the room', async () => {
+  const { room } = await onPhoneOf('ana');
+  jest.spyOn(Share, 'share').mockResolvedValue({ action: Share.sharedAction });
+  await openApp();
+  fireEvent(await screen.findByRole('button', { name: /^Ben,/ }), 'longPress');
+  await press('Offer help');
+  await press('Send nudge');
+  await press('Also send in your chat');
+  expect(Share.share).toHaveBeenCalledWith({
+    message: `Need a hand? I’m happy to help.\n${TEST_API_URL}/app/rooms/${room.id}`,
+  });
+});
