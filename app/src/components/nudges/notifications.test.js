@@ -9,7 +9,7 @@ import { tasks } from '../../../test/native/expo-task-manager.js';
 import { DENIED, GRANTED } from '../../../test/permissions.js';
 import { savedSession } from '../../services/savedSession';
 
-const { TEST_API_URL } = process.env;
+const TEST_API_URL = process.env.TEST_API_URL;
 const isAndroid = Platform.OS === 'android';
 // Before the first prompt, Android 13 reports "denied", since notifications are not enabled yet.
 const NOT_ASKED = { ...DENIED, status: isAndroid ? 'denied' : 'undetermined', canAskAgain: true };
