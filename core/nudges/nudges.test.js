@@ -76,6 +76,10 @@ test('each push says who, what and in which room', () => {
     title: 'Ana gave you 3 to-dos · Bio',
     text: '“Slides” and 2 more',
   });
+  assert.equal(
+    words({ type: 'nudge', message: 'Hi', todoTitle: '👍🏽'.repeat(41) }).text,
+    `Hi\nAbout “${'👍🏽'.repeat(40)}…”`,
+  );
   const event = { type: 'event', eventTitle: 'Rehearsal', date: '2027-04-11', startTime: '19:30' };
   assert.equal(words(event).text, 'Rehearsal, 11 Apr at 19:30');
   assert.deepEqual(words({ type: 'nudge_reply', reply: 'away', until: '2027-04-12' }), {

@@ -1,4 +1,5 @@
 import { lightFormat } from 'date-fns/lightFormat';
+import { splitGraphemes } from 'unicode-segmenter/grapheme';
 import { dateOf, shortDate } from '../dates.js';
 
 /** The first is the default. */
@@ -10,8 +11,17 @@ export const PRESETS = [
 
 export const WITHOUT_WORDS = 'Just checking in.';
 
+const QUOTED_LENGTH = 40;
+
+/** A title in quotes, cut short so that a notification stays small. */
+export function quoted(title) {
+  const characters = [...splitGraphemes(title)];
+  if (characters.length <= QUOTED_LENGTH) return `“${title}”`;
+  return `“${characters.slice(0, QUOTED_LENGTH).join('').trimEnd()}…”`;
+}
+
 const lines = (...parts) => parts.filter(Boolean).join('\n');
-const about = (todoTitle) => todoTitle && `About “${todoTitle}”`;
+const about = (todoTitle) => todoTitle && `About ${quoted(todoTitle)}`;
 
 export function replyHeadline(name, { reply, until }, today) {
   if (reply === 'away') return `${name} is away until ${shortDate(until, today)}`;
@@ -39,7 +49,7 @@ const PUSH_WORDS = {
   assigned: ({ fromName, count, todoTitle }) =>
     count === 1
       ? [`${fromName} gave you a to-do`, todoTitle]
-      : [`${fromName} gave you ${count} to-dos`, `“${todoTitle}” and ${count - 1} more`],
+      : [`${fromName} gave you ${count} to-dos`, `${quoted(todoTitle)} and ${count - 1} more`],
   event: ({ fromName, eventTitle, date, startTime }, today) => [
     `${fromName} added an event`,
     `${eventTitle}, ${shortDate(date, today)}${startTime ? ` at ${startTime}` : ''}`,

@@ -1,6 +1,10 @@
 import { useState } from 'react';
 import { useSelector } from 'react-redux';
-import { selectSentNudges, selectWaitingNudges } from '../../store/notifications/nudgeSelectors.js';
+import {
+  selectSentNudges,
+  selectSuggestedMember,
+  selectWaitingNudges,
+} from '../../store/notifications/nudgeSelectors.js';
 import NudgeSheet from './NudgeSheet.js';
 import OpenTodoSheet from './OpenTodoSheet.js';
 import PermissionCard from './PermissionCard.js';
@@ -14,6 +18,7 @@ export default function NudgeCards() {
   const reply = useReplies();
   const waiting = useSelector(selectWaitingNudges);
   const sent = useSelector(selectSentNudges);
+  const quiet = useSelector(selectSuggestedMember);
   const [nudgedId, setNudgedId] = useState(null);
   const [help, setHelp] = useState(null);
 
@@ -23,8 +28,9 @@ export default function NudgeCards() {
       {sent.map((nudge) => (
         <SentCard key={nudge.id} nudge={nudge} />
       ))}
-      {waiting.length === 0 && <SuggestionCard onNudge={setNudgedId} />}
-      {waiting.length === 0 && <PermissionCard />}
+      {/* Home asks one thing at a time. */}
+      {waiting.length === 0 &&
+        (quiet ? <SuggestionCard member={quiet} onNudge={setNudgedId} /> : <PermissionCard />)}
       {nudgedId && <NudgeSheet toId={nudgedId} onClose={() => setNudgedId(null)} />}
       {help && (
         <OpenTodoSheet

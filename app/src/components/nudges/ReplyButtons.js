@@ -2,6 +2,7 @@ import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { useSelector } from 'react-redux';
 import { shortDate } from '../../../../core/dates.js';
+import { quoted } from '../../../../core/nudges/words.js';
 import { selectToday } from '../../store/deviceSlice.js';
 import { selectOpenTodosOf } from '../../store/notifications/nudgeSelectors.js';
 import Button from '../../ui/Button.js';
@@ -24,7 +25,7 @@ export default function ReplyButtons({ nudges, onChangeHelp }) {
       nudges,
       { reply: 'need_help', todoId: todo?.id },
       {
-        text: todo && `“${todo.title}” is marked as needing help.`,
+        text: todo && `${quoted(todo.title)} is marked as needing help.`,
         action: myTodos.length > 1 ? change : undefined,
       },
     );

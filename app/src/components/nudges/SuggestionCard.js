@@ -2,19 +2,15 @@ import { useDispatch, useSelector } from 'react-redux';
 import { quietReason } from '../../../../core/progress/standingWords.js';
 import { selectToday } from '../../store/deviceSlice.js';
 import { suggestionSkipped } from '../../store/notifications/notificationsSlice.js';
-import { selectSuggestedMember } from '../../store/notifications/nudgeSelectors.js';
 import Button from '../../ui/Button.js';
 import Card from '../../ui/Card.js';
 import { BellRingIcon } from '../../ui/icons.js';
 import PersonAvatar from '../rooms/PersonAvatar.js';
 import CardHeading from './CardHeading.js';
 
-export default function SuggestionCard({ onNudge }) {
+export default function SuggestionCard({ member, onNudge }) {
   const dispatch = useDispatch();
   const today = useSelector(selectToday);
-  const member = useSelector(selectSuggestedMember);
-  if (!member) return null;
-
   const { id: userId, displayName } = member;
   return (
     <Card testID="nudge-suggestion">

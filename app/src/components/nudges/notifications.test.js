@@ -16,9 +16,13 @@ const NOT_ASKED = { ...DENIED, status: isAndroid ? 'denied' : 'undetermined', ca
 
 const { scheduleNotificationAsync: raise, getPermissionsAsync: getPermissions } = Notifications;
 const runTask = () => tasks.get('collect-notifications')({ data: null, error: null });
-const press = async (name) => fireEvent.press(await screen.findByRole('button', { name }));
 const tapOn = (request) => ({ notification: { request } });
 const isAcknowledged = (person) => waitFor(async () => expect(await inboxOf(person)).toEqual([]));
+
+async function press(name, event = 'press') {
+  const button = await screen.findByRole('button', { name });
+  await act(async () => fireEvent(button, event));
+}
 
 async function onPhoneOf(name) {
   const team = await startTeam({ signUp: (each) => signUp(TEST_API_URL, each) });
@@ -122,8 +126,10 @@ test('a tap while the app runs switches rooms', async () => {
   const { ana, ben } = await onPhoneOf('ben');
   await openApp();
   await setAppState('background');
-  const other = await createRoom([ana, ben], { name: 'Choir' });
-  await ana.post(`/rooms/${other.id}/nudges`, { toId: ben.id });
+  await act(async () => {
+    const other = await createRoom([ana, ben], { name: 'Choir' });
+    await ana.post(`/rooms/${other.id}/nudges`, { toId: ben.id });
+  });
   await waitFor(() => expect(raise).toHaveBeenCalled());
 
   const [[listener]] = Notifications.addNotificationResponseReceivedListener.mock.calls;
@@ -174,7 +180,7 @@ test('a nudge can be passed on through the share sheet, with a link to the room'
   const { room } = await onPhoneOf('ana');
   jest.spyOn(Share, 'share').mockResolvedValue({ action: Share.sharedAction });
   await openApp();
-  fireEvent(await screen.findByRole('button', { name: /^Ben,/ }), 'longPress');
+  await press(/^Ben,/, 'longPress');
   await press('Offer help');
   await press('Send nudge');
   await press('Also send in your chat');
