@@ -1,6 +1,6 @@
 import { userChannel } from '../feed/streams.js';
 
-/** A user's pushes, and also a `refresh` whenever their nudge cards may have changed. */
+/** A user's pushes, and also a `card` for each nudge that is new or changed, toggles or not. */
 export const cardsChannel = (userId) => `${userChannel(userId)}/cards`;
 
 export function publishPush(tx, userId, push) {
@@ -9,6 +9,6 @@ export function publishPush(tx, userId, push) {
   }
 }
 
-export function refreshCards(tx, userIds) {
-  for (const id of userIds) tx.publish({ channel: cardsChannel(id), events: [['refresh', {}]] });
+export function publishCard(tx, userId, nudge) {
+  tx.publish({ channel: cardsChannel(userId), events: [['card', nudge]] });
 }

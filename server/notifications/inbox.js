@@ -11,7 +11,7 @@ async function readPrefs(db, userIds) {
 
 /**
  * The one place that decides who is notified: members other than the actor, with the toggle on.
- * Each of `news` is { type, userId, nudge? , targetIds? }; `state` is the room after the change.
+ * Each of `news` is { type, userId, nudge?, targetIds? }; `state` is the room that it is true of.
  */
 export async function notify(tx, state, actorId, news) {
   const forOthers = news.filter(({ userId }) => userId !== actorId && isMember(state, userId));
@@ -46,6 +46,7 @@ async function readEntries(db, userId) {
     .selectAll()
     .orderBy('createdAt', 'desc')
     .orderBy('revision', 'desc')
+    .orderBy('type', 'desc')
     .execute();
   const query = db.selectFrom('nudges').selectAll().where('id', 'in', inbox.select('nudgeId'));
   const nudges = byId(await query.execute());

@@ -1,9 +1,9 @@
 import { addDays } from '../../core/dates.js';
 import { isOpenFor, todoNeedingHelp } from '../../core/nudges/rules.js';
 import { invalid, notFound } from '../../core/refusal.js';
-import { byId } from '../../core/roomState.js';
+import { byId, isMember } from '../../core/roomState.js';
 import { markActive } from '../../core/writes/catalog.js';
-import { refreshCards } from '../notifications/channels.js';
+import { publishCard } from '../notifications/channels.js';
 import { notify, removeFromInbox } from '../notifications/inbox.js';
 import { dismissEarlier, findNudge, nudgeView, updateNudge } from './queries.js';
 
@@ -58,7 +58,9 @@ export async function replyToNudge(rooms, tx, request) {
   const change = changeToRoom(asked, answer, before, tx.now);
   const { state } = await rooms.commit(tx, before, change, { actorId: toId });
   await notify(tx, state, toId, [{ type: 'nudge_reply', userId: fromId, nudge }]);
-  refreshCards(tx, [fromId, toId]);
+  for (const userId of [fromId, toId].filter((each) => isMember(state, each))) {
+    publishCard(tx, userId, nudgeView(nudge, userId));
+  }
   return { body: nudgeView(nudge, toId), roomId };
 }
 
@@ -69,6 +71,7 @@ export async function dismissNudge(rooms, tx, request) {
   const fields = { [userId === nudge.toId ? 'recipientDismissedAt' : 'senderDismissedAt']: tx.now };
   await updateNudge(tx, nudge.id, fields);
   await removeFromInbox(tx, userId, 'nudgeId', [nudge.id]);
-  refreshCards(tx, [userId]);
-  return { body: nudgeView({ ...nudge, ...fields }, userId), roomId: nudge.roomId };
+  const body = nudgeView({ ...nudge, ...fields }, userId);
+  publishCard(tx, userId, body);
+  return { body, roomId: nudge.roomId };
 }

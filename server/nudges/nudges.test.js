@@ -82,7 +82,8 @@ test('a wrong nudge is refused by its field, and does not use up the limit', asy
 test('the words and the reply reach only the two', async () => {
   const { ana, ben, cy, path, nudge } = await startTeam(server);
   const stream = await cy.stream(`${path}/feed`);
-  await stream.next('ready');
+  const cards = await cy.stream('/me/feed?cards=true');
+  await Promise.all([stream.next('ready'), cards.next('ready')]);
   const sent = await nudge({ message: 'secret words' });
   assert.equal((await reply(cy, sent, { reply: 'on_it' })).status, 404);
   assert.equal((await reply(ana, sent, { reply: 'on_it' })).status, 404);
@@ -92,7 +93,9 @@ test('the words and the reply reach only the two', async () => {
   const seen = [await stream.next('change'), await stream.next('activity')];
   seen.push(await stream.next('change'), await cy.get('/me/nudges'), await inboxOf(cy));
   seen.push(await cy.get(`${path}/snapshot`), await cy.get(`${path}/activity`));
+  seen.push(await cards.next('card'));
   stream.close();
+  cards.close();
   assert.doesNotMatch(JSON.stringify(seen), /secret|on_it/);
   assert.equal((await cy.get('/me/nudges'))[0].toId, ben.id);
   assert.deepEqual(await inboxOf(ben), []);

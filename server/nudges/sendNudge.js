@@ -3,7 +3,7 @@ import { ALREADY_NUDGED, isOpenFor, retryAtOf } from '../../core/nudges/rules.js
 import { conflict, invalid } from '../../core/refusal.js';
 import { byId, isMember, membersOf } from '../../core/roomState.js';
 import { markActive } from '../../core/writes/catalog.js';
-import { refreshCards } from '../notifications/channels.js';
+import { publishCard } from '../notifications/channels.js';
 import { notify } from '../notifications/inbox.js';
 import { lockUser } from '../users/queries.js';
 import { lastNudgeBetween, nudgeView } from './queries.js';
@@ -23,24 +23,22 @@ async function requireAllowed(tx, state, { fromId, toId, todoId }) {
 export async function sendNudge(rooms, tx, { user, params: { roomId }, body }) {
   // The limit holds across rooms, so the room's lock is not enough.
   await lockUser(tx, user.id);
-  const before = await rooms.enter(tx, roomId, user.id);
+  const state = await rooms.enter(tx, roomId, user.id);
   const { id = randomUUID(), toId, todoId = null, message } = body;
   const fields = { id, roomId, fromId: user.id, toId, todoId, message: message || null };
-  await requireAllowed(tx, before, fields);
+  await requireAllowed(tx, state, fields);
 
   const nudge = await tx.db
     .insertInto('nudges')
     .values({ ...fields, createdAt: tx.now })
     .returningAll()
     .executeTakeFirst();
-  const { state } = await rooms.commit(tx, before, markActive({}, before, user.id, tx.now), {
+  // Ahead of the room's own change, so that the recipient's screen draws the nudge first.
+  for (const member of membersOf(state)) publishCard(tx, member.id, nudgeView(nudge, member.id));
+  await notify(tx, state, user.id, [{ type: 'nudge', userId: toId, nudge }]);
+  await rooms.commit(tx, state, markActive({}, state, user.id, tx.now), {
     actorId: user.id,
     entries: [{ type: 'nudge', targetId: toId, text: 'nudged a teammate' }],
   });
-  await notify(tx, state, user.id, [{ type: 'nudge', userId: toId, nudge }]);
-  refreshCards(
-    tx,
-    membersOf(state).map((member) => member.id),
-  );
   return { status: 201, body: nudgeView(nudge, user.id), roomId };
 }

@@ -2,7 +2,7 @@ import { selectIsVisible, selectWakings } from '../deviceSlice.js';
 import { followStream } from '../sync/followStream.js';
 import { onAbort, runWhile } from '../sync/watch.js';
 import { pushTokenMade } from './notificationsSlice.js';
-import { ignoreRefusal, refreshNudges, showPushes } from './nudgeActions.js';
+import { ignoreRefusal, receiveCard, refreshNudges, showPushes } from './nudgeActions.js';
 
 async function registerDevice({ store, services: { api, pushGateway, newId } }) {
   const token = store.getState().notifications.pushToken ?? `local:${newId()}`;
@@ -18,19 +18,17 @@ export function followNotifications(session) {
   const { tabs } = services.pushGateway;
   const unhurried = (work) => work.catch(ignoreRefusal).catch(services.reportError);
 
-  function refreshCards() {
-    tabs.tellOthers();
-    return store.dispatch(refreshNudges());
-  }
-
-  // A handler that fails ends the stream, and the next `ready` catches up.
+  // A catch-up that fails ends the stream, to be tried again. Other events do not hold it up.
   const handlers = {
     ready() {
       unhurried(registerDevice(session));
-      return Promise.all([refreshCards(), store.dispatch(showPushes())]);
+      tabs.tellOthers();
+      return Promise.all([store.dispatch(refreshNudges()), store.dispatch(showPushes())]);
     },
-    refresh: refreshCards,
-    // Not awaited, so that the card does not queue behind the acknowledgement.
+    card(nudge) {
+      tabs.tellOthers();
+      unhurried(store.dispatch(receiveCard(nudge)));
+    },
     notification: (push) => void unhurried(store.dispatch(showPushes([push]))),
   };
   const onEvent = (name, data) => handlers[name]?.(data);

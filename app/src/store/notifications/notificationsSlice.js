@@ -19,7 +19,7 @@ const slice = createSlice({
     nudgesLoaded(state, { payload: nudges }) {
       state.nudges = nudges;
     },
-    nudgeSent: (state, { payload: nudge }) => store(state, nudge),
+    nudgeStored: (state, { payload: nudge }) => store(state, nudge),
     pushTokenMade(state, { payload: token }) {
       state.pushToken = token;
     },
@@ -39,7 +39,7 @@ const slice = createSlice({
 });
 
 export const notificationsReducer = slice.reducer;
-export const { nudgesLoaded, nudgeSent, pushTokenMade, promptAnswered, suggestionSkipped } =
+export const { nudgesLoaded, nudgeStored, pushTokenMade, promptAnswered, suggestionSkipped } =
   slice.actions;
 
 export const selectPrompt = (state) => state.notifications.prompt;

@@ -6,11 +6,20 @@ import { refreshRoom } from '../roomActions.js';
 import { selectCurrentRoomId, selectRecord, selectRoomState } from '../roomSelectors.js';
 import { roomOpened } from '../roomsSlice.js';
 import { selectPublicUrl, selectToken, selectUserId } from '../sessionSlice.js';
-import { nudgeSent, nudgesLoaded } from './notificationsSlice.js';
+import { nudgeStored, nudgesLoaded } from './notificationsSlice.js';
 
 /** For work that the next connection does again anyway. */
 export const ignoreRefusal = (error) => {
   if (!(error instanceof Refusal)) throw error;
+};
+
+// Only the open room is kept live, and whether a nudge waits depends on its room's to-dos.
+const refreshRoomsOf = (nudges) => (dispatch, getState) => {
+  const userId = selectUserId(getState());
+  const isUnanswered = ({ toId, reply, dismissed }) => toId === userId && !reply && !dismissed;
+  const roomIds = new Set(nudges.filter(isUnanswered).map(({ roomId }) => roomId));
+  roomIds.delete(selectCurrentRoomId(getState()));
+  return Promise.all([...roomIds].map((roomId) => dispatch(refreshRoom(roomId))));
 };
 
 export const refreshNudges =
@@ -21,23 +30,20 @@ export const refreshNudges =
     // What was stored meanwhile may be newer than this answer.
     if (getState().notifications.nudges !== before) return dispatch(refreshNudges());
     dispatch(nudgesLoaded(nudges));
-
-    // Only the open room is kept live, and whether a nudge waits depends on its room's to-dos.
-    const userId = selectUserId(getState());
-    const unanswered = nudges.filter(
-      ({ toId, reply, dismissed }) => toId === userId && !reply && !dismissed,
-    );
-    const roomIds = new Set(unanswered.map(({ roomId }) => roomId));
-    roomIds.delete(selectCurrentRoomId(getState()));
-    await Promise.all([...roomIds].map((roomId) => dispatch(refreshRoom(roomId))));
+    await dispatch(refreshRoomsOf(nudges));
   };
+
+export const receiveCard = (nudge) => (dispatch) => {
+  dispatch(nudgeStored(nudge));
+  return dispatch(refreshRoomsOf([nudge]));
+};
 
 /** Needs a connection. Resolves with the Nudge, or rejects with a Refusal. */
 export const sendNudge =
   (body) =>
   async (dispatch, getState, { api }) => {
     const nudge = await api.post(`/rooms/${selectCurrentRoomId(getState())}/nudges`, body);
-    dispatch(nudgeSent(nudge));
+    dispatch(nudgeStored(nudge));
     return nudge;
   };
 
