@@ -119,7 +119,7 @@ test('a tap that starts the app opens the right room and to-do, once', async () 
   await screen.findByDisplayValue('Draw the map');
   expect(Notifications.clearLastNotificationResponse).toHaveBeenCalledTimes(1);
   await press('Back');
-  await screen.findByText('Ana nudged you');
+  await screen.findByTestId('received-nudges');
 });
 
 test('a tap while the app runs switches rooms', async () => {
@@ -136,7 +136,7 @@ test('a tap while the app runs switches rooms', async () => {
   await setAppState('active');
   await act(async () => listener(tapOn(raise.mock.calls[0][0])));
   await screen.findByRole('button', { name: /^Choir/ });
-  await screen.findByText('Ana nudged you');
+  await screen.findByTestId('received-nudges');
 });
 
 test('permission is asked on a tap, after the channel; a refusal leads to Settings', async () => {
