@@ -13,7 +13,6 @@ const ES_MODULE_PACKAGES = [
   'react-redux',
   'immer',
   'uuid',
-  'normalize-url',
 ];
 
 // test/native/<package>.js stands in for <package>.

@@ -31,7 +31,7 @@ function runNodeTests(folders, { skip = () => false, concurrency = cores, env } 
 const STAGES = {
   lint: () => runTool('eslint', ['--max-warnings=0', ...filters]),
   format: () => runTool('prettier', ['--check', ...(filters.length > 0 ? filters : ['.'])]),
-  unit: () => runNodeTests(['core', 'server', 'app/src/store']),
+  unit: () => runNodeTests(['core', 'server', 'app/src/store', 'sync-tests']),
   postgres: () =>
     withPostgres((url) =>
       runNodeTests(['server'], {

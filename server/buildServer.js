@@ -36,7 +36,6 @@ export async function buildServer(settings, { clock = { now: () => Date.now() } 
   app.decorate('routeTable', []);
   app.addHook('onRoute', (route) => app.routeTable.push(route));
   app.addHook('preClose', async () => streams.closeAll());
-  app.addHook('preClose', async () => app.ai.close());
   app.addHook('onClose', () => database.close());
 
   await sendSecurityHeaders(app);
@@ -51,5 +50,7 @@ export async function buildServer(settings, { clock = { now: () => Date.now() } 
     dirNameRoutePrefix: false,
     forceESM: true,
   });
+  // Last, so that work which uses the model has stopped by then.
+  await app.register(async (last) => last.addHook('preClose', async () => app.ai.close()));
   return app;
 }

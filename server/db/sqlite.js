@@ -58,16 +58,19 @@ export function openSqlite(file, { streams }) {
     });
   }
 
+  const commit = (work, messages) =>
+    new Promise((resolve, reject) => {
+      if (waiting.push({ work, messages, resolve, reject }) === 1) setImmediate(commitWaiting);
+    });
+
   return {
     db,
-    commit: (work, messages) =>
-      new Promise((resolve, reject) => {
-        if (waiting.push({ work, messages, resolve, reject }) === 1) setImmediate(commitWaiting);
-      }),
+    commit,
     snapshot: (work) => db.transaction().execute(work),
     // Transactions run one at a time, so every row is locked already.
     locking: (query) => query,
     isDuplicate: (error) => /^SQLITE_CONSTRAINT_(PRIMARYKEY|UNIQUE)$/.test(error.code),
-    close: () => db.destroy(),
+    // An empty job waits for those before it.
+    close: () => commit(() => {}, []).finally(() => db.destroy()),
   };
 }

@@ -1,0 +1,108 @@
+import assert from 'node:assert/strict';
+import { setTimeout as sleep } from 'node:timers/promises';
+import { selectFeed } from '../app/src/store/feedSlice.js';
+import { selectRefusedWrites } from '../app/src/store/outbox/outboxSlice.js';
+import { selectRoomState } from '../app/src/store/roomSelectors.js';
+import { roomOpened } from '../app/src/store/roomsSlice.js';
+import { startDevice } from '../app/src/store/testing/testDevice.js';
+import { seededRandom } from '../core/testing/seededRandom.js';
+import { Refusal } from '../core/refusal.js';
+import { startFaultyProxy } from './faultyProxy.js';
+import { randomEdit } from './randomEdit.js';
+import { isSettled } from './team.js';
+
+const STEPS = 50;
+const FAULTS = [
+  { dropRequest: true },
+  { dropReply: true },
+  { repeat: true },
+  { delayMs: 25 },
+  { status: 503 },
+];
+
+function saveNow(device) {
+  device.setVisible(false);
+  device.setVisible(true);
+}
+
+async function play({ server, network, devices, random }) {
+  const pick = (items) => items[Math.floor(random() * items.length)];
+  const writes = [];
+  for (let step = 0; step < STEPS; step += 1) {
+    const device = pick(devices);
+    const roll = random();
+    if (roll < 0.01) await server.stop().then(server.start);
+    else if (roll < 0.05) network.dropConnections();
+    else if (roll < 0.1) saveNow(device);
+    else if (roll < 0.16) await device.restart();
+    else {
+      const edit = randomEdit(device.select(selectRoomState), { pick, word: `Step ${step}` });
+      try {
+        writes.push({ ...device.save(...edit), device });
+      } catch (error) {
+        // Refused on the spot, as a form would show it.
+        if (!(error instanceof Refusal)) throw error;
+      }
+    }
+    await sleep(random() * 6);
+  }
+  return writes;
+}
+
+async function assertDevicesEqualServer(devices, person, path) {
+  const snapshot = await person.get(`${path}/snapshot`);
+  const newest = await person.get(`${path}/activity`);
+  for (const device of devices) {
+    await device.waitFor(
+      (state) => selectRoomState(state).room.revision === snapshot.room.revision,
+    );
+    await device.waitFor((state) => selectFeed(state)?.items[0].id === newest[0].id);
+    assert.deepEqual(device.select(selectRoomState), snapshot);
+    assert.deepEqual(device.select(selectFeed).items.slice(0, newest.length), newest);
+    assert.deepEqual(device.errors, []);
+  }
+  return snapshot;
+}
+
+async function assertAppliedOnceOrVisible(server, writes, before, after) {
+  const keys = writes.map(({ key }) => key);
+  const query = server.app.database.db.selectFrom('idempotencyKeys').select('key');
+  const applied = new Set((await query.where('key', 'in', keys).execute()).map(({ key }) => key));
+  // Each application raises the revision by one, so a second one would show here.
+  assert.equal(after.room.revision - before.revision, applied.size);
+
+  const remaining = new Set([...after.todos, ...after.categories].map(({ id }) => id));
+  let refused = 0;
+  for (const { key, type, id, device } of writes) {
+    const isShown = device.select(selectRefusedWrites).some((write) => write.key === key);
+    const wasDeletedFirst = type.endsWith('.remove') && !remaining.has(id);
+    assert.ok(applied.has(key) ? !isShown : isShown || wasDeletedFirst, `${type} ${key}`);
+    refused += isShown;
+  }
+  return { applied: applied.size, refused };
+}
+
+/** Three members edit one room over a bad network. The seed picks edits and faults, not timing. */
+export async function simulate(server, seed) {
+  const { room, path, people } = await server.team('Ana', 'Ben', 'Cho');
+  const before = await people[0].get(path);
+  const network = await startFaultyProxy(server.url);
+  const devices = await Promise.all(people.map((person) => startDevice(network.url, person)));
+  try {
+    for (const device of devices) {
+      device.dispatch(roomOpened(room.id));
+      await device.waitFor(selectFeed);
+      saveNow(device);
+    }
+    const faultRoll = seededRandom(-seed);
+    network.faultFor = () => FAULTS[Math.floor(faultRoll() * FAULTS.length * 3)];
+    const writes = await play({ server, network, devices, random: seededRandom(seed) });
+    network.faultFor = () => null;
+    for (const device of devices) await device.waitFor(isSettled);
+    const after = await assertDevicesEqualServer(devices, people[0], path);
+    return await assertAppliedOnceOrVisible(server, writes, before, after);
+  } finally {
+    devices.forEach((device) => device.stop());
+    network.close();
+  }
+}
