@@ -122,6 +122,8 @@ test('the last room and its tab survive a reload, and the list returns when the 
   await page.getByRole('button', { name: /^Thesis/ }).click();
   await tab(page, 'To-dos').click();
   await page.waitForURL('/app/todos');
+  await page.getByText('Get started').waitFor({ state: 'hidden' });
+  await assertAccessible(page);
   await page.goBack();
   await page.getByRole('tab', { name: 'Home', selected: true }).waitFor();
   await page.goForward();

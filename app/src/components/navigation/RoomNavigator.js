@@ -1,9 +1,9 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { useSelector } from 'react-redux';
 import { selectCurrentRoomId } from '../../store/roomSelectors.js';
-import PausedWhileHidden from './PausedWhileHidden.js';
 import { TABS } from './screens.js';
 import TabBar from './TabBar.js';
+import TabFrame from './TabFrame.js';
 
 const Tabs = createBottomTabNavigator();
 const drawTabBar = (props) => <TabBar {...props} />;
@@ -16,9 +16,7 @@ export default function RoomNavigator() {
       tabBar={drawTabBar}
       screenOptions={{ headerShown: false }}
       // The key keeps one room's filters and drafts out of the next.
-      screenLayout={({ children }) => (
-        <PausedWhileHidden key={roomId}>{children}</PausedWhileHidden>
-      )}
+      screenLayout={({ children }) => <TabFrame key={roomId}>{children}</TabFrame>}
     >
       {TABS.map(({ name, component, title, icon }) => (
         <Tabs.Screen key={name} name={name} component={component} options={{ title, icon }} />

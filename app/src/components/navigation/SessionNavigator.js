@@ -5,8 +5,7 @@ import {
 } from '@react-navigation/native';
 import { createStackNavigator } from '@react-navigation/stack';
 import { useEffect, useMemo, useRef } from 'react';
-import { Platform, StyleSheet } from 'react-native';
-import { enableScreens } from 'react-native-screens';
+import { StyleSheet } from 'react-native';
 import { useSelector, useStore } from 'react-redux';
 import { selectUserId } from '../../store/sessionSlice.js';
 import { colors } from '../../ui/theme.js';
@@ -18,9 +17,6 @@ import RoomNavigator from './RoomNavigator.js';
 import { needsRoom, SIGNED_OUT_SCREENS, STACK_SCREENS } from './screens.js';
 import StackFrame from './StackFrame.js';
 import StackHeader from './StackHeader.js';
-
-// Phones have this on already. On the web it takes hidden screens out of the page's layout.
-if (Platform.OS === 'web') enableScreens();
 
 const Stack = createStackNavigator();
 const THEME = {
