@@ -5,20 +5,14 @@ import { selectUser } from '../../store/sessionSlice.js';
 import { useSave } from '../../store/useSave.js';
 import Banner from '../../ui/Banner.js';
 import Card from '../../ui/Card.js';
-import {
-  BellIcon,
-  BellOffIcon,
-  BellRingIcon,
-  CalendarIcon,
-  UserCheckIcon,
-} from '../../ui/icons.js';
+import { BellIcon, BellOffIcon, HandIcon, CalendarIcon, UserCheckIcon } from '../../ui/icons.js';
 import ListRow from '../../ui/ListRow.js';
 import SectionHeader from '../../ui/SectionHeader.js';
 import SwitchRow from '../../ui/SwitchRow.js';
 import { usePermission } from './usePermission.js';
 
 const TOGGLES = {
-  nudge: { icon: BellRingIcon, title: 'Nudges', subtitle: 'Nobody is told if you turn these off.' },
+  nudge: { icon: HandIcon, title: 'Nudges', subtitle: 'Nobody is told if you turn these off.' },
   assigned: { icon: UserCheckIcon, title: 'Assigned to me' },
   event: { icon: CalendarIcon, title: 'Events' },
 };

@@ -4,7 +4,7 @@ import { selectNextTryAt } from '../../store/notifications/nudgeSelectors.js';
 import { selectName } from '../../store/roomSelectors.js';
 import { selectUserId } from '../../store/sessionSlice.js';
 import Button from '../../ui/Button.js';
-import { BellRingIcon, CheckIcon } from '../../ui/icons.js';
+import { CheckIcon, HandIcon } from '../../ui/icons.js';
 import NudgeSheet from './NudgeSheet.js';
 
 export default function NudgeButton({ toId, todoId }) {
@@ -20,7 +20,7 @@ export default function NudgeButton({ toId, todoId }) {
       <Button
         small
         variant={isNudged ? 'plain' : 'secondary'}
-        icon={isNudged ? CheckIcon : BellRingIcon}
+        icon={isNudged ? CheckIcon : HandIcon}
         title={title}
         label={`${title} ${name}`}
         onPress={() => setIsOpen(true)}

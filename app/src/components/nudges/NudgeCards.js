@@ -13,8 +13,11 @@ import SentCard from './SentCard.js';
 import SuggestionCard from './SuggestionCard.js';
 import { useReplies } from './useReplies.js';
 
-// The sheets live here because the cards that open them can go while they are open.
-export default function NudgeCards() {
+/**
+ * A nudge that waits for an answer comes before `children`, and the other cards after them.
+ * The sheets live here because the cards that open them can go while they are open.
+ */
+export default function NudgeCards({ children }) {
   const reply = useReplies();
   const waiting = useSelector(selectWaitingNudges);
   const sent = useSelector(selectSentNudges);
@@ -25,6 +28,7 @@ export default function NudgeCards() {
   return (
     <>
       {waiting.length > 0 && <ReceivedCard nudges={waiting} onChangeHelp={setHelp} />}
+      {children}
       {sent.map((nudge) => (
         <SentCard key={nudge.id} nudge={nudge} />
       ))}

@@ -6,7 +6,7 @@ import { selectIsOnline, selectNow, selectToday } from '../../store/deviceSlice.
 import { selectNextTryAt, selectOthersNudge } from '../../store/notifications/nudgeSelectors.js';
 import { selectName, selectRecord } from '../../store/roomSelectors.js';
 import Banner from '../../ui/Banner.js';
-import { BellRingIcon, HourglassIcon, PlaneIcon, WifiOffIcon } from '../../ui/icons.js';
+import { HandIcon, HourglassIcon, PlaneIcon, WifiOffIcon } from '../../ui/icons.js';
 
 /** What is worth knowing before sending, so that people do not pile on. */
 export default function NudgeCautions({ toId }) {
@@ -27,7 +27,7 @@ export default function NudgeCautions({ toId }) {
       isAwayOn(person, today) && `${replyHeadline(name, { reply: 'away', until }, today)}.`,
       PlaneIcon,
     ],
-    [other && `${otherName} nudged ${name} ${timeAgo(other.createdAt, now)}.`, BellRingIcon],
+    [other && `${otherName} nudged ${name} ${timeAgo(other.createdAt, now)}.`, HandIcon],
   ];
   return cautions.map(
     ([text, icon]) => text && <Banner key={text} tone="warning" icon={icon} text={text} />,

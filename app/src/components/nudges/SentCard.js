@@ -7,7 +7,7 @@ import { selectRoomState } from '../../store/roomSelectors.js';
 import { useSave } from '../../store/useSave.js';
 import Button from '../../ui/Button.js';
 import Card from '../../ui/Card.js';
-import { HandIcon, ShareIcon } from '../../ui/icons.js';
+import { HandHelpingIcon, ShareIcon } from '../../ui/icons.js';
 import { shareText } from '../../ui/shareText';
 import PersonAvatar from '../rooms/PersonAvatar.js';
 import CardHeading from './CardHeading.js';
@@ -36,7 +36,7 @@ export default function SentCard({ nudge }) {
       {stage === 'need_help' && todo?.needsHelp && !todo.groupId && (
         <Button
           small
-          icon={HandIcon}
+          icon={HandHelpingIcon}
           title="Take this one"
           onPress={() => save('todo.update', { id: todo.id, body: { assigneeId: nudge.fromId } })}
         />

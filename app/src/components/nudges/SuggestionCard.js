@@ -4,7 +4,7 @@ import { selectToday } from '../../store/deviceSlice.js';
 import { suggestionSkipped } from '../../store/notifications/notificationsSlice.js';
 import Button from '../../ui/Button.js';
 import Card from '../../ui/Card.js';
-import { BellRingIcon } from '../../ui/icons.js';
+import { HandIcon } from '../../ui/icons.js';
 import PersonAvatar from '../rooms/PersonAvatar.js';
 import CardHeading from './CardHeading.js';
 
@@ -24,7 +24,7 @@ export default function SuggestionCard({ member, onNudge }) {
       <Button
         small
         variant="secondary"
-        icon={BellRingIcon}
+        icon={HandIcon}
         title={`Nudge ${displayName}`}
         onPress={() => onNudge(userId)}
       />
