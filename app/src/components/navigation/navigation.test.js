@@ -1,9 +1,12 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
 import { act, screen, waitFor } from '@testing-library/react-native';
 import { BackHandler } from 'react-native';
 import { createRoom, PASSWORD } from '../../../../server/testing/people.js';
 import { API_URL } from '../../config/environment';
+import { createDeviceStorage } from '../../services/deviceStorage.js';
 import { fill, launchApp, newPerson, press } from './testApp.js';
 
+const storage = createDeviceStorage(AsyncStorage);
 const seeRoom = (name) => screen.findByRole('button', { name: `${name}, switch room` });
 
 async function signIn({ email }) {
@@ -34,7 +37,7 @@ test('the only room opens by itself, and every tab draws', async () => {
 
 test('an invite link outlasts a restart and a sign-in', async () => {
   const [ana, ben] = [await newPerson('Ana'), await newPerson('Ben')];
-  const { inviteCode } = await createRoom([ana]);
+  const { id, inviteCode } = await createRoom([ana]);
   await launchApp(null, `${API_URL}/join/${inviteCode.toLowerCase()}/?utm_source=kakao`);
   await screen.findByText(`Your invite ${inviteCode} opens next.`);
   screen.unmount();
@@ -45,6 +48,8 @@ test('an invite link outlasts a restart and a sign-in', async () => {
   expect(await ben.get('/rooms')).toEqual([]);
   await press('Join');
   await screen.findByText('Ben joined the room');
+  await waitFor(async () => expect((await storage.loadCache(ben.id)).currentRoomId).toBe(id));
+  expect(await storage.loadInvite()).toBeNull();
   screen.unmount();
 
   await launchApp(null);
