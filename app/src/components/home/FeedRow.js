@@ -8,9 +8,9 @@ import { selectName, selectRecord } from '../../store/roomSelectors.js';
 import { selectUserId } from '../../store/sessionSlice.js';
 import AppText from '../../ui/AppText.js';
 import {
-  BellIcon,
   CalendarIcon,
   CircleCheckIcon,
+  HandIcon,
   LinkIcon,
   ListPlusIcon,
   UserPlusIcon,
@@ -26,7 +26,7 @@ const MARKS = {
   todo_done: { icon: CircleCheckIcon, tone: 'success' },
   event_created: { icon: CalendarIcon },
   resource_added: { icon: LinkIcon },
-  nudge: { icon: BellIcon },
+  nudge: { icon: HandIcon },
 };
 
 function selectDeed(state, { type, targetId, text }) {

@@ -28,10 +28,11 @@ export default function HomeSummary() {
   return (
     <View style={styles.summary}>
       <GoalCard />
-      {isNew && <FirstStepsCard hasTodos={hasTodos} onInvite={handleInvite} />}
-      <MemberRow onInvite={handleInvite} />
-      {(hasTodos || !isNew) && <TeamProgressCard />}
-      <NudgeCards />
+      <NudgeCards>
+        {isNew && <FirstStepsCard hasTodos={hasTodos} onInvite={handleInvite} />}
+        <MemberRow onInvite={handleInvite} />
+        {(hasTodos || !isNew) && <TeamProgressCard />}
+      </NudgeCards>
       <WeekStrip />
       <SectionHeader title="Activity" />
       {isInviting && <InviteSheet onClose={() => setIsInviting(false)} />}

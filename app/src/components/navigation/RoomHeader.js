@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { useSelector } from 'react-redux';
+import { selectIsNudgeWaiting } from '../../store/notifications/nudgeSelectors.js';
 import { selectRoom } from '../../store/roomSelectors.js';
 import AppText from '../../ui/AppText.js';
 import IconButton from '../../ui/IconButton.js';
@@ -15,6 +16,7 @@ import HeaderBar from './HeaderBar.js';
 export default function RoomHeader({ navigation }) {
   const name = useSelector((state) => selectRoom(state)?.name);
   const endDate = useSelector((state) => selectRoom(state)?.endDate);
+  const isNudgeWaiting = useSelector((state) => selectIsNudgeWaiting(state));
   const [isSwitching, setIsSwitching] = useState(false);
   if (!name) return <HeaderBar />;
 
@@ -30,7 +32,7 @@ export default function RoomHeader({ navigation }) {
       right={<DDayBadge endDate={endDate} style={styles.dDay} />}
     >
       <Touchable
-        label={`${name}, switch room`}
+        label={`${name}, switch room${isNudgeWaiting ? ', a nudge is waiting in another' : ''}`}
         style={styles.switcher}
         onPress={() => setIsSwitching(true)}
       >
