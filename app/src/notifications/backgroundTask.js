@@ -15,7 +15,7 @@ async function collect(services) {
   services.api.setToken(token);
   await deliverInbox(services, {
     show: raise,
-    isSignedIn: async () => (await loadToken()) === token,
+    isAllowed: async () => (await loadToken()) === token,
   });
 }
 

@@ -8,12 +8,13 @@ const SHOWN_KEY = 'goalrooms/v1/shownPushes';
 export function createLocalPushGateway({ storage, tabs = onlyTab } = {}) {
   const registrations = [];
   const handlers = new Set();
+  const readyListeners = new Set();
   let shownIds = [];
   let last = Promise.resolve();
 
   /** One at a time, so that the stream, a catch-up and the background task never race. */
   function inTurn(task) {
-    const result = last.then(() => tabs.alone(task));
+    const result = last.then(task);
     last = result.catch(() => {});
     return result;
   }
@@ -44,11 +45,17 @@ export function createLocalPushGateway({ storage, tabs = onlyTab } = {}) {
     },
     onReceive(handler) {
       handlers.add(handler);
+      readyListeners.forEach((listener) => listener());
       return () => void handlers.delete(handler);
     },
+    /** Tells when a handler is added: the stream can open before anything could show its pushes. */
+    onReady(listener) {
+      readyListeners.add(listener);
+      return () => void readyListeners.delete(listener);
+    },
     /** Resolves with whether the push has been shown on this device, now or before. */
-    emit: (push, { show = handOver, isSignedIn = () => true } = {}) =>
-      inTurn(() => showOnce(push, async () => (await isSignedIn()) && show(push))),
+    emit: (push, { show = handOver, isAllowed = () => true } = {}) =>
+      inTurn(() => showOnce(push, async () => (await isAllowed()) && show(push))),
     emitTest: () => handOver({ id: 'test', type: 'test' }),
   };
 }

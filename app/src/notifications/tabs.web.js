@@ -26,7 +26,6 @@ async function takeTurns(isVisible, signal, task) {
 }
 
 export const tabs = {
-  alone: (task) => (locks ? locks.request('goalrooms/pushes', task) : task()),
   takeTurns,
   /** A page without locks may not notify either, so it gives up its stream when hidden. */
   needsView: !locks,

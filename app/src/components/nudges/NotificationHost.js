@@ -4,7 +4,6 @@ import { pushWords } from '../../../../core/nudges/words.js';
 import { pushGateway } from '../../notifications/pushGateway.js';
 import { onTap, raise } from '../../notifications/systemTray';
 import { selectIsVisible, selectToday } from '../../store/deviceSlice.js';
-import { ignoreRefusal, showPushes } from '../../store/notifications/nudgeActions.js';
 import OptionSheet from '../../ui/overlays/OptionSheet.js';
 import { showToast } from '../../ui/toast.js';
 import { useOpenPush } from './useOpenPush.js';
@@ -46,12 +45,7 @@ export default function NotificationHost() {
     selectIsVisible(store.getState()) && push.type !== 'test' ? toast(push) : raise(push),
   );
 
-  useEffect(() => {
-    const stop = pushGateway.onReceive((push) => handlePush(push));
-    // The stream may have opened before there was anyone to show its pushes.
-    store.dispatch(showPushes()).catch(ignoreRefusal);
-    return stop;
-  }, [store]);
+  useEffect(() => pushGateway.onReceive((push) => handlePush(push)), []);
   useEffect(() => onTap(open), [open]);
 
   return (

@@ -11,7 +11,7 @@ import { selectRoomsLoaded } from '../roomSelectors.js';
 import { roomOpened } from '../roomsSlice.js';
 import { signOut } from '../sessionActions.js';
 import { startDevice } from '../testing/testDevice.js';
-import { sendNudge, showPushes } from './nudgeActions.js';
+import { sendNudge } from './nudgeActions.js';
 import { selectIsNudgeWaiting, selectSentNudges, selectWaitingNudges } from './nudgeSelectors.js';
 
 const server = await startTestServer();
@@ -60,7 +60,7 @@ test('a nudge to someone offline survives a server restart and shows once', asyn
   await device.restart();
   await eventually(isInboxEmpty(ben));
   await device.restart();
-  await device.dispatch(showPushes());
+  await deliverInbox(device.services);
   assert.deepEqual(
     device.shown.map(({ message }) => message),
     ['Hello?'],
@@ -96,12 +96,30 @@ test('a push that could not be shown stays in the inbox', async () => {
   assert.equal((await inboxOf(ben)).length, 1);
 });
 
-test('a push already fetched is not shown after a sign-out', async (t) => {
-  const { ben, room } = await startTeam(server);
+test('a push that came before anything could show it is shown once something can', async (t) => {
+  const { ben, nudge } = await startTeam(server);
+  await nudge();
+  const device = await startDevice(server.url, ben);
+  t.after(() => device.stop());
+  await device.waitFor(selectIsNudgeWaiting);
+  const handler = t.mock.fn();
+  device.services.pushGateway.onReceive(handler);
+  await eventually(isInboxEmpty(ben));
+  assert.equal(handler.mock.callCount(), 1);
+});
+
+test('a push that has already arrived is not shown after a sign-out', async (t) => {
+  const { ben, room, nudge } = await startTeam(server);
   const device = await openRoom(t, ben, room);
-  const signingOut = device.dispatch(signOut());
-  device.services.pushGateway.inTurn(() => signingOut);
-  await device.dispatch(showPushes([{ id: 'late', type: 'nudge' }]));
+  const { pushGateway } = device.services;
+  const emit = t.mock.method(pushGateway, 'emit');
+  pushGateway.inTurn(async () => {
+    await eventually(() => emit.mock.callCount() > 0);
+    await device.dispatch(signOut());
+  });
+  await nudge();
+  await eventually(() => emit.mock.callCount() > 0);
+  assert.equal(await emit.mock.calls[0].result, false);
   assert.deepEqual(device.shown, []);
 });
 

@@ -1,11 +1,10 @@
 import { chatMessage } from '../../../../core/nudges/words.js';
 import { Refusal } from '../../../../core/refusal.js';
 import { byId } from '../../../../core/roomState.js';
-import { deliverInbox, deliverPushes } from '../../notifications/deliverPushes.js';
 import { refreshRoom } from '../roomActions.js';
 import { selectCurrentRoomId, selectRecord, selectRoomState } from '../roomSelectors.js';
 import { roomOpened } from '../roomsSlice.js';
-import { selectPublicUrl, selectToken, selectUserId } from '../sessionSlice.js';
+import { selectPublicUrl, selectUserId } from '../sessionSlice.js';
 import { nudgeStored, nudgesLoaded } from './notificationsSlice.js';
 
 /** For work that the next connection does again anyway. */
@@ -53,13 +52,6 @@ export const chatMessageFor =
     const todo = selectRecord(getState(), 'todos', nudge.todoId);
     return chatMessage(nudge, todo?.title, selectPublicUrl(getState()) ?? api.baseUrl);
   };
-
-/** Shows these pushes, or without any, all that the server holds. */
-export const showPushes = (pushes) => (_, getState, services) => {
-  const token = selectToken(getState());
-  const options = { isSignedIn: () => Boolean(token) && selectToken(getState()) === token };
-  return pushes ? deliverPushes(services, pushes, options) : deliverInbox(services, options);
-};
 
 /** Opens a push's room, and resolves with what of it is still there: { room, todo }. */
 export const openRoomOf =
