@@ -1,5 +1,4 @@
 #!/usr/bin/env node
-import { readSettings } from './settings.js';
-import { startServer } from './startServer.js';
+import { runCommand } from './commands/runCommand.js';
 
-await startServer(readSettings(process.env));
+await runCommand(process.argv.slice(2), process.env);

@@ -1,3 +1,4 @@
+import { isIP } from 'node:net';
 import { join, resolve } from 'node:path';
 import envPaths from 'env-paths';
 
@@ -18,6 +19,28 @@ function readList(text = '') {
   return text.split(/[,\s]+/).filter(Boolean);
 }
 
+function readDatabaseUrl(text) {
+  if (text === undefined || /^postgres(ql)?:\/\//i.test(text)) return text;
+  // The value is not repeated, as it may hold a password.
+  throw new Error('DATABASE_URL must start with postgres://. Leave it unset for SQLite.');
+}
+
+function isNetwork(text) {
+  const [, address, prefix = 1] = /^([^/]*)(?:\/(\d+))?$/.exec(text) ?? [];
+  return prefix >= 1 && prefix <= { 4: 32, 6: 128 }[isIP(address ?? '')];
+}
+
+function readNetworks(name, text) {
+  const wrong = readList(text).find((entry) => !isNetwork(entry));
+  if (wrong === undefined) return readList(text);
+  throw new Error(`${name} takes IP addresses or ranges such as 10.0.0.0/8, not "${wrong}".`);
+}
+
+function readSwitch(name, text = 'on') {
+  if (/^(on|off)$/i.test(text)) return text.toLowerCase() === 'on';
+  throw new Error(`${name} must be on or off, not "${text}".`);
+}
+
 /** Checks the environment once, at start. An empty variable counts as unset. */
 export function readSettings(environment) {
   const get = (name) => environment[name]?.trim() || undefined;
@@ -26,13 +49,13 @@ export function readSettings(environment) {
     host: get('HOST') ?? '127.0.0.1',
     publicUrl: readAddress('PUBLIC_URL', get('PUBLIC_URL')),
     dataDir: resolve(get('DATA_DIR') ?? userFolders.data),
-    databaseUrl: get('DATABASE_URL'),
+    databaseUrl: readDatabaseUrl(get('DATABASE_URL')),
     aiModel: get('AI_MODEL'),
     aiUrl: readAddress('AI_URL', get('AI_URL')),
     modelsDir: resolve(get('MODELS_DIR') ?? join(userFolders.cache, 'models')),
-    linkPreviewAllow: readList(get('LINK_PREVIEW_ALLOW')),
-    rateLimits: get('RATE_LIMITS')?.toLowerCase() !== 'off',
-    trustedProxies: readList(get('TRUSTED_PROXIES')),
+    linkPreviewAllow: readNetworks('LINK_PREVIEW_ALLOW', get('LINK_PREVIEW_ALLOW')),
+    rateLimits: readSwitch('RATE_LIMITS', get('RATE_LIMITS')),
+    trustedProxies: readNetworks('TRUSTED_PROXIES', get('TRUSTED_PROXIES')),
     appleBundleIds: readList(
       get('APPLE_BUNDLE_IDS') ?? 'app.goalrooms app.goalrooms.preview app.goalrooms.dev',
     ),
