@@ -6,6 +6,7 @@ import { createAi } from './ai/createAi.js';
 import { requireSignIn } from './auth/requireSignIn.js';
 import { openDatabase } from './db/openDatabase.js';
 import { createStreams } from './feed/streams.js';
+import { closeConnectionsOnStop } from './http/closeConnections.js';
 import { answerErrors } from './http/errors.js';
 import { limitRates } from './http/rateLimits.js';
 import { readRequests } from './http/requests.js';
@@ -38,6 +39,7 @@ export async function buildServer(settings, { clock = { now: () => Date.now() } 
   app.addHook('preClose', async () => streams.closeAll());
   app.addHook('onClose', () => database.close());
 
+  closeConnectionsOnStop(app);
   await sendSecurityHeaders(app);
   answerErrors(app);
   readRequests(app);

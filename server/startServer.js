@@ -1,14 +1,9 @@
 import { buildServer } from './buildServer.js';
 
-const SWEEP_MS = 50;
-const GRACE_MS = 5000;
 const GIVE_UP_MS = 9000;
 
 /** Ends the streams, lets requests under way finish, and closes the database. */
 async function stop(app) {
-  // A connection whose stream or request ends after close() would be kept alive for a minute.
-  setInterval(() => app.server.closeIdleConnections(), SWEEP_MS).unref();
-  setTimeout(() => app.server.closeAllConnections(), GRACE_MS).unref();
   setTimeout(() => {
     console.error('goalrooms: gave up waiting for a clean stop. Confirmed writes are safe.');
     process.exit(1);

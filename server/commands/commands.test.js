@@ -3,6 +3,7 @@ import { once } from 'node:events';
 import { existsSync } from 'node:fs';
 import { readFile } from 'node:fs/promises';
 import { request } from 'node:http';
+import { connect } from 'node:net';
 import { test } from 'node:test';
 import { uploadPicture } from '../media/testImages.js';
 import { withInstallation } from '../operations/databases.js';
@@ -75,10 +76,13 @@ test('SIGTERM ends open streams, lets a request under way finish, and exits with
     'content-type': 'application/json',
     expect: '100-continue',
   };
+  const unused = connect(new URL(server.url).port, '127.0.0.1');
+  await once(unused, 'connect');
   const slow = request(`${server.url}${path}/todos`, { method: 'POST', headers });
   await once(slow, 'continue');
 
   const stopped = server.stop();
+  await once(unused, 'close');
   for (const stream of streams) assert.equal(await stream.next('nothing'), null);
   server.stop();
   const [answer] = await once(slow.end('{"title":"Sent slowly"}'), 'response');

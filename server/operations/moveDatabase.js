@@ -6,12 +6,14 @@ import { withDatabase, withInstallation } from './databases.js';
 /** Takes the file for this connection alone, which fails while a server has it open. */
 async function lockOutServers(db) {
   await sql`pragma busy_timeout = 0`.execute(db);
-  await sql`pragma locking_mode = exclusive`.execute(db);
   try {
+    await sql`pragma locking_mode = exclusive`.execute(db);
     await sql`begin exclusive`.execute(db);
   } catch (error) {
     if (error.code !== 'SQLITE_BUSY') throw error;
-    throw new Error('Stop the server first: what it stored from now on would be left behind.');
+    throw new Error('Stop the server first: what it stored from now on would be left behind.', {
+      cause: error,
+    });
   }
   await sql`commit`.execute(db);
 }
