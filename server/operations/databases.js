@@ -18,7 +18,8 @@ async function closingAfter(database, settings, work) {
   try {
     return await work({ ...database, isPostgres: Boolean(settings.databaseUrl) });
   } finally {
-    await database.close();
+    // SQLite's own close() queues for the write lock, which a running server may hold.
+    await (settings.databaseUrl ? database.close() : database.db.destroy());
   }
 }
 
