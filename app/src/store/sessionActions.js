@@ -14,14 +14,21 @@ const enterSession =
     dispatch(signedIn({ token, user, cache, writes }));
   };
 
+const leaveSession =
+  () =>
+  async (dispatch, getState, { api, storage }) => {
+    const userId = selectUserId(getState());
+    api.setToken(null);
+    dispatch(signedOut());
+    if (userId) await storage.clearCache(userId);
+  };
+
 /** Takes up whichever session the device holds, or none. */
 export const restoreSession =
   () =>
-  async (dispatch, _, { api, savedSession, reportError }) => {
+  async (dispatch, _, { savedSession, reportError }) => {
     const session = await savedSession.load().catch(reportError);
-    if (session) return dispatch(enterSession(session));
-    api.setToken(null);
-    dispatch(signedOut());
+    await dispatch(session ? enterSession(session) : leaveSession());
   };
 
 /** `provider` is 'email' or 'apple'. Rejects with a Refusal. */
@@ -36,12 +43,9 @@ export const signIn =
 /** Unsent writes stay on the device, and go out when the same user signs in again. */
 export const forgetSession =
   () =>
-  async (dispatch, getState, { api, storage, savedSession }) => {
-    const userId = selectUserId(getState());
-    if (!userId) return;
-    api.setToken(null);
-    dispatch(signedOut());
-    await Promise.all([savedSession.clear(), storage.clearCache(userId)]);
+  async (dispatch, getState, { savedSession }) => {
+    if (!selectUserId(getState())) return;
+    await Promise.all([dispatch(leaveSession()), savedSession.clear()]);
   };
 
 export const signOut =
