@@ -3,7 +3,8 @@ import { test } from 'node:test';
 import { startScriptedModel } from '../server/ai/testing/scriptedModel.js';
 import { assertAccessible, seeText } from './support/page.js';
 import { startProduct } from './support/product.js';
-import { button, checkbox, choose, field, inDays, startTeam, tab } from './todosKit.js';
+import { button, field, tab } from './support/steps.js';
+import { checkbox, choose, inDays, startTeam } from './todosKit.js';
 
 const suggestion = (page, title) => checkbox(page, new RegExp(`^${title}`));
 const titlesOf = (todos) => todos.map(({ title }) => title);

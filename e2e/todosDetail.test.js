@@ -1,7 +1,8 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { assertAccessible, seeText } from './support/page.js';
-import { button, checkbox, choose, field, inDays, startTeam } from './todosKit.js';
+import { button, field } from './support/steps.js';
+import { checkbox, choose, inDays, startTeam } from './todosKit.js';
 
 const POSTER = () => [{ title: 'Print the poster', memo: 'A1 size' }];
 

@@ -4,16 +4,11 @@ import { addDays, dateOf } from '../core/dates.js';
 import { waitUntil } from '../server/ai/testing/waitUntil.js';
 import { createRoom } from '../server/testing/people.js';
 import { startProduct } from './support/product.js';
+import { button } from './support/steps.js';
 
 const PATIENCE_MS = 15_000;
 
-const byRole = (role) => (scope, name) =>
-  scope.getByRole(role, { name, exact: typeof name === 'string' });
-
-export const button = byRole('button');
-export const checkbox = byRole('checkbox');
-export const field = byRole('textbox');
-export const tab = byRole('tab');
+export const checkbox = (scope, name) => scope.getByRole('checkbox', { name, exact: true });
 export const choose = (page, name) => button(page.getByRole('dialog'), name).click();
 export const inDays = (days) => addDays(dateOf(Date.now()), days);
 

@@ -1,6 +1,7 @@
 import { useEffect, useEffectEvent, useMemo, useState } from 'react';
 import { Keyboard, StyleSheet } from 'react-native';
 import { cleanParagraphs, plural } from '../../../../core/text.js';
+import { isBusy } from '../../store/suggestionPlan.js';
 import AppText from '../../ui/AppText.js';
 import Banner from '../../ui/Banner.js';
 import Button from '../../ui/Button.js';
@@ -14,8 +15,11 @@ import { asNewTodo, usePlan } from './usePlan.js';
 
 const CATEGORIES = ['Uncategorised'];
 
-/** The optional step of Create room. `onChange` gets the ticked to-dos, ready for `room.create`. */
-export default function RoomPlanCard({ goal: typedGoal, startDate, endDate, onChange }) {
+/**
+ * The optional step of Create room. `onChange` gets the ticked to-dos, ready for `room.create`.
+ * `onReveal` gets the place to scroll to while the card grows below the fold.
+ */
+export default function RoomPlanCard({ goal: typedGoal, startDate, endDate, onChange, onReveal }) {
   const goal = cleanParagraphs(typedGoal ?? '');
   const plan = usePlan({ goal, startDate, endDate });
   const [assigneeId, setAssigneeId] = useState(null);
@@ -58,13 +62,18 @@ export default function RoomPlanCard({ goal: typedGoal, startDate, endDate, onCh
     );
   }
 
+  function handleLayout({ nativeEvent }) {
+    if (isBusy(plan) && todos.length === 0) onReveal?.(nativeEvent.layout.y - spacing.md);
+  }
+
   const isStale = goal !== '' && goal !== plan.request.goal && plan.items.length > 0;
   const outcome =
     todos.length > 0
       ? `${plural(todos.length, 'to-do')} will be added with the room.`
       : 'Tick the ones to keep, or create the room without any.';
   return (
-    <Card style={styles.card}>
+    // Keyed apart from the card above: the web watches only the layout of a view mounted with onLayout.
+    <Card key="review" onLayout={handleLayout} style={styles.card}>
       <PlanHeading
         title="Start with a plan"
         text={plan.items.length > 0 ? outcome : 'You can create the room now and ask again later.'}

@@ -1,8 +1,7 @@
-import { fireEvent, render, screen, waitFor } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { FlatList } from 'react-native';
-import { createRoom, signUp } from '../../../../server/testing/people.js';
-import App from '../../../App.js';
-import { savedSession } from '../../services/savedSession';
+import { createRoom } from '../../../../server/testing/people.js';
+import { launchApp, newPerson } from '../navigation/testApp.js';
 import TodoFacts from './TodoFacts.js';
 
 // Every row draws its facts, so their calls count the rows' redraws.
@@ -12,12 +11,11 @@ const button = (name) => screen.findByRole('button', { name });
 
 /** Ana's phone on the To-dos tab, with `batches` of to-dos in the room. */
 async function renderTodos(...batches) {
-  const ana = await signUp(process.env.TEST_API_URL, 'Ana');
+  const ana = await newPerson('Ana');
   const room = await createRoom([ana]);
   const path = `/rooms/${room.id}/todos`;
   for (const todos of batches) await ana.post(`${path}/batch`, { todos });
-  await savedSession.save({ token: ana.token, user: ana.user });
-  render(<App />);
+  await launchApp(ana);
   fireEvent.press(await screen.findByRole('tab', { name: 'To-dos' }));
   const expectStored = (fields) =>
     waitFor(async () => expect((await ana.get(path))[0]).toMatchObject(fields));
