@@ -3,7 +3,7 @@ import { byDueDate, isDone } from '../progress/todoFacts.js';
 import { byId, isMember } from '../roomState.js';
 
 export const ALREADY_NUDGED = 'Already nudged recently';
-export const LIMIT_HOURS = 6;
+const LIMIT_HOURS = 6;
 /** For this long, teammates are told that someone was nudged already. */
 export const LATELY_HOURS = 24;
 /** For this long, the sender sees what came of a nudge. */

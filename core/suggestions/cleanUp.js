@@ -6,7 +6,7 @@ import { termsOf } from './words.js';
 const LIST_MARK = /^(?:[-*•#]+\s*|\d+[.)]\s+|\[[ x]?\]\s*|finally,\s*)+/i;
 const NOT_PROSE = /https?:|www\.|<\/?[a-z|]|[{}\ufffd]|\[.*\]/i;
 
-export function capitalise(text) {
+function capitalise(text) {
   // "iOS" and "eBay" keep their spelling.
   return text.replace(/^\p{Ll}(?!\p{Lu})/u, (letter) => letter.toUpperCase());
 }

@@ -16,7 +16,7 @@ const RECURS = /\b(daily|weekly|(every|each|a|per) (day|week|weekend))\b|매일|
 const QUICK_IN_KOREAN = /(정하|예약하|접수하|신청하|주문하|확인하|제출하|고르)기$/;
 
 /** How much of the period a to-do deserves, judged by its verb. */
-export function effortOf(title) {
+function effortOf(title) {
   const [verb] = wordsOf(title);
   if (QUICK_VERBS.has(verb) || QUICK_IN_KOREAN.test(title)) return QUICK;
   return LONG_VERBS.has(verb) || RECURS.test(title) ? LONG : USUAL;

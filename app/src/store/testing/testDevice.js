@@ -1,5 +1,6 @@
 // The app's real store, outbox and API client in Node. Only the device itself is stood in for.
 import { randomUUID } from 'node:crypto';
+import { setMaxListeners } from 'node:events';
 import { createApiClient } from '../../services/apiClient.js';
 import { createDeviceStorage } from '../../services/deviceStorage.js';
 import { createLocalPushGateway } from '../../notifications/localPushGateway.js';
@@ -9,6 +10,9 @@ import { startSync } from '../sync/startSync.js';
 import { until } from '../sync/watch.js';
 
 const WAIT_MS = 20_000;
+
+// Node takes over ten listeners on one abort signal for a leak; a session has about that many.
+setMaxListeners(50);
 
 function memoryBackend(entries) {
   return {
