@@ -34,7 +34,7 @@ async function openTodo(t, photoCount = 0) {
   }
   const storedKeys = async (count) =>
     (await storedTodo(({ photoKeys }) => photoKeys.length === count)).photoKeys;
-  return { page, ben, todo, storedTodo, storedKeys };
+  return { page, ana, ben, todo, storedTodo, storedKeys };
 }
 
 async function addPhotos(page, files) {
@@ -133,4 +133,29 @@ test('a browser that withholds the camera gets an explanation', async (t) => {
   await button(page, 'Take a photo').click();
   await seeText(page, 'No access to your camera');
   await assertAccessible(page);
+});
+
+test('the viewer says when a photo fails to load, and tries again', async (t) => {
+  const { page } = await openTodo(t, 1);
+  await page.route(/size=full/, (route) => route.fulfill({ status: 500 }));
+  await button(page, 'Photo 1').click();
+  await seeText(page, 'Couldn’t load this photo.');
+  await assertAccessible(page);
+  await page.unroute(/size=full/);
+  await button(page, 'Try again').click();
+  await seeImages(page, 'full', 1);
+  await button(page, 'Try again').waitFor({ state: 'detached' });
+});
+
+test("a photo that was viewed is not left in the browser's cache after signing out", async (t) => {
+  const { page, ana, todo } = await openTodo(t, 1);
+  await seeImages(page, 'thumbnail', 1);
+  await page.goto('/app/my');
+  await button(page, 'Sign out').click();
+  await button(page, 'Sign in').waitFor();
+  const status = await page.evaluate(
+    async ([url, headers]) => (await fetch(url, { headers, cache: 'force-cache' })).status,
+    [`/media/${todo.photoKeys[0]}?size=thumbnail`, { Authorization: `Bearer ${ana.token}` }],
+  );
+  assert.equal(status, 401);
 });

@@ -6,7 +6,8 @@ const MAX_COPIES = 500;
 const copies = new Map();
 
 async function download({ uri, headers }) {
-  const response = await fetch(uri, { headers });
+  // The browser's own cache would outlive the session, and a page cannot empty it.
+  const response = await fetch(uri, { headers, cache: 'no-store' });
   if (!response.ok) throw new Error(`The image was answered with ${response.status}.`);
   return response.blob();
 }

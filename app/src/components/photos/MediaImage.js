@@ -6,17 +6,22 @@ import { selectIsOnline } from '../../store/deviceSlice.js';
 import { useMediaSource } from './useMediaSource.js';
 
 /** Fills its parent once the image is there. One that failed is tried again on reconnecting. */
-export default function MediaImage({ photoKey, size, resizeMode, placeholder }) {
-  const source = useMediaSource(mediaUrl(photoKey), size);
+export default function MediaImage({
+  photoKey,
+  size,
+  resizeMode,
+  placeholder,
+  fallback = placeholder,
+}) {
   const [isLoaded, setIsLoaded] = useState(false);
   const [hasFailed, setHasFailed] = useState(false);
   const isRetrying = useSelector((state) => hasFailed && selectIsOnline(state));
   // On the web, new handlers would load the image again.
   const handleLoad = useCallback(() => setIsLoaded(true), []);
   const handleError = useCallback(() => setHasFailed(true), []);
+  const source = useMediaSource(mediaUrl(photoKey), size, handleError);
   return (
     <>
-      {!(source && isLoaded) && placeholder}
       {source && (
         <Image
           key={isRetrying}
@@ -28,6 +33,7 @@ export default function MediaImage({ photoKey, size, resizeMode, placeholder }) 
           style={styles.image}
         />
       )}
+      {!(source && isLoaded) && (hasFailed ? fallback : placeholder)}
     </>
   );
 }

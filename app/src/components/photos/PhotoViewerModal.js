@@ -1,8 +1,9 @@
 import { useState } from 'react';
-import { ActivityIndicator, ScrollView, StyleSheet } from 'react-native';
+import { ActivityIndicator, ScrollView, StyleSheet, View } from 'react-native';
 import { useSelector } from 'react-redux';
 import { selectIsOnline } from '../../store/deviceSlice.js';
 import AppText from '../../ui/AppText.js';
+import Button from '../../ui/Button.js';
 import IconButton from '../../ui/IconButton.js';
 import { ChevronLeftIcon, ChevronRightIcon, TrashIcon } from '../../ui/icons.js';
 import ConfirmModal from '../../ui/overlays/ConfirmModal.js';
@@ -12,9 +13,21 @@ import MediaImage from './MediaImage.js';
 
 const MAX_ZOOM = 4;
 
+function Notice({ text, children }) {
+  return (
+    <View role="status" style={styles.notice}>
+      <AppText tone="inverse" center>
+        {text}
+      </AppText>
+      {children}
+    </View>
+  );
+}
+
 export default function PhotoViewerModal({ photoKeys, photoKey, onShow, onRemove, onClose }) {
   const isOnline = useSelector(selectIsOnline);
   const [isConfirming, setIsConfirming] = useState(false);
+  const [attempt, setAttempt] = useState(0);
   const index = photoKeys.indexOf(photoKey);
 
   const control = (icon, label, onPress) => (
@@ -28,6 +41,14 @@ export default function PhotoViewerModal({ photoKeys, photoKey, onShow, onRemove
     </>
   );
 
+  const spinner = <ActivityIndicator aria-label="Loading the photo" color={colors.inverse} />;
+  const offlineNotice = <Notice text="This photo shows once you are online." />;
+  const failedNotice = (
+    <Notice text="Couldn’t load this photo.">
+      <Button title="Try again" variant="secondary" onPress={() => setAttempt(attempt + 1)} />
+    </Notice>
+  );
+
   return (
     <FullScreenModal
       title={`Photo ${index + 1} of ${photoKeys.length}`}
@@ -37,18 +58,12 @@ export default function PhotoViewerModal({ photoKeys, photoKey, onShow, onRemove
     >
       <ScrollView key={photoKey} maximumZoomScale={MAX_ZOOM} contentContainerStyle={styles.stage}>
         <MediaImage
+          key={attempt}
           photoKey={photoKey}
           size="full"
           resizeMode="contain"
-          placeholder={
-            isOnline ? (
-              <ActivityIndicator aria-label="Loading the photo" color={colors.inverse} />
-            ) : (
-              <AppText tone="inverse" center style={styles.notice}>
-                This photo shows once you are online.
-              </AppText>
-            )
-          }
+          placeholder={isOnline ? spinner : offlineNotice}
+          fallback={isOnline ? failedNotice : offlineNotice}
         />
       </ScrollView>
       <ConfirmModal
@@ -66,5 +81,5 @@ export default function PhotoViewerModal({ photoKeys, photoKey, onShow, onRemove
 
 const styles = StyleSheet.create({
   stage: { flex: 1, alignItems: 'center', justifyContent: 'center' },
-  notice: { padding: spacing.xl },
+  notice: { gap: spacing.lg, padding: spacing.xl },
 });

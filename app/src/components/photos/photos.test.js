@@ -118,3 +118,14 @@ test('a full device is named, and nothing is attached', async () => {
   await screen.findByText(/Free some space/);
   expect(screen.getByText('0 of 4')).toBeTruthy();
 });
+
+test('the viewer says when a photo fails to load, and tries again', async () => {
+  const { storedKey } = await openTodo();
+  await pickFromLibrary();
+  await storedKey();
+  await press('Photo 1');
+  await fireEventAsync(await screen.findByTestId('photo-full'), 'error');
+  await screen.findByText('Couldn’t load this photo.');
+  await press('Try again');
+  expect(screen.getByLabelText('Loading the photo')).toBeTruthy();
+});

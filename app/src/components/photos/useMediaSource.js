@@ -6,8 +6,11 @@ import { selectIsImageQueued } from '../../store/mediaUploads.js';
 import { selectToken, selectUserId } from '../../store/sessionSlice.js';
 import { useImageRequest } from './useImageRequest';
 
-/** An Image's source for '/media/KEY', or null. `size` is 'full' or 'thumbnail'. */
-export function useMediaSource(url, size = 'full') {
+/**
+ * An Image's source for '/media/KEY', or null. `size` is 'full' or 'thumbnail'. A browser fetches
+ * before there is an Image to fail, and tells `onError` instead.
+ */
+export function useMediaSource(url, size = 'full', onError) {
   const token = useSelector(selectToken);
   const userId = useSelector(selectUserId);
   const isQueued = useSelector((state) => selectIsImageQueued(state, url));
@@ -18,5 +21,5 @@ export function useMediaSource(url, size = 'full') {
     const headers = { Authorization: `Bearer ${token}` };
     return { key, userId, isQueued, uri: `${API_URL}${url}?size=${size}`, headers };
   }, [url, size, token, userId, isQueued]);
-  return useImageRequest(request);
+  return useImageRequest(request, onError);
 }
