@@ -24,6 +24,7 @@ export default function AppText({
     <Text
       role={heading ? 'heading' : undefined}
       aria-level={heading}
+      lineBreakStrategyIOS="hangul-word"
       style={[variants[variant], inks[tone], bold && styles.bold, center && styles.center, style]}
       {...textProps}
     />

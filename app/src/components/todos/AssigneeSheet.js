@@ -23,7 +23,7 @@ export default function AssigneeSheet({ visible = true, allowEveryone, ...sheetP
     .sort((a, b) => (b.id === myId) - (a.id === myId))
     .map((member) => ({
       value: member.id,
-      title: member.id === myId ? `${member.displayName} (me)` : member.displayName,
+      title: member.id === myId ? `${member.displayName} (you)` : member.displayName,
       subtitle: [`${member.open} open`, member.away && awayLabel(member, progress.period.today)]
         .filter(Boolean)
         .join(' · '),
