@@ -11,7 +11,11 @@ export const roomListLoaded = createAction('rooms/roomListLoaded');
 /** Takes a room's id, or null for none. */
 export const roomOpened = createAction('rooms/roomOpened');
 
-const INITIAL = { byId: {}, loaded: false, currentId: null };
+// A journal is the form in which the device keeps a room: a snapshot and the changes since. Saving
+// a tick then writes a few records, where the whole of a large room is a megabyte.
+const RECORDS_PER_JOURNAL = 150;
+
+const INITIAL = { byId: {}, journals: {}, loaded: false, currentId: null };
 
 export const revisionIn = (rooms, roomId) => rooms.byId[roomId]?.room.revision ?? 0;
 
@@ -19,24 +23,46 @@ export function isNextChange(rooms, change) {
   return Boolean(change.room) && change.revision === revisionIn(rooms, change.roomId) + 1;
 }
 
-const withRoom = (rooms, state) => ({ ...rooms, byId: { ...rooms.byId, [state.room.id]: state } });
+function withRoom(rooms, state, journal = { snapshot: state, changes: [] }) {
+  const { id } = state.room;
+  return {
+    ...rooms,
+    byId: { ...rooms.byId, [id]: state },
+    journals: { ...rooms.journals, [id]: journal },
+  };
+}
+
+const recordsIn = (changes) =>
+  changes.flatMap(({ room, put = {} }) => [room, ...Object.values(put).flat()]).length;
 
 function withChange(rooms, change) {
   if (!isNextChange(rooms, change)) return rooms;
-  return withRoom(rooms, applyChange(rooms.byId[change.roomId] ?? NO_ROOM, change));
+  const state = applyChange(rooms.byId[change.roomId] ?? NO_ROOM, change);
+  const journal = rooms.journals[change.roomId];
+  const changes = [...(journal?.changes ?? []), change];
+  if (!journal || recordsIn(changes) > RECORDS_PER_JOURNAL) return withRoom(rooms, state);
+  return withRoom(rooms, state, { ...journal, changes });
 }
 
 function withoutRoom(rooms, roomId) {
-  const { [roomId]: _gone, ...byId } = rooms.byId;
-  return { ...rooms, byId };
+  const { [roomId]: _state, ...byId } = rooms.byId;
+  const { [roomId]: _journal, ...journals } = rooms.journals;
+  return { ...rooms, byId, journals };
 }
 
+// Changes that a snapshot already holds are skipped, so the two need not have been saved together.
 function fromCache(cache) {
-  const states = Object.keys(cache)
-    .filter((name) => name.startsWith('room/'))
-    .map((name) => cache[name]);
-  const byId = Object.fromEntries(states.map((state) => [state.room.id, state]));
-  return { byId, loaded: Boolean(cache.roomsLoaded), currentId: cache.currentRoomId ?? null };
+  const saved = (prefix) =>
+    Object.keys(cache)
+      .filter((name) => name.startsWith(prefix))
+      .flatMap((name) => cache[name]);
+  const empty = {
+    ...INITIAL,
+    loaded: Boolean(cache.roomsLoaded),
+    currentId: cache.currentRoomId ?? null,
+  };
+  const snapshots = saved('room/').reduce((rooms, state) => withRoom(rooms, state), empty);
+  return saved('changes/').reduce(withChange, snapshots);
 }
 
 // Written without Immer, whose drafts and freezing would walk rooms of thousands of records.

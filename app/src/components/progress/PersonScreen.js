@@ -1,4 +1,4 @@
-import { useMemo, useState } from 'react';
+import { useDeferredValue, useMemo, useState } from 'react';
 import { useSelector } from 'react-redux';
 import { activityByDay, workOf } from '../../../../core/progress/personWork.js';
 import { selectProgress, selectRoomTodos } from '../../store/progressSelectors.js';
@@ -11,6 +11,8 @@ import { UNASSIGNED } from './unassigned.js';
 import WorkActions from './WorkActions.js';
 import WorkList from './WorkList.js';
 
+const ROWS_THAT_FILL_A_PHONE = 8;
+
 function PersonPage({ line, period }) {
   const todos = useSelector(selectRoomTodos);
   const [chosenId, setChosenId] = useState(null);
@@ -18,15 +20,24 @@ function PersonPage({ line, period }) {
   const { today } = period;
   const work = useMemo(() => workOf(todos, id, today), [todos, id, today]);
   const activity = useMemo(() => id && activityByDay(todos, id, today), [todos, id, today]);
+  // The first frame leaves out what the lists above push off the screen.
+  const whole = useDeferredValue(true, false);
+  const showsAfter = (...lists) => whole || lists.flat().length < ROWS_THAT_FILL_A_PHONE;
   const listProps = { today, onMore: setChosenId };
 
   return (
     <Screen>
       <PersonCard line={line} period={period} />
       <WorkList title="Overdue" urgent todos={work.overdue} {...listProps} />
-      <WorkList title="Upcoming" todos={work.upcoming} {...listProps} />
-      {activity && <ActivityCard days={activity} />}
-      <WorkList title="Done" todos={work.done} {...listProps} />
+      {showsAfter(work.overdue) && (
+        <WorkList title="Upcoming" todos={work.upcoming} {...listProps} />
+      )}
+      {showsAfter(work.overdue, work.upcoming) && (
+        <>
+          {activity && <ActivityCard days={activity} />}
+          <WorkList title="Done" todos={work.done} {...listProps} />
+        </>
+      )}
       {chosenId && (
         <WorkActions key={chosenId} todoId={chosenId} onClose={() => setChosenId(null)} />
       )}

@@ -26,7 +26,10 @@ function cacheEntries({ session, rooms, feeds, notifications }) {
     feeds: firstPages(feeds),
     notifications,
   };
-  for (const roomId in rooms.byId) entries[`room/${roomId}`] = rooms.byId[roomId];
+  for (const [roomId, { snapshot, changes }] of Object.entries(rooms.journals)) {
+    entries[`room/${roomId}`] = snapshot;
+    entries[`changes/${roomId}`] = changes;
+  }
   return entries;
 }
 
