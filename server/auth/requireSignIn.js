@@ -17,7 +17,8 @@ export function requireSignIn(app) {
     request.user = { id: session.userId };
     request.sessionId = session.id;
     if (Date.parse(app.now()) - Date.parse(session.lastUsedAt) > DAY_MS) {
-      await app.database.transact((tx) => markSessionUsed(tx, session.id));
+      // Reading must go on working on a full disk.
+      await app.database.transact((tx) => markSessionUsed(tx, session.id)).catch(() => {});
     }
   });
 }

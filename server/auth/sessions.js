@@ -1,4 +1,5 @@
 import { createHash, randomBytes } from 'node:crypto';
+import { compileOnce } from '../db/compileOnce.js';
 
 // A session's id is the hash of its token, so a copy of the database signs nobody in.
 const sessionIdOf = (token) => createHash('sha256').update(token).digest('base64url');
@@ -9,12 +10,13 @@ export async function startSession(tx, userId, token = randomBytes(32).toString(
   return token;
 }
 
-export function findSession(db, token) {
-  return db
-    .selectFrom('sessions')
-    .select(['id', 'userId', 'lastUsedAt'])
-    .where('id', '=', sessionIdOf(token))
-    .executeTakeFirst();
+const readSession = compileOnce((db, { id }) =>
+  db.selectFrom('sessions').select(['id', 'userId', 'lastUsedAt']).where('id', '=', id),
+);
+
+export async function findSession(db, token) {
+  const [session] = await readSession(db, { id: sessionIdOf(token) });
+  return session;
 }
 
 export function markSessionUsed(tx, sessionId) {

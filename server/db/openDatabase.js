@@ -30,5 +30,5 @@ export async function openDatabase(settings, services) {
     return result;
   }
 
-  return { ...engine, transact };
+  return { ...engine, locking, transact };
 }

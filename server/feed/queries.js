@@ -1,9 +1,5 @@
 import { FEED_PAGE_SIZE } from '../../core/limits.js';
 
-export async function insertActivities(db, activities) {
-  if (activities.length > 0) await db.insertInto('activities').values(activities).execute();
-}
-
 export function listActivities(db, roomId, { before, since }) {
   let query = db.selectFrom('activities').selectAll().where('roomId', '=', roomId);
   if (before) query = query.where('createdAt', '<', before);

@@ -2,6 +2,7 @@ import { randomInt } from 'node:crypto';
 import { INVITE_ALPHABET, INVITE_CODE_LENGTH } from '../../core/inviteCode.js';
 import { ROOMS_PER_USER } from '../../core/limits.js';
 import { conflict, notFound, Refusal } from '../../core/refusal.js';
+import { compileOnce } from '../db/compileOnce.js';
 
 const selectRoomIds = (db, userId) =>
   db.selectFrom('people').select('roomId').where('id', '=', userId);
@@ -21,10 +22,14 @@ export async function requireRoomAllowance(db, userId) {
   throw conflict('too_many_rooms', `You can be in ${ROOMS_PER_USER} rooms. Leave one first.`);
 }
 
+const findOwningRoom = compileOnce((db, { id }, table) =>
+  db.selectFrom(table).select('roomId').where('id', '=', id),
+);
+
 export async function roomIdOfRecord(db, collection, id, noun) {
-  const [roomId] = await roomIds(db.selectFrom(collection).select('roomId').where('id', '=', id));
-  if (!roomId) throw notFound(noun);
-  return roomId;
+  const [row] = await findOwningRoom(db, { id }, collection);
+  if (!row) throw notFound(noun);
+  return row.roomId;
 }
 
 const roomWithCode = (db, code) =>

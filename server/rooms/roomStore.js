@@ -2,8 +2,9 @@ import { randomUUID } from 'node:crypto';
 import { LRUCache } from 'lru-cache';
 import { notFound } from '../../core/refusal.js';
 import { applyChange, byId, COLLECTIONS, isMember } from '../../core/roomState.js';
+import { compileOnce } from '../db/compileOnce.js';
+import { insertRows } from '../db/insertRows.js';
 import { describeChange, stampEntries } from '../feed/entries.js';
-import { insertActivities } from '../feed/queries.js';
 import { roomChannel } from '../feed/streams.js';
 import { loadRoom } from './loadRoom.js';
 import { saveChange } from './saveChange.js';
@@ -11,7 +12,9 @@ import { saveChange } from './saveChange.js';
 const CACHED_RECORDS = 100_000;
 
 const countRecords = (state) => COLLECTIONS.reduce((sum, name) => sum + state[name].length, 1);
-const selectStamp = (db, roomId) => db.selectFrom('rooms').select('stamp').where('id', '=', roomId);
+const selectStamp = (db, { roomId }) =>
+  db.selectFrom('rooms').select('stamp').where('id', '=', roomId);
+const readStamp = compileOnce(selectStamp);
 
 function requireMember(state, userId, noun) {
   if (!state || !isMember(state, userId)) throw notFound(noun);
@@ -41,6 +44,7 @@ export function createRoomStore(database) {
   const states = new LRUCache({ maxSize: CACHED_RECORDS, sizeCalculation: countRecords });
   const stamps = new WeakMap();
   const listeners = [];
+  const lockStamp = compileOnce((db, values) => database.locking(selectStamp(db, values)));
 
   function remember({ stamp, state }) {
     states.set(stamp, state);
@@ -48,20 +52,19 @@ export function createRoomStore(database) {
     return state;
   }
 
-  async function stateAt(stampQuery, load) {
-    const row = await stampQuery.executeTakeFirst();
+  async function stateAt(stampRows, load) {
+    const [row] = await stampRows;
     return row && (states.get(row.stamp) ?? remember(await load()));
   }
 
   /** The committed state, for anyone; undefined for an unknown room. Not inside a transaction. */
   const find = (roomId) =>
-    stateAt(selectStamp(database.db, roomId), () =>
+    stateAt(readStamp(database.db, { roomId }), () =>
       database.snapshot((db) => loadRoom(db, roomId)),
     );
 
   /** The same inside a transaction, which then holds the room until it ends. */
-  const lock = (tx, roomId) =>
-    stateAt(tx.locking(selectStamp(tx.db, roomId)), () => loadRoom(tx.db, roomId));
+  const lock = (tx, roomId) => stateAt(lockStamp(tx.db, { roomId }), () => loadRoom(tx.db, roomId));
 
   /** Stores a change to a locked room with its feed entries, and publishes both after the commit. */
   async function commit(tx, before, decided, { actorId, entries = [] } = {}) {
@@ -84,7 +87,7 @@ export function createRoomStore(database) {
     };
     const stamp = randomUUID();
     await saveChange(tx.db, { before, change, replaced, stamp });
-    await insertActivities(tx.db, activities);
+    await insertRows(tx.db, 'activities', activities);
     const state = remember({ stamp, state: applyChange(before, change) });
     tx.afterCommit(() => states.delete(stamps.get(before)));
 

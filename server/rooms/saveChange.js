@@ -1,10 +1,17 @@
 import { COLLECTIONS } from '../../core/roomState.js';
+import { compileOnce } from '../db/compileOnce.js';
+import { insertRows } from '../db/insertRows.js';
 import { toRow } from './rows.js';
 
 // More than one change can add to a collection, so positions of later revisions are always higher.
 const POSITIONS_PER_REVISION = 10_000;
-// Keeps a statement under both databases' limits on parameters.
-const ROWS_PER_INSERT = 500;
+
+const updateRoom = compileOnce((db, { id, ...row }) =>
+  db.updateTable('rooms').set(row).where('id', '=', id),
+);
+const updateRecord = compileOnce((db, { id, roomId, ...row }, table) =>
+  db.updateTable(table).set(row).where('id', '=', id).where('roomId', '=', roomId),
+);
 
 async function saveCollection(db, table, room, { replaced, removedIds }) {
   const added = [];
@@ -14,14 +21,10 @@ async function saveCollection(db, table, room, { replaced, removedIds }) {
       const position = room.revision * POSITIONS_PER_REVISION + added.length;
       added.push({ ...row, roomId: room.id, position });
     } else if (Object.keys(row).length > 0) {
-      const update = db.updateTable(table).set(row).where('id', '=', record.id);
-      await update.where('roomId', '=', room.id).execute();
+      await updateRecord(db, { ...row, id: record.id, roomId: room.id }, table);
     }
   }
-  for (let start = 0; start < added.length; start += ROWS_PER_INSERT) {
-    const rows = added.slice(start, start + ROWS_PER_INSERT);
-    await db.insertInto(table).values(rows).execute();
-  }
+  await insertRows(db, table, added);
   if (removedIds.length > 0) {
     const removal = db.deleteFrom(table).where('roomId', '=', room.id);
     await removal.where('id', 'in', removedIds).execute();
@@ -31,10 +34,11 @@ async function saveCollection(db, table, room, { replaced, removedIds }) {
 export async function saveChange(db, { before, change, replaced, stamp }) {
   const { room, remove } = change;
   const row = { ...toRow(room, before.room ?? undefined), stamp };
-  if (before.room) await db.updateTable('rooms').set(row).where('id', '=', room.id).execute();
-  else await db.insertInto('rooms').values(row).execute();
+  if (before.room) await updateRoom(db, { ...row, id: room.id });
+  else await insertRows(db, 'rooms', [row]);
 
   for (const name of COLLECTIONS) {
+    if (replaced[name].length === 0 && !remove[name]) continue;
     await saveCollection(db, name, room, {
       replaced: replaced[name],
       removedIds: remove[name] ?? [],

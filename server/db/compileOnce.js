@@ -1,0 +1,22 @@
+/**
+ * For queries on the hot path, where building the SQL costs more than running it.
+ * `build(db, values, table)` runs once for each table and set of value names, and is given each
+ * name in place of its value. So every parameter must come from `values`, unchanged.
+ */
+export function compileOnce(build) {
+  const byDialect = new WeakMap();
+  return async (db, values, table) => {
+    const { adapter } = db.getExecutor();
+    if (!byDialect.has(adapter)) byDialect.set(adapter, new Map());
+    const queries = byDialect.get(adapter);
+    const names = Object.keys(values);
+    const shape = `${table} ${names}`;
+    if (!queries.has(shape)) {
+      const placeholders = Object.fromEntries(names.map((name) => [name, name]));
+      queries.set(shape, build(db, placeholders, table).compile());
+    }
+    const query = queries.get(shape);
+    const parameters = query.parameters.map((name) => values[name]);
+    return (await db.executeQuery({ ...query, parameters })).rows;
+  };
+}
