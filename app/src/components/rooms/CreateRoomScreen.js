@@ -28,8 +28,14 @@ export default function CreateRoomScreen() {
       onSave={(values) => save('room.create', { body: { ...values, todos } })}
       onSaved={(write) => enterRoom(write.id)}
     >
-      {({ goal, startDate, endDate }) => (
-        <RoomPlanCard goal={goal} startDate={startDate} endDate={endDate} onChange={setTodos} />
+      {({ goal, startDate, endDate }, scrollTo) => (
+        <RoomPlanCard
+          goal={goal}
+          startDate={startDate}
+          endDate={endDate}
+          onChange={setTodos}
+          onReveal={scrollTo}
+        />
       )}
     </RoomForm>
   );

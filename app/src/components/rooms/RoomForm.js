@@ -22,7 +22,7 @@ const lengthOf = ({ startDate, endDate }) =>
 
 /**
  * `onSave(values, setErrors)` returns a result, or null to stay. `onSaved(result)` follows once
- * leaving no longer asks a question. `children(values)` draws more below the fields.
+ * leaving no longer asks a question. `children(values, scrollTo)` draws more below the fields.
  */
 export default function RoomForm({ initialValues, submitTitle, onSave, onSaved, children }) {
   const today = useSelector(selectToday);
@@ -81,7 +81,7 @@ export default function RoomForm({ initialValues, submitTitle, onSave, onSaved, 
               hint={lengthOf(values)}
             />
           </Card>
-          {children?.(values)}
+          {children?.(values, (y) => scroller.current?.scrollTo({ y }))}
           <DiscardGuard dirty={dirty && !saved} />
         </Screen>
       )}
