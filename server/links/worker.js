@@ -19,6 +19,7 @@ export function createLinkWorker(app, previewer, limits) {
   ];
   const running = new Set();
   let isOpen = false;
+  let isStopped = false;
   let claiming = Promise.resolve();
   let timer;
 
@@ -62,6 +63,7 @@ export function createLinkWorker(app, previewer, limits) {
   async function start() {
     // One server alone uses a SQLite file, so any claim in it is from a run that died.
     if (!app.settings.databaseUrl) await transact(releaseAllJobs);
+    if (isStopped) return;
     isOpen = true;
     timer = setInterval(() => {
       running.forEach((task) => keepClaim(task).catch(logFault));
@@ -73,6 +75,7 @@ export function createLinkWorker(app, previewer, limits) {
 
   /** Hands unfinished jobs back, for another server or the next start. */
   async function stop() {
+    isStopped = true;
     isOpen = false;
     clearInterval(timer);
     await claiming;
