@@ -40,7 +40,7 @@ export async function buildServer(settings, { clock = { now: () => Date.now() } 
   app.addHook('onClose', () => database.close());
 
   closeConnectionsOnStop(app);
-  await sendSecurityHeaders(app);
+  sendSecurityHeaders(app);
   answerErrors(app);
   readRequests(app);
   requireSignIn(app);

@@ -1,7 +1,7 @@
-import helmet from '@fastify/helmet';
+import helmet from 'helmet';
 
 export function sendSecurityHeaders(app) {
-  return app.register(helmet, {
+  const setHeaders = helmet({
     // Promising HTTPS would lock browsers out of a server that has none.
     strictTransportSecurity: Boolean(app.settings.publicUrl?.startsWith('https:')) && {
       includeSubDomains: false,
@@ -21,4 +21,5 @@ export function sendSecurityHeaders(app) {
       },
     },
   });
+  app.addHook('onRequest', (request, reply, done) => setHeaders(request.raw, reply.raw, done));
 }
