@@ -20,6 +20,7 @@
         margin: 0;
         overflow: hidden;
         background: #f7f7f7;
+        word-break: keep-all;
       }
       #root {
         display: flex;

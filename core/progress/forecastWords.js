@@ -36,7 +36,11 @@ export function forecastParts({ forecast, period, team }) {
     return [`You start on ${longDate(period.startDate, period.today)}.`, `Aim for ${pace}`];
   }
   const lead = kind === 'stalled' ? 'Work has slowed. To finish on time,' : 'To finish on time,';
-  return [lead, `do ${period.daysLeft === 1 ? `${open} today` : pace}`];
+  if (period.daysLeft === 1) return [lead, `do ${open} today`];
+  return [
+    lead,
+    `do ${team.open === 1 ? `${open} by ${longDate(period.endDate, period.today)}` : pace}`,
+  ];
 }
 
 export const forecastSentence = (progress) => forecastParts(progress).join(' ');

@@ -3,6 +3,8 @@ body {
   place-items: center;
   min-height: 100dvh;
   margin: 0;
+  word-break: keep-all;
+  overflow-wrap: anywhere;
   background: #f7f7f7;
   color: #333333;
   font:

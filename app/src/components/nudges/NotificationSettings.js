@@ -12,7 +12,7 @@ import SwitchRow from '../../ui/SwitchRow.js';
 import { usePermission } from './usePermission.js';
 
 const TOGGLES = {
-  nudge: { icon: HandIcon, title: 'Nudges', subtitle: 'Nobody is told if you turn these off.' },
+  nudge: { icon: HandIcon, title: 'Nudges', subtitle: 'Teammates can’t see this setting.' },
   assigned: { icon: UserCheckIcon, title: 'Assigned to me' },
   event: { icon: CalendarIcon, title: 'Events' },
 };

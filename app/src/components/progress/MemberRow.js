@@ -11,16 +11,27 @@ import Touchable from '../../ui/Touchable.js';
 import NudgeSheet from '../nudges/NudgeSheet.js';
 import MemberChip, { RING_SIZE } from './MemberChip.js';
 
+const PLACE_WIDTH = 70;
+
+// A row that overflows ends on half a place, which shows that it scrolls.
+function placeWidth(rowWidth, places) {
+  if (rowWidth < 2 * PLACE_WIDTH || places * PLACE_WIDTH <= rowWidth) return PLACE_WIDTH;
+  return rowWidth / (Math.floor(rowWidth / PLACE_WIDTH - 0.5) + 0.5);
+}
+
 export default function MemberRow({ onInvite }) {
   const progress = useSelector(selectProgress);
   const myId = useSelector(selectUserId);
   const [nudgedId, setNudgedId] = useState(null);
+  const [rowWidth, setRowWidth] = useState(0);
   if (!progress) return null;
+  const place = [styles.place, { minWidth: placeWidth(rowWidth, progress.members.length + 1) }];
 
   return (
     <Card flush testID="member-row">
       <ScrollView
         horizontal
+        onLayout={({ nativeEvent }) => setRowWidth(nativeEvent.layout.width)}
         showsHorizontalScrollIndicator={false}
         contentContainerStyle={styles.row}
       >
@@ -31,10 +42,10 @@ export default function MemberRow({ onInvite }) {
             today={progress.period.today}
             onPress={() => onInvite()}
             onNudge={member.id === myId ? undefined : () => setNudgedId(member.id)}
-            style={styles.place}
+            style={place}
           />
         ))}
-        <Touchable label="Invite a teammate" onPress={() => onInvite()} style={styles.place}>
+        <Touchable label="Invite a teammate" onPress={() => onInvite()} style={place}>
           <View style={styles.disc}>
             <UserPlusIcon size={22} color={colors.brandDark} />
           </View>
@@ -50,7 +61,7 @@ export default function MemberRow({ onInvite }) {
 
 const styles = StyleSheet.create({
   row: { paddingHorizontal: spacing.xs },
-  place: { minWidth: 70, alignItems: 'center', paddingVertical: spacing.sm },
+  place: { alignItems: 'center', paddingVertical: spacing.sm },
   disc: {
     width: RING_SIZE,
     height: RING_SIZE,

@@ -68,6 +68,8 @@ export default function FolderScreen({ route, navigation }) {
       <TagFilter tags={tags} chosen={tag} onChange={handleFilter} />
       <FlatList
         ref={list}
+        initialNumToRender={4}
+        windowSize={5}
         data={tag?.links ?? links}
         renderItem={({ item }) => <LinkCard link={item} onOptions={handleOptions} />}
         ListEmptyComponent={<EmptyState {...(folder ? NO_LINKS : GONE)} />}
