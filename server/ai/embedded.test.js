@@ -30,7 +30,7 @@ function startFaulty(t, names, aiLimits) {
 }
 
 test('with no choice made, the models that fit in memory are tried, best first', () => {
-  assert.deepEqual(modelsToTry(undefined, 8e9), [MODELS.default, MODELS.medium, MODELS.small]);
+  assert.deepEqual(modelsToTry(undefined, 8e9), [MODELS.default, MODELS.small]);
   assert.deepEqual(modelsToTry(undefined, 2e9), [MODELS.small]);
   assert.deepEqual(modelsToTry('small', 8e9), [MODELS.small]);
 });

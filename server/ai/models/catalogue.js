@@ -62,9 +62,7 @@ export function modelsToTry(aiModel, memoryBytes) {
   const key = aiModel?.toLowerCase();
   if (Object.hasOwn(MODELS, key)) return [MODELS[key]];
   if (aiModel) return [{ name: aiModel.split(/[\\/]/).at(-1), address: aiModel }];
-  return memoryBytes < ROOM_FOR_A_LARGE_MODEL
-    ? [MODELS.small]
-    : [MODELS.default, MODELS.medium, MODELS.small];
+  return memoryBytes < ROOM_FOR_A_LARGE_MODEL ? [MODELS.small] : [MODELS.default, MODELS.small];
 }
 
 export const isEnglishOnly = (modelName) => /smollm2/i.test(modelName);
