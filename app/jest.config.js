@@ -41,7 +41,7 @@ function projectFor(platform) {
     ],
     moduleNameMapper: { ...preset.moduleNameMapper, ...standIns },
     setupFiles: ['<rootDir>/test/nodeFetch.js', ...preset.setupFiles],
-    setupFilesAfterEnv: ['<rootDir>/test/setup.js'],
+    setupFilesAfterEnv: ['<rootDir>/test/failOnConsole.js', '<rootDir>/test/setup.js'],
   };
 }
 

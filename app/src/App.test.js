@@ -1,10 +1,14 @@
 import { screen } from '@testing-library/react-native';
-import { renderApp } from '../test/renderApp.js';
+import { createRoom } from '../../server/testing/people.js';
+import { newPerson, renderApp } from '../test/renderApp.js';
 
 test("the app opens on its room and shows a teammate's work as it happens", async () => {
-  const { people, room } = await renderApp();
+  const [ana, ben] = [await newPerson('Ana'), await newPerson('Ben')];
+  const room = await createRoom([ana, ben]);
+  await renderApp(ana);
+  await screen.findByText(room.goal);
 
-  await people[1].post(`/rooms/${room.id}/todos`, { title: 'Sample the water' });
+  await ben.post(`/rooms/${room.id}/todos`, { title: 'Sample the water' });
 
   expect(await screen.findByText(/“Sample the water”/)).toBeOnTheScreen();
 });

@@ -1,8 +1,10 @@
 import 'react-native-gesture-handler/jestSetup';
+import { setMaxListeners } from 'node:events';
 import { readFileSync } from 'node:fs';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { configure } from '@testing-library/react-native';
 import { AppState, Platform } from 'react-native';
+import { version } from 'react-native/package.json';
 import { fetch } from './native/expo/fetch.js';
 import { items as keychainItems } from './native/react-native-keychain.js';
 import { setOnline } from './network.js';
@@ -19,6 +21,11 @@ configure({ asyncUtilTimeout: 10_000 });
 
 // Animations then finish at once, inside act().
 Object.defineProperty(Platform, 'isDisableAnimations', { value: true });
+// The preset reports version 1000, for which React Navigation calls what phones no longer have.
+const [major, minor, patch] = version.split('.').map(Number);
+Object.assign(Platform.constants.reactNativeVersion, { major, minor, patch });
+// Node takes over ten listeners on one abort signal for a leak; a session holds a few more.
+setMaxListeners(20);
 AppState.currentState = 'active';
 globalThis.fetch = fetch;
 

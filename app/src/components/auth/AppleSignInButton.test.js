@@ -1,15 +1,14 @@
 // The server's half is tested with its own stand-in for Apple's keys. Tokens here are not JWTs, so
 // the server refuses them without looking for any key.
 import { createHash } from 'node:crypto';
-import { fireEventAsync, screen, waitFor } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 import axios from 'axios';
 import { isAvailableAsync, signInAsync } from 'expo-apple-authentication';
 import { Platform } from 'react-native';
-import { renderPart } from '../photos/renderPart.js';
+import { press, renderPart } from '../../../test/renderApp.js';
 import AppleSignInButton from './AppleSignInButton.js';
 
-const BUTTON = ['button', { name: 'Sign in with Apple' }];
-const press = () => fireEventAsync.press(screen.getByRole(...BUTTON));
+const NAME = 'Sign in with Apple';
 
 async function renderButton() {
   const onError = jest.fn();
@@ -19,14 +18,14 @@ async function renderButton() {
 
 test('the button shows only where Apple offers it', async () => {
   await renderButton();
-  expect(Boolean(screen.queryByRole(...BUTTON))).toBe(Platform.OS === 'ios');
+  expect(Boolean(screen.queryByRole('button', { name: NAME }))).toBe(Platform.OS === 'ios');
 });
 
 test('cancelling is not an error', async () => {
   isAvailableAsync.mockResolvedValueOnce(true);
   const onError = await renderButton();
-  await press();
-  await screen.findByRole(...BUTTON);
+  await press(NAME);
+  await screen.findByRole('button', { name: NAME });
   expect(signInAsync).toHaveBeenCalledTimes(1);
   expect(onError).not.toHaveBeenCalled();
 });
@@ -41,7 +40,7 @@ test("Apple gets the nonce's hash, and the name it gives once outlasts a refusal
     .mockResolvedValueOnce({ ...credential, fullName: { givenName: null, familyName: null } });
 
   for (const count of [1, 2]) {
-    await press();
+    await press(NAME);
     await waitFor(() => expect(onError).toHaveBeenCalledTimes(count));
   }
 

@@ -2,7 +2,7 @@ import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { Platform } from 'react-native';
 import { dateOf } from '../../../../core/dates.js';
 import { createRoom } from '../../../../server/testing/people.js';
-import { fill, launchApp, newPerson, press } from '../navigation/testApp.js';
+import { fill, newPerson, press, renderApp } from '../../../test/renderApp.js';
 import { endAfterMove } from './eventTimes.js';
 
 test('a time on the wheel is saved although news arrives, and shows on home', async () => {
@@ -11,7 +11,7 @@ test('a time on the wheel is saved although news arrives, and shows on home', as
   const evening = new Date(2020, 0, 15, 19, 30);
   const report = () =>
     fireEvent(screen.getByTestId('native-picker'), 'change', { type: 'set' }, evening);
-  await launchApp(ana);
+  await renderApp(ana);
   await press('This week, open the calendar');
   await press('Add event');
   await fill('Title', 'Rehearsal');

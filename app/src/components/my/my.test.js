@@ -1,23 +1,20 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { NavigationContainer } from '@react-navigation/native';
 import { createStackNavigator } from '@react-navigation/stack';
-import { act, fireEventAsync, screen, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 import { launchImageLibraryAsync } from 'expo-image-picker';
-import { signUp } from '../../../../server/testing/people.js';
 import { setOnline } from '../../../test/network.js';
-import { API_URL } from '../../config/environment';
+import { fill, newPerson, press, renderPart } from '../../../test/renderApp.js';
 import { queuedFiles } from '../../services/queuedFiles';
 import { savedSession } from '../../services/savedSession';
 import { selectPendingWrites } from '../../store/outbox/outboxSlice.js';
-import { renderPart } from '../photos/renderPart.js';
 import ContactScreen from './ContactScreen.js';
 import MyScreen from './MyScreen.js';
 
 const Stack = createStackNavigator();
-const press = async (name) => fireEventAsync.press(await screen.findByRole('button', { name }));
 
 async function writeInquiry() {
-  const ana = await signUp(API_URL, 'Ana');
+  const ana = await newPerson('Ana');
   const store = await renderPart(
     <NavigationContainer>
       <Stack.Navigator screenOptions={{ animation: 'none' }}>
@@ -28,7 +25,7 @@ async function writeInquiry() {
     ana,
   );
   await press('Contact us');
-  await fireEventAsync.changeText(screen.getByLabelText('Message'), 'The chart is empty');
+  await fill('Message', 'The chart is empty');
   launchImageLibraryAsync.mockResolvedValueOnce({ assets: [{ uri: 'file:///mock/shot.png' }] });
   await press('Attach a screenshot');
   await screen.findByText('Screenshot attached');

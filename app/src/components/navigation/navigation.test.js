@@ -2,9 +2,9 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { act, screen, waitFor } from '@testing-library/react-native';
 import { BackHandler } from 'react-native';
 import { createRoom, PASSWORD } from '../../../../server/testing/people.js';
+import { fill, newPerson, press, renderApp } from '../../../test/renderApp.js';
 import { API_URL } from '../../config/environment';
 import { createDeviceStorage } from '../../services/deviceStorage.js';
-import { fill, launchApp, newPerson, press } from './testApp.js';
 
 const storage = createDeviceStorage(AsyncStorage);
 const seeRoom = (name) => screen.findByRole('button', { name: `${name}, switch room` });
@@ -27,7 +27,7 @@ async function twoRooms() {
 test('the only room opens by itself, and every tab draws', async () => {
   const ana = await newPerson('Ana');
   await createRoom([ana]);
-  await launchApp(ana);
+  await renderApp(ana);
   await screen.findByText('Ana joined the room');
   for (const name of ['To-dos', 'Calendar', 'Resources', 'My', 'Home']) {
     await press(name, 'tab');
@@ -38,11 +38,11 @@ test('the only room opens by itself, and every tab draws', async () => {
 test('an invite link outlasts a restart and a sign-in', async () => {
   const [ana, ben] = [await newPerson('Ana'), await newPerson('Ben')];
   const { id, inviteCode } = await createRoom([ana]);
-  await launchApp(null, `${API_URL}/join/${inviteCode.toLowerCase()}/?utm_source=kakao`);
+  await renderApp(null, `${API_URL}/join/${inviteCode.toLowerCase()}/?utm_source=kakao`);
   await screen.findByText(`Your invite ${inviteCode} opens next.`);
-  screen.unmount();
+  await screen.unmountAsync();
 
-  await launchApp(null);
+  await renderApp(null);
   await signIn(ben);
   await screen.findByText('1 member');
   expect(await ben.get('/rooms')).toEqual([]);
@@ -50,16 +50,16 @@ test('an invite link outlasts a restart and a sign-in', async () => {
   await screen.findByText('Ben joined the room');
   await waitFor(async () => expect((await storage.loadCache(ben.id)).currentRoomId).toBe(id));
   expect(await storage.loadInvite()).toBeNull();
-  screen.unmount();
+  await screen.unmountAsync();
 
-  await launchApp(null);
+  await renderApp(null);
   await seeRoom('Biology project');
 });
 
 test('links reach a running app, and those of others leave it where it is', async () => {
   const { ana, choir, thesis } = await twoRooms();
   const other = await createRoom([await newPerson('Ben')], { name: 'Band' });
-  const { openLink } = await launchApp(ana, `goalrooms://app/rooms/${thesis.id}`);
+  const { openLink } = await renderApp(ana, `goalrooms://app/rooms/${thesis.id}`);
   await seeRoom('Thesis');
 
   await openLink(`goalrooms://app/rooms/${choir.id}`);
@@ -74,7 +74,7 @@ test('links reach a running app, and those of others leave it where it is', asyn
 
 test("a room's link that arrives while signed out opens after sign-in", async () => {
   const { ana, thesis } = await twoRooms();
-  const { openLink } = await launchApp(null);
+  const { openLink } = await renderApp(null);
   await screen.findByLabelText('E-mail');
   await openLink(`goalrooms://app/rooms/${thesis.id}`);
   await signIn(ana);
@@ -90,7 +90,7 @@ test('the back button goes to Home, then the Room list, then out of the app', as
   const goBack = () => act(async () => handlers.some((handler) => handler()));
   const ana = await newPerson('Ana');
   await createRoom([ana]);
-  await launchApp(ana);
+  await renderApp(ana);
   await press('My', 'tab');
 
   await goBack();

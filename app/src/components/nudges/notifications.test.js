@@ -1,15 +1,15 @@
-import { act, fireEvent, render, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEventAsync, screen, waitFor } from '@testing-library/react-native';
 import * as BackgroundTask from 'expo-background-task';
 import * as Notifications from 'expo-notifications';
-import { AppState, Linking, Platform, Share } from 'react-native';
+import { Linking, Platform, Share } from 'react-native';
 import { inboxOf, startTeam } from '../../../../server/nudges/testTeam.js';
-import { createRoom, signUp } from '../../../../server/testing/people.js';
-import App from '../../../App.js';
+import { createRoom } from '../../../../server/testing/people.js';
 import { tasks } from '../../../test/native/expo-task-manager.js';
 import { DENIED, GRANTED } from '../../../test/permissions.js';
+import { keepSignedIn, newPerson, press, renderApp, setAppState } from '../../../test/renderApp.js';
+import { API_URL } from '../../config/environment';
 import { savedSession } from '../../services/savedSession';
 
-const TEST_API_URL = process.env.TEST_API_URL;
 const isAndroid = Platform.OS === 'android';
 // Before the first prompt, Android 13 reports "denied", since notifications are not enabled yet.
 const NOT_ASKED = { ...DENIED, status: isAndroid ? 'denied' : 'undetermined', canAskAgain: true };
@@ -19,28 +19,15 @@ const runTask = () => tasks.get('collect-notifications')({ data: null, error: nu
 const tapOn = (request) => ({ notification: { request } });
 const isAcknowledged = (person) => waitFor(async () => expect(await inboxOf(person)).toEqual([]));
 
-async function press(name, event = 'press') {
-  const button = await screen.findByRole('button', { name });
-  await act(async () => fireEvent(button, event));
-}
-
 async function onPhoneOf(name) {
-  const team = await startTeam({ signUp: (each) => signUp(TEST_API_URL, each) });
-  const { token, user } = team[name];
-  await savedSession.save({ token, user });
+  const team = await startTeam({ signUp: newPerson });
+  await keepSignedIn(team[name]);
   return team;
 }
 
 async function openApp() {
-  render(<App />);
+  await renderApp();
   await screen.findByText('Team progress');
-}
-
-const openMy = async () => fireEvent.press(await screen.findByText('My'));
-
-function setAppState(status) {
-  const listeners = AppState.addEventListener.mock.calls.filter(([name]) => name === 'change');
-  return act(async () => listeners.forEach(([, listener]) => listener(status)));
 }
 
 beforeEach(() => {
@@ -115,7 +102,7 @@ test('a tap that starts the app opens the right room and to-do, once', async () 
   await runTask();
   Notifications.getLastNotificationResponse.mockReturnValueOnce(tapOn(raise.mock.calls[0][0]));
 
-  render(<App />);
+  await renderApp();
   await screen.findByDisplayValue('Draw the map');
   expect(Notifications.clearLastNotificationResponse).toHaveBeenCalledTimes(1);
   await press('Back');
@@ -153,7 +140,7 @@ test('permission is asked on a tap, after the channel; a refusal leads to Settin
   await press('Turn on notifications');
   await waitFor(() => expect(channelsAtPrompt).toBe(isAndroid ? 1 : 0));
 
-  await openMy();
+  await press('My', 'tab');
   await press('Open Settings');
   expect(Linking.openSettings).toHaveBeenCalled();
   await setAppState('background');
@@ -169,7 +156,7 @@ test('signing out stops the task and clears the tray', async () => {
   await ana.post(`${path}/todos`, { title: 'Slides', assigneeId: ben.id });
   await runTask();
   await openApp();
-  await openMy();
+  await press('My', 'tab');
   await press('Sign out');
 
   await waitFor(() => expect(Notifications.dismissNotificationAsync).toHaveBeenCalledTimes(1));
@@ -180,11 +167,11 @@ test('a nudge can be passed on through the share sheet, with a link to the room'
   const { room } = await onPhoneOf('ana');
   jest.spyOn(Share, 'share').mockResolvedValue({ action: Share.sharedAction });
   await openApp();
-  await press(/^Ben,/, 'longPress');
+  await fireEventAsync(await screen.findByRole('button', { name: /^Ben,/ }), 'longPress');
   await press('Offer help');
   await press('Send nudge');
   await press('Also send in your chat');
   expect(Share.share).toHaveBeenCalledWith({
-    message: `Need a hand? I’m happy to help.\n${TEST_API_URL}/app/rooms/${room.id}`,
+    message: `Need a hand? I’m happy to help.\n${API_URL}/app/rooms/${room.id}`,
   });
 });

@@ -4,24 +4,23 @@ import { Camera } from 'expo-camera';
 import { File, Paths } from 'expo-file-system';
 import * as ImagePicker from 'expo-image-picker';
 import { Linking } from 'react-native';
-import { createRoom, signUp } from '../../../../server/testing/people.js';
+import { createRoom } from '../../../../server/testing/people.js';
 import { saveAsync, sourceSize } from '../../../test/native/expo-image-manipulator.js';
 import { setOnline } from '../../../test/network.js';
 import { DENIED } from '../../../test/permissions.js';
+import { newPerson, press, renderPart } from '../../../test/renderApp.js';
 import { API_URL } from '../../config/environment';
 import { queuedFiles } from '../../services/queuedFiles';
 import { shrinkImage } from '../../services/shrinkImage.js';
 import { roomOpened } from '../../store/roomsSlice.js';
-import { renderPart } from './renderPart.js';
 import TodoPhotos from './TodoPhotos.js';
 
 const HEIC = { uri: 'file:///mock/cache/IMG_1.HEIC', mimeType: 'image/heic' };
 
-const press = async (name) => fireEventAsync.press(await screen.findByRole('button', { name }));
 const thumbnail = () => screen.getByTestId('photo-thumbnail', { includeHiddenElements: true });
 
 async function openTodo() {
-  const ana = await signUp(API_URL, 'Ana');
+  const ana = await newPerson('Ana');
   const room = await createRoom([ana]);
   const todo = await ana.post(`/rooms/${room.id}/todos`, { title: 'Draw the map' });
   const start = () =>

@@ -1,26 +1,19 @@
 import { NavigationContainer } from '@react-navigation/native';
 import { createStackNavigator } from '@react-navigation/stack';
-import { act, fireEvent, render, screen, waitFor, within } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor, within } from '@testing-library/react-native';
 import { Share } from 'react-native';
-import { SafeAreaProvider } from 'react-native-safe-area-context';
-import { Provider } from 'react-redux';
 import { addDays, dateOf } from '../../../../core/dates.js';
-import { createRoom, signUp } from '../../../../server/testing/people.js';
-import { savedSession } from '../../services/savedSession';
-import { startAppStore } from '../../store/appStore.js';
+import { createRoom } from '../../../../server/testing/people.js';
+import { newPerson, renderPart } from '../../../test/renderApp.js';
 import { roomOpened } from '../../store/roomsSlice.js';
 import { selectRoomsLoaded } from '../../store/roomSelectors.js';
 import MemberRow from './MemberRow.js';
 import { progressScreens } from './screens.js';
 import TeamProgressCard from './TeamProgressCard.js';
 
-const TEST_API_URL = process.env.TEST_API_URL;
 const Stack = createStackNavigator();
 const dateIn = (days) => addDays(dateOf(Date.now()), days);
 const onInvite = jest.fn();
-let stopStore;
-
-afterEach(() => stopStore?.());
 
 function Home() {
   return (
@@ -33,7 +26,7 @@ function Home() {
 
 /** Ana's phone, ten days into a room where Ben has 3 of 4 done and 1 overdue, and 2 are unassigned. */
 async function renderHome() {
-  const [ana, ben] = [await signUp(TEST_API_URL, 'Ana'), await signUp(TEST_API_URL, 'Ben')];
+  const [ana, ben] = [await newPerson('Ana'), await newPerson('Ben')];
   const room = await createRoom([ana, ben], { startDate: dateIn(-10), endDate: dateIn(9) });
   const bens = ['Read', 'Measure', 'Count', 'Draw'].map((title) => ({
     title,
@@ -45,29 +38,23 @@ async function renderHome() {
   });
   for (const { id } of todos.slice(0, 3)) await ben.patch(`/todos/${id}`, { status: 'done' });
 
-  await savedSession.save({ token: ana.token, user: ana.user });
-  const { store, stop } = startAppStore();
-  stopStore = stop;
-  render(
-    <Provider store={store}>
-      <SafeAreaProvider>
-        <NavigationContainer>
-          <Stack.Navigator screenOptions={{ animation: 'none' }}>
-            {[{ name: 'Room', component: Home }, ...progressScreens].map(({ name, component }) => (
-              <Stack.Screen key={name} name={name} component={component} />
-            ))}
-          </Stack.Navigator>
-        </NavigationContainer>
-      </SafeAreaProvider>
-    </Provider>,
+  const store = await renderPart(
+    <NavigationContainer>
+      <Stack.Navigator screenOptions={{ animation: 'none' }}>
+        {[{ name: 'Room', component: Home }, ...progressScreens].map(({ name, component }) => (
+          <Stack.Screen key={name} name={name} component={component} />
+        ))}
+      </Stack.Navigator>
+    </NavigationContainer>,
+    ana,
+    selectRoomsLoaded,
   );
-  await waitFor(() => expect(selectRoomsLoaded(store.getState())).toBe(true));
   await act(async () => store.dispatch(roomOpened(room.id)));
   await screen.findByText('Team progress');
   return { ana, ben };
 }
 
-const press = async (text) => fireEvent.press(await screen.findByText(text));
+const pressText = async (text) => fireEvent.press(await screen.findByText(text));
 
 test('the member row names each rate and mark, and a tap invites', async () => {
   await renderHome();
@@ -78,7 +65,7 @@ test('the member row names each rate and mark, and a tap invites', async () => {
 
 test('a finger and a screen reader both step through the days of the chart', async () => {
   await renderHome();
-  await press('Team progress');
+  await pressText('Team progress');
   const chart = await screen.findByLabelText(
     /^Burn-up chart.*3 of 6 done, with 10 of 20 days gone/,
   );
@@ -91,22 +78,22 @@ test('a finger and a screen reader both step through the days of the chart', asy
 
 test("taking a to-do from a person's page changes their status", async () => {
   const { ben } = await renderHome();
-  await press('Team progress');
+  await pressText('Team progress');
   fireEvent.press(within(await screen.findByTestId(`person-${ben.id}`)).getByText('Ben'));
   await screen.findByText('1 to-do is past its due date.');
   fireEvent.press(screen.getByRole('button', { name: 'Options for Draw' }));
-  await press('Take this one');
+  await pressText('Take this one');
   expect(await screen.findByText('All 3 are done.')).toBeOnTheScreen();
 });
 
 test("Split evenly levels the load, and the summary goes to the system's share sheet", async () => {
   const share = jest.spyOn(Share, 'share').mockResolvedValue({ action: Share.sharedAction });
   await renderHome();
-  await press('Team progress');
-  await press('Split evenly');
-  await press('Assign 2 to-dos');
+  await pressText('Team progress');
+  await pressText('Split evenly');
+  await pressText('Assign 2 to-dos');
   await waitFor(() => expect(screen.queryByLabelText(/^Unassigned: /)).toBeNull());
-  await press('Summary');
-  await press('Share');
+  await pressText('Summary');
+  await pressText('Share');
   expect(share.mock.calls[0][0].message).toContain('○ Print (Ana)');
 });

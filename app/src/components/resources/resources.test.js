@@ -1,12 +1,12 @@
 import { createServer } from 'node:http';
 import { once } from 'node:events';
-import { act, screen, waitFor } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 import { setStringAsync } from 'expo-clipboard';
-import { AppState, Linking } from 'react-native';
+import { Linking } from 'react-native';
 import { getGenericPassword } from 'react-native-keychain';
 import { createRoom } from '../../../../server/testing/people.js';
 import { sharedPayloads } from '../../../test/native/expo-sharing.js';
-import { fill, launchApp, newPerson, press } from '../navigation/testApp.js';
+import { fill, newPerson, press, renderApp, setAppState } from '../../../test/renderApp.js';
 
 // The run's server may not fetch from loopback, so these links end without a preview.
 const site = createServer((_, response) => response.end());
@@ -25,26 +25,30 @@ async function memberOfRoom() {
 test('a share that starts the app outwaits a slow session, and is offered only once', async () => {
   const { ana, storedLinks } = await memberOfRoom();
   const readKeychain = getGenericPassword.getMockImplementation();
+  let unlockKeychain;
+  const unlocked = new Promise((resolve) => (unlockKeychain = resolve));
   getGenericPassword.mockImplementationOnce(async (options) => {
-    await new Promise((resolve) => setTimeout(resolve, 2000));
+    await unlocked;
     return readKeychain(options);
   });
   sharedPayloads.push({ shareType: 'text', value: `제목\n${pageAt('/a')}` });
-  await launchApp(ana, 'goalrooms://expo-sharing');
+  await renderApp(ana, 'goalrooms://expo-sharing');
+  await waitFor(() => expect(getGenericPassword).toHaveBeenCalled());
   expect(screen.queryByText('Open the app to sign in first.')).toBeNull();
+  unlockKeychain();
   expect(await screen.findAllByDisplayValue(pageAt('/a'))).toHaveLength(1);
   await press('Save');
   await screen.findByText('Summary unavailable');
   expect(await storedLinks()).toMatchObject([{ url: pageAt('/a'), title: '127.0.0.1' }]);
-  screen.unmount();
+  await screen.unmountAsync();
 
-  await launchApp(ana);
+  await renderApp(ana);
   await seeHome();
   expect(screen.queryByText('Save to Goal Rooms')).toBeNull();
 });
 
 test('shares reach a running app by its link or on its return, the newest winning', async () => {
-  const { openLink } = await launchApp((await memberOfRoom()).ana);
+  const { openLink } = await renderApp((await memberOfRoom()).ana);
   await seeHome();
   sharedPayloads.push(
     { shareType: 'text', value: `As ${pageAt('/quoted')} says` },
@@ -54,15 +58,14 @@ test('shares reach a running app by its link or on its return, the newest winnin
   await screen.findByDisplayValue(pageAt('/page'));
 
   sharedPayloads.push({ shareType: 'text', value: 'no link' });
-  const listeners = AppState.addEventListener.mock.calls.filter(([type]) => type === 'change');
-  await act(async () => listeners.forEach(([, listener]) => listener('active')));
+  await setAppState('active');
   await screen.findByText('No link found');
   expect(screen.queryByDisplayValue(pageAt('/page'))).toBeNull();
 });
 
 test('a share while signed out asks for a sign-in', async () => {
   sharedPayloads.push({ shareType: 'url', value: pageAt('/a') });
-  await launchApp(null, 'goalrooms://expo-sharing');
+  await renderApp(null, 'goalrooms://expo-sharing');
   expect(await screen.findByText('Open the app to sign in first.')).toBeOnTheScreen();
 });
 
@@ -70,7 +73,7 @@ test('a link is pasted into a new folder, opened and deleted', async () => {
   const { ana, storedLinks } = await memberOfRoom();
   const openURL = jest.spyOn(Linking, 'openURL').mockResolvedValue(true);
   await setStringAsync(`See ${pageAt('/a')}.`);
-  await launchApp(ana);
+  await renderApp(ana);
   await press('Resources', 'tab');
   await press('New folder');
   await fill('Folder name', 'Papers');

@@ -3,11 +3,11 @@ import { act, screen, waitFor } from '@testing-library/react-native';
 import { Share } from 'react-native';
 import { createRoom, PASSWORD } from '../../../../server/testing/people.js';
 import { setOnline } from '../../../test/network.js';
-import { fill, launchApp, newPerson, press } from '../navigation/testApp.js';
+import { fill, newPerson, press, renderApp } from '../../../test/renderApp.js';
 
 test('a newcomer signs up, makes a room offline, and shares its code once it has one', async () => {
   const share = jest.spyOn(Share, 'share').mockResolvedValue({ action: Share.sharedAction });
-  await launchApp(null);
+  await renderApp(null);
   await press('Create an account');
   await fill('Name', 'Ana');
   await fill('E-mail', `${randomUUID()}@example.com`);
@@ -33,16 +33,16 @@ test('a newcomer signs up, makes a room offline, and shares its code once it has
 test('an edit that the server refuses is listed with its text', async () => {
   const [ana, ben] = [await newPerson('Ana'), await newPerson('Ben')];
   const room = await createRoom([ana, ben]);
-  await launchApp(ana);
+  await renderApp(ana);
   await press('Edit room');
   await act(async () => setOnline(false));
   await fill('Goal', 'Win the science fair');
   await press('Save');
   await screen.findByText('1 waiting');
-  screen.unmount();
+  await screen.unmountAsync();
   setOnline(true);
   await ana.post(`/rooms/${room.id}/leave`, {});
-  await launchApp(ana);
+  await renderApp(ana);
 
   await screen.findByText('No rooms yet — create one or enter a code.');
   await press('Review');

@@ -1,13 +1,11 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { FlatList } from 'react-native';
 import { createRoom } from '../../../../server/testing/people.js';
-import { launchApp, newPerson } from '../navigation/testApp.js';
+import { fill, newPerson, press, renderApp } from '../../../test/renderApp.js';
 import TodoFacts from './TodoFacts.js';
 
 // Every row draws its facts, so their calls count the rows' redraws.
 jest.mock('./TodoFacts.js', () => jest.fn(jest.requireActual('./TodoFacts.js').default));
-
-const button = (name) => screen.findByRole('button', { name });
 
 /** Ana's phone on the To-dos tab, with `batches` of to-dos in the room. */
 async function renderTodos(...batches) {
@@ -15,8 +13,8 @@ async function renderTodos(...batches) {
   const room = await createRoom([ana]);
   const path = `/rooms/${room.id}/todos`;
   for (const todos of batches) await ana.post(`${path}/batch`, { todos });
-  await launchApp(ana);
-  fireEvent.press(await screen.findByRole('tab', { name: 'To-dos' }));
+  await renderApp(ana);
+  await press('To-dos', 'tab');
   const expectStored = (fields) =>
     waitFor(async () => expect((await ana.get(path))[0]).toMatchObject(fields));
   return { expectStored };
@@ -58,18 +56,18 @@ test('the return key adds a to-do and keeps the keyboard for the next', async ()
 test('a memo is saved by going back with the keyboard still open', async () => {
   const { expectStored } = await renderTodos([{ title: 'Print the poster' }]);
   fireEvent.press(await screen.findByText('Print the poster'));
-  fireEvent.changeText(await screen.findByLabelText('Memo'), 'Matte, A1');
-  fireEvent.press(await button('Back'));
+  await fill('Memo', 'Matte, A1');
+  await press('Back');
   await expectStored({ memo: 'Matte, A1' });
 });
 
 test('without a model the review list says why, and still takes my own to-do', async () => {
   const { expectStored } = await renderTodos();
-  fireEvent.press(await button('Suggest to-dos'));
+  await press('Suggest to-dos');
   expect(await screen.findByText('AI is turned off on this server.')).toBeOnTheScreen();
-  fireEvent.press(await button('Add my own'));
-  fireEvent.changeText(await screen.findByLabelText('Title'), 'Ask the teacher');
-  fireEvent.press(await button('Add to the list'));
-  fireEvent.press(await button('Add 1 to-do'));
+  await press('Add my own');
+  await fill('Title', 'Ask the teacher');
+  await press('Add to the list');
+  await press('Add 1 to-do');
   await expectStored({ title: 'Ask the teacher', source: 'manual' });
 });
