@@ -7,11 +7,22 @@ export const FORMER_MEMBER = 'Former member';
 
 export const NO_ROOM = { room: null, ...Object.fromEntries(COLLECTIONS.map((name) => [name, []])) };
 
-/** A Map from id to record. */
+// For an array of records, a Map from id to position. Arrays with the same ids share one.
+const knownPositions = new WeakMap();
+
+function positionsIn(records) {
+  if (!knownPositions.has(records)) {
+    const positions = new Map();
+    records.forEach((record, position) => positions.set(record.id, position));
+    knownPositions.set(records, positions);
+  }
+  return knownPositions.get(records);
+}
+
+/** Looks records up, with a Map's `get` and `has`. */
 export const byId = memoizeByObject((records) => {
-  const index = new Map();
-  for (const record of records) index.set(record.id, record);
-  return index;
+  const positions = positionsIn(records);
+  return { get: (id) => records[positions.get(id)], has: (id) => positions.has(id) };
 });
 
 const withoutLeavers = memoizeByObject((people) => people.filter((person) => !person.leftAt));
@@ -34,15 +45,17 @@ export const sortCategories = memoizeByObject((categories) =>
 );
 
 function applyToCollection(records, put = [], removedIds = []) {
-  const unplaced = new Map(put.map((record) => [record.id, record]));
   const removed = new Set(removedIds);
   const kept = removed.size > 0 ? records.filter(({ id }) => !removed.has(id)) : records;
-  const replaced = kept.map((record) => {
-    const replacement = unplaced.get(record.id);
-    if (replacement) unplaced.delete(record.id);
-    return replacement ?? record;
-  });
-  return replaced.concat([...unplaced.values()]);
+  const before = positionsIn(kept);
+  const positions = put.every(({ id }) => before.has(id)) ? before : new Map(before);
+  const next = kept.slice();
+  for (const record of put) {
+    if (!positions.has(record.id)) positions.set(record.id, next.length);
+    next[positions.get(record.id)] = record;
+  }
+  knownPositions.set(next, positions);
+  return next;
 }
 
 /** Untouched collections and records keep their identity, so caches and rows can rely on it. */

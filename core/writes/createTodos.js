@@ -31,6 +31,7 @@ export function createTodos(items, context) {
       : newTodo(fields, inRoom);
   });
   const existing = byId(state.todos);
-  if (byId(todos).size < todos.length || todos.some(({ id }) => existing.has(id))) throw idTaken();
+  const ids = new Set(todos.map(({ id }) => id));
+  if (ids.size < todos.length || todos.some(({ id }) => existing.has(id))) throw idTaken();
   return { put: { categories: categories.slice(state.categories.length), todos } };
 }

@@ -1,8 +1,9 @@
 // What the writes of every collection share.
 import { conflict, notFound } from '../refusal.js';
+import { byId } from '../roomState.js';
 
 export function findRecord(records, id, noun) {
-  const found = records.find((record) => record.id === id);
+  const found = byId(records).get(id);
   if (!found) throw notFound(noun);
   return found;
 }
@@ -12,7 +13,7 @@ export function idTaken() {
 }
 
 export function requireUnusedId(records, id) {
-  if (records.some((record) => record.id === id)) throw idTaken();
+  if (byId(records).has(id)) throw idTaken();
 }
 
 /**

@@ -13,7 +13,8 @@ const NOUN = 'to-do';
 // A to-do that was finished, deleted or handed to someone else in the meantime is left alone.
 function assignMany(context) {
   const current = byId(context.state.todos);
-  const todos = [...byId(context.body.assignments).values()].flatMap(({ id, from, to }) => {
+  const lastOfEach = new Map(context.body.assignments.map((move) => [move.id, move]));
+  const todos = [...lastOfEach.values()].flatMap(({ id, from, to }) => {
     const todo = current.get(id);
     return todo?.status === 'open' && todo.assigneeId === from ? assign(todo, to, context) : [];
   });

@@ -25,13 +25,7 @@ function requireMember(state, userId, noun) {
 function pairWithStored(before, put) {
   const pairs = {};
   for (const name of COLLECTIONS) {
-    const records = put[name] ?? [];
-    // Indexing a whole collection pays only when several records are looked up.
-    const find =
-      records.length > 1
-        ? (id) => byId(before[name]).get(id)
-        : (id) => before[name].find((stored) => stored.id === id);
-    pairs[name] = records.map((record) => [find(record.id), record]);
+    pairs[name] = (put[name] ?? []).map((record) => [byId(before[name]).get(record.id), record]);
   }
   return pairs;
 }
@@ -106,6 +100,7 @@ export function createRoomStore(database) {
     find,
     lock,
     commit,
+    versionOf: (state) => ({ revision: state.room.revision, stamp: stamps.get(state) }),
     // Finding a room and being allowed into it are one step.
     read: async (roomId, userId, noun = 'room') => requireMember(await find(roomId), userId, noun),
     enter: async (tx, roomId, userId, noun = 'room') =>
