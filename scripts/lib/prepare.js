@@ -1,11 +1,16 @@
 // Runs before the install, so nothing here may import a package.
 import { createHash } from 'node:crypto';
 import { existsSync, mkdirSync, readdirSync, readFileSync, rmSync, writeFileSync } from 'node:fs';
+import { brotliCompressSync, constants, gzipSync } from 'node:zlib';
 import { fromRoot, listFiles } from './files.js';
 import { run, runExpo } from './run.js';
 
 const BUILD_STAMP = fromRoot('app/.expo/web-sources');
 const BUILD_SETTINGS = ['API_URL'];
+const COMPRESSIBLE = /\.(js|css|ttf|ico)$/;
+const GZIP = { level: constants.Z_BEST_COMPRESSION };
+// The two qualities above this one would add seconds to every build.
+const BROTLI = { params: { [constants.BROTLI_PARAM_QUALITY]: 9 } };
 
 const readIfPresent = (file) => (existsSync(file) ? readFileSync(file, 'utf8') : undefined);
 const readLock = (file) => JSON.parse(readIfPresent(fromRoot(file)) ?? '{}').packages ?? {};
@@ -23,6 +28,7 @@ function isInstalled() {
 function hashWebSources() {
   const files = [
     'package-lock.json',
+    'scripts/lib/prepare.js',
     ...readdirSync(fromRoot('app'))
       .filter((name) => /\.js(on)?$|^\.env/.test(name))
       .map((name) => `app/${name}`),
@@ -33,6 +39,15 @@ function hashWebSources() {
   for (const name of BUILD_SETTINGS) hash.update(`${name}=${process.env[name]}\0`);
   for (const file of files) hash.update(`${file}\0`).update(readFileSync(fromRoot(file)));
   return hash.digest('hex');
+}
+
+/** The server sends these copies as they are, instead of compressing for each request. */
+function compressWebBuild() {
+  for (const file of listFiles('app/dist').filter((name) => COMPRESSIBLE.test(name))) {
+    const bytes = readFileSync(fromRoot(file));
+    writeFileSync(fromRoot(`${file}.gz`), gzipSync(bytes, GZIP));
+    writeFileSync(fromRoot(`${file}.br`), brotliCompressSync(bytes, BROTLI));
+  }
 }
 
 export async function installIfNeeded() {
@@ -48,6 +63,7 @@ export async function buildWebIfNeeded() {
   console.log('Building the web version. This takes up to a minute…');
   rmSync(BUILD_STAMP, { force: true });
   await runExpo(['export', '--platform', 'web']);
+  compressWebBuild();
   mkdirSync(fromRoot('app/.expo'), { recursive: true });
   writeFileSync(BUILD_STAMP, sources);
 }

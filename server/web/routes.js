@@ -6,7 +6,12 @@ const PUBLIC = { config: { public: true } };
 
 /** The web version. Its own addresses are under /app/, clear of the API's. */
 export default async function webRoutes(app) {
-  await app.register(serveStatic, { root: WEB_BUILD, serve: false, suppressWarning: true });
+  await app.register(serveStatic, {
+    root: WEB_BUILD,
+    serve: false,
+    preCompressed: true,
+    suppressWarning: true,
+  });
 
   for (const path of ['/', '/app', '/app/*']) {
     app.get(path, PUBLIC, (_, reply) => reply.sendFile('index.html'));
