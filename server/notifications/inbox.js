@@ -75,7 +75,8 @@ export async function readInbox({ database, rooms }, userId) {
   }
   if (staleIds.length > 0) {
     const some = staleIds.slice(0, ACKS_PER_REQUEST);
-    await database.transact((tx) => removeFromInbox(tx, userId, 'id', some));
+    // Reading must go on working on a full disk.
+    await database.transact((tx) => removeFromInbox(tx, userId, 'id', some)).catch(() => {});
   }
   return pushes;
 }

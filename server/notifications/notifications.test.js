@@ -111,3 +111,15 @@ test('two servers share the limit and the stream', { skip: !isTestingPostgres },
   assert.deepEqual([await stream.next('notification')], await inboxOf(ben));
   stream.close();
 });
+
+test('the inbox is read even when its stale pushes cannot be removed', async (t) => {
+  const { ana, ben, path, nudge } = await startTeam(server);
+  const event = await ana.post(`${path}/events`, EVENT);
+  await nudge();
+  await ana.delete(`/events/${event.id}`);
+  t.mock.method(server.app.database, 'transact', () => Promise.reject(new Error('Disk full')));
+  assert.deepEqual(
+    (await inboxOf(ben)).map(({ type }) => type),
+    ['nudge'],
+  );
+});
