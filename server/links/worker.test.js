@@ -1,5 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
+import { setImmediate } from 'node:timers/promises';
 import { SCRIPTED_SUMMARY } from '../ai/testing/scriptedModel.js';
 import { waitUntil } from '../ai/testing/waitUntil.js';
 import { apiClient } from '../testing/apiClient.js';
@@ -8,6 +9,7 @@ import { isTestingPostgres } from '../testing/testDatabase.js';
 import { claimJob } from './jobs.js';
 import { answer, article, ARTICLE_TEXT, ARTICLE_TITLE } from './testing/mockSite.js';
 import { startWithSite } from './testing/startWithSite.js';
+import { createLinkWorker } from './worker.js';
 
 const HELD = { holdAfter: 0 };
 const result = ({ aiState, summary, tags }) => ({ aiState, summary, tags });
@@ -185,4 +187,19 @@ test('two servers summarise each link once', { skip: !isTestingPostgres }, async
   for (const link of links) assert.deepEqual(result(await settled(link)), DONE);
   assert.equal(model.requests.length, paths.length);
   assert.deepEqual(site.requests.filter((path) => paths.includes(path)).sort(), paths.sort());
+});
+
+test('a worker that is stopped while it starts stays stopped', async (t) => {
+  const server = await startTestServer();
+  t.after(() => server.close());
+  t.mock.timers.enable({ apis: ['setInterval'] });
+  // The worker asks for the model's state each time it looks for work.
+  const ai = { onReady: () => {}, status: t.mock.fn(() => ({ state: 'downloading' })) };
+  const { database, settings, log } = server.app;
+  const worker = createLinkWorker({ database, settings, log, ai }, null, { pollMs: 10 });
+  const starting = worker.start();
+  await Promise.all([worker.stop(), starting]);
+  t.mock.timers.tick(100);
+  await setImmediate();
+  assert.equal(ai.status.mock.callCount(), 0);
 });
