@@ -20,6 +20,8 @@ const REQUEST_TIMEOUT_MS = 120_000;
 export async function buildServer(settings, { clock = { now: () => Date.now() } } = {}) {
   const app = Fastify({
     logger: { level: 'warn' },
+    // Only faults are logged, each on one line, so a logger for each request would add nothing.
+    childLoggerFactory: (logger) => logger,
     forceCloseConnections: 'idle',
     trustProxy: settings.trustedProxies.length > 0 && settings.trustedProxies,
     requestTimeout: REQUEST_TIMEOUT_MS,

@@ -11,12 +11,15 @@ export function compileOnce(build) {
     const queries = byDialect.get(adapter);
     const names = Object.keys(values);
     const shape = `${table} ${names}`;
-    if (!queries.has(shape)) {
+    let compiled = queries.get(shape);
+    if (!compiled) {
       const placeholders = Object.fromEntries(names.map((name) => [name, name]));
-      queries.set(shape, build(db, placeholders, table).compile());
+      const built = build(db, placeholders, table).compile();
+      // Kysely freezes what it builds, and V8 is slow to copy or map what is frozen.
+      compiled = { ...built, parameters: [...built.parameters] };
+      queries.set(shape, compiled);
     }
-    const query = queries.get(shape);
-    const parameters = query.parameters.map((name) => values[name]);
-    return (await db.executeQuery({ ...query, parameters })).rows;
+    const parameters = compiled.parameters.map((name) => values[name]);
+    return (await db.executeQuery({ ...compiled, parameters })).rows;
   };
 }

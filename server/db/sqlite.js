@@ -1,8 +1,6 @@
 import Database from 'better-sqlite3';
-import { CompiledQuery, Kysely, SqliteDialect } from 'kysely';
-import { LRUCache } from 'lru-cache';
-
-const run = (db, statement) => db.executeQuery(CompiledQuery.raw(statement));
+import { Kysely, SqliteDialect } from 'kysely';
+import { cacheStatements } from './sqliteStatements.js';
 
 function connect(file) {
   const connection = new Database(file);
@@ -13,33 +11,34 @@ function connect(file) {
 }
 
 /** Each job succeeds or fails alone; all of them share one sync to disk. */
-async function commitTogether(db, connection, jobs) {
+async function commitTogether(db, { connection, prepare }, jobs) {
+  const run = (statement) => prepare(statement).run();
   const outcomes = [];
-  await run(db, 'begin immediate');
+  run('begin immediate');
   try {
     for (const { work } of jobs) {
-      await run(db, 'savepoint job');
+      run('savepoint job');
       try {
         outcomes.push({ value: await work(db) });
       } catch (error) {
         // Some faults, a full disk among them, have already undone the whole transaction.
         if (!connection.inTransaction) throw error;
-        await run(db, 'rollback to job');
+        run('rollback to job');
         outcomes.push({ error });
       }
-      await run(db, 'release job');
+      run('release job');
     }
-    await run(db, 'commit');
+    run('commit');
     return outcomes;
   } finally {
-    if (connection.inTransaction) await run(db, 'rollback');
+    if (connection.inTransaction) run('rollback');
   }
 }
 
 export function openSqlite(file, { streams }) {
   const connection = connect(file);
-  const statements = new LRUCache({ max: 500, memoMethod: (text) => connection.prepare(text) });
-  const database = { prepare: (text) => statements.memo(text), close: () => connection.close() };
+  const prepare = cacheStatements(connection);
+  const database = { prepare, close: () => connection.close() };
   const db = new Kysely({ dialect: new SqliteDialect({ database }) });
   let waiting = [];
 
@@ -48,7 +47,7 @@ export function openSqlite(file, { streams }) {
     waiting = [];
     const outcomes = await db
       .connection()
-      .execute((held) => commitTogether(held, connection, jobs))
+      .execute((held) => commitTogether(held, { connection, prepare }, jobs))
       .catch((error) => jobs.map(() => ({ error })));
     jobs.forEach(({ messages, resolve, reject }, index) => {
       const { value, error } = outcomes[index];

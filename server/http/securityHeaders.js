@@ -1,3 +1,4 @@
+import { OutgoingMessage } from 'node:http';
 import helmet from 'helmet';
 
 export function sendSecurityHeaders(app) {
@@ -21,5 +22,13 @@ export function sendSecurityHeaders(app) {
       },
     },
   });
-  app.addHook('onRequest', (request, reply, done) => setHeaders(request.raw, reply.raw, done));
+  // No header depends on the request, so helmet works them out once.
+  const sample = new OutgoingMessage();
+  setHeaders({}, sample, () => {});
+  const headers = { ...sample.getHeaders() };
+
+  app.addHook('onRequest', (_, reply, done) => {
+    reply.headers(headers);
+    done();
+  });
 }

@@ -1,4 +1,5 @@
 import { invalid } from '../../core/refusal.js';
+import { compileOnce } from '../db/compileOnce.js';
 
 const MAX_KEY_LENGTH = 200;
 
@@ -12,25 +13,39 @@ function readKey({ headers, user, method, routeOptions, params }) {
   return { userId: user.id, key, route };
 }
 
-async function runOnce(app, tx, key, work) {
-  const isKey = (eb) => eb.and(key);
-  // Claiming first makes a simultaneous repeat wait here for the first one's outcome.
-  const claim = await tx.db
+const claimKey = compileOnce((db, row) =>
+  db
     .insertInto('idempotencyKeys')
-    .values({ ...key, createdAt: tx.now })
+    .values(row)
     .onConflict((clash) => clash.doNothing())
-    .executeTakeFirst();
+    .returning('key'),
+);
+const readOutcome = compileOnce((db, key) =>
+  db
+    .selectFrom('idempotencyKeys')
+    .select('outcome')
+    .where((eb) => eb.and(key)),
+);
+const storeOutcome = compileOnce((db, { outcome, ...key }) =>
+  db
+    .updateTable('idempotencyKeys')
+    .set({ outcome })
+    .where((eb) => eb.and(key)),
+);
 
-  if (claim.numInsertedOrUpdatedRows === 0n) {
-    const query = tx.db.selectFrom('idempotencyKeys').select('outcome').where(isKey);
-    const first = JSON.parse((await query.executeTakeFirstOrThrow()).outcome);
+async function runOnce(app, tx, key, work) {
+  // Claiming first makes a simultaneous repeat wait here for the first one's outcome.
+  const [claimed] = await claimKey(tx.db, { ...key, createdAt: tx.now });
+  if (!claimed) {
+    const [stored] = await readOutcome(tx.db, key);
+    const first = JSON.parse(stored.outcome);
     if (first.roomId) await app.rooms.enter(tx, first.roomId, key.userId);
     return first;
   }
 
   const { change, ...outcome } = await work();
   const stored = JSON.stringify({ ...outcome, revision: change?.revision });
-  await tx.db.updateTable('idempotencyKeys').set({ outcome: stored }).where(isKey).execute();
+  await storeOutcome(tx.db, { ...key, outcome: stored });
   return { ...outcome, change };
 }
 
