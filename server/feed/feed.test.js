@@ -1,5 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
+import { DAY_MS } from '../../core/dates.js';
+import { endSessions } from '../auth/sessions.js';
 import { serverForTests } from '../testing/serverForTests.js';
 import { STREAMS_PER_USER } from './streams.js';
 
@@ -45,3 +47,19 @@ test('one account holds a limited number of streams', async () => {
   assert.equal(streams.filter(({ status }) => status === 429).length, 1);
   streams.forEach((stream) => stream.close());
 });
+
+for (const [name, address] of [
+  ["a room's stream", (path) => `${path}/feed`],
+  ["a user's stream", () => '/me/feed'],
+]) {
+  test(`${name} ends if its session ends while it opens`, async (t) => {
+    const { path, people } = await server.team('Ana');
+    const [ana] = people;
+    server.clock.advance(2 * DAY_MS);
+    // An old session is marked as used just after it is checked: the moment to end it.
+    const { transact } = server.app.database;
+    t.mock.method(server.app.database, 'transact', () => transact((tx) => endSessions(tx, ana.id)));
+    const stream = await ana.stream(address(path));
+    assert.deepEqual([stream.status, await stream.next('ready')], [200, null]);
+  });
+}

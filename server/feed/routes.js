@@ -1,23 +1,33 @@
 import { instant, record } from '../../core/schemas/fields.js';
+import { memberVersion } from '../rooms/queries.js';
+import { answerIfUnchanged, markVersion } from '../rooms/revalidation.js';
 import { listActivities } from './queries.js';
 import { roomChannel } from './streams.js';
+import { subscribe } from './subscribe.js';
 
 const pageSchema = record({ before: instant(), since: instant() });
 
 export default async function feedRoutes(app) {
-  app.get('/rooms/:roomId/activity', { schema: { querystring: pageSchema } }, async (request) => {
-    const { room } = await app.rooms.read(request.params.roomId, request.user.id);
-    return listActivities(app.database.db, room.id, request.query);
-  });
+  app.get(
+    '/rooms/:roomId/activity',
+    { schema: { querystring: pageSchema }, preHandler: answerIfUnchanged },
+    ({ params: { roomId }, user, query }, reply) =>
+      app.database.snapshot(async (db) => {
+        const version = await memberVersion(db, roomId, user.id);
+        const activities = await listActivities(db, roomId, query);
+        markVersion(reply, version);
+        return activities;
+      }),
+  );
 
   app.get('/rooms/:roomId/feed', { exposeHeadRoute: false }, async (request, reply) => {
     const { roomId } = request.params;
-    await app.rooms.read(roomId, request.user.id);
-    const stream = app.streams.open(roomChannel(roomId), request, reply);
-    // Read again now that the stream listens: a change, or leaving, may have come in between.
-    await app.rooms.read(roomId, request.user.id).then(
-      ({ room }) => stream.send('ready', { roomId, revision: room.revision }),
-      () => stream.close(),
-    );
+    const readVersion = () => memberVersion(app.database.db, roomId, request.user.id);
+    await readVersion();
+    // Read again once the stream listens: a change, or leaving, may have come in between.
+    await subscribe(request, reply, roomChannel(roomId), async () => ({
+      roomId,
+      revision: (await readVersion()).revision,
+    }));
   });
 }

@@ -15,6 +15,8 @@ export function openEventStream(reply, onClose) {
     'cache-control': 'no-store, no-transform',
     'x-accel-buffering': 'no',
   });
+  // Sent by themselves, the headers are kept as one string and not as the 70 they were joined from.
+  response.flushHeaders();
 
   function write(frame) {
     if (response.writableLength > MAX_UNSENT_BYTES) response.destroy();

@@ -2,6 +2,7 @@ import { ackSchema, pushTokenSchema } from '../../core/nudges/schemas.js';
 import { conflict } from '../../core/refusal.js';
 import { choice, record } from '../../core/schemas/fields.js';
 import { userChannel } from '../feed/streams.js';
+import { subscribe } from '../feed/subscribe.js';
 import { writeHandler } from '../writes/writeHandler.js';
 import { cardsChannel } from './channels.js';
 import { readInbox, removeFromInbox } from './inbox.js';
@@ -42,13 +43,7 @@ export default async function notificationRoutes(app) {
     { exposeHeadRoute: false, schema: { querystring: feedSchema } },
     async (request, reply) => {
       const channelOf = request.query.cards ? cardsChannel : userChannel;
-      const stream = app.streams.open(channelOf(request.user.id), request, reply);
-      // Asked again now that the stream listens: a sign-out may have come in between.
-      const session = app.database.db.selectFrom('sessions').select('id');
-      await session
-        .where('id', '=', request.sessionId)
-        .executeTakeFirstOrThrow()
-        .then(() => stream.send('ready', {}), stream.close);
+      await subscribe(request, reply, channelOf(request.user.id));
     },
   );
 }

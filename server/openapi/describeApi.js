@@ -1,16 +1,20 @@
-import { readFile } from 'node:fs/promises';
+import manifest from '../manifest.js';
+import { answerIfUnchanged } from '../rooms/revalidation.js';
 import { fromYup } from './fromYup.js';
 import { NOTES } from './notes.js';
 import { id, ref, SHAPES, text } from './shapes.js';
 
-const MANIFEST = new URL('../../package.json', import.meta.url);
 const IDEMPOTENCY_KEY = { name: 'Idempotency-Key', in: 'header', schema: text };
+const IF_NONE_MATCH = { name: 'If-None-Match', in: 'header', schema: text };
 // These change nothing that a repeat could double, or are not repeated.
 const WITHOUT_KEY = /^\/(auth|ai|links)\//;
 
 const json = (schema) => ({ 'application/json': { schema } });
 
-function parametersOf({ method, url, schema }, path) {
+const isConditional = (route) => route.preHandler === answerIfUnchanged;
+
+function parametersOf(route, path) {
+  const { method, url, schema } = route;
   const inPath = [...path.matchAll(/{(\w+)}/g)].map(([, name]) => ({
     name,
     in: 'path',
@@ -25,7 +29,8 @@ function parametersOf({ method, url, schema }, path) {
     schema: field,
   }));
   const takesKey = method !== 'GET' && !WITHOUT_KEY.test(url);
-  return [...inPath, ...inQuery, ...(takesKey ? [IDEMPOTENCY_KEY] : [])];
+  const inHeaders = [takesKey && IDEMPOTENCY_KEY, isConditional(route) && IF_NONE_MATCH];
+  return [...inPath, ...inQuery, ...inHeaders.filter(Boolean)];
 }
 
 function requestBodyOf({ schema }, { form }) {
@@ -33,10 +38,11 @@ function requestBodyOf({ schema }, { form }) {
   return schema?.body && { required: true, content: json(fromYup(schema.body)) };
 }
 
-function responsesOf({ status = 200, answer, type = answer ? undefined : '*/*' }) {
+function responsesOf(route, { status = 200, answer, type = answer ? undefined : '*/*' }) {
   const content = { ...(answer && json(answer)), ...(type && { [type]: {} }) };
   return {
     [status]: { description: 'Success', ...(status !== 204 && { content }) },
+    ...(isConditional(route) && { 304: { description: 'The room has not changed' } }),
     default: { description: 'Refused or failed', content: json(ref('Error')) },
   };
 }
@@ -48,12 +54,12 @@ function operationOf(route, path) {
     security: route.config?.public ? [] : undefined,
     parameters: parametersOf(route, path),
     requestBody: requestBodyOf(route, note),
-    responses: responsesOf(note),
+    responses: responsesOf(route, note),
   };
 }
 
 /** An OpenAPI 3.1 document for the routes that the server has. */
-export async function describeApi({ routeTable, settings }) {
+export function describeApi({ routeTable, settings }) {
   const paths = {};
   for (const entry of routeTable.filter(({ method }) => method !== 'HEAD')) {
     // Fastify lists a plugin's root with a second slash.
@@ -61,7 +67,7 @@ export async function describeApi({ routeTable, settings }) {
     const path = route.url.replace(/:(\w+)/g, '{$1}').replace('*', '{path}');
     paths[path] = { ...paths[path], [route.method.toLowerCase()]: operationOf(route, path) };
   }
-  const { version, description } = JSON.parse(await readFile(MANIFEST));
+  const { version, description } = manifest;
   return {
     openapi: '3.1.0',
     info: { title: 'Goal Rooms', version, description },

@@ -1,5 +1,6 @@
 import { COLLECTIONS } from '../../core/roomState.js';
-import { toRecord } from './rows.js';
+import { compileOnce } from '../db/compileOnce.js';
+import { toRecords } from './rows.js';
 
 function selectCollection(db, name) {
   if (name !== 'people') return db.selectFrom(name).selectAll();
@@ -10,13 +11,19 @@ function selectCollection(db, name) {
     .select(['joinedAt', 'leftAt', 'lastActiveAt', 'awayUntil']);
 }
 
+const readRoom = compileOnce((db, { roomId }) =>
+  db.selectFrom('rooms').selectAll().where('id', '=', roomId),
+);
+const readCollection = compileOnce((db, { roomId }, name) =>
+  selectCollection(db, name).where('roomId', '=', roomId).orderBy('position'),
+);
+
 /** Needs the room's lock or a snapshot, so that its tables agree. */
 export async function loadRoom(db, roomId) {
-  const row = await db.selectFrom('rooms').selectAll().where('id', '=', roomId).executeTakeFirst();
-  const state = { room: toRecord('rooms', row) };
+  const rows = await readRoom(db, { roomId });
+  const state = { room: toRecords('rooms', rows)[0] };
   for (const name of COLLECTIONS) {
-    const query = selectCollection(db, name).where('roomId', '=', roomId).orderBy('position');
-    state[name] = (await query.execute()).map((record) => toRecord(name, record));
+    state[name] = toRecords(name, await readCollection(db, { roomId }, name));
   }
-  return { stamp: row.stamp, state };
+  return { stamp: rows[0].stamp, state };
 }

@@ -22,6 +22,23 @@ export async function requireRoomAllowance(db, userId) {
   throw conflict('too_many_rooms', `You can be in ${ROOMS_PER_USER} rooms. Leave one first.`);
 }
 
+const findVersion = compileOnce((db, { roomId, userId }) =>
+  db
+    .selectFrom('rooms')
+    .innerJoin('people', 'people.roomId', 'rooms.id')
+    .select(['revision', 'stamp'])
+    .where('rooms.id', '=', roomId)
+    .where('people.id', '=', userId)
+    .where('leftAt', 'is', null),
+);
+
+/** A room's { revision, stamp }, for a member. It lets them in without loading the room. */
+export async function memberVersion(db, roomId, userId) {
+  const [version] = await findVersion(db, { roomId, userId });
+  if (!version) throw notFound('room');
+  return version;
+}
+
 const findOwningRoom = compileOnce((db, { id }, table) =>
   db.selectFrom(table).select('roomId').where('id', '=', id),
 );
