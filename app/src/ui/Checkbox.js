@@ -13,7 +13,7 @@ export default function Checkbox({ checked, onChange, style, children, ...toucha
       {...touchableProps}
     >
       <View style={[styles.box, checked && styles.checked]}>
-        {checked && <View style={styles.tick} />}
+        <View style={[styles.tick, checked && styles.shownTick]} />
       </View>
       {children}
     </Touchable>
@@ -40,7 +40,9 @@ const styles = StyleSheet.create({
     marginTop: -3,
     borderRightWidth: 2,
     borderBottomWidth: 2,
-    borderColor: colors.inverse,
+    borderColor: colors.transparent,
     transform: [{ rotate: '45deg' }],
   },
+  // Only colours change, so a tick needs no layout.
+  shownTick: { borderColor: colors.inverse },
 });

@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { StyleSheet, View } from 'react-native';
-import { useSelector } from 'react-redux';
+import { shallowEqual, useSelector } from 'react-redux';
 import { shortDate } from '../../../../core/dates.js';
 import { selectToday } from '../../store/deviceSlice.js';
 import { selectRoom } from '../../store/roomSelectors.js';
@@ -10,9 +10,15 @@ import IconButton from '../../ui/IconButton.js';
 import { PencilIcon } from '../../ui/icons.js';
 import { spacing } from '../../ui/theme.js';
 
+// The room itself changes with every write.
+function selectGoal(state) {
+  const room = selectRoom(state);
+  return room && { goal: room.goal, startDate: room.startDate, endDate: room.endDate };
+}
+
 export default function GoalCard() {
   const navigation = useNavigation();
-  const room = useSelector(selectRoom);
+  const room = useSelector(selectGoal, shallowEqual);
   const today = useSelector(selectToday);
   if (!room) return null;
 

@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useCallback, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSelector } from 'react-redux';
 import { selectRoomState } from '../../store/roomSelectors.js';
@@ -23,7 +23,7 @@ export default function HomeSummary() {
   const isNew = useSelector(selectIsNew);
   const hasTodos = useSelector((state) => selectRoomState(state).todos.length > 0);
   const [isInviting, setIsInviting] = useState(false);
-  const handleInvite = () => setIsInviting(true);
+  const handleInvite = useCallback(() => setIsInviting(true), []);
 
   return (
     <View style={styles.summary}>

@@ -1,5 +1,9 @@
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { shallowEqual, useSelector } from 'react-redux';
 import { percentLabel } from '../../../../core/progress/percent.js';
+import { selectToday } from '../../store/deviceSlice.js';
+import { selectMemberProgress } from '../../store/progressSelectors.js';
 import AppText from '../../ui/AppText.js';
 import { colors, radius, spacing, tones } from '../../ui/theme.js';
 import Touchable from '../../ui/Touchable.js';
@@ -17,7 +21,14 @@ function CornerMark({ tone, icon: Icon, style }) {
   );
 }
 
-export default function MemberChip({ member, today, onPress, onNudge, style }) {
+// Selects its own figures, so that one person's tick redraws one ring.
+function MemberChip({ userId, onPress, onNudge, style }) {
+  const selectMember = (state) => selectMemberProgress(state, undefined, userId);
+  const member = useSelector(selectMember, shallowEqual);
+  const today = useSelector(selectToday);
+  if (!member) return null;
+
+  const handleNudge = onNudge && (() => onNudge(userId));
   const behind = member.status === 'behind' ? [statusMark(member)] : [];
   const marks = [...behind, ...presenceMarks(member, today)];
   const rate = percentLabel(member.percent);
@@ -28,9 +39,9 @@ export default function MemberChip({ member, today, onPress, onNudge, style }) {
       label={[member.displayName, spokenRate, ...marks.map(({ title }) => title)].join(', ')}
       accessibilityHint="Invites a teammate"
       accessibilityActions={onNudge && NUDGE_ACTIONS}
-      onAccessibilityAction={onNudge}
+      onAccessibilityAction={handleNudge}
       onPress={onPress}
-      onLongPress={onNudge}
+      onLongPress={handleNudge}
       style={style}
     >
       <View style={styles.ring}>
@@ -47,6 +58,8 @@ export default function MemberChip({ member, today, onPress, onNudge, style }) {
     </Touchable>
   );
 }
+
+export default memo(MemberChip);
 
 const styles = StyleSheet.create({
   ring: { marginBottom: spacing.xs },

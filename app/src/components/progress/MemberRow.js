@@ -1,7 +1,7 @@
-import { useState } from 'react';
+import { useMemo, useState } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
-import { useSelector } from 'react-redux';
-import { selectProgress } from '../../store/progressSelectors.js';
+import { shallowEqual, useSelector } from 'react-redux';
+import { selectMembers } from '../../store/roomSelectors.js';
 import { selectUserId } from '../../store/sessionSlice.js';
 import AppText from '../../ui/AppText.js';
 import Card from '../../ui/Card.js';
@@ -19,13 +19,15 @@ function placeWidth(rowWidth, places) {
   return rowWidth / (Math.floor(rowWidth / PLACE_WIDTH - 0.5) + 0.5);
 }
 
+const selectMemberIds = (state) => selectMembers(state).map(({ id }) => id);
+
 export default function MemberRow({ onInvite }) {
-  const progress = useSelector(selectProgress);
+  const memberIds = useSelector(selectMemberIds, shallowEqual);
   const myId = useSelector(selectUserId);
   const [nudgedId, setNudgedId] = useState(null);
   const [rowWidth, setRowWidth] = useState(0);
-  if (!progress) return null;
-  const place = [styles.place, { minWidth: placeWidth(rowWidth, progress.members.length + 1) }];
+  const minWidth = placeWidth(rowWidth, memberIds.length + 1);
+  const place = useMemo(() => [styles.place, { minWidth }], [minWidth]);
 
   return (
     <Card flush testID="member-row">
@@ -35,17 +37,16 @@ export default function MemberRow({ onInvite }) {
         showsHorizontalScrollIndicator={false}
         contentContainerStyle={styles.row}
       >
-        {progress.members.map((member) => (
+        {memberIds.map((id) => (
           <MemberChip
-            key={member.id}
-            member={member}
-            today={progress.period.today}
-            onPress={() => onInvite()}
-            onNudge={member.id === myId ? undefined : () => setNudgedId(member.id)}
+            key={id}
+            userId={id}
+            onPress={onInvite}
+            onNudge={id === myId ? undefined : setNudgedId}
             style={place}
           />
         ))}
-        <Touchable label="Invite a teammate" onPress={() => onInvite()} style={place}>
+        <Touchable label="Invite a teammate" onPress={onInvite} style={place}>
           <View style={styles.disc}>
             <UserPlusIcon size={22} color={colors.brandDark} />
           </View>
