@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { memo, useState } from 'react';
 import { useDispatch, useSelector } from 'react-redux';
 import { isOpenFor } from '../../../../core/nudges/rules.js';
 import { nudgeSchema } from '../../../../core/nudges/schemas.js';
@@ -25,6 +25,28 @@ const formSchema = record({
     then: (words) => words.required('Write a few words, or pick a message above.'),
     otherwise: (words) => words.transform(() => null),
   }),
+});
+
+// Formik redraws twice before it submits, and the nudge would wait for the whole sheet each time.
+const Contents = memo(function Contents({ toId, name, dirty, refusal, onClose }) {
+  return (
+    <Sheet
+      title={`Nudge ${name}`}
+      subtitle="The feed shows that you nudged. Your words stay between the two of you."
+      dirty={dirty}
+      onClose={onClose}
+      footer={
+        <>
+          {refusal && <RefusalBanner refusal={refusal} />}
+          <SubmitButton icon={SendIcon} title="Send nudge" busyTitle="Sending…" />
+        </>
+      }
+    >
+      {!refusal && <NudgeCautions toId={toId} />}
+      <NudgeWordsField />
+      <AboutTodoField toId={toId} />
+    </Sheet>
+  );
 });
 
 export default function NudgeSheet({ toId, todoId, onClose }) {
@@ -62,22 +84,13 @@ export default function NudgeSheet({ toId, todoId, onClose }) {
       onSubmit={handleSubmit}
     >
       {({ values }) => (
-        <Sheet
-          title={`Nudge ${name}`}
-          subtitle="The feed shows that you nudged. Your words stay between the two of you."
-          dirty={Boolean(values.ownWords.trim())}
+        <Contents
+          toId={toId}
+          name={name}
+          refusal={refusal}
           onClose={onClose}
-          footer={
-            <>
-              {refusal && <RefusalBanner refusal={refusal} />}
-              <SubmitButton icon={SendIcon} title="Send nudge" busyTitle="Sending…" />
-            </>
-          }
-        >
-          {!refusal && <NudgeCautions toId={toId} />}
-          <NudgeWordsField />
-          <AboutTodoField toId={toId} />
-        </Sheet>
+          dirty={Boolean(values.ownWords.trim())}
+        />
       )}
     </Form>
   );

@@ -1,21 +1,23 @@
 import { useMemo, useState } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { shallowEqual, useSelector } from 'react-redux';
 import { selectMembers } from '../../store/roomSelectors.js';
 import { selectUserId } from '../../store/sessionSlice.js';
 import AppText from '../../ui/AppText.js';
 import Card from '../../ui/Card.js';
 import { UserPlusIcon } from '../../ui/icons.js';
-import { colors, radius, spacing } from '../../ui/theme.js';
+import { colors, radius, sizes, spacing } from '../../ui/theme.js';
 import Touchable from '../../ui/Touchable.js';
 import NudgeSheet from '../nudges/NudgeSheet.js';
 import MemberChip, { RING_SIZE } from './MemberChip.js';
 
 const PLACE_WIDTH = 70;
 
-// A row that overflows ends on half a place, which shows that it scrolls.
-function placeWidth(rowWidth, places) {
-  if (rowWidth < 2 * PLACE_WIDTH || places * PLACE_WIDTH <= rowWidth) return PLACE_WIDTH;
+// A team that fits shows whole. A larger one ends on half a place, which shows that it scrolls.
+function placeWidth(rowWidth, members) {
+  const placesInView = Math.floor(rowWidth / PLACE_WIDTH);
+  if (members < placesInView) return PLACE_WIDTH;
+  if (members === placesInView) return rowWidth / members;
   return rowWidth / (Math.floor(rowWidth / PLACE_WIDTH - 0.5) + 0.5);
 }
 
@@ -25,15 +27,15 @@ export default function MemberRow({ onInvite }) {
   const memberIds = useSelector(selectMemberIds, shallowEqual);
   const myId = useSelector(selectUserId);
   const [nudgedId, setNudgedId] = useState(null);
-  const [rowWidth, setRowWidth] = useState(0);
-  const minWidth = placeWidth(rowWidth, memberIds.length + 1);
+  const { width } = useWindowDimensions();
+  const rowWidth = Math.min(width, sizes.column) - 2 * (spacing.lg + spacing.xs);
+  const minWidth = placeWidth(rowWidth, memberIds.length);
   const place = useMemo(() => [styles.place, { minWidth }], [minWidth]);
 
   return (
     <Card flush testID="member-row">
       <ScrollView
         horizontal
-        onLayout={({ nativeEvent }) => setRowWidth(nativeEvent.layout.width)}
         showsHorizontalScrollIndicator={false}
         contentContainerStyle={styles.row}
       >
