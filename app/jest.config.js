@@ -1,5 +1,6 @@
 const { readdirSync } = require('node:fs');
 const path = require('node:path');
+const unusedModules = require('./unused.config.js');
 
 const ES_MODULE_PACKAGES = [
   'react-native',
@@ -34,7 +35,11 @@ function projectFor(platform) {
     roots: ['<rootDir>/src'],
     testMatch: ['**/*.test.js'],
     testPathIgnorePatterns: ['<rootDir>/src/store/'],
-    transform: { '\\.(mjs|[jt]sx?)$': [babel[0], { ...babel[1], configFile }], ...otherTransforms },
+    transform: {
+      [unusedModules]: '<rootDir>/test/emptyModule.js',
+      '\\.(mjs|[jt]sx?)$': [babel[0], { ...babel[1], configFile }],
+      ...otherTransforms,
+    },
     transformIgnorePatterns: [
       `/node_modules/(?!${ES_MODULE_PACKAGES.join('|')})`,
       '/node_modules/@react-native/babel-preset/',
