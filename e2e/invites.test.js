@@ -57,9 +57,16 @@ test('Acceptance check 4: the 21st person is told that the room is full', async 
   await button(early, 'Join').click();
   await seeText(early, 'Room is full.');
   assert.equal((await ana.get('/rooms'))[0].memberIds.length, 20);
+  for (const device of [page, early]) assert.equal(await button(device, 'Join').count(), 0);
+  await assertAccessible(page);
 
   const members = await product.open(ana, { path: `/app/join/${room.inviteCode}` });
   await roomSwitcher(members, room.name).waitFor();
+
+  await ana.post(`/rooms/${room.id}/leave`);
+  await button(page, 'Check again').click();
+  await button(page, 'Join').click();
+  await roomSwitcher(page, room.name).waitFor();
 });
 
 test('Acceptance check 11: an invite link opened while signed out shows its room after sign-in', async (t) => {

@@ -21,7 +21,7 @@ async function addTodo(page, title) {
   await page.keyboard.press('Enter');
 }
 
-/** Ana writes a memo offline while `meanwhile` happens, and then opens "Couldn't save". */
+/** Ana writes a memo offline while `meanwhile` happens, and then opens "Couldn’t save". */
 async function refuseMemo(t, meanwhile) {
   const { product, ana, ben, room } = await start(t);
   const todo = await ben.post(`/rooms/${room.id}/todos`, { title: 'Pack', memo: 'Bring:' });
@@ -33,7 +33,7 @@ async function refuseMemo(t, meanwhile) {
   await seeText(page, '1 waiting');
   await meanwhile(ben, `/todos/${todo.id}`);
   await page.context().setOffline(false);
-  await seeText(page, "Couldn't save 1 change");
+  await seeText(page, 'Couldn’t save 1 change');
   return { page, ana, room, todo };
 }
 
@@ -122,12 +122,37 @@ test('the text of an edit to a deleted to-do is kept until it is discarded', asy
   for (const text of ['Edit to-do “Pack”', 'This to-do is no longer available.', 'Bring: nets']) {
     await seeText(page, text);
   }
-  const refusedAgain = page.waitForResponse((response) => response.status() === 404);
-  await button(page, 'Try again').click();
-  await refusedAgain;
+  assert.equal(await button(page, 'Try again').count(), 0);
 
-  await button(page, 'Review').click();
   await button(page, 'Discard').click();
   await button(page.getByRole('dialog', { name: 'Discard what you wrote?' }), 'Discard').click();
-  await seeNoMore(page, /Couldn't save/);
+  await seeNoMore(page, /Couldn’t save/);
+});
+
+test('a refused change offers Try again once it could work', async (t) => {
+  const { product, ana, ben, room } = await start(t);
+  const todo = await ben.post(`/rooms/${room.id}/todos`, { title: 'Pack' });
+  const page = await product.open(ana, { path: '/app/todos' });
+  await button(page, /^Assign Pack/).click();
+  await page.context().setOffline(true);
+  await button(page.getByRole('dialog'), /^Ben/).click();
+  await seeText(page, '1 waiting');
+  await page.route(
+    `**/todos/${todo.id}`,
+    async (route) => {
+      await ben.post(`/rooms/${room.id}/leave`);
+      await route.continue();
+    },
+    { times: 1 },
+  );
+  await page.context().setOffline(false);
+  await button(page, 'Review').click();
+  await seeText(page, 'Edit to-do “Pack”');
+  await button(page, 'Try again').waitFor({ state: 'detached' });
+
+  await ben.post('/rooms/join', { code: room.inviteCode });
+  const saved = page.waitForResponse((answer) => answer.url().endsWith(todo.id) && answer.ok());
+  await button(page, 'Try again').click();
+  await saved;
+  assert.equal((await ana.get(`/rooms/${room.id}/todos`))[0].assigneeId, ben.id);
 });

@@ -1,7 +1,9 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { addDays } from '../dates.js';
-import { forecastSentence, paceLabel, rangeSentence } from './forecastWords.js';
+import { forecastSentence, rangeSentence } from './forecastWords.js';
+import { paceLabels, targetPaceLabel } from './paceWords.js';
+import { summaryText } from './summary.js';
 import { testRoom } from './testRoom.js';
 
 const START = '2027-03-16';
@@ -66,13 +68,33 @@ test('has words for an empty, future, last-day, finished and ended room', () => 
 });
 
 test('a pace that must be enough is rounded up, in the unit that reads best', () => {
-  const labels = [12.2, 1.11, 1.1, 3 / 7, 0.5, 1 / 12.5].map((pace) => paceLabel(pace, Math.ceil));
+  const labels = [12.2, 1.11, 1.1, 0.9, 3 / 7, 0.5, 1 / 12.5].map(targetPaceLabel);
   assert.deepEqual(labels, [
     '13 a day',
     '1.2 a day',
     '1.1 a day',
+    '1 a day',
     '3 a week',
     '4 a week',
     '1 every 12 days',
   ]);
+});
+
+test('the pace and the pace needed share the unit of the slower one', () => {
+  const pair = (pace, paceNeeded) => Object.values(paceLabels({ pace, paceNeeded }));
+  assert.deepEqual(pair(2 / 7, 0.8), ['2 a week', '5.6 a week']);
+  assert.deepEqual(pair(1.5, 0.3), ['11 a week', '2.1 a week']);
+  assert.deepEqual(pair(1, 12.2), ['1 a day', '13 a day']);
+  assert.deepEqual(pair(0.001, 2), ['0.1 a week', '14 a week']);
+  assert.deepEqual(pair(0.5, null), ['3.5 a week', null]);
+});
+
+test('a room that ended with work open says so, and its summary forecasts nothing', () => {
+  const room = roomThatDid(Array(27).fill(1), 4);
+  assert.equal(sentenceOn(room, 27), 'The end date has passed with 4 to-dos open');
+  assert.equal(rangeSentence(room.progress()), 'At this pace the rest takes until 16 Apr');
+  assert.equal(
+    summaryText(room.state, room.progress()).split('\n')[2],
+    '27 of 31 done (87%). The end date has passed with 4 to-dos open.',
+  );
 });

@@ -1,17 +1,7 @@
 import { longDate, shortDate } from '../dates.js';
 import { plural } from '../text.js';
 import { DAYS_NEEDED, DONE_NEEDED } from './forecast.js';
-
-/** "1.5 a day", "3 a week" or "1 every 12 days". Pass Math.ceil for a pace that must be enough. */
-export function paceLabel(perDay, round = Math.round) {
-  const rounded = (value) => round(Number(value.toFixed(6)));
-  if (perDay >= 10) return `${rounded(perDay)} a day`;
-  if (perDay >= 0.6) return `${rounded(perDay * 10) / 10} a day`;
-  if (perDay >= 1 / 7) return `${rounded(perDay * 7)} a week`;
-  return `1 every ${-rounded(-1 / perDay)} days`;
-}
-
-export const paceNeededLabel = ({ paceNeeded }) => paceLabel(paceNeeded, Math.ceil);
+import { targetPaceLabel } from './paceWords.js';
 
 export function timingLabel({ daysLate }) {
   if (daysLate === 0) return 'right on time';
@@ -27,11 +17,11 @@ export function forecastParts({ forecast, period, team }) {
       : [`${lead} on`, `${longDate(finish.date, period.today)}, ${timingLabel(finish)}`];
   if (kind === 'empty') return ['Add to-dos to see whether you will finish in time'];
   if (kind === 'finished') return finishing('You finished');
-  if (kind === 'dated') return finishing('At this pace you finish');
 
   const open = plural(team.open, 'to-do');
   if (period.phase === 'ended') return ['The end date has passed with', `${open} open`];
-  const pace = paceNeededLabel(forecast);
+  if (kind === 'dated') return finishing('At this pace you finish');
+  const pace = targetPaceLabel(forecast.paceNeeded);
   if (period.phase === 'before') {
     return [`You start on ${longDate(period.startDate, period.today)}.`, `Aim for ${pace}`];
   }
@@ -47,11 +37,14 @@ export const forecastSentence = (progress) => forecastParts(progress).join(' ');
 
 /** The forecast's range, or why there is no forecast yet. Null when there is nothing to add. */
 export function rangeSentence({ forecast, period }) {
-  const { kind, earliest, latest } = forecast;
+  const { kind, finish, earliest, latest } = forecast;
   if (kind === 'tooEarly' && period.phase !== 'ended' && period.days > DAYS_NEEDED) {
     return `A forecast appears after ${DAYS_NEEDED} days and ${DONE_NEEDED} done`;
   }
   if (kind !== 'dated') return null;
+  if (period.phase === 'ended') {
+    return `At this pace the rest takes until ${shortDate(finish.date, period.today)}`;
+  }
   const from = shortDate(earliest.date, period.today);
   if (!latest) return `Likely ${from} or later`;
   return `Likely between ${from} and ${shortDate(latest.date, period.today)}`;

@@ -10,10 +10,20 @@ const TITLES_PER_LIST = 30;
 
 const rateOf = (line) => `${countLabel(line)} done (${percentLabel(line.percent)})`;
 
-function section(heading, todos, lineOf) {
-  const more = todos.length - TITLES_PER_LIST;
-  const lines = todos.slice(0, TITLES_PER_LIST).map(lineOf);
+function section(heading, items, lineOf) {
+  const more = items.length - TITLES_PER_LIST;
+  const lines = items.slice(0, TITLES_PER_LIST).map(lineOf);
   return [heading, ...lines, ...(more > 0 ? [`… and ${more} more`] : [])].join('\n');
+}
+
+/** A list for each to-do, in which the copies of an Everyone to-do stand together. */
+function withCopies(todos) {
+  const lists = new Map();
+  for (const todo of todos) {
+    const key = todo.groupId ?? todo.id;
+    lists.set(key, [...(lists.get(key) ?? []), todo]);
+  }
+  return [...lists.values()];
 }
 
 /** Who did what, as plain text to share. People who left keep the credit for what they did. */
@@ -41,8 +51,10 @@ export function summaryText(state, progress) {
       todo.doneBy === creditedTo(todo) ? '' : `, ticked by ${nameOf(state, todo.doneBy)}`;
     return `✓ ${todo.title} (${shortDate(dateOf(todo.doneAt), period.today)}${ticker})`;
   }
-  const openLine = ({ title, assigneeId }) =>
-    `○ ${title} (${assigneeId ? nameOf(state, assigneeId) : 'unassigned'})`;
+  function openLine(copies) {
+    const names = copies.map(({ assigneeId: id }) => (id ? nameOf(state, id) : 'unassigned'));
+    return `○ ${copies[0].title} (${names.join(', ')})`;
+  }
 
   const open = todos.filter((todo) => !isDone(todo)).sort(byDueDate);
   return [
@@ -52,6 +64,6 @@ export function summaryText(state, progress) {
       team.total > 0 ? `${rateOf(team)}. ${forecastSentence(progress)}.` : 'No to-dos yet.',
     ].join('\n'),
     ...[...doneBy].map(([id, theirs]) => section(headingOf(id, theirs.length), theirs, doneLine)),
-    ...(open.length > 0 ? [section(`Still open: ${open.length}`, open, openLine)] : []),
+    ...(open.length > 0 ? [section(`Still open: ${open.length}`, withCopies(open), openLine)] : []),
   ].join('\n\n');
 }

@@ -1,5 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
+import { EVERYONE } from '../schemas/todo.js';
 import { burnUp } from './burnUp.js';
 import { dayInWords } from './chartWords.js';
 import { nextStep } from './nextStep.js';
@@ -96,6 +97,12 @@ Still open: 2
 ○ Task 2 (Ben)
 ○ Task 4 (unassigned)`,
   );
+});
+
+test('the summary names an open Everyone to-do once, with those who have yet to do it', () => {
+  const room = march(['Ann', 'Ben', 'Cy']);
+  room.tick('Ann', ...room.add(1, { assigneeId: EVERYONE }));
+  assert.match(summaryText(room.state, room.progress()), /Still open: 2\n○ Task 1 \(Ben, Cy\)$/);
 });
 
 test('a day of the chart is read out with its figures, past or to come', () => {

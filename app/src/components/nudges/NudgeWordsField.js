@@ -13,7 +13,7 @@ export default function NudgeWordsField() {
   const { value: preset, disabled, onChange } = useChoiceField('preset');
   return (
     <>
-      <Row wrap>
+      <Row wrap style={styles.choices}>
         {CHOICES.map(({ title, message }) => (
           <Chip
             key={title}
@@ -42,5 +42,7 @@ export default function NudgeWordsField() {
 }
 
 const styles = StyleSheet.create({
+  // At large text one title may wrap; its neighbour grows with it.
+  choices: { alignItems: 'stretch' },
   choice: { flexBasis: '40%', flexGrow: 1 },
 });

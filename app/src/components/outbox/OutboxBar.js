@@ -75,7 +75,7 @@ export default function OutboxBar() {
       {refused.length > 0 && (
         <Banner
           tone="danger"
-          text={`Couldn't save ${plural(refused.length, 'change')}`}
+          text={`Couldn’t save ${plural(refused.length, 'change')}`}
           action={{ label: 'Review', onPress: () => setIsReviewing(true) }}
           style={styles.banner}
         />

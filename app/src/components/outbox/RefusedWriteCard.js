@@ -11,12 +11,8 @@ import { copyText } from '../../ui/copyText.js';
 import ConfirmModal from '../../ui/overlays/ConfirmModal.js';
 import Row from '../../ui/Row.js';
 import { colors, radius, spacing } from '../../ui/theme.js';
+import { canRetry } from './canRetry.js';
 import { describeWrite, mergedMemo, typedText } from './describeWrite.js';
-
-function selectRivalMemo(state, { refusal, roomId, id }) {
-  if (refusal.code !== 'memo_changed') return undefined;
-  return byId(selectRoomState(state, roomId).todos).get(id)?.memo;
-}
 
 function Quote({ label, text }) {
   if (!text) return null;
@@ -35,7 +31,9 @@ function Quote({ label, text }) {
 export default function RefusedWriteCard({ write }) {
   const dispatch = useDispatch();
   const save = useSave();
-  const rivalMemo = useSelector((state) => selectRivalMemo(state, write));
+  const room = useSelector((state) => selectRoomState(state, write.roomId));
+  const rivalMemo =
+    write.refusal.code === 'memo_changed' ? byId(room.todos).get(write.id)?.memo : undefined;
   const [isAsking, setIsAsking] = useState(false);
   const text = typedText(write);
   const discard = () => dispatch(discardWrite(write));
@@ -54,18 +52,19 @@ export default function RefusedWriteCard({ write }) {
       <Quote label="The memo now" text={rivalMemo} />
       <Quote label="You wrote" text={text} />
       <Row wrap>
-        {rivalMemo === undefined ? (
+        {rivalMemo === undefined && canRetry(write, room) && (
           <Button
             title="Try again"
             variant="secondary"
             small
             onPress={() => dispatch(retryWrite(write))}
           />
-        ) : (
+        )}
+        {rivalMemo !== undefined && (
           <Button title="Add mine below" variant="secondary" small onPress={handleMerge} />
         )}
         {text !== '' && (
-          <Button title="Copy" variant="plain" small onPress={() => copyText(text)} />
+          <Button title="Copy" variant="secondary" small onPress={() => copyText(text)} />
         )}
         <Button
           title="Discard"

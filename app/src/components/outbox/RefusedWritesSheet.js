@@ -4,7 +4,7 @@ import RefusedWriteCard from './RefusedWriteCard.js';
 export default function RefusedWritesSheet({ writes, onClose }) {
   return (
     <Sheet
-      title="Couldn't save"
+      title="Couldn’t save"
       subtitle="These stay on this device until you discard them."
       onClose={onClose}
     >

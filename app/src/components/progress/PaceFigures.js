@@ -1,14 +1,15 @@
 import { StyleSheet, View } from 'react-native';
-import { paceLabel, paceNeededLabel } from '../../../../core/progress/forecastWords.js';
+import { paceLabels } from '../../../../core/progress/paceWords.js';
 import AppText from '../../ui/AppText.js';
 import Row from '../../ui/Row.js';
 import { colors, radius, spacing } from '../../ui/theme.js';
 
 export default function PaceFigures({ progress: { forecast, period } }) {
+  const { pace, paceNeeded } = paceLabels(forecast);
   const figures = [
     ['Time gone', `${period.percentGone}%`],
-    forecast.pace && ['Your pace', paceLabel(forecast.pace)],
-    forecast.paceNeeded && ['Pace needed', paceNeededLabel(forecast)],
+    pace && ['Team pace', pace],
+    paceNeeded && ['Pace needed', paceNeeded],
   ].filter(Boolean);
 
   return (

@@ -47,6 +47,9 @@ export function marksOf(line, today) {
 export function roomMark({ forecast, period, team }) {
   if (forecast.kind === 'empty') return { ...STATUS_LOOKS.nothing, title: 'No to-dos' };
   if (period.phase === 'before') return { ...STATUS_LOOKS.nothing, title: 'Not started' };
+  if (period.phase === 'ended' && team.open > 0) {
+    return { ...STATUS_LOOKS.behind, title: `${team.open} still open` };
+  }
   if (forecast.kind === 'stalled') return { ...STATUS_LOOKS.behind, title: 'Slowed down' };
   if (forecast.kind !== 'dated') return statusMark(team);
   const { daysLate } = forecast.finish;

@@ -26,6 +26,15 @@ function AutoSubmit() {
   return null;
 }
 
+const isFull = ({ memberCount }) => memberCount >= MEMBERS_PER_ROOM;
+const isJoinable = (preview) => preview !== null && !isFull(preview);
+
+function buttonFor(preview) {
+  if (!preview) return { title: 'Find room', busyTitle: 'Looking…' };
+  if (isFull(preview)) return { title: 'Check again', busyTitle: 'Looking…', variant: 'secondary' };
+  return { title: 'Join', busyTitle: 'Joining…' };
+}
+
 function PreviewCard({ name, goal, memberCount }) {
   return (
     <Card testID="room-preview">
@@ -37,7 +46,7 @@ function PreviewCard({ name, goal, memberCount }) {
       </AppText>
       <AppText>{goal}</AppText>
       <IconText icon={UsersIcon}>{plural(memberCount, 'member')}</IconText>
-      {memberCount >= MEMBERS_PER_ROOM && (
+      {isFull({ memberCount }) && (
         <Banner
           tone="warning"
           title="Room is full."
@@ -48,7 +57,7 @@ function PreviewCard({ name, goal, memberCount }) {
   );
 }
 
-/** Sending it once shows the room behind the code; sending it again joins. */
+/** Sending it once shows the room behind the code; sending it again joins, if there is a place. */
 export default function JoinForm({ linkCode, onJoined }) {
   const dispatch = useDispatch();
   const isOnline = useSelector(selectIsOnline);
@@ -58,7 +67,7 @@ export default function JoinForm({ linkCode, onJoined }) {
   async function handleSubmit(values, { setErrors }) {
     const code = readInviteCode(values.code);
     try {
-      if (!previewOf(code)) {
+      if (!isJoinable(previewOf(code))) {
         const preview = await dispatch(previewInvite(code));
         if (!preview.roomId) return setFound({ ...preview, code });
       }
@@ -75,13 +84,8 @@ export default function JoinForm({ linkCode, onJoined }) {
     <Form initialValues={{ code: linkCode }} validationSchema={joinSchema} onSubmit={handleSubmit}>
       {({ values }) => {
         const preview = previewOf(values.code);
-        const button = preview ? (
-          <SubmitButton title="Join" busyTitle="Joining…" />
-        ) : (
-          <SubmitButton title="Find room" busyTitle="Looking…" />
-        );
         return (
-          <Screen footer={button}>
+          <Screen footer={<SubmitButton {...buttonFor(preview)} />}>
             <Card>
               <FormTextField
                 name="code"
