@@ -6,7 +6,7 @@ import { createRoom } from '../server/testing/people.js';
 import { assertAccessible, seeText } from './support/page.js';
 import { chooseFiles, jpegFile } from './support/photos.js';
 import { startProduct } from './support/product.js';
-import { button } from './support/steps.js';
+import { button, choose } from './support/steps.js';
 
 async function openMy(t) {
   const product = await startProduct(t);
@@ -28,8 +28,6 @@ async function writeInquiry(page) {
   await chooseFiles(page, 'Attach a screenshot', await jpegFile('red'));
   await seeText(page, 'Screenshot attached');
 }
-
-const confirm = (page, name) => button(page.getByRole('dialog'), name).click();
 
 const countQueuedFiles = (page) =>
   page.evaluate(async () => {
@@ -61,7 +59,7 @@ test('an inquiry written offline is said to be waiting, holds up signing out, an
   await seeText(page, 'Message saved');
   await button(page, 'Sign out').click();
   await seeText(page, 'Sign out with 2 unsent changes?');
-  await confirm(page, 'Cancel');
+  await choose(page, 'Cancel');
   assert.deepEqual(await inquiries(), []);
 
   await Promise.all([answered('POST', '/inquiries'), page.context().setOffline(false)]);
@@ -72,7 +70,7 @@ test('going back from an unsent inquiry asks first', async (t) => {
   const { page } = await openMy(t);
   await writeInquiry(page);
   await button(page, 'Back').click();
-  await confirm(page, 'Keep editing');
+  await choose(page, 'Keep editing');
   assert.equal(
     await page.getByRole('textbox', { name: 'Message' }).inputValue(),
     'The chart is empty',
@@ -124,7 +122,7 @@ test('a new avatar reaches teammates, and can be removed', async (t) => {
 test('leaving asks first, and takes the user out of the room', async (t) => {
   const { page, ben, room, answered } = await openMy(t);
   await page.getByRole('button', { name: /^Leave room/ }).click();
-  await Promise.all([answered('POST', '/leave'), confirm(page, 'Leave')]);
+  await Promise.all([answered('POST', '/leave'), choose(page, 'Leave')]);
   assert.deepEqual((await ben.get(`/rooms/${room.id}`)).memberIds, [ben.id]);
   await page.getByText(/No rooms yet/).waitFor();
 });
@@ -145,7 +143,7 @@ test('deleting the account empties the device of its cache, writes and files', a
   assert.equal(await countQueuedFiles(page), 1);
 
   await button(page, 'Delete account').click();
-  await confirm(page, 'Delete');
+  await choose(page, 'Delete');
   await seeText(page, 'Account deleted');
   assert.equal((await ana.request('GET', '/me')).status, 401);
   assert.ok(!(await page.evaluate(() => JSON.stringify(localStorage))).includes(ana.id));
@@ -156,7 +154,7 @@ test('offline, deleting the account says that it needs a connection', async (t) 
   const { page } = await openMy(t);
   await page.context().setOffline(true);
   await button(page, 'Delete account').click();
-  await confirm(page, 'Delete');
+  await choose(page, 'Delete');
   await page.getByText(/This needs a connection/).waitFor();
   await seeText(page, 'Sign out');
 });
@@ -168,7 +166,7 @@ test("a deleted user's work reads Former member on a teammate's screen, without 
   await teammate.getByText(/Ana added “Draw the map”/).waitFor();
 
   await button(page, 'Delete account').click();
-  await confirm(page, 'Delete');
+  await choose(page, 'Delete');
 
   await teammate.getByText(/Former member added “Draw the map”/).waitFor();
   assert.equal(await teammate.getByText(/\bAna\b/).count(), 0);

@@ -4,8 +4,8 @@ import { addDays, DAY_MS, HOUR_MS } from '../core/dates.js';
 import { inboxOf, startTeam } from '../server/nudges/testTeam.js';
 import { assertAccessible, longPress, seeText } from './support/page.js';
 import { startProduct } from './support/product.js';
+import { button } from './support/steps.js';
 
-const button = (scope, name) => scope.getByRole('button', { name, exact: true });
 const receivedCard = (page) => page.getByTestId('received-nudges');
 
 async function openSheetFor(page, name) {

@@ -1,20 +1,13 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { createRoom } from '../server/testing/people.js';
 import { assertAccessible, seeText } from './support/page.js';
-import { startProduct } from './support/product.js';
 import { button, field, tab, waitUntilStored } from './support/steps.js';
+import { startTeam } from './support/team.js';
 
 const isApi = ({ pathname }) => !/^\/($|app|_expo|assets|favicon)/.test(pathname);
 
 const seeNoMore = (page, text) =>
   page.getByText(text).filter({ visible: true }).first().waitFor({ state: 'detached' });
-
-async function start(t) {
-  const product = await startProduct(t);
-  const [ana, ben] = [await product.signUp('Ana'), await product.signUp('Ben')];
-  return { product, ana, ben, room: await createRoom([ana, ben]) };
-}
 
 async function addTodo(page, title) {
   await field(page, 'Add a to-do to Uncategorised').fill(title);
@@ -23,7 +16,7 @@ async function addTodo(page, title) {
 
 /** Ana writes a memo offline while `meanwhile` happens, and then opens "Couldn’t save". */
 async function refuseMemo(t, meanwhile) {
-  const { product, ana, ben, room } = await start(t);
+  const { product, ana, ben, room } = await startTeam(t);
   const todo = await ben.post(`/rooms/${room.id}/todos`, { title: 'Pack', memo: 'Bring:' });
   const page = await product.open(ana, { path: `/app/todos/${todo.id}` });
   await field(page, 'Memo').waitFor();
@@ -38,7 +31,7 @@ async function refuseMemo(t, meanwhile) {
 }
 
 test('the app starts from what it has stored when the server cannot be reached', async (t) => {
-  const { product, ana, room } = await start(t);
+  const { product, ana, room } = await startTeam(t);
   const page = await product.open(ana);
   await waitUntilStored(page, 'joined the room');
   await page.route(isApi, (route) => route.abort());
@@ -55,7 +48,7 @@ test('the app starts from what it has stored when the server cannot be reached',
 });
 
 test('to-dos added while the server answers 503 wait through a restart and arrive once', async (t) => {
-  const { product, ana, room } = await start(t);
+  const { product, ana, room } = await startTeam(t);
   const page = await product.open(ana, { path: '/app/todos' });
   await waitUntilStored(page, room.goal);
   await page.route(isApi, (route) => route.fulfill({ status: 503, body: 'Service Unavailable' }));
@@ -77,7 +70,7 @@ test('to-dos added while the server answers 503 wait through a restart and arriv
 });
 
 test('a wait is shown only once it is long, and a full device is named', async (t) => {
-  const { product, ana, room } = await start(t);
+  const { product, ana, room } = await startTeam(t);
   const page = await product.open(ana, { path: '/app/todos', now: Date.now() });
   await waitUntilStored(page, room.goal);
   const held = new Promise((resolve) => page.route(/\/rooms\/.+\/todos/, resolve));
@@ -130,7 +123,7 @@ test('the text of an edit to a deleted to-do is kept until it is discarded', asy
 });
 
 test('a refused change offers Try again once it could work', async (t) => {
-  const { product, ana, ben, room } = await start(t);
+  const { product, ana, ben, room } = await startTeam(t);
   const todo = await ben.post(`/rooms/${room.id}/todos`, { title: 'Pack' });
   const page = await product.open(ana, { path: '/app/todos' });
   await button(page, /^Assign Pack/).click();
@@ -155,4 +148,19 @@ test('a refused change offers Try again once it could work', async (t) => {
   await button(page, 'Try again').click();
   await saved;
   assert.equal((await ana.get(`/rooms/${room.id}/todos`))[0].assigneeId, ben.id);
+});
+
+test('a new device whose server only fails says so, and still lets you sign out', async (t) => {
+  const { product, ana } = await startTeam(t);
+  const page = await product.open(ana, { path: '/health', now: Date.now() });
+  const fault = { status: 500, json: { code: 'internal', message: 'Something went wrong.' } };
+  await page.route(isApi, (route) => route.fulfill(fault));
+  await page.goto('/app/home');
+  await seeText(page, 'Loading your rooms…');
+  await page.clock.fastForward(8000);
+  await seeText(page, 'Your rooms haven’t loaded yet');
+  await assertAccessible(page);
+  await button(page, 'Your account').click();
+  await button(page, 'Sign out').click();
+  await button(page, 'Sign in').waitFor();
 });

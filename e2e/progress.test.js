@@ -1,9 +1,11 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { addDays } from '../core/dates.js';
+import { EVERYONE } from '../core/schemas/todo.js';
 import { createRoom } from '../server/testing/people.js';
 import { assertAccessible, longPress, seeText } from './support/page.js';
 import { startProduct } from './support/product.js';
+import { tab } from './support/steps.js';
 
 const PERIOD = { startDate: '2027-03-01', endDate: '2027-04-11' };
 const HALFWAY = '2027-03-22T12:00Z';
@@ -73,7 +75,8 @@ test('deleting the last open to-do shows 100% on both devices without a refresh'
   await button(bens, 'Ben, 100%').waitFor();
   await seeText(bens, 'You finished today, 20 days early');
   await button(bens, 'Summary').click();
-  await bens.getByRole('dialog').getByText('Ben: 1 of 1 done (100%)').waitFor();
+  for (const text of ['1 of 1 done (100%)', 'Task 1'])
+    await seeText(bens.getByRole('dialog'), text);
   await assertAccessible(bens);
 });
 
@@ -182,10 +185,12 @@ test('a room that ended across a clock change offers to extend', async (t) => {
   await add(4, { dueDate: '2027-03-13' });
   const page = await openHome(ana, { now: '2027-03-15T04:30Z', timezoneId: 'America/New_York' });
   await seeText(page, 'Nobody has this yet · 2 days overdue');
+  await seeText(page, '4 still open');
   await button(page, 'Extend').click();
+  await assertAccessible(page);
   await button(page, 'One more week').click();
   await seeText(page, 'Extended to 22 March');
-  await seeText(page, 'To finish on time, do 4 a week');
+  await seeText(page, 'To finish on time, do 4 to-dos a week');
 });
 
 test('a long press on a member and the button on their line both offer a nudge', async (t) => {
@@ -210,5 +215,42 @@ test('the room list shows the same standing as home', async (t) => {
   const page = await openHome(ana, { now: '2027-03-15T12:00Z' });
   await seeText(page, 'At this pace you finish on 25 March, 17 days early');
   await page.goto('/app/rooms');
-  for (const text of ['58%', '14 of 24 done', '17 days early']) await seeText(page, text);
+  for (const text of ['58%', '14 of 24 done', '17 days ahead']) await seeText(page, text);
+});
+
+test('the To-dos tab and the team view count the copies of an Everyone to-do alike', async (t) => {
+  const { ana, ben, room, add, openHome } = await startTeam(t);
+  await add(2, { assigneeId: EVERYONE, category: 'Reading' });
+  const copies = await ana.get(`/rooms/${room.id}/todos`);
+  await setStatus(
+    ben,
+    copies.find(({ assigneeId }) => assigneeId === ben.id),
+    'done',
+  );
+  const page = await openHome(ana);
+  await tab(page, 'To-dos').click();
+  await button(page, /^Reading\s*1 of 4 done/).waitFor();
+  await tab(page, 'Home').click();
+  await openTeamView(page);
+  await seeText(page, '1 of 4');
+});
+
+test('a plan that nobody has yet is shared out from home, or from the Unassigned page', async (t) => {
+  const { ana, ben, add, openHome } = await startTeam(t);
+  await add(4, { dueDate: PERIOD.endDate });
+  const page = await openHome(ana);
+  await button(page, /^Share out 4 to-dos/).click();
+  await button(page, 'Assign 4 to-dos').click();
+  await seeText(page, 'Next for you · Due 11 Apr');
+  await button(page, 'Undo').click();
+
+  await openTeamView(page);
+  await seeText(lineOf(page, null), '4 to share out');
+  await openPageOf(page, ana);
+  await button(page, 'Pick an unassigned to-do').click();
+  await seeText(page, 'Open work that nobody has taken yet.');
+  await assertAccessible(page);
+  await page.getByRole('button', { name: 'Split evenly' }).last().click();
+  await button(page, 'Assign 4 to-dos').click();
+  await button(await openHome(ben), /^Task \d\s*Next for you/).waitFor();
 });

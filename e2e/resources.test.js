@@ -23,7 +23,7 @@ async function addLink(page, text) {
   await button(page, 'Save').click();
 }
 
-async function choose(page, ...names) {
+async function pressInTurn(page, ...names) {
   for (const name of names) await button(page, name).click();
 }
 
@@ -31,7 +31,7 @@ test('a pasted link opens as it was given, and is refused a second time', async 
   const { page, site } = await openFolder(t);
   const url = `${site.url}/rivers?utm_source=chat#gravel`;
   await page.evaluate((text) => navigator.clipboard.writeText(text), `Look: ${url}`);
-  await choose(page, 'Add link', 'Paste');
+  await pressInTurn(page, 'Add link', 'Paste');
   await waitUntil(async () => (await field(page, 'Link').inputValue()) === url);
   await button(page, 'Save').click();
   await seeText(page, SCRIPTED_SUMMARY.summary);
@@ -90,25 +90,25 @@ test('links are renamed, moved and deleted, and so are folders', async (t) => {
   const { page, site, ana, room } = await openFolder(t, { '/maps': article({ title: 'Maps' }) });
   await addLink(page, `${site.url}/rivers`);
   await addLink(page, `${site.url}/maps`);
-  await choose(page, 'Options for Maps', 'Delete link', 'Delete');
-  await choose(page, `Options for ${ARTICLE_TITLE}`, 'Edit link');
+  await pressInTurn(page, 'Options for Maps', 'Delete link', 'Delete');
+  await pressInTurn(page, `Options for ${ARTICLE_TITLE}`, 'Edit link');
   await field(page, 'Title').fill('Read this first');
-  await choose(page, 'Folder: General', 'New folder');
+  await pressInTurn(page, 'Folder: General', 'New folder');
   await field(page, 'Folder name').fill('Papers');
-  await choose(page, 'Create folder', 'Save');
+  await pressInTurn(page, 'Create folder', 'Save');
   await seeText(page, 'No links yet');
 
-  await choose(page, 'Folder options', 'Rename folder');
+  await pressInTurn(page, 'Folder options', 'Rename folder');
   await field(page, 'Folder name').fill('자료');
-  await choose(page, 'Save', 'Back');
+  await pressInTurn(page, 'Save', 'Back');
   await page.goto('/app/resources');
   await button(page, '자료, 0 links').waitFor();
   await assertAccessible(page);
   await button(page, 'Papers, 1 link').click();
   await seeText(page, 'Read this first');
-  await choose(page, 'Folder options', 'Delete folder');
+  await pressInTurn(page, 'Folder options', 'Delete folder');
   await seeText(page, '“Papers” and its 1 link will be deleted for everyone in the room.');
-  await choose(page, 'Delete', '자료, 0 links');
+  await pressInTurn(page, 'Delete', '자료, 0 links');
   await waitUntil(async () => (await ana.get(`/rooms/${room.id}/folders`)).length === 1);
   assert.deepEqual(await ana.get(`/rooms/${room.id}/resources`), []);
 });
@@ -133,6 +133,6 @@ test('a link being typed survives the deletion of its folder', async (t) => {
   await seeText(page, 'This folder is no longer available');
   await button(page, 'Save').click();
   await seeText(page, 'That folder is no longer in this room.');
-  await choose(page, 'Folder: Choose', 'Papers', 'Save');
+  await pressInTurn(page, 'Folder: Choose', 'Papers', 'Save');
   await seeText(page, ARTICLE_TITLE);
 });

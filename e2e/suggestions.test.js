@@ -3,8 +3,8 @@ import { test } from 'node:test';
 import { startScriptedModel } from '../server/ai/testing/scriptedModel.js';
 import { assertAccessible, seeText } from './support/page.js';
 import { startProduct } from './support/product.js';
-import { button, field, tab } from './support/steps.js';
-import { checkbox, choose, inDays, startTeam } from './todosKit.js';
+import { button, checkbox, choose, field, tab } from './support/steps.js';
+import { inDays, startTeam } from './support/team.js';
 
 const suggestion = (page, title) => checkbox(page, new RegExp(`^${title}`));
 const titlesOf = (todos) => todos.map(({ title }) => title);
@@ -77,7 +77,7 @@ test('suggestions arrive one by one, and a steered retry keeps what was chosen',
   await seeText(page, '3 of 4 ticked');
 
   model.script({ plan: [{ name: 'Slides', todos: ['Draw the charts', 'Rehearse the talk'] }] });
-  await field(page, 'Steer it (optional)').fill('more on the slides');
+  await field(page, 'Ask for a change (optional)').fill('more on the slides');
   await page.keyboard.press('Enter');
   await seeText(page, '3 of 5 ticked');
   assert.match(lastAsk(model), /slides/i);
@@ -94,6 +94,18 @@ test('suggestions arrive one by one, and a steered retry keeps what was chosen',
     ],
   );
   assert.equal(todos[1].dueDate, inDays(1));
+});
+
+test('Try again with nothing ticked asks for a whole plan again, not for leftovers', async (t) => {
+  const model = await startModel(t);
+  const { page, suggest } = await startNewRoom(t, model);
+  await suggest();
+  await seeText(page, '0 of 8 ticked');
+  const firstAsk = lastAsk(model);
+  model.script({ plan: [{ name: 'Make', todos: ['Outline the work', 'Draw the charts'] }] });
+  await button(page, 'Try again').click();
+  await seeText(page, '0 of 2 ticked');
+  assert.equal(lastAsk(model), firstAsk);
 });
 
 test('shortening the period moves the suggested dates inside it', async (t) => {
@@ -174,6 +186,8 @@ test('an empty room’s plan is split evenly, and Suggest more adds one for ever
   await button(page, 'Suggest more').click();
   await suggestion(page, 'Rehearse the talk').click();
   await seeText(page, '1 of 1 ticked');
+  await button(page, 'Try again').click();
+  await seeText(page, 'Nothing new to add');
   await button(page, /^Who does them/).click();
   await choose(page, /^Everyone/);
   await button(page, 'Add 1 to-do').click();

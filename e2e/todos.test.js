@@ -1,8 +1,8 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { assertAccessible, seeText } from './support/page.js';
-import { button, field, tab } from './support/steps.js';
-import { checkbox, choose, inDays, startTeam } from './todosKit.js';
+import { button, checkbox, choose, field, tab } from './support/steps.js';
+import { inDays, startTeam } from './support/team.js';
 
 const titlesOf = (todos) => todos.map(({ title }) => title);
 const addField = (page, category = 'Uncategorised') => field(page, `Add a to-do to ${category}`);

@@ -1,8 +1,8 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { assertAccessible, seeText } from './support/page.js';
-import { button, field } from './support/steps.js';
-import { checkbox, choose, inDays, startTeam } from './todosKit.js';
+import { button, checkbox, choose, field } from './support/steps.js';
+import { inDays, startTeam } from './support/team.js';
 
 const POSTER = () => [{ title: 'Print the poster', memo: 'A1 size' }];
 
@@ -99,10 +99,10 @@ test('a teammate’s overdue to-do can be nudged about, and taken over when it n
   ]);
   const [page, bens] = await Promise.all([openTodo(ana, todos[0]), openList(ben)]);
   await button(page, /^Nudge/).waitFor();
-  assert.equal(await button(page, 'Take it over').count(), 0);
+  assert.equal(await button(page, 'Take this one').count(), 0);
   await ben.patch(`/todos/${todos[0].id}`, { needsHelp: true });
   await seeText(bens, 'Needs help');
-  await button(page, 'Take it over').click();
+  await button(page, 'Take this one').click();
   await button(bens, 'Assign Collect samples, now Ana').waitFor();
   assert.equal(await bens.getByText('Needs help').count(), 0);
   assert.equal(await button(page, /^Nudge/).count(), 0);

@@ -2,7 +2,7 @@ import { addDays, longDate, shortDate, weekdayName } from '../dates.js';
 import { plural } from '../text.js';
 import { idealOn } from './burnUp.js';
 import { forecastSentence, rangeSentence } from './forecastWords.js';
-import { countLabel } from './standingWords.js';
+import { doneLabel } from './standingWords.js';
 
 /** What the chart shows, for someone who cannot see it. */
 export function chartInWords(progress) {
@@ -10,7 +10,7 @@ export function chartInWords(progress) {
   const { startDate, endDate, today } = period;
   return [
     `Burn-up chart from ${longDate(startDate, today)} to ${longDate(endDate, today)}`,
-    `${countLabel(team)} done, with ${period.daysGone} of ${plural(period.days, 'day')} gone`,
+    `${doneLabel(team)}, with ${period.daysGone} of ${plural(period.days, 'day')} gone`,
     forecastSentence(progress),
     rangeSentence(progress),
   ]
@@ -23,7 +23,7 @@ function figuresOf(day, days, { period, team, forecast }) {
   if (days[day] && period.phase !== 'before') {
     const { done, scope, added } = days[day];
     const growth = day > 0 && added > 0 ? [`${added} added`] : [];
-    return [`${countLabel({ done, total: scope })} done`, ideal, ...growth];
+    return [doneLabel({ done, total: scope }), ideal, ...growth];
   }
   if (forecast.kind !== 'dated') return [`${ideal} of ${team.total}`];
   const share = Math.min(1, (day - period.todayIndex) / (forecast.finish.day - period.todayIndex));

@@ -2,8 +2,8 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { addDays } from '../dates.js';
 import { forecastSentence, rangeSentence } from './forecastWords.js';
-import { paceLabels, targetPaceLabel } from './paceWords.js';
-import { summaryText } from './summary.js';
+import { paceLabels, targetPace } from './paceWords.js';
+import { summaryOf, summaryText } from './summary.js';
 import { testRoom } from './testRoom.js';
 
 const START = '2027-03-16';
@@ -32,8 +32,8 @@ test('says when the pace is right on time, and when it is late', () => {
 });
 
 test('until 3 days and 3 done it gives the pace needed instead', () => {
-  assert.equal(sentenceOn(roomThatDid([5], 30), 2), 'To finish on time, do 1.2 a day');
-  assert.equal(sentenceOn(roomThatDid([1, 1], 8), 10), 'To finish on time, do 4 a week');
+  assert.equal(sentenceOn(roomThatDid([5], 30), 2), 'To finish on time, do 1.2 to-dos a day');
+  assert.equal(sentenceOn(roomThatDid([1, 1], 8), 10), 'To finish on time, do 4 to-dos a week');
   assert.match(sentenceOn(roomThatDid([1, 1, 1], 8), 3), /^At this pace/);
 });
 
@@ -53,7 +53,7 @@ test('a team that works in bursts gets a wider range than a steady one', () => {
 
 test('a team that has stopped is told so instead of being given a date', () => {
   const room = roomThatDid([10, 10, 10], 12, '2027-04-21');
-  assert.equal(sentenceOn(room, 25), 'Work has slowed. To finish on time, do 1 a day');
+  assert.equal(sentenceOn(room, 25), 'Work has slowed. To finish on time, do 1 to-do a day');
 });
 
 test('has words for an empty, future, last-day, finished and ended room', () => {
@@ -61,14 +61,16 @@ test('has words for an empty, future, last-day, finished and ended room', () => 
     sentenceOn(roomThatDid([], 0), 1),
     'Add to-dos to see whether you will finish in time',
   );
-  assert.equal(sentenceOn(roomThatDid([], 27), -5), 'You start on 16 March. Aim for 1 a day');
+  assert.equal(sentenceOn(roomThatDid([], 27), -5), 'You start on 16 March. Aim for 1 to-do a day');
   assert.equal(sentenceOn(roomThatDid([], 3, START), 0), 'To finish on time, do 3 to-dos today');
   assert.equal(sentenceOn(roomThatDid([1, 1], 0), 40), 'You finished on 17 March, 25 days early');
   assert.equal(sentenceOn(roomThatDid([1], 2), 40), 'The end date has passed with 2 to-dos open');
 });
 
 test('a pace that must be enough is rounded up, in the unit that reads best', () => {
-  const labels = [12.2, 1.11, 1.1, 0.9, 3 / 7, 0.5, 1 / 12.5].map(targetPaceLabel);
+  const labels = [12.2, 1.11, 1.1, 0.9, 3 / 7, 0.5, 1 / 12.5].map((pace) =>
+    targetPace(pace).join(' '),
+  );
   assert.deepEqual(labels, [
     '13 a day',
     '1.2 a day',
@@ -94,7 +96,7 @@ test('a room that ended with work open says so, and its summary forecasts nothin
   assert.equal(sentenceOn(room, 27), 'The end date has passed with 4 to-dos open');
   assert.equal(rangeSentence(room.progress()), 'At this pace the rest takes until 16 Apr');
   assert.equal(
-    summaryText(room.state, room.progress()).split('\n')[2],
+    summaryText(summaryOf(room.state, room.progress())).split('\n')[2],
     '27 of 31 done (87%). The end date has passed with 4 to-dos open.',
   );
 });

@@ -1,11 +1,17 @@
 import { longDate, shortDate } from '../dates.js';
 import { plural } from '../text.js';
 import { DAYS_NEEDED, DONE_NEEDED } from './forecast.js';
-import { targetPaceLabel } from './paceWords.js';
+import { targetPace } from './paceWords.js';
 
-export function timingLabel({ daysLate }) {
+function timingLabel({ daysLate }) {
   if (daysLate === 0) return 'right on time';
   return `${plural(Math.abs(daysLate), 'day')} ${daysLate < 0 ? 'early' : 'late'}`;
+}
+
+/** The same for a badge, where "late" alone would read as if the end had passed. */
+export function leadLabel({ daysLate }) {
+  if (daysLate === 0) return 'On time';
+  return `${plural(Math.abs(daysLate), 'day')} ${daysLate < 0 ? 'ahead' : 'behind'}`;
 }
 
 /** The one sentence that answers "will we finish in time?", as [lead-in, answer]. */
@@ -21,7 +27,8 @@ export function forecastParts({ forecast, period, team }) {
   const open = plural(team.open, 'to-do');
   if (period.phase === 'ended') return ['The end date has passed with', `${open} open`];
   if (kind === 'dated') return finishing('At this pace you finish');
-  const pace = targetPaceLabel(forecast.paceNeeded);
+  const [count, often] = targetPace(forecast.paceNeeded);
+  const pace = `${plural(count, 'to-do')} ${often}`;
   if (period.phase === 'before') {
     return [`You start on ${longDate(period.startDate, period.today)}.`, `Aim for ${pace}`];
   }
@@ -39,7 +46,7 @@ export const forecastSentence = (progress) => forecastParts(progress).join(' ');
 export function rangeSentence({ forecast, period }) {
   const { kind, finish, earliest, latest } = forecast;
   if (kind === 'tooEarly' && period.phase !== 'ended' && period.days > DAYS_NEEDED) {
-    return `A forecast appears after ${DAYS_NEEDED} days and ${DONE_NEEDED} done`;
+    return `A forecast appears once ${DAYS_NEEDED} days have gone and ${DONE_NEEDED} to-dos are done`;
   }
   if (kind !== 'dated') return null;
   if (period.phase === 'ended') {

@@ -7,7 +7,7 @@ import { burnUp } from './burnUp.js';
 import { chartInWords } from './chartWords.js';
 import { splitEvenly } from './splitEvenly.js';
 import { statusReason } from './standingWords.js';
-import { summaryText } from './summary.js';
+import { summaryOf, summaryText } from './summary.js';
 import { inTimeZone, testRoom } from './testRoom.js';
 
 const NAMES = ['Ann', 'Ben', 'Cy', 'Dee'];
@@ -148,7 +148,11 @@ test('every state of a room can be put into words', () => {
   forAnyRoom((room) => {
     const progress = room.progress();
     const reasons = progress.members.map((member) => statusReason(member, progress.period));
-    const words = [chartInWords(progress), summaryText(room.state, progress), ...reasons];
+    const words = [
+      chartInWords(progress),
+      summaryText(summaryOf(room.state, progress)),
+      ...reasons,
+    ];
     assert.doesNotMatch(words.join('\n'), /NaN|null|undefined|Infinity| -\d/);
   });
 });

@@ -62,3 +62,7 @@ export function splitPreview(state) {
   const todos = state.todos.filter((todo) => !todo.assigneeId && !isDone(todo)).sort(byDueDate);
   return splitEvenly(state, todos).map((to, index) => ({ todo: todos[index], to }));
 }
+
+/** Whether a team that still has time has more unassigned work than one to-do each. */
+export const isWorthSplitting = ({ members, unassigned, period }) =>
+  period.phase !== 'ended' && members.length > 1 && unassigned.open > members.length;

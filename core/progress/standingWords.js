@@ -9,6 +9,8 @@ export const statusLabel = ({ status, behindBy }) =>
 
 export const countLabel = ({ done, total }) => `${done} of ${total}`;
 
+export const doneLabel = (line) => `${countLabel(line)} done`;
+
 export const awayLabel = ({ awayUntil }, today) => `Away until ${shortDate(awayUntil, today)}`;
 
 const silenceLabel = ({ quietDays }) => `No activity for ${plural(quietDays, 'day')}`;
@@ -38,6 +40,7 @@ export function statusReason(line, period) {
   const { status, total, done, overdue, behindBy, aheadBy } = line;
   if (status === 'nothing') return 'There is nothing to measure until a to-do is assigned.';
   if (status === 'done') return total === 1 ? 'The one to-do is done.' : `All ${total} are done.`;
+  if (!line.id && status === 'onTrack') return 'Open work that nobody has taken yet.';
   if (period.phase === 'before') return 'Nothing is expected before the start date.';
   if (status === 'onTrack') {
     return aheadBy > 0

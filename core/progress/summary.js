@@ -2,68 +2,83 @@ import { dateOf, longDate, shortDate } from '../dates.js';
 import { nameOf } from '../roomState.js';
 import { forecastSentence } from './forecastWords.js';
 import { percentLabel } from './percent.js';
-import { countLabel } from './standingWords.js';
+import { doneLabel } from './standingWords.js';
 import { byDueDate, creditedTo, isDone } from './todoFacts.js';
 
 // Keeps the text within what a messenger takes in one message, in all but the largest rooms.
 const TITLES_PER_LIST = 30;
 
-const rateOf = (line) => `${countLabel(line)} done (${percentLabel(line.percent)})`;
+const rateOf = (line) => `${doneLabel(line)} (${percentLabel(line.percent)})`;
 
-function section(heading, items, lineOf) {
-  const more = items.length - TITLES_PER_LIST;
-  const lines = items.slice(0, TITLES_PER_LIST).map(lineOf);
-  return [heading, ...lines, ...(more > 0 ? [`… and ${more} more`] : [])].join('\n');
-}
-
-/** A list for each to-do, in which the copies of an Everyone to-do stand together. */
-function withCopies(todos) {
-  const lists = new Map();
+/** Adds each to-do to the list of its key. */
+function gather(todos, keyOf, lists = new Map()) {
   for (const todo of todos) {
-    const key = todo.groupId ?? todo.id;
-    lists.set(key, [...(lists.get(key) ?? []), todo]);
+    if (!lists.has(keyOf(todo))) lists.set(keyOf(todo), []);
+    lists.get(keyOf(todo)).push(todo);
   }
-  return [...lists.values()];
+  return lists;
 }
 
-/** Who did what, as plain text to share. People who left keep the credit for what they did. */
-export function summaryText(state, progress) {
-  const { room, todos } = state;
-  const { period, team, members } = progress;
-  const lines = new Map(members.map((member) => [member.id, member]));
+function doneLists(state, { members, period }) {
+  const byDoneAt = (a, b) => Date.parse(a.doneAt) - Date.parse(b.doneAt);
+  const done = state.todos.filter(isDone).sort(byDoneAt);
+  const lists = gather(done, creditedTo, new Map(members.map(({ id }) => [id, []])));
 
-  const doneBy = new Map(members.map(({ id }) => [id, []]));
-  const done = todos.filter(isDone).sort((a, b) => Date.parse(a.doneAt) - Date.parse(b.doneAt));
-  for (const todo of done) {
-    const userId = creditedTo(todo);
-    if (!doneBy.has(userId)) doneBy.set(userId, []);
-    doneBy.get(userId).push(todo);
-  }
-
-  function headingOf(userId, count) {
-    const line = lines.get(userId);
-    const name = nameOf(state, userId);
-    if (line?.total > 0) return `${name}: ${rateOf(line)}`;
-    return count > 0 ? `${name}: ${count} done` : `${name}: nothing assigned`;
-  }
-  function doneLine(todo) {
+  function asItem(todo) {
     const ticker =
       todo.doneBy === creditedTo(todo) ? '' : `, ticked by ${nameOf(state, todo.doneBy)}`;
-    return `✓ ${todo.title} (${shortDate(dateOf(todo.doneAt), period.today)}${ticker})`;
+    const note = shortDate(dateOf(todo.doneAt), period.today) + ticker;
+    return { id: todo.id, title: todo.title, note };
   }
-  function openLine(copies) {
-    const names = copies.map(({ assigneeId: id }) => (id ? nameOf(state, id) : 'unassigned'));
-    return `○ ${copies[0].title} (${names.join(', ')})`;
-  }
+  return [...lists].map(([userId, todos]) => {
+    const line = members.find(({ id }) => id === userId);
+    const count = todos.length > 0 ? `${todos.length} done` : 'nothing assigned';
+    const detail = line?.total > 0 ? rateOf(line) : count;
+    return { userId, name: nameOf(state, userId), detail, items: todos.map(asItem) };
+  });
+}
 
-  const open = todos.filter((todo) => !isDone(todo)).sort(byDueDate);
+/** An Everyone to-do stands once, with those who have yet to do it. */
+function openList(state) {
+  const open = state.todos.filter((todo) => !isDone(todo)).sort(byDueDate);
+  const holderOf = ({ assigneeId }) => (assigneeId ? nameOf(state, assigneeId) : 'unassigned');
+  const items = [...gather(open, ({ id, groupId }) => groupId ?? id)].map(([id, copies]) => ({
+    id,
+    title: copies[0].title,
+    note: copies.map(holderOf).join(', '),
+  }));
+  return open.length > 0 ? { name: 'Still open', detail: String(open.length), items } : null;
+}
+
+/**
+ * Who did what: a list ({ name, detail, items }) for each of the `people`, and one of what is still
+ * `open`, or null. People who left keep the credit for what they did.
+ */
+export function summaryOf(state, progress) {
+  const { period, team } = progress;
+  return {
+    title: `${state.room.name}: ${state.room.goal}`,
+    dates: `${longDate(period.startDate, period.today)} to ${longDate(period.endDate, period.today)}`,
+    outcome: `${rateOf(team)}. ${forecastSentence(progress)}.`,
+    people: doneLists(state, progress),
+    open: openList(state),
+  };
+}
+
+function listText({ name, detail, items }, mark) {
+  const more = items.length - TITLES_PER_LIST;
   return [
-    [
-      `${room.name}: ${room.goal}`,
-      `${longDate(room.startDate, period.today)} to ${longDate(room.endDate, period.today)}`,
-      team.total > 0 ? `${rateOf(team)}. ${forecastSentence(progress)}.` : 'No to-dos yet.',
-    ].join('\n'),
-    ...[...doneBy].map(([id, theirs]) => section(headingOf(id, theirs.length), theirs, doneLine)),
-    ...(open.length > 0 ? [section(`Still open: ${open.length}`, withCopies(open), openLine)] : []),
+    `${name}: ${detail}`,
+    ...items.slice(0, TITLES_PER_LIST).map(({ title, note }) => `${mark} ${title} (${note})`),
+    ...(more > 0 ? [`… and ${more} more`] : []),
+  ].join('\n');
+}
+
+/** A summary as plain text to share. */
+export function summaryText({ title, dates, outcome, people, open }) {
+  return [
+    [title, dates, outcome].join('\n'),
+    ...people.map((list) => listText(list, '✓')),
+    ...(open ? [listText(open, '○')] : []),
   ].join('\n\n');
 }

@@ -5,7 +5,7 @@ import { burnUp } from './burnUp.js';
 import { dayInWords } from './chartWords.js';
 import { nextStep } from './nextStep.js';
 import { activityByDay, workOf } from './personWork.js';
-import { summaryText } from './summary.js';
+import { summaryOf, summaryText } from './summary.js';
 import { testRoom } from './testRoom.js';
 
 const march = (members) => testRoom({ startDate: '2027-03-01', endDate: '2027-03-31', members });
@@ -77,10 +77,10 @@ test('the summary says who did what, a member who left included', () => {
   room.tick('민지', ...room.add(1));
   room.write('Cy', 'room.leave');
   assert.equal(
-    summaryText(room.state, room.progress()),
+    summaryText(summaryOf(room.state, room.progress())),
     `Study group: Pass the exam
 1 March to 31 March
-3 of 5 done (60%). To finish on time, do 1 every 15 days.
+3 of 5 done (60%). To finish on time, do 1 to-do every 15 days.
 
 Ann: nothing assigned
 
@@ -102,7 +102,10 @@ Still open: 2
 test('the summary names an open Everyone to-do once, with those who have yet to do it', () => {
   const room = march(['Ann', 'Ben', 'Cy']);
   room.tick('Ann', ...room.add(1, { assigneeId: EVERYONE }));
-  assert.match(summaryText(room.state, room.progress()), /Still open: 2\n○ Task 1 \(Ben, Cy\)$/);
+  assert.match(
+    summaryText(summaryOf(room.state, room.progress())),
+    /Still open: 2\n○ Task 1 \(Ben, Cy\)$/,
+  );
 });
 
 test('a day of the chart is read out with its figures, past or to come', () => {

@@ -2,8 +2,12 @@ import { PASSWORD } from '../../server/testing/people.js';
 
 export const button = (scope, name) => scope.getByRole('button', { name, exact: true });
 export const field = (scope, name) => scope.getByRole('textbox', { name, exact: true });
+export const checkbox = (scope, name) => scope.getByRole('checkbox', { name, exact: true });
 export const tab = (page, name) => page.getByRole('tab', { name, exact: true });
 export const roomSwitcher = (page, roomName) => button(page, `${roomName}, switch room`);
+
+/** Presses a button of the open sheet or dialog. */
+export const choose = (page, name) => button(page.getByRole('dialog'), name).click();
 
 export async function signIn(page, { email }, password = PASSWORD) {
   await field(page, 'E-mail').fill(email);

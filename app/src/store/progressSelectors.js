@@ -3,6 +3,8 @@ import { memoizeByObject } from '../../../core/memoize.js';
 import { burnUp } from '../../../core/progress/burnUp.js';
 import { nextStep } from '../../../core/progress/nextStep.js';
 import { roomProgress } from '../../../core/progress/roomProgress.js';
+import { doneLabel } from '../../../core/progress/standingWords.js';
+import { isDone } from '../../../core/progress/todoFacts.js';
 import { selectNow } from './deviceSlice.js';
 import { selectRoomState } from './roomSelectors.js';
 import { selectUserId } from './sessionSlice.js';
@@ -37,3 +39,20 @@ export const selectBurnUp = createSelector(
 );
 
 export const selectNextStep = createSelector([selectRoomTodos, selectUserId], nextStep);
+
+const countsByCategory = memoizeByObject((todos) => {
+  const counts = new Map();
+  for (const todo of todos) {
+    if (!counts.has(todo.categoryId)) counts.set(todo.categoryId, { done: 0, total: 0 });
+    const count = counts.get(todo.categoryId);
+    count.done += Number(isDone(todo));
+    count.total += 1;
+  }
+  return counts;
+});
+
+/** "3 of 10 done". Like every figure of progress, it counts each copy of an Everyone to-do. */
+export function selectDoneCountIn(state, categoryId) {
+  const count = countsByCategory(selectRoomTodos(state)).get(categoryId);
+  return count && doneLabel(count);
+}

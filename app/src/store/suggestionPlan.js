@@ -68,11 +68,17 @@ const slice = createSlice({
 export const planReducer = slice.reducer;
 export const { asked, statusChanged, suggested, itemTicked, allTicked, itemSaved } = slice.actions;
 
-/** Asking the very same again means "not these"; a new goal or steer may bring good ones back. */
-export function titlesToAvoid(plan, { goal, steer }) {
+/**
+ * What a new try must not repeat. A first plan is written afresh around what was chosen: told to
+ * avoid a whole plan, a model has only its leftovers to offer. For additions to existing work,
+ * asking the very same again means "not these".
+ */
+export function titlesToAvoid(plan, { goal, steer }, { isAddition }) {
   const isRepeat =
     plan.status.phase === 'done' && plan.request.goal === goal && plan.request.steer === steer;
-  return plan.items.filter((item) => isRepeat || isChosen(item)).map(({ title }) => title);
+  return plan.items
+    .filter((item) => (isAddition && isRepeat) || isChosen(item))
+    .map(({ title }) => title);
 }
 
 /** Keeps a computed date at the same point of the period when the period is changed. */

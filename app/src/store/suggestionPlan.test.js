@@ -41,10 +41,19 @@ test('an item being edited while a new try replaces it comes back with the edit'
   assert.equal(plan.items[1].source, 'ai');
 });
 
-test('the same request again avoids all that was shown, and a steered one only what was kept', () => {
+test('a first plan is tried again afresh, avoiding only what was kept', () => {
+  const plan = play(ask, offer('Measure'), offer('Dig'), done);
+  assert.deepEqual(titlesToAvoid(plan, REQUEST, { isAddition: false }), []);
+  assert.deepEqual(titlesToAvoid(planReducer(plan, tick(2)), REQUEST, { isAddition: false }), [
+    'Dig',
+  ]);
+});
+
+test('the same addition again avoids all that was shown, and a steered one only what was kept', () => {
   const plan = play(ask, offer('Measure'), offer('Dig'), tick(2), done);
-  assert.deepEqual(titlesToAvoid(plan, REQUEST), ['Measure', 'Dig']);
-  assert.deepEqual(titlesToAvoid(plan, { ...REQUEST, steer: 'fish' }), ['Dig']);
+  const avoided = (request) => titlesToAvoid(plan, request, { isAddition: true });
+  assert.deepEqual(avoided(REQUEST), ['Measure', 'Dig']);
+  assert.deepEqual(avoided({ ...REQUEST, steer: 'fish' }), ['Dig']);
 });
 
 test('a computed date lands inside any new period, and stays put in the same one', () => {

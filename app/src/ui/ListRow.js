@@ -4,7 +4,10 @@ import { ChevronRightIcon } from './icons.js';
 import { colors, sizes, spacing } from './theme.js';
 import Touchable from './Touchable.js';
 
-/** `right` is part of the row's target. A control of its own goes in `action`, outside it. */
+/**
+ * `children` go between the title and the subtitle, and `right` after them, all in the row's target.
+ * A control of its own goes in `action`, outside it.
+ */
 export default function ListRow({
   icon: Icon,
   left,
@@ -16,6 +19,7 @@ export default function ListRow({
   danger,
   divider,
   style,
+  children,
   ...touchableProps
 }) {
   const Container = touchableProps.onPress ? Touchable : View;
@@ -26,6 +30,7 @@ export default function ListRow({
         {left}
         <View style={styles.words}>
           <AppText tone={danger ? 'danger' : 'default'}>{title}</AppText>
+          {children}
           <AppText variant="meta" tone="muted">
             {subtitle}
           </AppText>

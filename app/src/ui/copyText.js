@@ -4,6 +4,6 @@ import { showToast } from './toast.js';
 /** Copies, says whether that worked, and resolves to the same. */
 export async function copyText(text, confirmation = 'Copied') {
   const copied = await setStringAsync(text).catch(() => false);
-  showToast(copied ? { title: confirmation } : { type: 'error', title: "Couldn't copy" });
+  showToast(copied ? { title: confirmation } : { type: 'error', title: 'Couldn’t copy' });
   return copied;
 }

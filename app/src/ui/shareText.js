@@ -7,7 +7,7 @@ export async function shareText(text) {
     const { action } = await Share.share({ message: text });
     return action === Share.dismissedAction ? 'dismissed' : 'shared';
   } catch {
-    showToast({ type: 'error', title: "Couldn't open the share sheet" });
+    showToast({ type: 'error', title: 'Couldn’t open the share sheet' });
     return 'failed';
   }
 }

@@ -17,7 +17,7 @@ test('sharing tells whether the text was sent, dismissed or failed', async () =>
   expect(share).toHaveBeenCalledWith({ message: 'Join us' });
   expect(await shareText('Join us')).toBe('dismissed');
   expect(await act(() => shareText('Join us'))).toBe('failed');
-  expect(screen.getByText("Couldn't open the share sheet")).toBeOnTheScreen();
+  expect(screen.getByText('Couldn’t open the share sheet')).toBeOnTheScreen();
 });
 
 test('copying confirms only what reached the clipboard', async () => {
@@ -26,5 +26,5 @@ test('copying confirms only what reached the clipboard', async () => {
   expect(screen.getByText('Code copied')).toBeOnTheScreen();
   Clipboard.setStringAsync.mockResolvedValueOnce(false);
   await act(() => copyText('ABC234', 'Code copied'));
-  expect(screen.getByText("Couldn't copy")).toBeOnTheScreen();
+  expect(screen.getByText('Couldn’t copy')).toBeOnTheScreen();
 });

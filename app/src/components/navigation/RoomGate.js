@@ -8,7 +8,7 @@ import {
   selectRoomsLoaded,
 } from '../../store/roomSelectors.js';
 import { roomOpened } from '../../store/roomsSlice.js';
-import LoadingState from '../../ui/LoadingState.js';
+import RoomsLoading from '../rooms/RoomsLoading.js';
 
 const selectIsListKnown = (state) => selectRoomsLoaded(state) || !selectIsOnline(state);
 
@@ -30,7 +30,7 @@ function RoomFinder() {
     else navigation.popTo('Rooms');
   }, [isFocused, isListKnown, obviousRoomId, dispatch, navigation]);
 
-  return isListKnown ? null : <LoadingState text="Loading your rooms…" />;
+  return isListKnown ? null : <RoomsLoading />;
 }
 
 /** Shows its screen while a room is open. Otherwise it opens the only room, or the Room list. */

@@ -9,7 +9,6 @@ import {
 import SignInScreen from '../auth/SignInScreen.js';
 import SignUpScreen from '../auth/SignUpScreen.js';
 import CalendarScreen from '../calendar/CalendarScreen.js';
-import { calendarScreens } from '../calendar/screens.js';
 import HomeScreen from '../home/HomeScreen.js';
 import MyScreen from '../my/MyScreen.js';
 import { myScreens } from '../my/screens.js';
@@ -51,7 +50,6 @@ export const STACK_SCREENS = [
   { name: 'Account', component: MyScreen, title: 'My', path: 'account', needsRoom: false },
   ...progressScreens,
   ...todosScreens,
-  ...calendarScreens,
   ...resourcesScreens,
   ...myScreens,
 ];

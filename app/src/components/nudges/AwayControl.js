@@ -1,4 +1,5 @@
 import { useState } from 'react';
+import { StyleSheet } from 'react-native';
 import { useSelector } from 'react-redux';
 import { isAwayOn } from '../../../../core/progress/presence.js';
 import { selectToday } from '../../store/deviceSlice.js';
@@ -25,13 +26,16 @@ export default function AwayControl() {
   return (
     <>
       <Row wrap>
-        {until && <Button small title="I’m back" onPress={() => setAway(null)} />}
+        {until && (
+          <Button small title="I’m back" onPress={() => setAway(null)} style={styles.button} />
+        )}
         <Button
           small
           variant="secondary"
           icon={PlaneIcon}
           title={until ? 'Change date' : 'Away until…'}
           onPress={() => setIsChoosing(true)}
+          style={styles.button}
         />
       </Row>
       <AppText variant="meta" tone="muted">
@@ -43,3 +47,7 @@ export default function AwayControl() {
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  button: { flexGrow: 1 },
+});

@@ -1,3 +1,4 @@
+import { StyleSheet } from 'react-native';
 import { useSelector } from 'react-redux';
 import { pushGateway } from '../../notifications/pushGateway.js';
 import { openSettings } from '../../notifications/systemTray';
@@ -7,8 +8,9 @@ import Banner from '../../ui/Banner.js';
 import Card from '../../ui/Card.js';
 import { BellIcon, BellOffIcon, HandIcon, CalendarIcon, UserCheckIcon } from '../../ui/icons.js';
 import ListRow from '../../ui/ListRow.js';
-import SectionHeader from '../../ui/SectionHeader.js';
+import Section from '../../ui/Section.js';
 import SwitchRow from '../../ui/SwitchRow.js';
+import { spacing } from '../../ui/theme.js';
 import { usePermission } from './usePermission.js';
 
 const TOGGLES = {
@@ -41,9 +43,8 @@ export default function NotificationSettings() {
 
   const banner = bannerFor(permission, ask);
   return (
-    <>
-      <SectionHeader title="Notifications" />
-      {banner && <Banner {...banner} />}
+    <Section title="Notifications">
+      {banner && <Banner {...banner} style={styles.banner} />}
       <Card flush>
         {Object.entries(TOGGLES).map(([name, rowProps], index) => (
           <SwitchRow
@@ -63,6 +64,10 @@ export default function NotificationSettings() {
           />
         )}
       </Card>
-    </>
+    </Section>
   );
 }
+
+const styles = StyleSheet.create({
+  banner: { marginBottom: spacing.md },
+});

@@ -1,10 +1,11 @@
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { TEXT_LIMITS } from '../../../../core/limits.js';
 import { PRESETS } from '../../../../core/nudges/words.js';
 import Chip from '../../ui/Chip.js';
 import FormTextField from '../../ui/forms/FormTextField.js';
 import { useChoiceField } from '../../ui/forms/useChoiceField.js';
 import Row from '../../ui/Row.js';
+import { spacing, type } from '../../ui/theme.js';
 import WordsBubble from './WordsBubble.js';
 
 const CHOICES = [...PRESETS, { title: 'My own words', message: null }];
@@ -26,7 +27,9 @@ export default function NudgeWordsField() {
         ))}
       </Row>
       {preset ? (
-        <WordsBubble message={preset} />
+        <View style={styles.preview}>
+          <WordsBubble message={preset} />
+        </View>
       ) : (
         <FormTextField
           name="ownWords"
@@ -44,5 +47,7 @@ export default function NudgeWordsField() {
 const styles = StyleSheet.create({
   // At large text one title may wrap; its neighbour grows with it.
   choices: { alignItems: 'stretch' },
-  choice: { flexBasis: '40%', flexGrow: 1 },
+  choice: { flexBasis: '40%', flexGrow: 1, paddingHorizontal: spacing.xs },
+  // Room for two lines: the sheet grows upwards, and would move the chips from under a thumb.
+  preview: { minHeight: 2 * (type.body.lineHeight + spacing.md) },
 });

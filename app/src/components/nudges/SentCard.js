@@ -7,8 +7,9 @@ import { selectRoomState } from '../../store/roomSelectors.js';
 import { useSave } from '../../store/useSave.js';
 import Button from '../../ui/Button.js';
 import Card from '../../ui/Card.js';
-import { HandHelpingIcon, ShareIcon } from '../../ui/icons.js';
+import { ShareIcon } from '../../ui/icons.js';
 import { shareText } from '../../ui/shareText';
+import TakeButton from '../progress/TakeButton.js';
 import PersonAvatar from '../rooms/PersonAvatar.js';
 import CardHeading from './CardHeading.js';
 import TodoLink from './TodoLink.js';
@@ -33,14 +34,7 @@ export default function SentCard({ nudge }) {
         onDismiss={() => save('nudge.dismiss', { id: nudge.id })}
       />
       <TodoLink todoId={todo?.id} />
-      {stage === 'need_help' && todo?.needsHelp && !todo.groupId && (
-        <Button
-          small
-          icon={HandHelpingIcon}
-          title="Take this one"
-          onPress={() => save('todo.update', { id: todo.id, body: { assigneeId: nudge.fromId } })}
-        />
-      )}
+      {stage === 'need_help' && todo?.needsHelp && <TakeButton todo={todo} />}
       {stage === 'sent' && doneSince === 0 && (
         <Button
           small

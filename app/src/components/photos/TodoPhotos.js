@@ -59,7 +59,11 @@ export default function TodoPhotos({ todoId }) {
 
   return (
     <Card>
-      <SectionHeader title="Photos" detail={`${photoKeys.length} of ${PHOTOS_PER_TODO}`} />
+      <SectionHeader
+        title="Photos"
+        detail={`${photoKeys.length} of ${PHOTOS_PER_TODO}`}
+        style={styles.header}
+      />
       <PhotoPicker title="Add photo" limit={PHOTOS_PER_TODO - photoKeys.length} onPick={handlePick}>
         {(picker) => (
           <Row>
@@ -85,6 +89,7 @@ export default function TodoPhotos({ todoId }) {
 }
 
 const styles = StyleSheet.create({
+  header: { minHeight: 0 },
   slot: { flex: 1 },
   add: {
     aspectRatio: 1,

@@ -66,7 +66,7 @@ function BurnUpChart({ progress, days }) {
           )}
         </View>
       </View>
-      <Row aria-hidden wrap gap={0} style={styles.key}>
+      <Row aria-hidden wrap gap={2} style={styles.key}>
         {lineNames.map((name) => (
           <Row key={name} gap={spacing.xs}>
             <Svg width={16} height={6}>
@@ -95,5 +95,5 @@ const styles = StyleSheet.create({
   plot: { height: HEIGHT, userSelect: 'none' },
   // Touches must land on the plot, so that their position is measured from its edge.
   drawing: { position: 'absolute', pointerEvents: 'none' },
-  key: { justifyContent: 'space-evenly' },
+  key: { justifyContent: 'space-evenly', columnGap: spacing.sm },
 });

@@ -44,7 +44,7 @@ export default function BurnUpDrawing({ progress, days, geometry, pickedDay, wid
         <Line x1={todayX} x2={todayX} y1={y(team.done)} y2={floor} stroke={colors.brand} />
       )}
       <Path d={ideal} {...CHART_LINES.Ideal} />
-      <Path d={scope} {...CHART_LINES.Scope} />
+      <Path d={scope} {...CHART_LINES.Total} />
       {forecast && <Path d={forecast.line} {...CHART_LINES.Forecast} />}
       {done && <Path d={done.line} {...CHART_LINES.Done} />}
       {forecast && (

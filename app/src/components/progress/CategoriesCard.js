@@ -1,10 +1,11 @@
 import { StyleSheet, View } from 'react-native';
-import { countLabel } from '../../../../core/progress/standingWords.js';
 import AppText from '../../ui/AppText.js';
 import Card from '../../ui/Card.js';
 import ProgressBar from '../../ui/ProgressBar.js';
 import Row from '../../ui/Row.js';
 import { spacing } from '../../ui/theme.js';
+import CountsText from './CountsText.js';
+import { barTone } from './marks.js';
 
 export default function CategoriesCard({ categories }) {
   return (
@@ -15,20 +16,9 @@ export default function CategoriesCard({ categories }) {
             <AppText variant="label" style={styles.name}>
               {category.name}
             </AppText>
-            {category.overdue > 0 && (
-              <AppText variant="meta" tone="danger">
-                {category.overdue} overdue
-              </AppText>
-            )}
-            <AppText variant="meta" tone="muted">
-              {countLabel(category)}
-            </AppText>
+            <CountsText line={category} />
           </Row>
-          <ProgressBar
-            percent={category.percent}
-            tone={category.status === 'done' ? 'success' : 'brand'}
-            label={category.name}
-          />
+          <ProgressBar percent={category.percent} tone={barTone(category)} label={category.name} />
         </View>
       ))}
     </Card>

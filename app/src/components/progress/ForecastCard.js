@@ -1,31 +1,26 @@
-import { useNavigation } from '@react-navigation/native';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { useSelector } from 'react-redux';
 import { growthSentence } from '../../../../core/progress/chartWords.js';
 import { forecastSentence, rangeSentence } from '../../../../core/progress/forecastWords.js';
-import { percentLabel } from '../../../../core/progress/percent.js';
 import { selectBurnUp } from '../../store/progressSelectors.js';
 import AppText from '../../ui/AppText.js';
 import Button from '../../ui/Button.js';
 import Card from '../../ui/Card.js';
 import EmptyState from '../../ui/EmptyState.js';
 import { ChartLineIcon, ListPlusIcon } from '../../ui/icons.js';
-import ProgressRing from '../../ui/ProgressRing.js';
 import Row from '../../ui/Row.js';
 import { colors, spacing } from '../../ui/theme.js';
 import BurnUpChart from './BurnUpChart.js';
-import ForecastText from './ForecastText.js';
-import { roomMark } from './marks.js';
+import OutcomeRow from './OutcomeRow.js';
 import PaceFigures from './PaceFigures.js';
+import { useOpenTodos } from './useOpenTodos.js';
 
 export default function ForecastCard({ progress }) {
-  const navigation = useNavigation();
+  const openTodos = useOpenTodos();
   const { days, growth } = useSelector(selectBurnUp);
   const { team } = progress;
-  const range = rangeSentence(progress);
 
   if (team.total === 0) {
-    const openTodos = () => navigation.navigate('Room', { screen: 'Todos' }, { pop: true });
     return (
       <Card>
         <EmptyState icon={ChartLineIcon} title="No to-dos yet" text={forecastSentence(progress)}>
@@ -37,29 +32,9 @@ export default function ForecastCard({ progress }) {
 
   return (
     <Card style={styles.card}>
-      <Row gap={spacing.md}>
-        <ProgressRing
-          percent={team.percent}
-          size={64}
-          thickness={6}
-          tone={roomMark(progress).tone}
-          label="Work done"
-        >
-          <AppText bold maxFontSizeMultiplier={1.2}>
-            {percentLabel(team.percent)}
-          </AppText>
-        </ProgressRing>
-        <View style={styles.words}>
-          <ForecastText progress={progress} />
-          {range && (
-            <AppText variant="meta" tone="muted">
-              {range}
-            </AppText>
-          )}
-        </View>
-      </Row>
+      <OutcomeRow progress={progress} detail={rangeSentence(progress)} />
       <BurnUpChart progress={progress} days={days} />
-      <PaceFigures progress={progress} />
+      {team.open > 0 && <PaceFigures progress={progress} />}
       {growth && (
         <Row>
           <ListPlusIcon size={18} color={colors.muted} />
@@ -74,5 +49,5 @@ export default function ForecastCard({ progress }) {
 
 const styles = StyleSheet.create({
   card: { gap: spacing.md },
-  words: { flex: 1, gap: 2 },
+  words: { flex: 1 },
 });

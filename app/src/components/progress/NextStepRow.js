@@ -1,10 +1,20 @@
 import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
 import { useSelector } from 'react-redux';
 import { dueLabel } from '../../../../core/dateLabels.js';
+import { isWorthSplitting } from '../../../../core/progress/splitEvenly.js';
 import { selectNextStep } from '../../store/progressSelectors.js';
 import { selectName } from '../../store/roomSelectors.js';
-import { HandHelpingIcon, UserCheckIcon, ListPlusIcon, TargetIcon } from '../../ui/icons.js';
+import {
+  HandHelpingIcon,
+  ListPlusIcon,
+  ScaleIcon,
+  TargetIcon,
+  UserCheckIcon,
+} from '../../ui/icons.js';
 import ListRow from '../../ui/ListRow.js';
+import SplitSheet from './SplitSheet.js';
+import { useOpenTodos } from './useOpenTodos.js';
 
 const STEP_LOOKS = {
   mine: { icon: TargetIcon, why: () => 'Next for you' },
@@ -12,18 +22,38 @@ const STEP_LOOKS = {
   take: { icon: UserCheckIcon, why: () => 'Nobody has this yet' },
 };
 
-export default function NextStepRow({ progress: { period, team } }) {
+function ShareOutRow({ count }) {
+  const [isOpen, setIsOpen] = useState(false);
+  return (
+    <>
+      <ListRow
+        divider
+        chevron
+        icon={ScaleIcon}
+        title={`Share out ${count} to-dos`}
+        subtitle="Nobody has them yet"
+        onPress={() => setIsOpen(true)}
+      />
+      {isOpen && <SplitSheet onClose={() => setIsOpen(false)} />}
+    </>
+  );
+}
+
+export default function NextStepRow({ progress }) {
   const navigation = useNavigation();
+  const openTodos = useOpenTodos();
   const step = useSelector(selectNextStep);
   const assigneeName = useSelector((state) => selectName(state, step?.todo.assigneeId));
+  const { period, team, unassigned } = progress;
 
   if (team.total === 0) {
-    const openTodos = () => navigation.navigate('Room', { screen: 'Todos' }, { pop: true });
     return (
       <ListRow divider chevron icon={ListPlusIcon} title="Plan the work" onPress={openTodos} />
     );
   }
   if (!step) return null;
+  if (step.kind === 'take' && isWorthSplitting(progress))
+    return <ShareOutRow count={unassigned.open} />;
 
   const { id, title, dueDate } = step.todo;
   const { icon, why } = STEP_LOOKS[step.kind];

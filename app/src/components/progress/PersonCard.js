@@ -1,20 +1,25 @@
+import { useNavigation } from '@react-navigation/native';
 import { StyleSheet, View } from 'react-native';
 import { useSelector } from 'react-redux';
 import { percentLabel } from '../../../../core/progress/percent.js';
-import { activeLabel, countLabel, statusReason } from '../../../../core/progress/standingWords.js';
+import { activeLabel, doneLabel, statusReason } from '../../../../core/progress/standingWords.js';
 import { selectNow } from '../../store/deviceSlice.js';
 import { selectUserId } from '../../store/sessionSlice.js';
 import AppText from '../../ui/AppText.js';
+import Button from '../../ui/Button.js';
 import Card from '../../ui/Card.js';
+import { UserCheckIcon } from '../../ui/icons.js';
 import Row from '../../ui/Row.js';
 import { spacing } from '../../ui/theme.js';
 import AwayControl from '../nudges/AwayControl.js';
 import NudgeButton from '../nudges/NudgeButton.js';
 import MarkBadges from './MarkBadges.js';
 import PersonRing from './PersonRing.js';
-import { UNASSIGNED_NAME } from './unassigned.js';
+import SplitButton from './SplitButton.js';
+import { UNASSIGNED, UNASSIGNED_NAME } from './unassigned.js';
 
-export default function PersonCard({ line, period }) {
+export default function PersonCard({ line, progress: { period, unassigned } }) {
+  const navigation = useNavigation();
   const now = useSelector(selectNow);
   const isMe = useSelector((state) => selectUserId(state) === line.id);
 
@@ -29,7 +34,9 @@ export default function PersonCard({ line, period }) {
           <Row wrap style={styles.rate}>
             <AppText variant="figure">{percentLabel(line.percent)}</AppText>
             {line.total > 0 && (
-              <AppText variant="label" tone="muted">{`${countLabel(line)} done`}</AppText>
+              <AppText variant="label" tone="muted">
+                {doneLabel(line)}
+              </AppText>
             )}
           </Row>
           {line.id && (
@@ -41,6 +48,15 @@ export default function PersonCard({ line, period }) {
       </Row>
       <MarkBadges line={line} today={period.today} />
       <AppText variant="label">{statusReason(line, period)}</AppText>
+      {!line.id && line.open > 0 && <SplitButton />}
+      {isMe && line.open === 0 && unassigned.open > 0 && (
+        <Button
+          small
+          icon={UserCheckIcon}
+          title="Pick an unassigned to-do"
+          onPress={() => navigation.push('Person', { userId: UNASSIGNED })}
+        />
+      )}
       {line.id && (isMe ? <AwayControl /> : <NudgeButton toId={line.id} />)}
     </Card>
   );

@@ -13,11 +13,11 @@ import WorkList from './WorkList.js';
 
 const ROWS_THAT_FILL_A_PHONE = 8;
 
-function PersonPage({ line, period }) {
+function PersonPage({ line, progress }) {
   const todos = useSelector(selectRoomTodos);
   const [chosenId, setChosenId] = useState(null);
   const { id = null } = line;
-  const { today } = period;
+  const { today } = progress.period;
   const work = useMemo(() => workOf(todos, id, today), [todos, id, today]);
   const activity = useMemo(() => id && activityByDay(todos, id, today), [todos, id, today]);
   // The first frame leaves out what the lists above push off the screen.
@@ -27,7 +27,7 @@ function PersonPage({ line, period }) {
 
   return (
     <Screen>
-      <PersonCard line={line} period={period} />
+      <PersonCard line={line} progress={progress} />
       <WorkList title="Overdue" urgent todos={work.overdue} {...listProps} />
       {showsAfter(work.overdue) && (
         <WorkList title="Upcoming" todos={work.upcoming} {...listProps} />
@@ -51,7 +51,7 @@ export default function PersonScreen({ route }) {
   const { userId } = route.params;
   const line =
     userId === UNASSIGNED ? progress.unassigned : progress.members.find(({ id }) => id === userId);
-  if (line) return <PersonPage line={line} period={progress.period} />;
+  if (line) return <PersonPage line={line} progress={progress} />;
   return (
     <Screen>
       <EmptyState

@@ -1,13 +1,13 @@
 import { StyleSheet, View } from 'react-native';
 import { useSelector } from 'react-redux';
-import { countLabel } from '../../../../core/progress/standingWords.js';
+import { doneLabel } from '../../../../core/progress/standingWords.js';
 import { selectProgress } from '../../store/progressSelectors.js';
 import AppText from '../../ui/AppText.js';
 import Badge from '../../ui/Badge.js';
 import ProgressBar from '../../ui/ProgressBar.js';
 import Row from '../../ui/Row.js';
 import { spacing } from '../../ui/theme.js';
-import { roomMark } from './marks.js';
+import { barTone, roomMark } from './marks.js';
 
 export default function RoomStanding({ roomId }) {
   const progress = useSelector((state) => selectProgress(state, roomId));
@@ -19,11 +19,11 @@ export default function RoomStanding({ roomId }) {
       <Row wrap>
         <AppText variant="heading">{`${team.percent ?? 0}%`}</AppText>
         <AppText variant="meta" tone="muted" style={styles.count}>
-          {team.total > 0 && `${countLabel(team)} done`}
+          {team.total > 0 && doneLabel(team)}
         </AppText>
         <Badge {...roomMark(progress)} />
       </Row>
-      <ProgressBar percent={team.percent} />
+      <ProgressBar percent={team.percent} tone={barTone(team)} />
     </View>
   );
 }

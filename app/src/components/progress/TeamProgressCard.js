@@ -13,13 +13,12 @@ import ForecastText from './ForecastText.js';
 import { roomMark } from './marks.js';
 import NextStepRow from './NextStepRow.js';
 import WorkAgainstTime from './WorkAgainstTime.js';
-import WrapUpButtons from './WrapUpButtons.js';
+import WrapUpButtons, { isWrappingUp } from './WrapUpButtons.js';
 
 export default function TeamProgressCard() {
   const navigation = useNavigation();
   const progress = useSelector(selectProgress);
   if (!progress) return null;
-  const { period, team } = progress;
 
   return (
     <Card flush>
@@ -34,9 +33,7 @@ export default function TeamProgressCard() {
         <WorkAgainstTime progress={progress} />
         <ForecastText progress={progress} />
       </Touchable>
-      {(period.phase === 'ended' || team.status === 'done') && (
-        <WrapUpButtons period={period} style={styles.wrapUp} />
-      )}
+      {isWrappingUp(progress) && <WrapUpButtons progress={progress} style={styles.wrapUp} />}
       <NextStepRow progress={progress} />
     </Card>
   );

@@ -3,12 +3,12 @@ import { useSelector } from 'react-redux';
 import { attentionLabel } from '../../../../core/progress/standingWords.js';
 import { selectProgress } from '../../store/progressSelectors.js';
 import Screen from '../../ui/Screen.js';
+import Section from '../../ui/Section.js';
 import CategoriesCard from './CategoriesCard.js';
 import ForecastCard from './ForecastCard.js';
 import LoadCard from './LoadCard.js';
 import PeopleCard from './PeopleCard.js';
-import Section from './Section.js';
-import WrapUpButtons from './WrapUpButtons.js';
+import WrapUpButtons, { isWrappingUp } from './WrapUpButtons.js';
 
 const PEOPLE_IN_FIRST_FRAME = 5;
 
@@ -17,13 +17,13 @@ export default function TeamScreen() {
   // The first frame holds only what a phone can show without scrolling.
   const whole = useDeferredValue(true, false);
   if (!progress) return null;
-  const { period, team, members, categories } = progress;
-  const ended = period.phase === 'ended';
+  const { team, members, categories } = progress;
+  const isOver = isWrappingUp(progress);
 
   return (
     <Screen>
       <ForecastCard progress={progress} />
-      {ended && <WrapUpButtons period={period} />}
+      {isOver && <WrapUpButtons progress={progress} />}
       <Section title="People" detail={attentionLabel(members)}>
         <PeopleCard progress={progress} limit={whole ? Infinity : PEOPLE_IN_FIRST_FRAME} />
       </Section>
@@ -33,11 +33,11 @@ export default function TeamScreen() {
         </Section>
       )}
       {whole && team.open > 0 && (
-        <Section title="Load" detail={`${team.open} open`}>
+        <Section title="Workload" detail={`${team.open} open`}>
           <LoadCard progress={progress} />
         </Section>
       )}
-      {whole && !ended && team.total > 0 && <WrapUpButtons period={period} />}
+      {whole && !isOver && team.total > 0 && <WrapUpButtons progress={progress} />}
     </Screen>
   );
 }

@@ -1,10 +1,15 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import AppText from '../../ui/AppText.js';
 import ProgressBar from '../../ui/ProgressBar.js';
 import Row from '../../ui/Row.js';
 import { spacing } from '../../ui/theme.js';
 
+const NAME_WIDTH = 70;
+const PERCENT_WIDTH = 38;
+
 export default function WorkAgainstTime({ progress: { team, period } }) {
+  // The columns grow with the text, so that the two bars stay on one scale.
+  const { fontScale } = useWindowDimensions();
   const bars = [
     { name: 'Work done', percent: team.percent ?? 0, tone: 'brand' },
     { name: 'Time gone', percent: period.percentGone, tone: 'neutral' },
@@ -13,11 +18,15 @@ export default function WorkAgainstTime({ progress: { team, period } }) {
     <View style={styles.bars}>
       {bars.map(({ name, percent, tone }) => (
         <Row key={name}>
-          <AppText variant="meta" tone="muted" style={styles.name}>
+          <AppText variant="meta" tone="muted" style={{ minWidth: NAME_WIDTH * fontScale }}>
             {name}
           </AppText>
           <ProgressBar percent={percent} tone={tone} style={styles.bar} />
-          <AppText variant="meta" bold style={styles.percent}>
+          <AppText
+            variant="meta"
+            bold
+            style={[styles.percent, { minWidth: PERCENT_WIDTH * fontScale }]}
+          >
             {`${percent}%`}
           </AppText>
         </Row>
@@ -28,7 +37,6 @@ export default function WorkAgainstTime({ progress: { team, period } }) {
 
 const styles = StyleSheet.create({
   bars: { gap: spacing.xs },
-  name: { minWidth: 70 },
   bar: { flex: 1 },
-  percent: { minWidth: 38, textAlign: 'right' },
+  percent: { textAlign: 'right' },
 });

@@ -6,17 +6,15 @@ import { dueLabel } from '../../../../core/dateLabels.js';
 import { dateOf, shortDate } from '../../../../core/dates.js';
 import { isDone, isOverdue } from '../../../../core/progress/todoFacts.js';
 import { selectName } from '../../store/roomSelectors.js';
-import { selectUserId } from '../../store/sessionSlice.js';
 import Badge from '../../ui/Badge.js';
-import Button from '../../ui/Button.js';
 import IconButton from '../../ui/IconButton.js';
-import { CircleCheckIcon, EllipsisIcon, UserCheckIcon } from '../../ui/icons.js';
+import { CircleCheckIcon, EllipsisIcon } from '../../ui/icons.js';
 import ListRow from '../../ui/ListRow.js';
 import Row from '../../ui/Row.js';
 import { colors, spacing } from '../../ui/theme.js';
+import NudgeButton from '../nudges/NudgeButton.js';
 import { HELP_MARK } from './marks.js';
-import NudgeIconButton from './NudgeIconButton.js';
-import { useReassign } from './useReassign.js';
+import TakeButton from './TakeButton.js';
 
 function whenAndWho(todo, tickerName, today) {
   if (!isDone(todo)) return todo.dueDate ? dueLabel(todo.dueDate, today) : 'No due date';
@@ -27,15 +25,13 @@ function whenAndWho(todo, tickerName, today) {
 
 function WorkRow({ todo, today, divider, onMore }) {
   const navigation = useNavigation();
-  const reassign = useReassign();
-  const myId = useSelector(selectUserId);
   const tickerName = useSelector((state) => selectName(state, todo.doneBy));
   const { id, title, assigneeId, needsHelp } = todo;
 
   const actions = (
     <Row gap={0}>
-      {assigneeId && assigneeId !== myId && isOverdue(todo, today) && (
-        <NudgeIconButton subject={`about ${title}`} toId={assigneeId} todoId={id} />
+      {assigneeId && isOverdue(todo, today) && (
+        <NudgeButton compact subject={`about ${title}`} toId={assigneeId} todoId={id} />
       )}
       <IconButton icon={EllipsisIcon} label={`Options for ${title}`} onPress={() => onMore(id)} />
     </Row>
@@ -53,15 +49,7 @@ function WorkRow({ todo, today, divider, onMore }) {
       {needsHelp && (
         <Row spread wrap style={styles.help}>
           <Badge {...HELP_MARK} />
-          {assigneeId !== myId && !todo.groupId && (
-            <Button
-              small
-              variant="secondary"
-              icon={UserCheckIcon}
-              title="Take this one"
-              onPress={() => reassign([{ todo, to: myId }], 'It is yours now')}
-            />
-          )}
+          <TakeButton todo={todo} variant="secondary" />
         </Row>
       )}
     </View>

@@ -6,15 +6,20 @@ import Row from '../../ui/Row.js';
 import ExtendSheet from './ExtendSheet.js';
 import SummarySheet from './SummarySheet.js';
 
+export const isWrappingUp = ({ period, team }) =>
+  period.phase === 'ended' || team.status === 'done';
+
 /** The summary, and once the end date has passed, the offer to extend. */
-export default function WrapUpButtons({ period, style }) {
+export default function WrapUpButtons({ progress: { period, team }, style }) {
   const [sheet, setSheet] = useState(null);
   const close = () => setSheet(null);
   const look = { small: true, variant: 'secondary', style: styles.button };
 
   return (
     <Row wrap style={style}>
-      <Button {...look} icon={ShareIcon} title="Summary" onPress={() => setSheet('summary')} />
+      {team.total > 0 && (
+        <Button {...look} icon={ShareIcon} title="Summary" onPress={() => setSheet('summary')} />
+      )}
       {period.phase === 'ended' && (
         <Button
           {...look}

@@ -7,5 +7,5 @@ export const CHART_LINES = {
   Done: { ...line, stroke: colors.brandDark, strokeWidth: 3 },
   Forecast: { ...line, stroke: colors.blue, strokeWidth: 2, strokeDasharray: '5 5' },
   Ideal: { ...line, stroke: colors.outline, strokeWidth: 1.5, strokeDasharray: '1 4' },
-  Scope: { ...line, stroke: colors.outline, strokeWidth: 1.5 },
+  Total: { ...line, stroke: colors.outline, strokeWidth: 1.5 },
 };

@@ -1,4 +1,4 @@
-import { timingLabel } from '../../../../core/progress/forecastWords.js';
+import { leadLabel } from '../../../../core/progress/forecastWords.js';
 import { awayLabel, statusLabel } from '../../../../core/progress/standingWords.js';
 import {
   CheckCheckIcon,
@@ -25,6 +25,8 @@ export const statusMark = (line) => ({ title: statusLabel(line), ...STATUS_LOOKS
 
 export const ringTone = ({ status }) => STATUS_LOOKS[status].tone;
 
+export const barTone = ({ status }) => (status === 'done' ? 'success' : 'brand');
+
 /** What a person's status leaves unsaid. */
 export function presenceMarks(line, today) {
   return [
@@ -35,6 +37,10 @@ export function presenceMarks(line, today) {
 }
 
 export function marksOf(line, today) {
+  // Work that nobody has is not "on track".
+  if (!line.id && line.status === 'onTrack') {
+    return [{ ...STATUS_LOOKS.nothing, title: `${line.open} to share out` }];
+  }
   const ahead = line.status === 'onTrack' && line.aheadBy > 0;
   return [
     statusMark(line),
@@ -52,7 +58,6 @@ export function roomMark({ forecast, period, team }) {
   }
   if (forecast.kind === 'stalled') return { ...STATUS_LOOKS.behind, title: 'Slowed down' };
   if (forecast.kind !== 'dated') return statusMark(team);
-  const { daysLate } = forecast.finish;
-  const title = daysLate === 0 ? 'On time' : timingLabel(forecast.finish);
-  return { ...STATUS_LOOKS[daysLate > 0 ? 'behind' : 'onTrack'], title };
+  const isLate = forecast.finish.daysLate > 0;
+  return { ...STATUS_LOOKS[isLate ? 'behind' : 'onTrack'], title: leadLabel(forecast.finish) };
 }

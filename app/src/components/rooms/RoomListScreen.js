@@ -9,12 +9,12 @@ import { roomOpened } from '../../store/roomsSlice.js';
 import Button from '../../ui/Button.js';
 import EmptyState from '../../ui/EmptyState.js';
 import { CloudOffIcon, FlagIcon } from '../../ui/icons.js';
-import LoadingState from '../../ui/LoadingState.js';
 import Row from '../../ui/Row.js';
 import Screen from '../../ui/Screen.js';
 import { spacing } from '../../ui/theme.js';
 import { selectListedRooms } from './listedRooms.js';
 import RoomCard from './RoomCard.js';
+import RoomsLoading from './RoomsLoading.js';
 
 // Only the open room has a stream, so the list asks again while it is in view.
 const REFRESH_MS = 10_000;
@@ -31,7 +31,7 @@ function NoRooms() {
       />
     );
   }
-  if (isOnline) return <LoadingState text="Loading your rooms…" />;
+  if (isOnline) return <RoomsLoading />;
   return (
     <EmptyState
       icon={CloudOffIcon}

@@ -10,6 +10,12 @@ import { colors, radius, spacing } from '../../ui/theme.js';
 const FAILURE_LOOKS = {
   goal_too_vague: { tone: 'info', icon: PencilIcon, title: 'Say a little more about the goal' },
   invalid: { tone: 'info', icon: PencilIcon, title: 'Check the goal and its dates' },
+  exhausted: {
+    tone: 'info',
+    icon: PencilIcon,
+    title: 'Nothing new to add',
+    text: 'Name a topic below, or add your own.',
+  },
   interrupted: { icon: WifiOffIcon, title: 'Suggestions stopped early' },
 };
 
@@ -31,12 +37,12 @@ function waitingWords({ phase, position, progress }) {
 
 /** What the request is doing, or why it failed. Nothing once it has ended well. */
 export default function PlanStatus({ status, onStop }) {
-  const { phase, progress, code, text } = status;
+  const { phase, progress, code, why, text } = status;
   if (phase === 'failed') {
-    return (
-      <Banner tone="warning" title="Suggestions unavailable" text={text} {...FAILURE_LOOKS[code]} />
-    );
+    const look = FAILURE_LOOKS[code] ?? FAILURE_LOOKS[why];
+    return <Banner tone="warning" title="Suggestions unavailable" text={text} {...look} />;
   }
+  if (phase === 'stopped') return <Banner text="Stopped before the plan was finished." />;
   if (phase === 'asking' || phase === 'writing') {
     return (
       <Row gap={spacing.gap} style={styles.working}>

@@ -6,6 +6,7 @@ import Button from '../../ui/Button.js';
 import TextField from '../../ui/forms/TextField.js';
 import { PlusIcon, RefreshCwIcon } from '../../ui/icons.js';
 import Row from '../../ui/Row.js';
+import { spacing } from '../../ui/theme.js';
 
 /** The steer and Try again, which wait while `busy`, and Add my own, which never does. */
 export default function RetryControls({ busy, steerable, hint, onAsk, onAddOwn }) {
@@ -23,7 +24,7 @@ export default function RetryControls({ busy, steerable, hint, onAsk, onAddOwn }
     <>
       {!busy && steerable && (
         <TextField
-          label="Steer it (optional)"
+          label="Ask for a change (optional)"
           placeholder="e.g. more on the presentation"
           value={typed}
           error={error}
@@ -58,5 +59,5 @@ export default function RetryControls({ busy, steerable, hint, onAsk, onAddOwn }
 }
 
 const styles = StyleSheet.create({
-  button: { flexGrow: 1 },
+  button: { flexGrow: 1, paddingHorizontal: spacing.xs },
 });

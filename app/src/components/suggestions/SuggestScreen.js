@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
 import { useEffect, useEffectEvent, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { useSelector } from 'react-redux';
@@ -15,6 +14,7 @@ import Screen from '../../ui/Screen.js';
 import { spacing } from '../../ui/theme.js';
 import { showToast } from '../../ui/toast.js';
 import DiscardGuard from '../navigation/DiscardGuard.js';
+import { useOpenTodos } from '../progress/useOpenTodos.js';
 import { assigneeOf } from '../todos/assignees.js';
 import { useLastSeen } from '../todos/useLastSeen.js';
 import PlanHeading from './PlanHeading.js';
@@ -25,13 +25,14 @@ import { asNewTodo, usePlan } from './usePlan.js';
 /** Suggest more for the open room or, given a `todoId`, Break this down. */
 export default function SuggestScreen({ route }) {
   const todoId = route.params?.todoId;
-  const navigation = useNavigation();
+  const openTodos = useEffectEvent(useOpenTodos());
   const save = useSave();
   const roomState = useSelector(selectRoomState);
   const categories = useSelector(selectCategories);
   const todo = useLastSeen(byId(roomState.todos).get(todoId));
   const { id: roomId, goal, startDate, endDate } = roomState.room ?? {};
-  const plan = usePlan({ goal, startDate, endDate, roomId, todoId });
+  const isAddition = roomState.todos.length > 0;
+  const plan = usePlan({ goal, startDate, endDate, roomId, todoId, isAddition });
   const [share, setShare] = useState(todo ? assigneeOf(todo) : null);
   const [isAdded, setIsAdded] = useState(false);
 
@@ -41,8 +42,8 @@ export default function SuggestScreen({ route }) {
   }, [roomId]);
 
   useEffect(() => {
-    if (isAdded) navigation.navigate('Room', { screen: 'Todos' }, { pop: true });
-  }, [isAdded, navigation]);
+    if (isAdded) openTodos();
+  }, [isAdded]);
 
   const ticked = plan.items.filter((item) => item.ticked);
   const dealt = share === SPLIT ? splitEvenly(roomState, ticked) : null;
@@ -80,7 +81,7 @@ export default function SuggestScreen({ route }) {
           text={
             todo
               ? 'Smaller steps, written by AI. The ones you keep are added beside this to-do.'
-              : 'Written by AI from the goal, the days left and the to-dos you have.'
+              : 'Written by AI from the goal, the days left and any to-dos you have.'
           }
         />
         <PlanReview plan={plan} categories={categoryNames} takers={takers} />

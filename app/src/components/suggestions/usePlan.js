@@ -13,8 +13,11 @@ import {
   titlesToAvoid,
 } from '../../store/suggestionPlan.js';
 
-/** Suggestions under review, for a goal being typed or for a room (and one of its to-dos). */
-export function usePlan({ goal, startDate, endDate, roomId, todoId }) {
+/**
+ * Suggestions under review, for a goal being typed or for a room (and one of its to-dos).
+ * `isAddition` says that there are to-dos already.
+ */
+export function usePlan({ goal, startDate, endDate, roomId, todoId, isAddition }) {
   const dispatch = useDispatch();
   const today = useSelector(selectToday);
   const [plan, change] = useReducer(planReducer, EMPTY_PLAN);
@@ -33,7 +36,7 @@ export function usePlan({ goal, startDate, endDate, roomId, todoId }) {
     running.current?.abort();
     running.current = new AbortController();
     const request = { goal, ...period, roomId, todoId, today, steer: steer || undefined };
-    const avoid = titlesToAvoid(plan, request).slice(-MOST_AVOIDED);
+    const avoid = titlesToAvoid(plan, request, { isAddition }).slice(-MOST_AVOIDED);
     change(asked({ request, span }));
     dispatch(
       streamSuggestions({ ...request, avoid }, { signal: running.current.signal, onStep: change }),

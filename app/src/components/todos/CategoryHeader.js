@@ -1,10 +1,8 @@
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSelector } from 'react-redux';
-import { countLabel } from '../../../../core/progress/standingWords.js';
-import { isDone } from '../../../../core/progress/todoFacts.js';
+import { selectDoneCountIn } from '../../store/progressSelectors.js';
 import { selectRecord } from '../../store/roomSelectors.js';
-import { selectTodosIn } from '../../store/todoSelectors.js';
 import AppText from '../../ui/AppText.js';
 import IconButton from '../../ui/IconButton.js';
 import { ChevronDownIcon, ChevronRightIcon, EllipsisIcon } from '../../ui/icons.js';
@@ -14,11 +12,7 @@ import { groupCard } from './groupCard.js';
 
 // Apart from the header, so that a tick redraws only these words.
 function DoneCount({ categoryId }) {
-  const count = useSelector((state) => {
-    const todos = selectTodosIn(state, categoryId);
-    const done = todos.filter(isDone).length;
-    return todos.length > 0 ? `${countLabel({ done, total: todos.length })} done` : null;
-  });
+  const count = useSelector((state) => selectDoneCountIn(state, categoryId));
   return (
     <AppText variant="meta" tone="muted">
       {count}

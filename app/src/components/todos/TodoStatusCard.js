@@ -11,12 +11,12 @@ import AppText from '../../ui/AppText.js';
 import Badge from '../../ui/Badge.js';
 import Button from '../../ui/Button.js';
 import Card from '../../ui/Card.js';
-import { HandHelpingIcon, UsersIcon } from '../../ui/icons.js';
+import { UsersIcon } from '../../ui/icons.js';
 import Row from '../../ui/Row.js';
 import { spacing } from '../../ui/theme.js';
 import NudgeButton from '../nudges/NudgeButton.js';
 import { HELP_MARK } from '../progress/marks.js';
-import { useReassign } from '../progress/useReassign.js';
+import TakeButton from '../progress/TakeButton.js';
 import { selectTickNote } from './assignees.js';
 import TodoCheckbox from './TodoCheckbox.js';
 
@@ -24,7 +24,6 @@ import TodoCheckbox from './TodoCheckbox.js';
 export default function TodoStatusCard({ todo, children }) {
   const { id, assigneeId, groupId, dueDate, needsHelp } = todo;
   const save = useSave();
-  const reassign = useReassign();
   const today = useSelector(selectToday);
   const myId = useSelector(selectUserId);
   const holder = useSelector((state) => selectName(state, assigneeId));
@@ -67,14 +66,7 @@ export default function TodoStatusCard({ todo, children }) {
               onPress={() => save('todo.update', { id, body: { needsHelp: false } })}
             />
           )}
-          {!isMine && !groupId && (
-            <Button
-              small
-              icon={HandHelpingIcon}
-              title="Take it over"
-              onPress={() => reassign([{ todo, to: myId }], 'It is yours now')}
-            />
-          )}
+          <TakeButton todo={todo} />
         </Row>
       )}
       {overdue && assigneeId && <NudgeButton toId={assigneeId} todoId={id} />}

@@ -5,6 +5,7 @@ import Chip from '../Chip.js';
 import { CalendarIcon } from '../icons.js';
 import DatePickerModal from '../pickers/DatePickerModal';
 import Row from '../Row.js';
+import { spacing } from '../theme.js';
 import SelectField from './SelectField.js';
 
 /** Takes and gives 'YYYY-MM-DD', or null for no date. */
@@ -60,5 +61,5 @@ export default function DateField({
 }
 
 const styles = StyleSheet.create({
-  preset: { flexGrow: 1 },
+  preset: { flexGrow: 1, paddingHorizontal: spacing.xs },
 });

@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
-import SectionHeader from '../../ui/SectionHeader.js';
-import { spacing } from '../../ui/theme.js';
+import SectionHeader from './SectionHeader.js';
+import { spacing } from './theme.js';
 
 export default function Section({ children, ...headerProps }) {
   return (

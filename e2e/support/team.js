@@ -1,15 +1,11 @@
-// What the to-do and suggestion tests share.
 import assert from 'node:assert/strict';
-import { addDays, dateOf } from '../core/dates.js';
-import { waitUntil } from '../server/ai/testing/waitUntil.js';
-import { createRoom } from '../server/testing/people.js';
-import { startProduct } from './support/product.js';
-import { button } from './support/steps.js';
+import { addDays, dateOf } from '../../core/dates.js';
+import { waitUntil } from '../../server/ai/testing/waitUntil.js';
+import { createRoom } from '../../server/testing/people.js';
+import { startProduct } from './product.js';
 
 const PATIENCE_MS = 15_000;
 
-export const checkbox = (scope, name) => scope.getByRole('checkbox', { name, exact: true });
-export const choose = (page, name) => button(page.getByRole('dialog'), name).click();
 export const inDays = (days) => addDays(dateOf(Date.now()), days);
 
 /** Ana and Ben in a room that holds what `todosFor({ ana, ben })` lists. */
