@@ -6,10 +6,14 @@ const CODE_UNITS_PER_CHARACTER = 32;
 const LINE_BREAKS = /\r\n?|[\v\f\u0085\u2028\u2029]/g;
 // Databases refuse or mangle control codes and half surrogate pairs.
 // eslint-disable-next-line no-control-regex
-const UNSTORABLE = /[\u0000-\u0008\u000e-\u001f\u007f\ud800-\udfff]/gu;
+const UNSTORABLE = /[\u0000-\u0008\u000e-\u001f\u007f-\u009f\ud800-\udfff]/gu;
 // Pasting brings these along: zero-width space, word joiner, byte-order mark, direction overrides.
 const STRAY_MARKS = /[\u200b\u2060\ufeff\u202a-\u202e]/g;
-const VISIBLE = /[^\s\u00ad\u115f\u1160\u200c-\u200f\u2066-\u2069\u2800\u3164\uffa0]/;
+// These shape the text around them, as in an emoji or Persian, but draw nothing of their own.
+const UNDRAWN = /[\p{Cf}\u115f\u1160\u2800\u3164\uffa0]|\u034f|[\ufe00-\ufe0f]/gu;
+
+/** For a code or an address, where a mark that nobody can see is never meant. */
+export const withoutUndrawn = (text) => text.replace(UNDRAWN, '');
 
 export function cleanParagraphs(text) {
   const cleaned = text
@@ -18,7 +22,7 @@ export function cleanParagraphs(text) {
     .replace(STRAY_MARKS, '')
     .normalize('NFC')
     .trim();
-  return VISIBLE.test(cleaned) ? cleaned : '';
+  return withoutUndrawn(cleaned).trim() ? cleaned : '';
 }
 
 export function cleanLine(text) {

@@ -20,7 +20,14 @@ test('one character cannot carry unlimited marks', () => {
 test('pasted text is cleaned', () => {
   assert.equal(cleanLine('\ufeff Read\r\n\tchapter\u200b 3\u00a0'), 'Read chapter 3');
   assert.equal(cleanParagraphs(' one\r\n\r\ntwo\u0000 '), 'one\n\ntwo');
-  assert.equal(cleanLine('\u3164\u200d '), '');
+  assert.equal(cleanLine('It\u0092s'), 'Its');
+});
+
+test('text that draws nothing is empty, while the same marks stay within a word or emoji', () => {
+  for (const blank of ['\u3164\u200d ', '\ufe0f', '\u034f', '\u2063', '\u061c', '\u{e0020}']) {
+    assert.equal(cleanLine(blank), '');
+  }
+  for (const text of ['❤️', '1️⃣', '🏴󠁧󠁢󠁳󠁣󠁴󠁿', 'می\u200cخواهم']) assert.equal(cleanLine(text), text);
 });
 
 test('cleaning twice changes nothing more, and leaves text that a database can store', () => {
@@ -38,6 +45,14 @@ test('an invite code is read however it was typed or pasted', () => {
     ' ABC-234 ',
     'abc 234',
     'ＡＢＣ２３４',
+    '\u200eABC234',
+    '\u202aABC234\u202c',
+    '*ABC234*',
+    '`ABC234`',
+    '(ABC234),',
+    'Code:\nABC234',
+    '초대 코드: ABC234',
+    'https://example.com/join/\u200bABC234',
     'https://example.com/join/abc234/?utm_source=kakao',
     'goalrooms://join/ABC234',
     'Join “Code review” on Goal Rooms: https://example.com/join/ABC234\nCode: ABC234',

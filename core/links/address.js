@@ -7,6 +7,8 @@ const WEB_SCHEME = /^https?:\/\//i;
 const OTHER_SCHEME = /^(?!https?:)[a-z][a-z\d+.-]*:(?!\d|https?:\/\/)\S+$/i;
 // Linkify knows only ASCII sentence marks, and would take these as part of the address.
 const PROSE_MARKS = /[“”‘«»…。、，！？]|’(?!\p{L})/gu;
+// Messengers and address bars put these around a link in right-to-left text.
+const DIRECTION_MARKS = /[\u061c\u200e\u200f\u2066-\u2069]/g;
 const TRACKING = /^(utm_\w+|fbclid|gclid|dclid|gbraid|wbraid|msclkid|igshid|igsh|mc_[ce]id)(=|$)/i;
 
 export function isWebAddress(text) {
@@ -22,7 +24,7 @@ export const hasOtherScheme = (text) => OTHER_SCHEME.test(text);
 /** The web link in typed, pasted or shared text, or null. */
 export function findLink(given) {
   if (given.length > LINK_LIMITS.searchedText) return null;
-  const text = cleanLine(given);
+  const text = cleanLine(given.replace(DIRECTION_MARKS, ''));
   // An address alone is taken whole, since a last bracket or full stop can be part of it.
   if (isWebAddress(text)) return withPlainScheme(text);
   if (hasOtherScheme(text)) return null;

@@ -13,6 +13,8 @@ test('the link is found in what people type, paste and share', () => {
     ['example.com:8080/x', 'https://example.com:8080/x'],
     ['Https://Example.com/Path', 'https://Example.com/Path'],
     ['\u200bhttps://example.com/wiki/Acme_Inc.\n', 'https://example.com/wiki/Acme_Inc.'],
+    ['\u200ehttps://example.com/a\u200e', 'https://example.com/a'],
+    ['ראו \u2066https://example.com/a\u2069', 'https://example.com/a'],
     ['Example.org: a book https://example.com/b', 'https://example.com/b'],
     ['Source:https://example.com/c', 'https://example.com/c'],
     ['읽어 봐 https://example.com/위키/세포?q=1#절 🙂', 'https://example.com/위키/세포?q=1#절'],

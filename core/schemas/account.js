@@ -1,16 +1,27 @@
 import { PASSWORD_LENGTH, TEXT_LIMITS } from '../limits.js';
-import { cleanLine } from '../text.js';
+import { cleanLine, withoutUndrawn } from '../text.js';
 import { cleaned, flag, id, line, paragraphs, record, rule } from './fields.js';
 
 const MAX_ADDRESS_LENGTH = 254;
+const NOT_AN_ADDRESS = 'Enter an address such as name@example.com.';
 
 export const displayName = line(TEXT_LIMITS.displayName).required('Enter your name.');
 
+// "Copy link" on an address brings "mailto:" along.
+const cleanAddress = (text) =>
+  cleanLine(withoutUndrawn(text))
+    .normalize('NFKC')
+    .toLowerCase()
+    .replace(/^mailto:/, '');
+
 export const email = rule(
-  cleaned((text) => cleanLine(text).normalize('NFKC').toLowerCase()),
-  'Enter an address such as name@example.com.',
+  cleaned(cleanAddress),
+  NOT_AN_ADDRESS,
   (text) => text.length <= MAX_ADDRESS_LENGTH && /^[^\s@<>,]+@[^\s@<>,]+\.[^\s@<>,.]+$/.test(text),
 ).required('Enter your e-mail address.');
+
+// No mail is sent, so nothing else would catch a slip that its owner will not type again.
+const newEmail = email.test('slip', NOT_AN_ADDRESS, (text) => !/["();:[\]]|[.@]\./.test(text));
 
 // Keyboards differ in how they compose the same letters; spaces stay as typed.
 const password = cleaned((text) => text.normalize('NFKC'))
@@ -23,7 +34,7 @@ export const newPassword = password.min(
 );
 
 export const signInSchema = record({ email, password });
-export const signUpSchema = record({ displayName, email, password: newPassword });
+export const signUpSchema = record({ displayName, email: newEmail, password: newPassword });
 
 export const profileSchema = record({
   displayName,
