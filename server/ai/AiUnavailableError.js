@@ -4,7 +4,7 @@ const REASONS = {
   off: 'AI is turned off on this server.',
   downloading: 'The server is still getting its language model ready. Try again in a few minutes.',
   missing: 'The server has no working language model.',
-  language: "This server's language model writes only English. Try the goal in English.",
+  language: 'This server’s language model writes only English. Try the goal in English.',
   busy: 'Too many people are waiting for suggestions. Try again in a minute.',
   slow: 'The language model took too long. Try again in a minute.',
   failed: 'The language model could not write an answer. Try again.',

@@ -18,7 +18,7 @@ test('the real small model plans, summarises, and refuses Korean', { skip }, asy
   t.after(server.close);
   const ana = await server.signUp('Ana');
   const ask = (goal) => askForSuggestions(server.url, ana, { goal });
-  await waitUntil(() => server.app.ai.status().state !== 'downloading');
+  await waitUntil(() => server.app.ai.status().state !== 'downloading', Infinity);
   assert.deepEqual(await ana.get('/ai/status'), {
     state: 'ready',
     model: MODELS.small.name,

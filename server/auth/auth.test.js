@@ -1,8 +1,10 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
+import { up as cleanStoredAddresses } from '../db/migrations/006-typeable-addresses.js';
 import { apiClient } from '../testing/apiClient.js';
 import { PASSWORD } from '../testing/people.js';
 import { serverForTests } from '../testing/serverForTests.js';
+import { hashPassword } from './emailAccounts.js';
 
 const server = await serverForTests();
 const post = (body) => server.guest.request('POST', '/auth/email', body);
@@ -15,12 +17,53 @@ test('an address ignores case and outer spaces', async () => {
   assert.deepEqual([again.status, Object.keys(again.body.fields)], [409, ['email']]);
 });
 
+test('an address is the same with what pasting brings along', async () => {
+  const ana = await server.signUp('Ana');
+  for (const email of [`\u200e${ana.email}`, `\u2066${ana.email}\u2069`, `mailto:${ana.email}`]) {
+    assert.equal((await post({ email, password: PASSWORD })).body.user.id, ana.id);
+  }
+});
+
+test('an account stored with a pasted mark still opens after the upgrade', async () => {
+  const ana = await server.signUp('Ana');
+  const email = `\u200e${ana.email}`;
+  await server.app.database.transact(async ({ db }) => {
+    const update = db.updateTable('users').set({ authSubject: `email:${email}` });
+    await update.where('id', '=', ana.id).execute();
+    await cleanStoredAddresses(db);
+  });
+  assert.equal((await post({ email, password: PASSWORD })).body.user.id, ana.id);
+});
+
+test('a new address with a slip in it is refused', async () => {
+  const account = { password: PASSWORD, create: true, displayName: 'Ana' };
+  for (const email of ['ana@example.com;', '"ana@example.com"', 'ana@example..com']) {
+    const { body } = await post({ ...account, email });
+    assert.equal(body.fields.email, 'Enter an address such as name@example.com.');
+  }
+  assert.equal((await post({ ...account, email: "o'neil+rooms@example.co.kr" })).status, 200);
+});
+
 test('a wrong password and an unknown address get the same answer', async () => {
   const ana = await server.signUp('Ana');
   for (const email of [ana.email, 'nobody@example.com']) {
     const { status, body } = await post({ email, password: 'not the password' });
     assert.deepEqual([status, body.message], [401, 'Sign-in failed, try again']);
   }
+});
+
+test('a sign-in under way is refused once the password has been reset', async (t) => {
+  const ana = await server.signUp('Ana');
+  const { database } = server.app;
+  const { transact } = database;
+  const passwordHash = await hashPassword('a new password');
+  t.mock.method(database, 'transact', async (work) => {
+    await transact(({ db }) =>
+      db.updateTable('users').set({ passwordHash }).where('id', '=', ana.id).execute(),
+    );
+    return transact(work);
+  });
+  assert.equal((await post({ email: ana.email, password: PASSWORD })).status, 401);
 });
 
 test('signing up names each wrong field', async () => {

@@ -36,5 +36,10 @@ export async function signIn(database, { email, password }) {
   // An unknown address takes as long as a wrong password.
   const expected = user?.passwordHash ?? (await (decoyHash ??= hashPassword(randomUUID())));
   if (!(await verify(expected, password))) throw signInFailed();
-  return database.transact((tx) => signedIn(tx, user.id));
+  return database.transact(async (tx) => {
+    // The password may have been reset, or the account deleted, while the hash was checked.
+    const current = await findUserBySubject(tx.db, emailSubject(email), tx.locking);
+    if (current?.passwordHash !== expected) throw signInFailed();
+    return signedIn(tx, user.id);
+  });
 }

@@ -1,12 +1,11 @@
-import { readFile } from 'node:fs/promises';
 import { fileURLToPath } from 'node:url';
 import { parseArgs } from 'node:util';
+import manifest from '../manifest.js';
 import { readSettings } from '../settings.js';
 import { COMMANDS, helpText, usageOf } from './catalog.js';
 import { explainFailure } from './explainFailure.js';
 
 const MANUAL = fileURLToPath(new URL('../../docs/server.md', import.meta.url));
-const MANIFEST = new URL('../../package.json', import.meta.url);
 const OPTIONS = { help: { type: 'boolean', short: 'h' }, version: { type: 'boolean', short: 'v' } };
 
 const misuse = (message) =>
@@ -30,7 +29,7 @@ async function dispatch(args, environment) {
   const { values, positionals, tokens } = parsed;
   const [name = 'serve', ...words] = positionals;
   if (values.help || name === 'help') return console.log(helpText(MANUAL));
-  if (values.version) return console.log(JSON.parse(await readFile(MANIFEST)).version);
+  if (values.version) return console.log(manifest.version);
   checkUsage(name, words, tokens);
   const settings = readSettings(environment);
   const { default: run } = await COMMANDS[name].load();

@@ -3,10 +3,12 @@ import { join } from 'node:path';
 import { migrate } from './migrate.js';
 import { openSqlite } from './sqlite.js';
 
+export const sqliteFile = ({ dataDir }) => join(dataDir, 'goalrooms.sqlite');
+
 async function openEngine({ dataDir, databaseUrl, inMemory }, services) {
   await mkdir(dataDir, { recursive: true, mode: 0o700 });
   if (databaseUrl) return (await import('./postgres.js')).openPostgres(databaseUrl, services);
-  return openSqlite(inMemory ? ':memory:' : join(dataDir, 'goalrooms.sqlite'), services);
+  return openSqlite(inMemory ? ':memory:' : sqliteFile({ dataDir }), services);
 }
 
 export async function openDatabase(settings, services) {

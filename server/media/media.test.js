@@ -10,7 +10,7 @@ import { apiClient } from '../testing/apiClient.js';
 import { createRoom } from '../testing/people.js';
 import { startTestServer } from '../testing/startTestServer.js';
 import { removeUnusedMedia } from './cleanUp.js';
-import { writeImageFiles } from './files.js';
+import { mediaFolder, writeImageFiles } from './files.js';
 import { storeImage } from './storeImage.js';
 import {
   colourAt,
@@ -199,4 +199,11 @@ test('the clean-up waits 90 days, and takes only what nothing refers to', async 
   assert.deepEqual([await removeUnusedMedia(server.app), await countImages()], [2, 3]);
   const statuses = await Promise.all(keys.map((key) => statusOfImage(ana, key)));
   assert.deepEqual(statuses, [200, 200, 200, 404, 404]);
+});
+
+test('an image whose files are gone is not found', async (t) => {
+  const { server, ana } = await start(t);
+  const key = await uploadPicture(ana);
+  await fs.rm(mediaFolder(server.settings), { recursive: true });
+  assert.equal(await statusOfImage(ana, key), 404);
 });

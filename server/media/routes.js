@@ -38,7 +38,11 @@ export default async function mediaRoutes(app) {
     const key = request.params.key.toLowerCase();
     const media = isId(key) && (await findVisibleMedia(app.database.db, key, request.user.id));
     if (!media) throw notFound('image');
-    const bytes = await readFile(imagePath(app.settings, media.fileName, request.query.size));
+    const path = imagePath(app.settings, media.fileName, request.query.size);
+    // A restore can bring a row without its files, and says so to the operator.
+    const bytes = await readFile(path).catch((error) => {
+      throw error.code === 'ENOENT' ? notFound('image') : error;
+    });
     return reply.headers(IMAGE_HEADERS).send(bytes);
   });
 }

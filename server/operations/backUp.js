@@ -2,10 +2,11 @@
 import { chmod, mkdir, open, readdir, rename } from 'node:fs/promises';
 import { basename, join } from 'node:path';
 import { sql } from 'kysely';
+import { sqliteFile } from '../db/openDatabase.js';
 import { mediaFolder } from '../media/files.js';
 import { copyImages } from './copyImages.js';
 import { copyTables, countContents } from './copyTables.js';
-import { sqliteFile, withDatabase, withInstallation, withScratch } from './databases.js';
+import { withDatabase, withInstallation, withScratch } from './databases.js';
 
 async function syncToDisk(path) {
   const file = await open(path);

@@ -2,7 +2,7 @@
 import { existsSync } from 'node:fs';
 import { mkdtemp, rm } from 'node:fs/promises';
 import { join } from 'node:path';
-import { openDatabase } from '../db/openDatabase.js';
+import { openDatabase, sqliteFile } from '../db/openDatabase.js';
 import { openPostgres } from '../db/postgres.js';
 import { openSqlite } from '../db/sqlite.js';
 
@@ -11,8 +11,6 @@ const SERVICES = {
   streams: { deliver() {}, closeAll() {} },
   log: console,
 };
-
-export const sqliteFile = ({ dataDir }) => join(dataDir, 'goalrooms.sqlite');
 
 async function closingAfter(database, settings, work) {
   try {

@@ -1,9 +1,10 @@
 import { existsSync } from 'node:fs';
 import { chmod, copyFile } from 'node:fs/promises';
 import { sql } from 'kysely';
+import { sqliteFile } from '../db/openDatabase.js';
 import { copyImages } from './copyImages.js';
 import { copyTables, countContents, requireEmpty } from './copyTables.js';
-import { sqliteFile, withDatabase, withScratch } from './databases.js';
+import { withDatabase, withScratch } from './databases.js';
 
 async function requireSound(db) {
   const { rows } = await sql`pragma quick_check(1)`.execute(db);

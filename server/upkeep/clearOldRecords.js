@@ -2,7 +2,7 @@ import { DAY_MS } from '../../core/dates.js';
 import { IDEMPOTENCY_KEY_DAYS } from '../../core/limits.js';
 import { removeUnusedMedia } from '../media/cleanUp.js';
 
-export const UNUSED_SESSION_DAYS = 180;
+const UNUSED_SESSION_DAYS = 180;
 const USERS_PER_STEP = 20;
 
 // Going by user needs no further index, and keeps each transaction short.

@@ -26,9 +26,9 @@ export async function createUser(tx, fields) {
   return created?.id;
 }
 
-export function findUserBySubject(db, authSubject) {
+export function findUserBySubject(db, authSubject, locking = (query) => query) {
   const query = db.selectFrom('users').select(['id', 'passwordHash']);
-  return query.where('authSubject', '=', authSubject).executeTakeFirst();
+  return locking(query.where('authSubject', '=', authSubject)).executeTakeFirst();
 }
 
 /** Holds the account until the transaction ends. Lock it before any room. */
