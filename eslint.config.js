@@ -7,31 +7,62 @@ const TESTS = ['**/*.test.js', '**/test[A-Z]*.js', '**/testing/**', 'app/test/**
 const NETWORK_MESSAGE = 'Components read selectors and dispatch; the store calls the network.';
 
 const ban = (regex, message) => ({ regex, message });
-const banFolders = (folders, message) => ban(`^(\\.\\./)+(${folders})/`, message);
+const banFolders = (folders, message) => ban(`(^|/)\\.\\./(${folders})/`, message);
 
-const wholePackages = ban(
-  '^(date-fns(/locale)?|lucide-react-native(/icons)?|@expo-google-fonts/inter)$',
-  'Import each function, icon or font from its own path: Metro bundles all that it is given.',
-);
-const appBorder = banFolders('server', 'The app shares code with the server only through core.');
-const serverBorder = banFolders('app', 'The server shares code with the app only through core.');
-const coreBorders = [
+const everywhere = [
+  ban(
+    '^(date-fns(/locale)?|lucide-react-native(/icons)?|@expo-google-fonts/inter)$',
+    'Import each function, icon or font from its own path: Metro bundles all that it is given.',
+  ),
+  ban('^\\..*/(test/|testing/|test[A-Z])', 'Test helpers are not shipped.'),
+];
+const appBorder = [
+  banFolders('server', 'The app shares code with the server only through core.'),
+  ban('^node:', 'Neither a phone nor a browser has Node.'),
+];
+const serverBorder = [banFolders('app', 'The server shares code with the app only through core.')];
+const coreBorder = [
   banFolders('app|server', 'Core is imported by the app and the server, and imports neither.'),
   ban(
-    '^(node:|react|@react|expo|@?fastify|(kysely|pg|better-sqlite3|axios)(/|$))',
-    'Core holds pure rules: no React, Node, network or database code.',
+    '^(?!\\.|(date-fns|linkifyjs|unicode-segmenter|uuid|yup)(/|$))',
+    'Core holds pure rules, on the few packages that run everywhere.',
   ),
 ];
 const network = ban(
-  '^(axios|expo/fetch|eventsource-parser)$|/services/(api|http|\\w*[sS]tream)\\w*(\\.js)?$',
+  '^(axios|expo/fetch|eventsource-parser)$|/services/(apiClient|deviceServices|readEvents)',
   NETWORK_MESSAGE,
 );
 
-const restrictImports = (files, ...patterns) => ({
-  files,
-  ignores: TESTS,
-  rules: { 'no-restricted-imports': ['error', { patterns: [wholePackages, ...patterns] }] },
-});
+const syntax = (message, ...selectors) => selectors.map((selector) => ({ selector, message }));
+const clock = syntax(
+  'Core takes the time as an argument.',
+  'MemberExpression[object.name="Date"][property.name="now"]',
+  'NewExpression[callee.name="Date"][arguments.length=0]',
+);
+const looks = syntax(
+  'Take colours from ui/theme.js.',
+  'Literal[value=/^(#[0-9a-f]{3,8}$|(rgb|hsl)a?\\()/i]',
+  'Property[key.name=/color$/i] > Literal.value[value=/^(white|black|gr[ae]y|red|green|blue)$/]',
+);
+
+/** For each file the last entry wins whole, so an entry lists all that its files may not do. */
+function restrict(files, bans, otherSyntax = []) {
+  const patterns = [...everywhere, ...bans].map((each) => ({ ...each, caseSensitive: true }));
+  // ESLint's own rule sees neither import() nor require().
+  const calls = patterns.flatMap(({ regex, message }) => {
+    const path = `/${regex.replaceAll('/', '\\x2f')}/`;
+    return syntax(
+      message,
+      `ImportExpression[source.value=${path}]`,
+      `CallExpression[callee.name="require"][arguments.0.value=${path}]`,
+    );
+  });
+  const rules = {
+    'no-restricted-imports': ['error', { patterns }],
+    'no-restricted-syntax': ['error', ...calls, ...otherSyntax],
+  };
+  return { files, ignores: TESTS, rules };
+}
 
 export default defineConfig([
   globalIgnores(['**/dist/', '**/.expo/', 'app/ios/', 'app/android/']),
@@ -64,30 +95,21 @@ export default defineConfig([
     },
   },
 
-  restrictImports(['core/**'], ...coreBorders),
-  restrictImports(['server/**'], serverBorder),
-  restrictImports(['app/**/*.js'], appBorder),
-  restrictImports(['app/src/{components,ui}/**'], appBorder, network),
+  restrict(['core/**'], coreBorder, clock),
+  restrict(['server/**'], serverBorder),
+  restrict(['app/{App,index}.js', 'app/src/**'], appBorder, looks),
+  restrict(['app/src/{components,ui}/**'], [...appBorder, network], looks),
+  restrict(['app/src/ui/theme.js'], appBorder),
   {
     files: ['app/src/{components,ui}/**'],
     ignores: TESTS,
     rules: {
       'no-restricted-globals': [
         'error',
-        ...['fetch', 'XMLHttpRequest'].map((name) => ({ name, message: NETWORK_MESSAGE })),
-      ],
-    },
-  },
-  {
-    files: ['app/App.js', 'app/src/**'],
-    ignores: ['app/src/ui/theme.js', ...TESTS],
-    rules: {
-      'no-restricted-syntax': [
-        'error',
-        ...[
-          'Literal[value=/^(#[0-9a-f]{3,8}$|(rgb|hsl)a?\\()/i]',
-          'Property[key.name=/color$/i] > Literal.value[value=/^(white|black|gr[ae]y|red|green|blue)$/]',
-        ].map((selector) => ({ selector, message: 'Take colours from ui/theme.js.' })),
+        ...['fetch', 'XMLHttpRequest', 'WebSocket', 'EventSource'].map((name) => ({
+          name,
+          message: NETWORK_MESSAGE,
+        })),
       ],
     },
   },

@@ -1,0 +1,45 @@
+import assert from 'node:assert/strict';
+import { test } from 'node:test';
+import { ESLint } from 'eslint';
+import { ROOT } from './lib/files.js';
+
+const eslint = new ESLint({ cwd: ROOT });
+
+const CROSSINGS = {
+  'core/example.js': [
+    "import '../server/settings.js';",
+    "import './../app/App.js';",
+    "import 'fs';",
+    "import 'sharp';",
+    "await import('node:fs');",
+    'Date.now();',
+    'new Date();',
+  ],
+  'server/example.js': [
+    "export * from '../app/App.js';",
+    "await import('../app/App.js');",
+    "import './testing/people.js';",
+  ],
+  'app/src/store/example.js': [
+    "import '../../../server/settings.js';",
+    "require('../../../server/settings.js');",
+    "import 'node:crypto';",
+    "import 'date-fns';",
+  ],
+  'app/src/components/Example.js': [
+    "import 'axios';",
+    "import '../services/deviceServices.js';",
+    "fetch('/rooms');",
+    "export const tint = '#fff';",
+  ],
+};
+
+for (const [filePath, lines] of Object.entries(CROSSINGS)) {
+  test(`the linter keeps ${filePath} within its borders`, async () => {
+    for (const line of lines) {
+      const [{ messages }] = await eslint.lintText(line, { filePath });
+      const refusals = messages.filter(({ ruleId }) => ruleId?.startsWith('no-restricted-'));
+      assert.equal(refusals.length, 1, line);
+    }
+  });
+}
