@@ -17,22 +17,17 @@ function refusalFrom(status, data) {
 }
 
 /** Calls to our server. Every failure is thrown as a Refusal; status 0 means it was not reached. */
-export function createApiClient({ baseUrl, fetch, adapter }) {
-  const http = axios.create({
-    baseURL: baseUrl,
-    timeout: TIMEOUT_MS,
-    validateStatus: null,
-    adapter,
-  });
+export function createApiClient({ baseUrl, fetch, reportError }) {
+  const http = axios.create({ baseURL: baseUrl, timeout: TIMEOUT_MS, validateStatus: null });
   let session = { controller: new AbortController() };
   let listeners = { onReachable() {}, onUnauthorised() {} };
 
   /** Runs one exchange within the current session, and reports what it says about the server. */
-  async function attempt(signal, exchange) {
+  async function attempt({ signal, outlivesSession }, exchange) {
     const { token, controller: sessionController } = session;
     const controller = new AbortController();
     const abort = () => controller.abort();
-    const signals = [sessionController.signal, signal].filter(Boolean);
+    const signals = [!outlivesSession && sessionController.signal, signal].filter(Boolean);
     const isCancelled = () => signals.some((each) => each.aborted);
     signals.forEach((each) => each.addEventListener('abort', abort));
     if (isCancelled()) abort();
@@ -44,15 +39,16 @@ export function createApiClient({ baseUrl, fetch, adapter }) {
       if (isCancelled()) throw new Refusal(0, 'cancelled', 'Stopped.');
       const refusal = error instanceof Refusal ? error : offline();
       if (refusal.code === 'offline') listeners.onReachable(false);
-      if (refusal.status === 401 && token) listeners.onUnauthorised();
+      if (refusal.status === 401 && token && token === session.token) listeners.onUnauthorised();
       throw refusal;
     } finally {
       signals.forEach((each) => each.removeEventListener('abort', abort));
     }
   }
 
-  function request(method, path, { body, headers, signal, ...options } = {}) {
-    return attempt(signal, async (controller, authorisation) => {
+  /** With `outlivesSession`, the answer is awaited even if the session ends meanwhile. */
+  function request(method, path, { body, headers, signal, outlivesSession, ...options } = {}) {
+    return attempt({ signal, outlivesSession }, async (controller, authorisation) => {
       const { status, data } = await http.request({
         ...options,
         method,
@@ -70,7 +66,18 @@ export function createApiClient({ baseUrl, fetch, adapter }) {
 
   /** Calls `await onEvent(name, data)` for each event in turn, until the server ends the stream. */
   function stream(path, { body, signal, onEvent }) {
-    return attempt(signal, async (controller, authorisation) => {
+    async function handleEvent(name, data) {
+      try {
+        await onEvent(name, data);
+      } catch (error) {
+        if (error instanceof Refusal) throw error;
+        // A fault of ours must not pass for a lost connection.
+        reportError(error);
+        throw new Refusal(0, 'app_fault', 'Something went wrong.');
+      }
+    }
+
+    return attempt({ signal }, async (controller, authorisation) => {
       const connect = async () => {
         const response = await fetch(baseUrl + path, {
           method: body ? 'POST' : 'GET',
@@ -88,7 +95,7 @@ export function createApiClient({ baseUrl, fetch, adapter }) {
         listeners.onReachable(true);
         return response.body;
       };
-      await readEvents(connect, controller, onEvent);
+      await readEvents(connect, controller, handleEvent);
     });
   }
 

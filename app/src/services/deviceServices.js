@@ -13,7 +13,7 @@ import { savedSession } from './savedSession';
 /** Everything outside the store that the store uses. */
 export function createDeviceServices() {
   return {
-    api: createApiClient({ baseUrl: API_URL, fetch }),
+    api: createApiClient({ baseUrl: API_URL, fetch, reportError }),
     storage: createDeviceStorage(AsyncStorage),
     savedSession,
     queuedFiles,

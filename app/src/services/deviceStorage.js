@@ -5,6 +5,7 @@ const INVITE_KEY = `${ROOT}/invite`;
 
 const cachePrefix = (userId) => `${ROOT}/cache/${userId}/`;
 const outboxPrefix = (userId) => `${ROOT}/outbox/${userId}/`;
+const deletingKey = (userId) => `${ROOT}/deleting/${userId}`;
 
 export function createDeviceStorage(backend) {
   let last = Promise.resolve();
@@ -48,6 +49,8 @@ export function createDeviceStorage(backend) {
     await save().catch(() => removeUnder(`${ROOT}/cache/`).then(save));
   }
 
+  const setOrRemove = (key, text) => (text ? backend.setItem(key, text) : backend.removeItem(key));
+
   return {
     loadCache: inTurn(loadCache),
     saveCache: inTurn(saveCache),
@@ -57,8 +60,8 @@ export function createDeviceStorage(backend) {
     removeWrite: inTurn((userId, key) => backend.removeItem(outboxPrefix(userId) + key)),
     clearWrites: inTurn((userId) => removeUnder(outboxPrefix(userId))),
     loadInvite: inTurn(() => backend.getItem(INVITE_KEY)),
-    saveInvite: inTurn((code) =>
-      code ? backend.setItem(INVITE_KEY, code) : backend.removeItem(INVITE_KEY),
-    ),
+    saveInvite: inTurn((code) => setOrRemove(INVITE_KEY, code)),
+    isDeleting: inTurn((userId) => read(deletingKey(userId))),
+    markDeleting: inTurn((userId, isAsked) => setOrRemove(deletingKey(userId), isAsked && 'true')),
   };
 }

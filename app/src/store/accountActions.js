@@ -9,15 +9,28 @@ import { until } from './sync/watch.js';
 
 const ANSWER_WAIT_MS = 8000;
 
+async function eraseUnsent(userId, { storage, queuedFiles }) {
+  await Promise.all([storage.clearWrites(userId), queuedFiles.clear(userId)]);
+  await storage.markDeleting(userId, false);
+}
+
 /** Needs a connection; rejects with a Refusal. */
-export const deleteAccount =
-  () =>
-  async (dispatch, getState, { api, storage, queuedFiles }) => {
-    const userId = selectUserId(getState());
-    await api.request('DELETE', '/me');
-    await dispatch(forgetSession());
-    await Promise.all([storage.clearWrites(userId), queuedFiles.clear(userId)]);
-  };
+export const deleteAccount = () => async (dispatch, getState, services) => {
+  const userId = selectUserId(getState());
+  // Noted in case the reply is lost. A full device must still be able to delete its account.
+  await services.storage.markDeleting(userId, true).catch(() => {});
+  // Other calls may meet the ended session before this reply arrives.
+  await services.api.request('DELETE', '/me', { outlivesSession: true });
+  if (selectUserId(getState()) === userId) await dispatch(forgetSession());
+  await eraseUnsent(userId, services);
+};
+
+/** Signs out. After a deletion that got no reply, the refusal is the news that it went through. */
+export const endRefusedSession = () => async (dispatch, getState, services) => {
+  const userId = selectUserId(getState());
+  await dispatch(forgetSession());
+  if (await services.storage.isDeleting(userId)) await eraseUnsent(userId, services);
+};
 
 /**
  * Resolves with true once the server has the inquiry, or false if it is left waiting in the outbox.
