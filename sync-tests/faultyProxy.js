@@ -5,7 +5,7 @@ import { setTimeout as sleep } from 'node:timers/promises';
 
 /**
  * An unreliable network on loopback. For each request, `proxy.faultFor(request)` may return
- * { status, body, type, delayMs, dropRequest, dropReply, repeat }.
+ * { status, body, type, delayMs, dropRequest, dropReply, holdReply, repeat }.
  */
 export async function startFaultyProxy(targetUrl) {
   const proxy = { faultFor: () => null };
@@ -30,6 +30,7 @@ export async function startFaultyProxy(targetUrl) {
     }
     if (fault.repeat) (await pass(request, body)).destroy();
     const answer = await pass(request, body);
+    await fault.holdReply?.();
     if (fault.dropReply || response.destroyed)
       return [answer, response].forEach((end) => end.destroy());
     response.once('close', () => answer.destroy());

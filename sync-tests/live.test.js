@@ -1,13 +1,16 @@
 import assert from 'node:assert/strict';
+import { getEventListeners } from 'node:events';
 import { test } from 'node:test';
-import { setTimeout as sleep } from 'node:timers/promises';
+import { setImmediate } from 'node:timers/promises';
+import { createApiClient } from '../app/src/services/apiClient.js';
 import { loadOlderActivity, selectFeed } from '../app/src/store/feedSlice.js';
 import { keepInvite, selectPendingInvite } from '../app/src/store/inviteSlice.js';
 import { selectMemberProgress } from '../app/src/store/progressSelectors.js';
 import { selectRoom } from '../app/src/store/roomSelectors.js';
 import { startDevice } from '../app/src/store/testing/testDevice.js';
+import { waitUntil } from '../server/ai/testing/waitUntil.js';
 import { serverForTests } from '../server/testing/serverForTests.js';
-import { anasDevice } from './team.js';
+import { anasDevice, isSettled } from './team.js';
 
 const server = await serverForTests();
 
@@ -34,9 +37,36 @@ test('a device that slept gets every entry once, in order, and leaks no stream',
   );
 
   device.stop();
-  for (let tries = 0; tries < 500 && server.app.streams.countFor(ana.id) > 0; tries += 1)
-    await sleep(10);
-  assert.equal(server.app.streams.countFor(ana.id), 0);
+  await waitUntil(() => server.app.streams.countFor(ana.id) === 0);
+});
+
+test('writes, sleeps and dropped connections leave no listener behind on the session', async (t) => {
+  const { device, network } = await anasDevice(server);
+  const { mock } = t.mock.method(device.services.api, 'request');
+  async function countAfterRound() {
+    network.dropConnections();
+    device.setVisible(false);
+    device.setVisible(true);
+    device.save('todo.create', { body: { title: 'Again' } });
+    await device.waitFor(isSettled);
+    await setImmediate();
+    const [, , { signal }] = mock.calls[0].arguments;
+    return getEventListeners(signal, 'abort').length;
+  }
+  const first = await countAfterRound();
+  for (let round = 0; round < 5; round += 1) assert.equal(await countAfterRound(), first);
+});
+
+test('a fault in handling an event is reported, and does not pass for being offline', async (t) => {
+  const [reportError, onReachable] = [t.mock.fn(), t.mock.fn()];
+  const api = createApiClient({ baseUrl: server.url, fetch, reportError });
+  api.listen({ onReachable });
+  api.setToken((await server.signUp('Ana')).token);
+  const fault = new TypeError('A mistake of ours');
+  const stream = api.stream('/me/feed', { onEvent: () => Promise.reject(fault) });
+  await assert.rejects(stream, { code: 'app_fault' });
+  const argumentsOf = ({ mock }) => mock.calls.flatMap((call) => call.arguments);
+  assert.deepEqual([argumentsOf(reportError), argumentsOf(onReachable)], [[fault], [true]]);
 });
 
 test('after a long absence the feed starts from the newest page and pages back without a gap', async () => {

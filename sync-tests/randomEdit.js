@@ -1,8 +1,24 @@
 import { addDays } from '../core/dates.js';
 import { membersOf } from '../core/roomState.js';
 
+function linkEdits({ folders, resources }, { pick, word, site }) {
+  const [folder, link] = [pick(folders), pick(resources)];
+  // Few enough that two members save the same one.
+  const url = `${site}/page/${pick([1, 2, 3, 4])}`;
+  const edits = pick([{ title: word }, { url }, { folderId: folder?.id }, { aiState: 'pending' }]);
+  const saveLink = folder && ['resource.create', { body: { folderId: folder.id, url } }];
+  return [
+    ['folder.create', { body: { name: word } }],
+    saveLink,
+    saveLink,
+    folders.length > 1 && ['folder.remove', { id: folder.id }],
+    link && ['resource.update', { id: link.id, body: edits }],
+    link && ['resource.remove', { id: link.id }],
+  ].filter(Boolean);
+}
+
 /** [type, target] for something that a member looking at `state` might do. */
-export function randomEdit(state, { pick, word }) {
+export function randomEdit(state, { pick, word, site }) {
   const todo = pick(state.todos);
   const someone = () => pick([null, 'everyone', ...membersOf(state).map(({ id }) => id)]);
   const categoryId = pick(state.categories).id;
@@ -21,6 +37,7 @@ export function randomEdit(state, { pick, word }) {
     ['room.update', { body: pick([{ name: word }, { endDate: date }]) }],
     ['member.setAway', { body: { awayUntil: pick([null, date]) } }],
     ['me.update', { body: { displayName: word } }],
+    ...linkEdits(state, { pick, word, site }),
   ];
   if (!todo) return pick(always);
   return pick([
@@ -32,6 +49,7 @@ export function randomEdit(state, { pick, word }) {
     editTodo({ assigneeId: someone() }),
     editTodo({ assigneeId: todo.assigneeId, ungroup: true }),
     editTodo({ categoryId }),
+    editTodo({ removePhotoKeys: todo.photoKeys.slice(0, 1) }),
     [
       'todo.assignMany',
       { body: { assignments: [{ id: todo.id, from: todo.assigneeId, to: null }] } },

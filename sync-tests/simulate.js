@@ -1,13 +1,19 @@
 import assert from 'node:assert/strict';
 import { setTimeout as sleep } from 'node:timers/promises';
+import { sql } from 'kysely';
 import { selectFeed } from '../app/src/store/feedSlice.js';
+import { queueImage } from '../app/src/store/mediaUploads.js';
 import { selectRefusedWrites } from '../app/src/store/outbox/outboxSlice.js';
 import { selectRoomState } from '../app/src/store/roomSelectors.js';
 import { roomOpened } from '../app/src/store/roomsSlice.js';
 import { startDevice } from '../app/src/store/testing/testDevice.js';
 import { seededRandom } from '../core/testing/seededRandom.js';
 import { Refusal } from '../core/refusal.js';
+import { COLLECTIONS } from '../core/roomState.js';
+import { waitUntil } from '../server/ai/testing/waitUntil.js';
+import { statusOfImage } from '../server/media/testImages.js';
 import { startFaultyProxy } from './faultyProxy.js';
+import { memoryFiles } from './memoryFiles.js';
 import { randomEdit } from './randomEdit.js';
 import { isSettled } from './team.js';
 
@@ -28,22 +34,30 @@ function saveNow(device) {
 async function play({ server, network, devices, random }) {
   const pick = (items) => items[Math.floor(random() * items.length)];
   const writes = [];
+  function save(device, type, target) {
+    try {
+      writes.push({ ...device.save(type, target), device });
+    } catch (error) {
+      // Refused on the spot, as a form would show it.
+      if (!(error instanceof Refusal)) throw error;
+    }
+  }
+  async function addPhoto(device, todo) {
+    const upload = await device.dispatch(queueImage('photo.jpg'));
+    writes.push({ ...upload, device });
+    save(device, 'todo.update', { id: todo.id, body: { addPhotoKeys: [upload.id] } });
+  }
+
   for (let step = 0; step < STEPS; step += 1) {
     const device = pick(devices);
+    const state = device.select(selectRoomState);
     const roll = random();
     if (roll < 0.01) await server.stop().then(server.start);
     else if (roll < 0.05) network.dropConnections();
     else if (roll < 0.1) saveNow(device);
     else if (roll < 0.16) await device.restart();
-    else {
-      const edit = randomEdit(device.select(selectRoomState), { pick, word: `Step ${step}` });
-      try {
-        writes.push({ ...device.save(...edit), device });
-      } catch (error) {
-        // Refused on the spot, as a form would show it.
-        if (!(error instanceof Refusal)) throw error;
-      }
-    }
+    else if (roll < 0.24 && state.todos.length > 0) await addPhoto(device, pick(state.todos));
+    else save(device, ...randomEdit(state, { pick, word: `Step ${step}`, site: server.url }));
     await sleep(random() * 6);
   }
   return writes;
@@ -64,14 +78,38 @@ async function assertDevicesEqualServer(devices, person, path) {
   return snapshot;
 }
 
+async function assertPhotosArrived(devices, person, { todos }) {
+  for (const key of todos.flatMap(({ photoKeys }) => photoKeys)) {
+    assert.equal(await statusOfImage(person, key), 200);
+  }
+  devices.forEach(saveNow);
+  await waitUntil(() => devices.every(({ services }) => services.queuedFiles.keys.size === 0));
+}
+
+/** The server changes a room by itself when it gives up on a link's page. This notes each time. */
+async function noteLinkWork({ app }) {
+  await sql`create table if not exists "linkWork" ("roomId" text)`.execute(app.database.db);
+  await sql`
+    create trigger if not exists "noteLinkWork" after update of "aiState" on resources
+    when new."aiState" = 'failed' begin insert into "linkWork" values (new."roomId"); end
+  `.execute(app.database.db);
+}
+
 async function assertAppliedOnceOrVisible(server, writes, before, after) {
   const keys = writes.map(({ key }) => key);
-  const query = server.app.database.db.selectFrom('idempotencyKeys').select('key');
+  const { db } = server.app.database;
+  const query = db.selectFrom('idempotencyKeys').select('key');
   const applied = new Set((await query.where('key', 'in', keys).execute()).map(({ key }) => key));
+  const linkWork = await db
+    .selectFrom('linkWork')
+    .selectAll()
+    .where('roomId', '=', before.id)
+    .execute();
+  const inRoom = writes.filter(({ key, type }) => applied.has(key) && type !== 'media.upload');
   // Each application raises the revision by one, so a second one would show here.
-  assert.equal(after.room.revision - before.revision, applied.size);
+  assert.equal(after.room.revision - before.revision, inRoom.length + linkWork.length);
 
-  const remaining = new Set([...after.todos, ...after.categories].map(({ id }) => id));
+  const remaining = new Set(COLLECTIONS.flatMap((name) => after[name]).map(({ id }) => id));
   let refused = 0;
   for (const { key, type, id, device } of writes) {
     const isShown = device.select(selectRefusedWrites).some((write) => write.key === key);
@@ -86,8 +124,11 @@ async function assertAppliedOnceOrVisible(server, writes, before, after) {
 export async function simulate(server, seed) {
   const { room, path, people } = await server.team('Ana', 'Ben', 'Cho');
   const before = await people[0].get(path);
+  await noteLinkWork(server);
   const network = await startFaultyProxy(server.url);
-  const devices = await Promise.all(people.map((person) => startDevice(network.url, person)));
+  const devices = await Promise.all(
+    people.map((person) => startDevice(network.url, person, { queuedFiles: memoryFiles() })),
+  );
   try {
     for (const device of devices) {
       device.dispatch(roomOpened(room.id));
@@ -99,7 +140,10 @@ export async function simulate(server, seed) {
     const writes = await play({ server, network, devices, random: seededRandom(seed) });
     network.faultFor = () => null;
     for (const device of devices) await device.waitFor(isSettled);
+    const links = () => people[0].get(`${path}/resources`);
+    await waitUntil(async () => (await links()).every(({ aiState }) => aiState !== 'pending'));
     const after = await assertDevicesEqualServer(devices, people[0], path);
+    await assertPhotosArrived(devices, people[0], after);
     return await assertAppliedOnceOrVisible(server, writes, before, after);
   } finally {
     devices.forEach((device) => device.stop());

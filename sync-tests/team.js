@@ -3,6 +3,7 @@ import { selectFeed } from '../app/src/store/feedSlice.js';
 import { roomOpened } from '../app/src/store/roomsSlice.js';
 import { startDevice } from '../app/src/store/testing/testDevice.js';
 import { startFaultyProxy } from './faultyProxy.js';
+import { memoryFiles } from './memoryFiles.js';
 
 export const isSettled = (state) => state.outbox.pending.length === 0;
 export const isWrite = (request) => request.method !== 'GET';
@@ -12,7 +13,7 @@ export async function anasDevice(server, overrides) {
   const { room, path, people } = await server.team('Ana', 'Ben');
   const [ana, ben] = people;
   const network = await startFaultyProxy(server.url);
-  const device = await startDevice(network.url, ana, overrides);
+  const device = await startDevice(network.url, ana, { queuedFiles: memoryFiles(), ...overrides });
   after(() => {
     device.stop();
     network.close();
