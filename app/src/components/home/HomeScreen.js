@@ -1,5 +1,5 @@
 import { useScrollToTop } from '@react-navigation/native';
-import { useRef } from 'react';
+import { useCallback, useRef } from 'react';
 import { FlatList, StyleSheet } from 'react-native';
 import { useSelector } from 'react-redux';
 import { selectFeed } from '../../store/feedSlice.js';
@@ -18,20 +18,28 @@ export default function HomeScreen() {
   const list = useRef(null);
   useScrollToTop(list);
 
+  const oldest = feed?.hasOlder ? null : feed?.items.at(-1);
+  const renderItem = useCallback(
+    ({ item, index }) => <FeedRow entry={item} isFirst={index === 0} isLast={item === oldest} />,
+    [oldest],
+  );
+
   return (
     <Screen scroll={false} edges={[]}>
       <FlatList
         ref={list}
         testID="home"
         data={feed?.items}
-        renderItem={({ item, index }) => (
-          <FeedRow entry={item} isFirst={index === 0} isLast={index === feed.items.length - 1} />
-        )}
+        renderItem={renderItem}
+        // Keeps `renderItem` as it is, so that a new page redraws none of the rows before it.
+        strictMode
         ListHeaderComponent={SUMMARY}
         ListFooterComponent={<FeedFooter feed={feed} hasFailed={hasFailed} onRetry={loadOlder} />}
         onEndReached={hasFailed ? undefined : loadOlder}
         onEndReachedThreshold={0.5}
         initialNumToRender={6}
+        maxToRenderPerBatch={4}
+        updateCellsBatchingPeriod={10}
         windowSize={5}
         // The nudge sheet is mounted inside this list, and its buttons must take the first tap.
         keyboardShouldPersistTaps="handled"
