@@ -1,7 +1,7 @@
 import { createContext, useContext, useState } from 'react';
 import { useSelector } from 'react-redux';
 import { byId } from '../../../../core/roomState.js';
-import { selectCategories, selectCurrentRoomId } from '../../store/roomSelectors.js';
+import { selectCategories } from '../../store/roomSelectors.js';
 
 const DraftsContext = createContext(null);
 
@@ -13,12 +13,11 @@ export default function DraftsProvider({ children }) {
 /** [text, setText] for one category. Uncategorised inherits the text of a deleted one. */
 export function useDraft(categoryId) {
   const [drafts, setDrafts] = useContext(DraftsContext);
-  const roomId = useSelector(selectCurrentRoomId);
   const categories = byId(useSelector(selectCategories));
   const isHere = (draft) =>
     categories.has(draft.categoryId)
       ? draft.categoryId === categoryId
-      : draft.roomId === roomId && categories.get(categoryId)?.isDefault;
+      : categories.get(categoryId)?.isDefault;
 
   const text = drafts
     .filter(isHere)
@@ -27,7 +26,7 @@ export function useDraft(categoryId) {
   const setText = (next) =>
     setDrafts((all) => [
       ...all.filter((draft) => !isHere(draft)),
-      ...(next ? [{ roomId, categoryId, text: next }] : []),
+      ...(next ? [{ categoryId, text: next }] : []),
     ]);
   return [text, setText];
 }
