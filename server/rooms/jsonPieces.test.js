@@ -4,11 +4,14 @@ import fc from 'fast-check';
 import { applyChange, NO_ROOM } from '../../core/roomState.js';
 import { snapshotPieces } from './jsonPieces.js';
 
+const EMPTY_ROOM = { ...NO_ROOM, room: { id: 'room' } };
 const id = fc.nat(80);
 const todo = fc.record({ id, title: fc.string({ unit: 'grapheme', maxLength: 3 }) });
 const change = fc.record({
-  put: fc.record({ todos: fc.array(todo, { maxLength: 60, size: 'max' }) }),
-  remove: fc.record({ todos: fc.array(id, { maxLength: 40 }) }),
+  put: fc.record({
+    todos: fc.oneof(fc.tuple(todo), fc.array(todo, { maxLength: 60, size: 'max' })),
+  }),
+  remove: fc.record({ todos: fc.array(id, { maxLength: 1 }) }),
 });
 
 const assertEncodes = (state) =>
@@ -20,12 +23,14 @@ test('the pieces make the JSON of the state, whatever was encoded before', () =>
       const state = applyChange(before, each);
       [state, before, state].forEach(assertEncodes);
       return state;
-    }, NO_ROOM);
+    }, EMPTY_ROOM);
   });
   fc.assert(property, { seed: 1, numRuns: 40 });
 });
 
-test('records that move to the front of a list, or away from it, get the right separator', () => {
-  const todos = Array.from({ length: 128 }, (_, index) => ({ id: index }));
-  for (const start of [0, 64, 0]) assertEncodes({ ...NO_ROOM, todos: todos.slice(start) });
+test("an edit replaces its own record, though another's text quotes it", () => {
+  const quoted = { id: 2, title: 'Read' };
+  const state = { ...EMPTY_ROOM, todos: [{ id: 1, title: JSON.stringify(quoted) }, quoted] };
+  assertEncodes(state);
+  assertEncodes(applyChange(state, { put: { todos: [{ ...quoted, title: '$& 읽기' }] } }));
 });

@@ -22,5 +22,5 @@ export default async function roomRoutes(app) {
 
   serve('', (state) => [Buffer.from(JSON.stringify(roomView(state)))]);
   serve('/snapshot', snapshotPieces);
-  for (const name of COLLECTIONS) serve(`/${name}`, (state) => listPieces(state[name]));
+  for (const name of COLLECTIONS) serve(`/${name}`, (state) => listPieces(state, name));
 }
