@@ -20,7 +20,11 @@ export function openEventStream(reply, onClose) {
 
   function write(frame) {
     if (response.writableLength > MAX_UNSENT_BYTES) response.destroy();
-    else if (!response.writableEnded) response.write(frame);
+    if (response.destroyed || response.writableEnded) return;
+    // Uncorking sends it now. Node would wait until the writers had been answered.
+    response.cork();
+    response.write(frame);
+    response.uncork();
   }
   const beat = () => write(':\n\n');
   const heartbeat = setInterval(beat, HEARTBEAT_MS);
