@@ -1,16 +1,21 @@
-// A room's JSON, in pieces. Records are immutable, so a change has only its own piece encoded again.
+// A room's JSON, in pieces. Records are immutable, so a change touches only its own piece.
 import { LRUCache } from 'lru-cache';
 import { COLLECTIONS } from '../../core/roomState.js';
 
-const RECORDS_PER_PIECE = 32;
+const PIECE_RECORDS = { least: 16, most: 128 };
 const CACHED_BYTES = 16 * 1024 * 1024;
+// About what an entry takes besides its JSON, which is most of a small one.
+const ENTRY_BYTES = 1024;
 
 const EMPTY_LIST = Buffer.from('[]');
 const END_OF_LIST = Buffer.from(']');
 const END_OF_OBJECT = Buffer.from('}');
 const LABELS = Object.fromEntries(COLLECTIONS.map((name) => [name, Buffer.from(`,"${name}":`)]));
 
-const cache = new LRUCache({ maxSize: CACHED_BYTES, sizeCalculation: ({ bytes }) => bytes.length });
+const cache = new LRUCache({
+  maxSize: CACHED_BYTES,
+  sizeCalculation: ({ bytes }) => bytes.length + ENTRY_BYTES,
+});
 
 const encode = (value) => Buffer.from(JSON.stringify(value));
 
@@ -28,9 +33,16 @@ function replaceOne(bytes, before, after) {
   return Buffer.concat([bytes.subarray(0, at), encode(after), bytes.subarray(at + old.length)]);
 }
 
-function pieceAt(state, name, start) {
-  const key = `${state.room.id}/${name}/${start}`;
-  const records = state[name].slice(start, start + RECORDS_PER_PIECE);
+// A piece ends by id, at one UUID in sixteen, so that a deletion does not shift the later ones.
+function endOfPiece(list, start) {
+  const last = Math.min(start + PIECE_RECORDS.most, list.length);
+  let end = Math.min(start + PIECE_RECORDS.least, last);
+  while (end < last && !list[end].id.endsWith('0')) end += 1;
+  return end;
+}
+
+function pieceOf(roomId, records, separator) {
+  const key = `${roomId}${separator}${records[0].id}`;
   const cached = cache.get(key);
   const gone =
     cached?.records.length === records.length
@@ -40,15 +52,17 @@ function pieceAt(state, name, start) {
   const bytes =
     gone?.length === 1
       ? replaceOne(cached.bytes, gone[0], records[cached.records.indexOf(gone[0])])
-      : encodeAll(records, start === 0 ? '[' : ',');
+      : encodeAll(records, separator);
   cache.set(key, { records, bytes });
   return bytes;
 }
 
 export function listPieces(state, name) {
+  const list = state[name];
   const pieces = [];
-  for (let start = 0; start < state[name].length; start += RECORDS_PER_PIECE) {
-    pieces.push(pieceAt(state, name, start));
+  for (let start = 0, end; start < list.length; start = end) {
+    end = endOfPiece(list, start);
+    pieces.push(pieceOf(state.room.id, list.slice(start, end), start === 0 ? '[' : ','));
   }
   return pieces.length === 0 ? [EMPTY_LIST] : [...pieces, END_OF_LIST];
 }

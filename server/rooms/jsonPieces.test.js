@@ -2,10 +2,10 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import fc from 'fast-check';
 import { applyChange, NO_ROOM } from '../../core/roomState.js';
-import { snapshotPieces } from './jsonPieces.js';
+import { listPieces, snapshotPieces } from './jsonPieces.js';
 
 const EMPTY_ROOM = { ...NO_ROOM, room: { id: 'room' } };
-const id = fc.nat(80);
+const id = fc.nat(80).map(String);
 const todo = fc.record({ id, title: fc.string({ unit: 'grapheme', maxLength: 3 }) });
 const change = fc.record({
   put: fc.record({
@@ -29,8 +29,17 @@ test('the pieces make the JSON of the state, whatever was encoded before', () =>
 });
 
 test("an edit replaces its own record, though another's text quotes it", () => {
-  const quoted = { id: 2, title: 'Read' };
-  const state = { ...EMPTY_ROOM, todos: [{ id: 1, title: JSON.stringify(quoted) }, quoted] };
+  const quoted = { id: '2', title: 'Read' };
+  const state = { ...EMPTY_ROOM, todos: [{ id: '1', title: JSON.stringify(quoted) }, quoted] };
   assertEncodes(state);
   assertEncodes(applyChange(state, { put: { todos: [{ ...quoted, title: '$& 읽기' }] } }));
+});
+
+test('deleting the oldest record leaves the later pieces as they were', () => {
+  const todos = Array.from({ length: 500 }, (_, index) => ({ id: String(index) }));
+  const before = { ...EMPTY_ROOM, todos };
+  const known = listPieces(before, 'todos');
+  const after = applyChange(before, { remove: { todos: ['0'] } });
+  assert.equal(listPieces(after, 'todos').filter((piece) => !known.includes(piece)).length, 1);
+  assertEncodes(after);
 });
