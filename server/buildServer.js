@@ -15,6 +15,8 @@ import { createRoomStore } from './rooms/roomStore.js';
 
 // For receiving a request, a photo on a slow connection included. Streams are not cut by it.
 const REQUEST_TIMEOUT_MS = 120_000;
+// Up to this size, setting up a compression stream takes longer than compressing.
+const COMPRESS_AT_ONCE_BYTES = 32_768;
 
 /** The whole server, not yet listening. Each area's routes.js is found by its name. */
 export async function buildServer(settings, { clock = { now: () => Date.now() } } = {}) {
@@ -37,7 +39,10 @@ export async function buildServer(settings, { clock = { now: () => Date.now() } 
   app.decorate('rooms', createRoomStore(database));
   app.decorate('ai', createAi({ settings, log: console }));
   app.decorate('routeTable', []);
-  app.addHook('onRoute', (route) => app.routeTable.push(route));
+  // Fastify lists a plugin's root with a second slash.
+  app.addHook('onRoute', (route) =>
+    app.routeTable.push({ ...route, url: route.url.replace('//', '/') }),
+  );
   app.addHook('preClose', async () => streams.closeAll());
   app.addHook('onClose', () => database.close());
 
@@ -47,7 +52,11 @@ export async function buildServer(settings, { clock = { now: () => Date.now() } 
   readRequests(app);
   requireSignIn(app);
   if (settings.rateLimits) limitRates(app);
-  await app.register(compress, { globalDecompression: false, encodings: ['gzip'] });
+  await app.register(compress, {
+    globalDecompression: false,
+    encodings: ['gzip'],
+    syncThreshold: COMPRESS_AT_ONCE_BYTES,
+  });
   await app.register(autoload, {
     dir: fileURLToPath(new URL('.', import.meta.url)),
     matchFilter: (path) => /[\\/]routes\.js$/.test(path),

@@ -61,9 +61,7 @@ function operationOf(route, path) {
 /** An OpenAPI 3.1 document for the routes that the server has. */
 export function describeApi({ routeTable, settings }) {
   const paths = {};
-  for (const entry of routeTable.filter(({ method }) => method !== 'HEAD')) {
-    // Fastify lists a plugin's root with a second slash.
-    const route = { ...entry, url: entry.url.replace('//', '/') };
+  for (const route of routeTable.filter(({ method }) => method !== 'HEAD')) {
     const path = route.url.replace(/:(\w+)/g, '{$1}').replace('*', '{path}');
     paths[path] = { ...paths[path], [route.method.toLowerCase()]: operationOf(route, path) };
   }

@@ -6,9 +6,7 @@ import { NOTES } from './notes.js';
 
 const server = await serverForTests();
 const { paths, components } = await server.guest.get('/openapi.json');
-const routes = server.app.routeTable
-  .filter(({ method }) => method !== 'HEAD')
-  .map((route) => ({ ...route, url: route.url.replace('//', '/') }));
+const routes = server.app.routeTable.filter(({ method }) => method !== 'HEAD');
 
 function assertFits(value, described, place) {
   const schema = components.schemas[described.$ref?.split('/').at(-1)] ?? described;
@@ -53,6 +51,12 @@ test("a body's description carries the rules that check it", () => {
   assert.equal(properties.photoKeys.maxItems, 4);
   assert.deepEqual(properties.source.enum, ['manual', 'ai']);
   assert.deepEqual(bodyOf(paths['/todos/{id}'].patch).required, []);
+});
+
+test('a conditional read is described as one', () => {
+  const { parameters, responses } = paths['/rooms/{roomId}/snapshot'].get;
+  assert.equal(parameters.at(-1).name, 'If-None-Match');
+  assert.deepEqual(Object.keys(responses), ['200', '304', 'default']);
 });
 
 test('real answers have the described status and fields', async () => {
