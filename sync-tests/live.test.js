@@ -1,14 +1,16 @@
 import assert from 'node:assert/strict';
 import { getEventListeners } from 'node:events';
+import { copyFile } from 'node:fs/promises';
 import { test } from 'node:test';
 import { setImmediate } from 'node:timers/promises';
 import { createApiClient } from '../app/src/services/apiClient.js';
 import { loadOlderActivity, selectFeed } from '../app/src/store/feedSlice.js';
 import { keepInvite, selectPendingInvite } from '../app/src/store/inviteSlice.js';
 import { selectMemberProgress } from '../app/src/store/progressSelectors.js';
-import { selectRoom } from '../app/src/store/roomSelectors.js';
+import { selectRoom, selectRoomState } from '../app/src/store/roomSelectors.js';
 import { startDevice } from '../app/src/store/testing/testDevice.js';
 import { waitUntil } from '../server/ai/testing/waitUntil.js';
+import { sqliteFile } from '../server/db/openDatabase.js';
 import { serverForTests } from '../server/testing/serverForTests.js';
 import { anasDevice, isSettled } from './team.js';
 
@@ -83,6 +85,30 @@ test('after a long absence the feed starts from the newest page and pages back w
       .map(({ text }) => text),
     expectedTexts(200),
   );
+});
+
+test('a device takes a restored room, even when its revision has caught up again', async () => {
+  const { path, ben, device } = await anasDevice(server);
+  const file = sqliteFile(server.settings);
+  async function copyWhileStopped(from, to) {
+    await server.stop();
+    await copyFile(from, to);
+    await server.start();
+  }
+  const newest = (state) => selectFeed(state).items[0].text;
+  // A first request may meet a connection that the stopped server left behind.
+  const add = (title) => waitUntil(() => ben.post(`${path}/todos`, { title }).catch(() => false));
+  await copyWhileStopped(file, `${file}.backup`);
+  await add('Lost');
+  await device.waitFor((state) => newest(state) === 'added “Lost”');
+  device.setVisible(false);
+  await copyWhileStopped(`${file}.backup`, file);
+  await add('Kept');
+
+  device.setVisible(true);
+  await device.waitFor((state) => newest(state) === 'added “Kept”');
+  assert.deepEqual(device.select(selectFeed).items, await ben.get(`${path}/activity`));
+  assert.deepEqual(device.select(selectRoomState), await ben.get(`${path}/snapshot`));
 });
 
 test('a rate follows a teammate’s tick and a deletion without a refresh', async () => {

@@ -1,6 +1,7 @@
 // For each room, an unbroken run of its newest activity: { items (newest first), hasOlder }.
 import { createAction } from '@reduxjs/toolkit';
 import { FEED_PAGE_SIZE } from '../../../core/limits.js';
+import { refreshRoom } from './roomActions.js';
 import { roomGone } from './roomsSlice.js';
 import { signedIn } from './sessionEvents.js';
 
@@ -36,9 +37,15 @@ export const catchUpFeed =
   async (dispatch, getState, { api }) => {
     const path = `/rooms/${roomId}/activity`;
     for (let pages = 0; pages < MAX_CATCH_UP_PAGES; pages += 1) {
-      const since = selectFeed(getState(), roomId)?.items[0]?.createdAt;
-      if (!since) break;
+      const newest = selectFeed(getState(), roomId)?.items[0];
+      if (!newest) break;
+      // The newest known entry is asked for too. A server without it has restored a backup.
+      const since = new Date(Date.parse(newest.createdAt) - 1).toISOString();
       const page = await api.get(path, { params: { since }, signal });
+      if (page[0]?.id !== newest.id) {
+        await dispatch(refreshRoom(roomId));
+        break;
+      }
       dispatch(addNewActivity(roomId, page));
       if (!isFull(page)) return;
     }
