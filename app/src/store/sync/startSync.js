@@ -1,3 +1,4 @@
+import { endRefusedSession } from '../accountActions.js';
 import {
   clockTicked,
   networkChanged,
@@ -7,7 +8,7 @@ import {
 import { restoreInvite } from '../inviteSlice.js';
 import { followNotifications } from '../notifications/followNotifications.js';
 import { sendOutbox } from '../outbox/sendOutbox.js';
-import { forgetSession, restoreSession } from '../sessionActions.js';
+import { restoreSession } from '../sessionActions.js';
 import { selectToken } from '../sessionSlice.js';
 import { followRoom } from './followRoom.js';
 import { createPacer } from './pacer.js';
@@ -32,7 +33,7 @@ function followDevice({ dispatch, getState }, services, signal) {
     onReachable(online) {
       if (online !== getState().device.online) dispatch(reachabilityChanged(online));
     },
-    onUnauthorised: () => dispatch(forgetSession()),
+    onUnauthorised: () => dispatch(endRefusedSession()).catch(services.reportError),
   });
   const stopListening = services.listenToDevice({
     onVisible(visible) {

@@ -3,11 +3,17 @@ import { refreshRoomList } from '../roomActions.js';
 import { accountLoaded } from '../sessionSlice.js';
 import { runWhile, watch } from './watch.js';
 
-async function refreshAccount({ store, services: { api } }) {
+async function refreshAccount({ store, services: { api, storage } }) {
   const before = store.getState().session.user;
-  const [user, { publicUrl }] = await Promise.all([api.get('/me'), api.get('/health')]);
+  const [user, { publicUrl }, wasDeleting] = await Promise.all([
+    api.get('/me'),
+    api.get('/health'),
+    storage.isDeleting(before.id),
+  ]);
   // A profile edit confirmed meanwhile may be newer than this answer.
   if (store.getState().session.user === before) store.dispatch(accountLoaded({ user, publicUrl }));
+  // The account is there, so an earlier deletion that got no reply never arrived.
+  if (wasDeleting) await storage.markDeleting(user.id, false);
 }
 
 /** Refetches the account and rooms at the start, on return to the app and after being offline. */

@@ -11,8 +11,8 @@ import { until } from '../sync/watch.js';
 
 const WAIT_MS = 20_000;
 
-// Node takes over ten listeners on one abort signal for a leak; a session has about that many.
-setMaxListeners(50);
+// Node takes over ten listeners on one abort signal for a leak; a session holds a few more.
+setMaxListeners(20);
 
 function memoryBackend(entries) {
   return {
@@ -44,8 +44,9 @@ export async function startDevice(baseUrl, person, overrides = {}) {
     },
 
     async start() {
+      const reportError = (error) => void device.errors.push(error);
       device.services = {
-        api: createApiClient({ baseUrl, fetch }),
+        api: createApiClient({ baseUrl, fetch, reportError }),
         storage: createDeviceStorage(device.backend),
         savedSession: {
           load: async () => session,
@@ -57,7 +58,7 @@ export async function startDevice(baseUrl, person, overrides = {}) {
           Object.assign(device, { setVisible: onVisible, changeNetwork: onNetworkChange });
           return () => {};
         },
-        reportError: (error) => void device.errors.push(error),
+        reportError,
         newId: randomUUID,
         now: () => Date.now(),
         firstRetryMs: 5,
