@@ -39,11 +39,18 @@ const clock = syntax(
   'MemberExpression[object.name="Date"][property.name="now"]',
   'NewExpression[callee.name="Date"][arguments.length=0]',
 );
-const looks = syntax(
+const colours = syntax(
   'Take colours from ui/theme.js.',
   'Literal[value=/^(#[0-9a-f]{3,8}$|(rgb|hsl)a?\\()/i]',
   'Property[key.name=/color$/i] > Literal.value[value=/^(white|black|gr[ae]y|red|green|blue)$/]',
 );
+const apostrophes = syntax(
+  'Write apostrophes as ’.',
+  ...['Literal[value', 'TemplateElement[value.raw', 'JSXText[value'].map(
+    (text) => `${text}=/[a-z]'[a-z]/i]`,
+  ),
+);
+const looks = [...colours, ...apostrophes];
 
 /** For each file the last entry wins whole, so an entry lists all that its files may not do. */
 function restrict(files, bans, otherSyntax = []) {

@@ -1,4 +1,4 @@
-import { countGraphemes } from 'unicode-segmenter/grapheme';
+import { countGraphemes, splitGraphemes } from 'unicode-segmenter/grapheme';
 
 // A family emoji takes 11 code units. Far more than that in one character is not typing.
 const CODE_UNITS_PER_CHARACTER = 32;
@@ -38,6 +38,9 @@ export function fitsIn(text, maxCharacters) {
   if (text.length > maxCharacters * CODE_UNITS_PER_CHARACTER) return false;
   return countGraphemes(text) <= maxCharacters;
 }
+
+/** Never cuts through what a person sees as one character. */
+export const firstCharacters = (text, count) => [...splitGraphemes(text)].slice(0, count).join('');
 
 /** Equal for two names that a person would call the same. */
 export function comparable(text) {

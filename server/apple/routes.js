@@ -1,7 +1,6 @@
-import { splitGraphemes } from 'unicode-segmenter/grapheme';
 import { TEXT_LIMITS } from '../../core/limits.js';
 import { cleaned, line, record } from '../../core/schemas/fields.js';
-import { cleanLine } from '../../core/text.js';
+import { cleanLine, firstCharacters } from '../../core/text.js';
 import { signedIn } from '../auth/emailAccounts.js';
 import { createUser, findUserBySubject } from '../users/queries.js';
 import { keepGrant } from './grants.js';
@@ -18,8 +17,7 @@ const appleSchema = record({
 
 // Apple's name may be missing or too long, and its sheet cannot ask again. My can change it.
 function fittingName(name) {
-  const characters = [...splitGraphemes(name ?? '')].slice(0, TEXT_LIMITS.displayName);
-  return cleanLine(characters.join('')) || 'New member';
+  return cleanLine(firstCharacters(name ?? '', TEXT_LIMITS.displayName)) || 'New member';
 }
 
 export default async function appleRoutes(app) {

@@ -1,4 +1,4 @@
-import { splitGraphemes } from 'unicode-segmenter/grapheme';
+import { firstCharacters } from '../../core/text.js';
 import { listInquiries, readInquiry } from '../inquiries/queries.js';
 import { imagePath } from '../media/files.js';
 import { withInstallation } from '../operations/databases.js';
@@ -7,9 +7,9 @@ import { printable, printableLine } from './printable.js';
 const PREVIEW_LENGTH = 60;
 
 function listEntry({ id, createdAt, displayName, message, screenshotFileName }) {
-  const characters = [...splitGraphemes(printableLine(message))];
-  const preview = characters.slice(0, PREVIEW_LENGTH).join('');
-  const marks = `${characters.length > PREVIEW_LENGTH ? '…' : ''}${screenshotFileName ? ' [screenshot]' : ''}`;
+  const whole = printableLine(message);
+  const preview = firstCharacters(whole, PREVIEW_LENGTH);
+  const marks = `${preview === whole ? '' : '…'}${screenshotFileName ? ' [screenshot]' : ''}`;
   return `${id}  ${createdAt.slice(0, 10)}  ${printableLine(displayName)}: ${preview}${marks}`;
 }
 

@@ -10,11 +10,11 @@ export function imagePath(settings, fileName, size = 'full') {
   return join(mediaFolder(settings), fileName.slice(0, 2), `${fileName}.${size}.jpg`);
 }
 
-async function syncFolder(path) {
-  // Windows cannot sync a folder, and journals its entries by itself.
+export async function syncToDisk(path) {
+  // Windows cannot sync what is open for reading, and journals a folder's entries by itself.
   if (process.platform === 'win32') return;
-  const folder = await open(path);
-  await folder.sync().finally(() => folder.close());
+  const entry = await open(path);
+  await entry.sync().finally(() => entry.close());
 }
 
 /** Resolves once the files would survive a power cut. */
@@ -25,7 +25,7 @@ export async function writeImageFiles(settings, fileName, image) {
     await writeFile(imagePath(settings, fileName, size), image[size], { flush: true });
   }
   const changed = madeFolder ? [folder, mediaFolder(settings), settings.dataDir] : [folder];
-  await Promise.all(changed.map(syncFolder));
+  await Promise.all(changed.map(syncToDisk));
 }
 
 export function removeImageFiles(settings, fileName) {

@@ -1,17 +1,12 @@
 // A backup is laid out like a DATA_DIR on SQLite, whichever database it came from.
-import { chmod, mkdir, open, readdir, rename } from 'node:fs/promises';
+import { chmod, mkdir, readdir, rename } from 'node:fs/promises';
 import { basename, join } from 'node:path';
 import { sql } from 'kysely';
 import { sqliteFile } from '../db/openDatabase.js';
-import { mediaFolder } from '../media/files.js';
+import { mediaFolder, syncToDisk } from '../media/files.js';
 import { copyImages } from './copyImages.js';
 import { copyTables, countContents } from './copyTables.js';
 import { withDatabase, withInstallation, withScratch } from './databases.js';
-
-async function syncToDisk(path) {
-  const file = await open(path);
-  await file.sync().finally(() => file.close());
-}
 
 async function saveDatabase(live, draft) {
   if (live.isPostgres) await withDatabase(draft, (copy) => copyTables(live, copy));

@@ -2,7 +2,6 @@ export { default as ArrowLeftIcon } from 'lucide-react-native/icons/arrow-left';
 export { default as ArrowRightLeftIcon } from 'lucide-react-native/icons/arrow-right-left';
 export { default as BellIcon } from 'lucide-react-native/icons/bell';
 export { default as BellOffIcon } from 'lucide-react-native/icons/bell-off';
-export { default as BellRingIcon } from 'lucide-react-native/icons/bell-ring';
 export { default as CalendarIcon } from 'lucide-react-native/icons/calendar';
 export { default as CalendarClockIcon } from 'lucide-react-native/icons/calendar-clock';
 export { default as CalendarDaysIcon } from 'lucide-react-native/icons/calendar-days';

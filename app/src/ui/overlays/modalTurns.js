@@ -5,7 +5,7 @@ import { Platform } from 'react-native';
 // React Native reports no dismissal for an unmounted Modal, so we wait out a few frames.
 const IOS_DISMISSAL_MS = 150;
 
-export function afterModalCloses(callback) {
+function afterModalCloses(callback) {
   if (Platform.OS === 'ios') setTimeout(callback, IOS_DISMISSAL_MS);
   else callback();
 }
