@@ -25,7 +25,7 @@ export function forecastParts({ forecast, period, team }) {
   if (kind === 'finished') return finishing('You finished');
 
   const open = plural(team.open, 'to-do');
-  if (period.phase === 'ended') return ['The end date has passed with', `${open} open`];
+  if (period.phase === 'ended') return ['The end date has passed', `with ${open} open`];
   if (kind === 'dated') return finishing('At this pace you finish');
   const [count, often] = targetPace(forecast.paceNeeded);
   const pace = `${plural(count, 'to-do')} ${often}`;
