@@ -1,7 +1,5 @@
 import assert from 'node:assert/strict';
-import path from 'node:path';
 import { AxeBuilder } from '@axe-core/playwright';
-import { PHONE, SMALL_PHONE } from './browser.js';
 
 const WCAG_AA = ['wcag2a', 'wcag2aa', 'wcag21a', 'wcag21aa', 'wcag22aa'];
 const CONTROL_ROLES = ['button', 'checkbox', 'link', 'option', 'slider', 'switch', 'tab'];
@@ -41,15 +39,4 @@ export async function assertAccessible(page) {
     nodes.map(({ html }) => `${id}: ${help}: ${html}`),
   );
   assert.deepEqual([...faults, ...(await smallTargets(page))], []);
-}
-
-/** Writes `<name>-390.png` and `<name>-320.png` into `folder`. */
-export async function saveScreenshots(page, folder, name) {
-  const original = page.viewportSize();
-  for (const size of [PHONE, SMALL_PHONE]) {
-    await page.setViewportSize(size);
-    await page.waitForTimeout(SETTLE_MS);
-    await page.screenshot({ path: path.join(folder, `${name}-${size.width}.png`) });
-  }
-  await page.setViewportSize(original);
 }
