@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
+import { StyleSheet } from 'react-native';
 import Button from '../../ui/Button.js';
 import EmptyState from '../../ui/EmptyState.js';
 import { HourglassIcon } from '../../ui/icons.js';
@@ -22,6 +23,7 @@ export default function RoomsLoading() {
       icon={HourglassIcon}
       title="Your rooms haven’t loaded yet"
       text="The server is slow or in trouble. They will appear as soon as it answers."
+      style={styles.state}
     >
       <Button
         title="Your account"
@@ -31,3 +33,7 @@ export default function RoomsLoading() {
     </EmptyState>
   );
 }
+
+const styles = StyleSheet.create({
+  state: { flexGrow: 1, justifyContent: 'center' },
+});

@@ -35,21 +35,24 @@ export default function Sheet({
       style={[styles.overlay, { paddingTop: insets.top + spacing.xl }]}
     >
       <RiseView style={[styles.sheet, { paddingBottom: insets.bottom }]}>
-        <Row style={styles.header}>
-          <View style={styles.titles}>
-            <AppText variant="cardTitle" heading={2} numberOfLines={2}>
-              {title}
-            </AppText>
-            <AppText variant="meta" tone="muted">
-              {subtitle}
-            </AppText>
-          </View>
+        <Row style={[styles.header, subtitle && styles.tight]}>
+          <AppText variant="cardTitle" heading={2} numberOfLines={2} style={styles.title}>
+            {title}
+          </AppText>
           <IconButton icon={XIcon} label="Close" color={colors.muted} onPress={handleClose} />
         </Row>
         <ScrollArea
           style={styles.body}
           contentContainerStyle={flush ? styles.flush : styles.content}
         >
+          {/* It scrolls, to leave a small phone room for a field above the keyboard. */}
+          <AppText
+            variant="meta"
+            tone="muted"
+            style={flush ? styles.flushSubtitle : styles.subtitle}
+          >
+            {subtitle}
+          </AppText>
           {children}
         </ScrollArea>
         {footer && <View style={styles.footer}>{footer}</View>}
@@ -81,7 +84,10 @@ const styles = StyleSheet.create({
     paddingTop: spacing.md,
     paddingLeft: spacing.lg,
   },
-  titles: { flex: 1, gap: 2, paddingTop: spacing.sm },
+  tight: { paddingBottom: 0 },
+  title: { flex: 1, paddingTop: spacing.sm },
+  subtitle: { marginTop: -spacing.xs },
+  flushSubtitle: { paddingHorizontal: spacing.lg, paddingBottom: spacing.sm },
   body: { flexGrow: 0 },
   content: { gap: spacing.md, padding: spacing.lg, paddingTop: spacing.xs },
   flush: { paddingBottom: spacing.md },
