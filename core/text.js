@@ -4,9 +4,9 @@ import { countGraphemes, splitGraphemes } from 'unicode-segmenter/grapheme';
 const CODE_UNITS_PER_CHARACTER = 32;
 
 const LINE_BREAKS = /\r\n?|[\v\f\u0085\u2028\u2029]/g;
-// Databases refuse or mangle control codes and half surrogate pairs.
+// Databases refuse or mangle control codes and half surrogate pairs. Terminal colours go whole.
 // eslint-disable-next-line no-control-regex
-const UNSTORABLE = /[\u0000-\u0008\u000e-\u001f\u007f-\u009f\ud800-\udfff]/gu;
+const UNSTORABLE = /\u001b\[[\d;]*m|[\u0000-\u0008\u000e-\u001f\u007f-\u009f\ud800-\udfff]/gu;
 // Pasting brings these along: zero-width space, word joiner, byte-order mark, direction overrides.
 const STRAY_MARKS = /[\u200b\u2060\ufeff\u202a-\u202e]/g;
 // These shape the text around them, as in an emoji or Persian, but draw nothing of their own.

@@ -21,6 +21,7 @@ test('pasted text is cleaned', () => {
   assert.equal(cleanLine('\ufeff Read\r\n\tchapter\u200b 3\u00a0'), 'Read chapter 3');
   assert.equal(cleanParagraphs(' one\r\n\r\ntwo\u0000 '), 'one\n\ntwo');
   assert.equal(cleanLine('It\u0092s'), 'Its');
+  assert.equal(cleanLine('\u001b[1;32mPassed\u001b[0m [3m]'), 'Passed [3m]');
 });
 
 test('text that draws nothing is empty, while the same marks stay within a word or emoji', () => {
