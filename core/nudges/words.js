@@ -1,6 +1,6 @@
 import { lightFormat } from 'date-fns/lightFormat';
-import { splitGraphemes } from 'unicode-segmenter/grapheme';
 import { dateOf, shortDate } from '../dates.js';
+import { firstCharacters } from '../text.js';
 
 /** The first is the default. */
 export const PRESETS = [
@@ -15,9 +15,8 @@ const QUOTED_LENGTH = 40;
 
 /** A title in quotes, cut short so that a notification stays small. */
 export function quoted(title) {
-  const characters = [...splitGraphemes(title)];
-  if (characters.length <= QUOTED_LENGTH) return `“${title}”`;
-  return `“${characters.slice(0, QUOTED_LENGTH).join('').trimEnd()}…”`;
+  const start = firstCharacters(title, QUOTED_LENGTH);
+  return start === title ? `“${title}”` : `“${start.trimEnd()}…”`;
 }
 
 const lines = (...parts) => parts.filter(Boolean).join('\n');

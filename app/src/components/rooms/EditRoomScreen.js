@@ -2,6 +2,7 @@ import { useState } from 'react';
 import { useSelector } from 'react-redux';
 import { selectRoom } from '../../store/roomSelectors.js';
 import { useSave } from '../../store/useSave.js';
+import { changedFields } from '../../utils/changedFields.js';
 import RoomForm from './RoomForm.js';
 
 export default function EditRoomScreen({ navigation }) {
@@ -10,13 +11,9 @@ export default function EditRoomScreen({ navigation }) {
   const [roomId] = useState(id);
   const [opened] = useState({ name, goal, startDate, endDate });
 
-  // Only what was changed is sent, so a teammate's edit of another field stands.
   function handleSave(values, setErrors) {
-    const edits = Object.entries(values).filter(([field, value]) => value !== opened[field]);
-    return (
-      edits.length === 0 ||
-      save('room.update', { roomId, body: Object.fromEntries(edits) }, setErrors)
-    );
+    const body = changedFields(opened, values);
+    return Object.keys(body).length === 0 || save('room.update', { roomId, body }, setErrors);
   }
 
   return (
