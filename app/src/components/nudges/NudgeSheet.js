@@ -1,4 +1,5 @@
 import { memo, useState } from 'react';
+import { Keyboard } from 'react-native';
 import { useDispatch, useSelector } from 'react-redux';
 import { isOpenFor } from '../../../../core/nudges/rules.js';
 import { nudgeSchema } from '../../../../core/nudges/schemas.js';
@@ -69,6 +70,8 @@ export default function NudgeSheet({ toId, todoId, onClose }) {
       });
     } catch (error) {
       if (!(error instanceof Refusal)) throw error;
+      // On a small phone the banner would squeeze the field against the keyboard.
+      Keyboard.dismiss();
       setRefusal(error);
     }
   }
