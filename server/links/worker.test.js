@@ -1,6 +1,5 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { setImmediate } from 'node:timers/promises';
 import { SCRIPTED_SUMMARY } from '../ai/testing/scriptedModel.js';
 import { waitUntil } from '../ai/testing/waitUntil.js';
 import { apiClient } from '../testing/apiClient.js';
@@ -192,14 +191,14 @@ test('two servers summarise each link once', { skip: !isTestingPostgres }, async
 test('a worker that is stopped while it starts stays stopped', async (t) => {
   const server = await startTestServer();
   t.after(() => server.close());
-  t.mock.timers.enable({ apis: ['setInterval'] });
   // The worker asks for the model's state each time it looks for work.
   const ai = { onReady: () => {}, status: t.mock.fn(() => ({ state: 'downloading' })) };
   const { database, settings, log } = server.app;
   const worker = createLinkWorker({ database, settings, log, ai }, null, { pollMs: 10 });
   const starting = worker.start();
   await Promise.all([worker.stop(), starting]);
-  t.mock.timers.tick(100);
-  await setImmediate();
+  // A worker that opened after all looks for work at once.
+  await server.guest.get('/health');
+  await worker.stop();
   assert.equal(ai.status.mock.callCount(), 0);
 });
