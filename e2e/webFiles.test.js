@@ -19,6 +19,7 @@ test('scripts and fonts are sent as the build compressed them, or plain to those
       assert.equal(Number(answer.headers.get('content-length')), stored.length);
       assert.match(answer.headers.get('content-type'), /javascript|font/);
       assert.match(answer.headers.get('vary'), /accept-encoding/i);
+      assert.match(answer.headers.get('cache-control'), /immutable/);
       assert.ok(answer.body.equals(await readFile(fromRoot(file))));
     }
   }

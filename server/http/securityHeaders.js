@@ -25,7 +25,8 @@ export function sendSecurityHeaders(app) {
   // No header depends on the request, so helmet works them out once.
   const sample = new OutgoingMessage();
   setHeaders({}, sample, () => {});
-  const headers = { ...sample.getHeaders() };
+  // An answer left in a browser's or a phone's cache would outlast signing out.
+  const headers = { ...sample.getHeaders(), 'cache-control': 'no-store' };
 
   app.addHook('onRequest', (_, reply, done) => {
     reply.headers(headers);

@@ -19,7 +19,7 @@ const WORTH_COMPRESSING_BYTES = 1024;
 const deflated = memoizeByObject((piece) => Buffer.from(deflateRawSync(piece, JOINABLE)));
 const sizeOf = (pieces) => pieces.reduce((sum, piece) => sum + piece.length, 0);
 
-function gzipped(pieces) {
+export function gzipped(pieces) {
   const checksum = pieces.reduce((sum, piece) => crc32(piece, sum), 0);
   const trailer = Buffer.alloc(8);
   trailer.writeUInt32LE(checksum, 0);
@@ -32,6 +32,7 @@ export function sendPieces(request, reply, pieces) {
     sizeOf(pieces) >= WORTH_COMPRESSING_BYTES &&
     negotiate(request.headers['accept-encoding'], ['gzip', 'identity']) === 'gzip';
   const body = isGzip ? gzipped(pieces) : pieces;
+  reply.header('vary', 'accept-encoding');
   if (isGzip) reply.header('content-encoding', 'gzip');
   reply.type('application/json; charset=utf-8').header('content-length', sizeOf(body));
 

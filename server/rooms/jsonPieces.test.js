@@ -1,7 +1,9 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
+import { gunzipSync } from 'node:zlib';
 import fc from 'fast-check';
 import { applyChange, NO_ROOM } from '../../core/roomState.js';
+import { gzipped } from '../http/sendPieces.js';
 import { listPieces, snapshotPieces } from './jsonPieces.js';
 
 const EMPTY_ROOM = { ...NO_ROOM, room: { id: 'room' } };
@@ -14,10 +16,13 @@ const change = fc.record({
   remove: fc.record({ todos: fc.array(id, { maxLength: 1 }) }),
 });
 
-const assertEncodes = (state) =>
-  assert.equal(String(Buffer.concat(snapshotPieces(state))), JSON.stringify(state));
+function assertEncodes(state) {
+  const pieces = snapshotPieces(state);
+  assert.equal(String(Buffer.concat(pieces)), JSON.stringify(state));
+  assert.equal(String(gunzipSync(Buffer.concat(gzipped(pieces)))), JSON.stringify(state));
+}
 
-test('the pieces make the JSON of the state, whatever was encoded before', () => {
+test('the pieces make the JSON of the state, plain and gzipped, whatever was encoded before', () => {
   const property = fc.property(fc.array(change), (changes) => {
     changes.reduce((before, each) => {
       const state = applyChange(before, each);

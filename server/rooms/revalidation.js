@@ -5,15 +5,8 @@ import { memberVersion } from './queries.js';
 // The stamp tells equal revisions apart, as after a restore; a release may change an answer's shape.
 const tagOf = ({ revision, stamp }) => `"${revision}.${stamp}.${manifest.version}"`;
 
-/** A device may keep the answer for this session alone, and must ask before it uses it again. */
-export function markVersion(reply, version) {
-  return reply.headers({
-    // Weak, as it is the same with and without gzip.
-    etag: `W/${tagOf(version)}`,
-    'cache-control': 'private, no-cache',
-    vary: 'authorization, accept-encoding',
-  });
-}
+// Weak, as it is the same with and without gzip.
+export const markVersion = (reply, version) => reply.header('etag', `W/${tagOf(version)}`);
 
 /** A route's preHandler: answers 304 to a member who has the room as it is now. */
 export async function answerIfUnchanged({ server, headers, params, user }, reply) {
