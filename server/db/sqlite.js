@@ -1,6 +1,6 @@
 import Database from 'better-sqlite3';
 import { Kysely, SqliteDialect } from 'kysely';
-import { cacheStatements } from './sqliteStatements.js';
+import { LRUCache } from 'lru-cache';
 
 function connect(file) {
   const connection = new Database(file);
@@ -37,7 +37,8 @@ async function commitTogether(db, { connection, prepare }, jobs) {
 
 export function openSqlite(file, { streams }) {
   const connection = connect(file);
-  const prepare = cacheStatements(connection);
+  const statements = new LRUCache({ max: 500, memoMethod: (text) => connection.prepare(text) });
+  const prepare = (text) => statements.memo(text);
   const database = { prepare, close: () => connection.close() };
   const db = new Kysely({ dialect: new SqliteDialect({ database }) });
   let waiting = [];

@@ -1,6 +1,6 @@
 import { COLLECTIONS } from '../../core/roomState.js';
 import { compileOnce } from '../db/compileOnce.js';
-import { toRecords } from './rows.js';
+import { toRecord } from './rows.js';
 
 function selectCollection(db, name) {
   if (name !== 'people') return db.selectFrom(name).selectAll();
@@ -20,10 +20,11 @@ const readCollection = compileOnce((db, { roomId }, name) =>
 
 /** Needs the room's lock or a snapshot, so that its tables agree. */
 export async function loadRoom(db, roomId) {
-  const rows = await readRoom(db, { roomId });
-  const state = { room: toRecords('rooms', rows)[0] };
+  const [row] = await readRoom(db, { roomId });
+  const state = { room: toRecord('rooms', row) };
   for (const name of COLLECTIONS) {
-    state[name] = toRecords(name, await readCollection(db, { roomId }, name));
+    const rows = await readCollection(db, { roomId }, name);
+    state[name] = rows.map((record) => toRecord(name, record));
   }
-  return { stamp: rows[0].stamp, state };
+  return { stamp: row.stamp, state };
 }

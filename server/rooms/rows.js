@@ -6,7 +6,6 @@ const FLAGS = {
   events: ['allDay'],
 };
 const LISTS = { todos: ['photoKeys'], resources: ['tags'] };
-const OFTEN_EQUAL = /(Id|By|Date)$|^(status|source)$/;
 // A person's profile is read from their account, so a deleted account leaves no name behind.
 const FROM_ACCOUNT = new Set(['displayName', 'avatarUrl']);
 
@@ -25,26 +24,8 @@ export function toRow(record, stored = {}) {
   return row;
 }
 
-/** Many records hold the same ids and dates, and a cached room needs each of them only once. */
-function sharingTexts() {
-  const texts = new Map();
-  return (text) => {
-    if (!texts.has(text)) texts.set(text, text);
-    return texts.get(text);
-  };
-}
-
-export function toRecords(table, rows) {
-  const { position: _position, stamp: _stamp, ...template } = rows[0] ?? {};
-  const share = sharingTexts();
-  const fields = Object.keys(template).map((name) => {
-    if (FLAGS[table]?.includes(name)) return { name, read: Boolean };
-    if (LISTS[table]?.includes(name)) return { name, read: JSON.parse };
-    return { name, read: OFTEN_EQUAL.test(name) ? share : (value) => value };
-  });
-  return rows.map((row) => {
-    const record = { ...template };
-    for (const { name, read } of fields) record[name] = read(row[name]);
-    return record;
-  });
+export function toRecord(table, { position: _position, stamp: _stamp, ...record }) {
+  for (const name of FLAGS[table] ?? []) record[name] = Boolean(record[name]);
+  for (const name of LISTS[table] ?? []) record[name] = JSON.parse(record[name]);
+  return record;
 }
