@@ -1,3 +1,4 @@
+import { randomInt } from 'node:crypto';
 import { existsSync } from 'node:fs';
 import { chmod, copyFile } from 'node:fs/promises';
 import { sql } from 'kysely';
@@ -9,6 +10,16 @@ import { withDatabase, withScratch } from './databases.js';
 async function requireSound(db) {
   const { rows } = await sql`pragma quick_check(1)`.execute(db);
   if (rows[0].quick_check !== 'ok') throw new Error('The database in this backup is damaged.');
+}
+
+// Devices hold revisions from after the backup. Reaching one of those again with other contents would
+// look to them like no change. The leap is random because a backup can be restored twice.
+function leapRevisions(db) {
+  const leap = randomInt(1_000_000, 2_000_000);
+  return db
+    .updateTable('rooms')
+    .set((row) => ({ revision: row('revision', '+', leap) }))
+    .execute();
 }
 
 export async function restoreBackup(settings, folder) {
@@ -27,6 +38,7 @@ export async function restoreBackup(settings, folder) {
       await chmod(sqliteFile(scratch), 0o600);
       return withDatabase(scratch, async (source) => {
         await requireSound(source.db);
+        await leapRevisions(source.db);
         // The database comes last, so a restore that failed can simply be run again.
         const missing = await copyImages(source.db, backup, settings);
         await copyTables(source, target);
