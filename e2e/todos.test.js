@@ -12,6 +12,13 @@ async function seeRows(page, titles) {
   await page.waitForFunction(`JSON.stringify((${names})()) === '${JSON.stringify(titles)}'`);
 }
 
+async function assertAddFieldInView(page) {
+  const [input, tabBar] = await Promise.all(
+    [addField(page), tab(page, 'To-dos')].map((locator) => locator.boundingBox()),
+  );
+  assert.ok(input.y + input.height <= tabBar.y);
+}
+
 test('to-dos typed one after another stay in view and reach a teammate', async (t) => {
   const { ana, ben, openList, stored } = await startTeam(t);
   const [page, bens] = await Promise.all([openList(ana), openList(ben)]);
@@ -28,10 +35,24 @@ test('to-dos typed one after another stay in view and reach a teammate', async (
   assert.deepEqual(titlesOf(await stored((todos) => todos.length === 16)), titles);
   await seeText(bens, 'Step 1');
   await assertAccessible(page);
-  const [input, tabBar] = await Promise.all(
-    [addField(page), tab(page, 'To-dos')].map((locator) => locator.boundingBox()),
+  await assertAddFieldInView(page);
+});
+
+test('the add field stays in view when the list has not yet heard of its last scroll', async (t) => {
+  const { ana, openList, stored } = await startTeam(t);
+  const page = await openList(ana);
+  await addField(page).click();
+  await page.evaluate(() =>
+    globalThis.addEventListener('scroll', (event) => event.stopPropagation(), true),
   );
-  assert.ok(input.y + input.height <= tabBar.y);
+  for (let step = 1; step <= 16; step += 1) {
+    await page.keyboard.type(`Step ${step}`);
+    await page.keyboard.press('Enter');
+    await checkbox(page, `Step ${step}`).waitFor();
+  }
+  await stored((todos) => todos.length === 16);
+  await assertAccessible(page);
+  await assertAddFieldInView(page);
 });
 
 test('a pasted list makes a to-do of each line, and a long line is named and kept', async (t) => {

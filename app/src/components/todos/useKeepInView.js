@@ -7,11 +7,14 @@ export function useKeepInView(listRef) {
   const offset = useRef(0);
 
   const reveal = useCallback(() => {
-    typingRow.current?.measureInWindow((x, rowTop, width, rowHeight) => {
-      listRef.current?.getNativeScrollRef().measureInWindow((_, top, __, height) => {
-        const hidden = rowTop + rowHeight + spacing.md - (top + height);
-        if (hidden > 0) {
-          listRef.current?.scrollToOffset({ offset: offset.current + hidden, animated: false });
+    if (!typingRow.current) return;
+    const scroller = listRef.current?.getNativeScrollRef();
+    scroller?.measureInWindow((x, y, width, height) => {
+      // Measured within the content, because `offset` lags behind a scroll just made.
+      typingRow.current?.measureLayout(scroller.getInnerViewRef(), (_, rowTop, __, rowHeight) => {
+        const needed = rowTop + rowHeight + spacing.md - height;
+        if (needed > offset.current) {
+          listRef.current?.scrollToOffset({ offset: needed, animated: false });
         }
       });
     });
