@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { waitUntil } from '../server/ai/testing/waitUntil.js';
+import { waitUntil } from '../server/areas/ai/testing/waitUntil.js';
 import { createRoom } from '../server/testing/people.js';
 import { assertAccessible, seeText } from './support/page.js';
 import { startProduct } from './support/product.js';

@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { listInquiries } from '../server/inquiries/queries.js';
-import { colourAt } from '../server/media/testImages.js';
+import { listInquiries } from '../server/areas/inquiries/queries.js';
+import { colourAt } from '../server/areas/media/testImages.js';
 import { createRoom } from '../server/testing/people.js';
 import { assertAccessible, seeText } from './support/page.js';
 import { chooseFiles, jpegFile } from './support/photos.js';

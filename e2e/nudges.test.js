@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { addDays, DAY_MS, HOUR_MS } from '../core/dates.js';
-import { inboxOf, startTeam } from '../server/nudges/testTeam.js';
+import { inboxOf, startTeam } from '../server/areas/nudges/testTeam.js';
 import { assertAccessible, longPress, seeText } from './support/page.js';
 import { startProduct } from './support/product.js';
 import { button } from './support/steps.js';

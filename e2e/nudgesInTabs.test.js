@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { startTeam } from '../server/nudges/testTeam.js';
+import { startTeam } from '../server/areas/nudges/testTeam.js';
 import { createRoom } from '../server/testing/people.js';
 import { seeText } from './support/page.js';
 import { startProduct } from './support/product.js';

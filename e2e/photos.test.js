@@ -7,7 +7,7 @@ import {
   picture,
   sidewaysPhoto,
   uploadPicture,
-} from '../server/media/testImages.js';
+} from '../server/areas/media/testImages.js';
 import { createRoom } from '../server/testing/people.js';
 import { assertAccessible, seeText } from './support/page.js';
 import { chooseFiles, jpegFile, seeImages } from './support/photos.js';

@@ -1,8 +1,8 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { SCRIPTED_SUMMARY } from '../server/ai/testing/scriptedModel.js';
-import { waitUntil } from '../server/ai/testing/waitUntil.js';
-import { answer, article, ARTICLE_TITLE } from '../server/links/testing/mockSite.js';
+import { SCRIPTED_SUMMARY } from '../server/areas/ai/testing/scriptedModel.js';
+import { waitUntil } from '../server/areas/ai/testing/waitUntil.js';
+import { answer, article, ARTICLE_TITLE } from '../server/areas/links/testing/mockSite.js';
 import { linkCard, startWithLinks } from './support/links.js';
 import { assertAccessible, seeText } from './support/page.js';
 import { button, field, waitUntilStored } from './support/steps.js';

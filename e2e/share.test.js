@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { SCRIPTED_SUMMARY } from '../server/ai/testing/scriptedModel.js';
-import { ARTICLE_TITLE } from '../server/links/testing/mockSite.js';
+import { SCRIPTED_SUMMARY } from '../server/areas/ai/testing/scriptedModel.js';
+import { ARTICLE_TITLE } from '../server/areas/links/testing/mockSite.js';
 import { createRoom } from '../server/testing/people.js';
 import { linkCard, startWithLinks } from './support/links.js';
 import { assertAccessible, seeText } from './support/page.js';

@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { startScriptedModel } from '../server/ai/testing/scriptedModel.js';
+import { startScriptedModel } from '../server/areas/ai/testing/scriptedModel.js';
 import { assertAccessible, seeText } from './support/page.js';
 import { startProduct } from './support/product.js';
 import { button, checkbox, choose, field, tab } from './support/steps.js';

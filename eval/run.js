@@ -5,7 +5,7 @@
 import os from 'node:os';
 import { setTimeout as sleep } from 'node:timers/promises';
 import { parseArgs } from 'node:util';
-import { askForSuggestions } from '../server/ai/testing/askForSuggestions.js';
+import { askForSuggestions } from '../server/areas/ai/testing/askForSuggestions.js';
 import { createRoom } from '../server/testing/people.js';
 import { startTestServer } from '../server/testing/startTestServer.js';
 import { HELD_OUT_GOALS } from './heldOutGoals.js';

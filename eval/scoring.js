@@ -2,7 +2,7 @@ import { francAll } from 'franc-min';
 import { TEXT_LIMITS } from '../core/limits.js';
 import { saysTheSame } from '../core/suggestions/words.js';
 import { fitsIn } from '../core/text.js';
-import { closestPlan } from '../server/ai/plans/workedPlans.js';
+import { closestPlan } from '../server/areas/ai/plans/workedPlans.js';
 
 const FRANC_CODES = { en: 'eng', ko: 'kor', ja: 'jpn', zh: 'cmn', es: 'spa', de: 'deu', fr: 'fra' };
 

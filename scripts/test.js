@@ -35,7 +35,7 @@ const STAGES = {
   postgres: () =>
     withPostgres((url) =>
       runNodeTests(['server'], {
-        skip: (file) => file.startsWith('server/ai/'),
+        skip: (file) => file.startsWith('server/areas/ai/'),
         env: { TEST_DATABASE_URL: url },
       }),
     ),

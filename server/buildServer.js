@@ -2,16 +2,16 @@ import { fileURLToPath } from 'node:url';
 import autoload from '@fastify/autoload';
 import compress from '@fastify/compress';
 import Fastify from 'fastify';
-import { createAi } from './ai/createAi.js';
-import { requireSignIn } from './auth/requireSignIn.js';
-import { openDatabase } from './db/openDatabase.js';
-import { createStreams } from './feed/streams.js';
-import { closeConnectionsOnStop } from './http/closeConnections.js';
-import { answerErrors } from './http/errors.js';
-import { limitRates } from './http/rateLimits.js';
-import { readRequests } from './http/requests.js';
-import { sendSecurityHeaders } from './http/securityHeaders.js';
-import { createRoomStore } from './rooms/roomStore.js';
+import { createAi } from './areas/ai/createAi.js';
+import { requireSignIn } from './areas/accounts/auth/requireSignIn.js';
+import { openDatabase } from './platform/db/openDatabase.js';
+import { createStreams } from './platform/streams/channels.js';
+import { closeConnectionsOnStop } from './platform/http/closeConnections.js';
+import { answerErrors } from './platform/http/errors.js';
+import { limitRates } from './platform/http/rateLimits.js';
+import { readRequests } from './platform/http/requests.js';
+import { sendSecurityHeaders } from './platform/http/securityHeaders.js';
+import { createRoomStore } from './areas/rooms/roomStore.js';
 
 // For receiving a request, a photo on a slow connection included. Streams are not cut by it.
 const REQUEST_TIMEOUT_MS = 120_000;

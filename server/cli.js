@@ -1,4 +1,4 @@
 #!/usr/bin/env node
-import { runCommand } from './commands/runCommand.js';
+import { runCommand } from './operator/commands/runCommand.js';
 
 await runCommand(process.argv.slice(2), process.env);

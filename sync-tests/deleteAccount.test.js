@@ -3,7 +3,7 @@ import { test } from 'node:test';
 import { deleteAccount } from '../app/src/store/accountActions.js';
 import { selectIsOnline } from '../app/src/store/deviceSlice.js';
 import { selectSessionStatus } from '../app/src/store/sessionSlice.js';
-import { waitUntil } from '../server/ai/testing/waitUntil.js';
+import { waitUntil } from '../server/areas/ai/testing/waitUntil.js';
 import { serverForTests } from '../server/testing/serverForTests.js';
 import { anasDevice } from './team.js';
 

@@ -9,8 +9,8 @@ import { keepInvite, selectPendingInvite } from '../app/src/store/inviteSlice.js
 import { selectMemberProgress } from '../app/src/store/progressSelectors.js';
 import { selectRoom, selectRoomState } from '../app/src/store/roomSelectors.js';
 import { startDevice } from '../app/src/store/testing/testDevice.js';
-import { waitUntil } from '../server/ai/testing/waitUntil.js';
-import { sqliteFile } from '../server/db/openDatabase.js';
+import { waitUntil } from '../server/areas/ai/testing/waitUntil.js';
+import { sqliteFile } from '../server/platform/db/openDatabase.js';
 import { serverForTests } from '../server/testing/serverForTests.js';
 import { anasDevice, isSettled } from './team.js';
 

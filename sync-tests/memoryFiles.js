@@ -1,4 +1,4 @@
-import { picture } from '../server/media/testImages.js';
+import { picture } from '../server/areas/media/testImages.js';
 
 const PHOTO = new Blob([await picture(8, 6).jpeg().toBuffer()]);
 

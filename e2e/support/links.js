@@ -1,5 +1,5 @@
-import { startScriptedModel } from '../../server/ai/testing/scriptedModel.js';
-import { startMockSite } from '../../server/links/testing/mockSite.js';
+import { startScriptedModel } from '../../server/areas/ai/testing/scriptedModel.js';
+import { startMockSite } from '../../server/areas/links/testing/mockSite.js';
 import { createRoom } from '../../server/testing/people.js';
 import { startProduct } from './product.js';
 

@@ -1,4 +1,4 @@
-import { picture } from '../../server/media/testImages.js';
+import { picture } from '../../server/areas/media/testImages.js';
 import { button } from './steps.js';
 
 export async function jpegFile(colour) {

@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { addDays, dateOf } from '../../core/dates.js';
-import { waitUntil } from '../../server/ai/testing/waitUntil.js';
+import { waitUntil } from '../../server/areas/ai/testing/waitUntil.js';
 import { createRoom } from '../../server/testing/people.js';
 import { startProduct } from './product.js';
 

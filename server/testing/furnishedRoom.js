@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { uploadPicture } from '../media/testImages.js';
+import { uploadPicture } from '../areas/media/testImages.js';
 
 /** A room holding one of everything, with a second member who sent and received a nudge. */
 export async function furnishedRoom(server, title) {

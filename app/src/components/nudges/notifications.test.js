@@ -2,7 +2,7 @@ import { act, fireEventAsync, screen, waitFor } from '@testing-library/react-nat
 import * as BackgroundTask from 'expo-background-task';
 import * as Notifications from 'expo-notifications';
 import { Linking, Platform, Share } from 'react-native';
-import { inboxOf, startTeam } from '../../../../server/nudges/testTeam.js';
+import { inboxOf, startTeam } from '../../../../server/areas/nudges/testTeam.js';
 import { createRoom } from '../../../../server/testing/people.js';
 import { tasks } from '../../../test/native/expo-task-manager.js';
 import { DENIED, GRANTED } from '../../../test/permissions.js';

@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { after, test } from 'node:test';
 import { setTimeout as sleep } from 'node:timers/promises';
-import { inboxOf, startTeam } from '../../../../server/nudges/testTeam.js';
+import { inboxOf, startTeam } from '../../../../server/areas/nudges/testTeam.js';
 import { createRoom } from '../../../../server/testing/people.js';
 import { startTestServer } from '../../../../server/testing/startTestServer.js';
 import { deliverInbox } from '../../notifications/deliverPushes.js';

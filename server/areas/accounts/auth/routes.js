@@ -1,0 +1,21 @@
+import { signInSchema, signUpSchema } from '../../../../core/schemas/account.js';
+import { flag } from '../../../../core/schemas/fields.js';
+import { signIn, signUp } from './emailAccounts.js';
+import { endSessions } from './sessions.js';
+
+const emailSchema = signInSchema
+  .shape({ create: flag() })
+  .when('.create', { is: true, then: (schema) => schema.shape(signUpSchema.fields) });
+
+export default async function authRoutes(app) {
+  app.post(
+    '/auth/email',
+    { config: { public: true }, schema: { body: emailSchema } },
+    ({ body }) => (body.create ? signUp(app.database, body) : signIn(app.database, body)),
+  );
+
+  app.post('/auth/sign-out', async ({ user, sessionId }, reply) => {
+    await app.database.transact((tx) => endSessions(tx, user.id, sessionId));
+    return reply.code(204).send();
+  });
+}

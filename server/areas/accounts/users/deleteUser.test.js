@@ -1,0 +1,74 @@
+import assert from 'node:assert/strict';
+import { after, test } from 'node:test';
+import { statusOfImage, uploadPicture } from '../../media/testImages.js';
+import { createRoom, PASSWORD } from '../../../testing/people.js';
+import { startTestServer } from '../../../testing/startTestServer.js';
+
+const server = await startTestServer();
+after(server.close);
+
+async function tablesHolding(text) {
+  const { db } = server.app.database;
+  const names = [];
+  for (const { name } of await db.introspection.getTables()) {
+    const rows = await db.selectFrom(name).selectAll().execute();
+    if (JSON.stringify(rows).includes(text)) names.push(name);
+  }
+  return names;
+}
+
+test('a deleted user leaves their rooms and streams, and their work stays', async () => {
+  const [ana, ben] = await Promise.all(['Ana', 'Ben'].map(server.signUp));
+  const room = await createRoom([ana, ben]);
+  const alone = await createRoom([ana]);
+  const photoKeys = [await uploadPicture(ana)];
+  await ana.post(`/rooms/${room.id}/todos`, { title: 'Map', assigneeId: ana.id, photoKeys });
+  const [own, teammates] = await Promise.all(
+    [ana, ben].map((person) => person.stream(`/rooms/${room.id}/feed`)),
+  );
+
+  assert.equal(
+    (await ana.request('DELETE', '/me', undefined, { 'idempotency-key': 'k' })).status,
+    204,
+  );
+
+  assert.equal(await own.next('change'), null);
+  assert.deepEqual((await teammates.next('change')).remove, { people: [ana.id] });
+  teammates.close();
+  const { people, todos } = await ben.get(`/rooms/${room.id}/snapshot`);
+  assert.deepEqual(
+    people.map(({ id }) => id),
+    [ben.id],
+  );
+  assert.deepEqual([todos[0].assigneeId, todos[0].createdBy], [null, ana.id]);
+  assert.equal(await statusOfImage(ben, photoKeys[0]), 200);
+  assert.equal((await ben.request('GET', `/invites/${alone.inviteCode}`)).status, 404);
+  assert.equal((await ana.request('GET', '/me')).status, 401);
+  const signIn = { email: ana.email, password: PASSWORD };
+  assert.equal((await server.guest.request('POST', '/auth/email', signIn)).status, 401);
+});
+
+test('nothing keeps the name, address, avatar or inquiries of a deleted user', async () => {
+  const [zelda, ben] = await Promise.all(['Zelda Quill', 'Ben'].map(server.signUp));
+  const current = await createRoom([ben, zelda]);
+  const left = await createRoom([ben, zelda]);
+  const [avatarKey, screenshotKey] = [await uploadPicture(zelda), await uploadPicture(zelda)];
+  await zelda.patch('/me', { avatarKey }, { 'idempotency-key': 'avatar' });
+  await zelda.post('/inquiries', { message: 'From Zelda Quill', screenshotKey, appVersion: '1' });
+  await zelda.post(`/rooms/${current.id}/todos`, { title: 'Map', assigneeId: ben.id });
+  await zelda.post(`/rooms/${left.id}/leave`);
+  const rename = (room) =>
+    ben.patch(`/rooms/${room.id}`, { name: 'River' }, { 'idempotency-key': 'rename' });
+  await rename(current);
+  const { revision } = await rename(left);
+  assert.ok((await tablesHolding('Zelda Quill')).includes('idempotencyKeys'));
+
+  await zelda.delete('/me');
+
+  for (const trace of ['Zelda Quill', zelda.email, avatarKey, screenshotKey]) {
+    assert.deepEqual(await tablesHolding(trace), []);
+  }
+  assert.deepEqual((await rename(current)).memberIds, [ben.id]);
+  const now = await ben.get(`/rooms/${left.id}`);
+  assert.deepEqual([now.revision, now.formerMembers], [revision + 1, []]);
+});

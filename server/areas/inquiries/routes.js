@@ -1,0 +1,25 @@
+import { randomUUID } from 'node:crypto';
+import { inquirySchema } from '../../../core/schemas/account.js';
+import { requireOwnUpload } from '../media/access.js';
+import { writeHandler } from '../rooms/writes/writeHandler.js';
+
+export default async function inquiryRoutes(app) {
+  app.post(
+    '/inquiries',
+    { schema: { body: inquirySchema } },
+    writeHandler(app, async (tx, { user, body }) => {
+      const { id = randomUUID(), message, screenshotKey = null, appVersion } = body;
+      if (screenshotKey) await requireOwnUpload(tx, screenshotKey, user.id, 'screenshotKey');
+      const inquiry = {
+        id,
+        userId: user.id,
+        message,
+        screenshotKey,
+        appVersion,
+        createdAt: tx.now,
+      };
+      await tx.db.insertInto('inquiries').values(inquiry).execute();
+      return { status: 201, body: inquiry };
+    }),
+  );
+}

@@ -1,0 +1,85 @@
+import { setTimeout as sleep } from 'node:timers/promises';
+import { domainOf, pageKey } from '../../../core/links/address.js';
+import { Refusal } from '../../../core/refusal.js';
+import { addressSchema, summaryRequestSchema } from '../../../core/schemas/link.js';
+import { findRecord } from '../../../core/writes/records.js';
+import { roomIdOfRecord } from '../rooms/queries.js';
+import { addJob } from './jobs.js';
+import { linkLimits } from './limits.js';
+import { createPreviewer } from './previewer.js';
+import { createLinkWorker } from './worker.js';
+
+const NOUN = 'link';
+const CHECK_MS = 100;
+
+const needsWork = ([stored, link]) =>
+  link.aiState === 'pending' &&
+  (stored?.aiState !== 'pending' || pageKey(stored.url) !== pageKey(link.url));
+
+const noSummary = (reason) => new Refusal(503, 'ai_unavailable', 'Summary unavailable', { reason });
+
+export default async function linkRoutes(app) {
+  const limits = linkLimits(app.settings);
+  const previewer = createPreviewer(app, limits);
+  const worker = createLinkWorker(app, previewer, limits);
+  const requests = new Set();
+
+  app.addHook('onListen', worker.start);
+  app.addHook('preClose', async () => {
+    requests.forEach((cancel) => cancel());
+    await worker.stop();
+    await previewer.close();
+  });
+
+  app.rooms.onChange(async (tx, { replaced }) => {
+    for (const [, link] of replaced.resources.filter(needsWork)) {
+      await addJob(tx, link);
+      tx.afterCommit(worker.wake);
+    }
+  });
+
+  /** Aborts when the caller leaves or the server stops. */
+  function signalFor(reply) {
+    const controller = new AbortController();
+    const cancel = () => controller.abort(new Refusal(503, 'stopping', 'Try again in a moment.'));
+    requests.add(cancel);
+    reply.raw.once('close', () => requests.delete(cancel) && cancel());
+    return controller.signal;
+  }
+
+  app.post('/links/preview', { schema: { body: addressSchema } }, async ({ body, user }, reply) => {
+    const page = await previewer.preview(body.url, { uploaderId: user.id }, signalFor(reply));
+    const domain = domainOf(body.url);
+    return { title: page.title || domain, imageUrl: page.imageUrl, domain };
+  });
+
+  const retryIfFailed = (resourceId, userId) => async (tx) => {
+    const roomId = await roomIdOfRecord(tx.db, 'resources', resourceId, NOUN);
+    const state = await app.rooms.enter(tx, roomId, userId, NOUN);
+    const link = findRecord(state.resources, resourceId, NOUN);
+    const put = { resources: [{ ...link, aiState: 'pending' }] };
+    if (link.aiState === 'failed') await app.rooms.commit(tx, state, { put });
+    return roomId;
+  };
+
+  // Any server may be the one that does the work, so this waits for the stored result.
+  app.post(
+    '/ai/link-summary',
+    { schema: { body: summaryRequestSchema } },
+    async (request, reply) => {
+      const { body, user } = request;
+      const signal = signalFor(reply);
+      const roomId = await app.database.transact(retryIfFailed(body.resourceId, user.id));
+      for (let waited = 0; waited < limits.answerMs; waited += CHECK_MS) {
+        signal.throwIfAborted();
+        const { resources } = await app.rooms.read(roomId, user.id, NOUN);
+        const { aiState, summary, tags } = findRecord(resources, body.resourceId, NOUN);
+        if (aiState === 'done') return { summary, tags };
+        if (aiState === 'failed') throw noSummary('The page could not be read or summarised.');
+        if (app.ai.status().state === 'downloading') break;
+        await sleep(CHECK_MS);
+      }
+      throw noSummary('The link is waiting for the language model, and gets its summary later.');
+    },
+  );
+}

@@ -1,0 +1,96 @@
+import { readdir, rm, stat } from 'node:fs/promises';
+import { join } from 'node:path';
+import { DAY_MS } from '../../../core/dates.js';
+import { IDEMPOTENCY_KEY_DAYS } from '../../../core/limits.js';
+import { keysShownBy } from './access.js';
+import { mediaFolder, removeImageFiles } from './files.js';
+import { avatarOwner, recordedFileNames, roomsShowing } from './queries.js';
+
+const BATCH_SIZE = 500;
+
+const isInNoRoom = (eb) => eb.not(eb.exists(roomsShowing));
+
+const inquiriesShowing = (eb) =>
+  eb
+    .selectFrom('inquiries')
+    .select('id')
+    .whereRef('userId', '=', 'media.uploaderId')
+    .whereRef('screenshotKey', '=', 'media.key');
+
+const isUnused = (eb) =>
+  eb.and([isInNoRoom(eb), eb.not(eb.exists(avatarOwner)), eb.not(eb.exists(inquiriesShowing))]);
+
+const deleteMedia = (tx) => tx.db.deleteFrom('media').returning('fileName');
+
+async function detachFromRoom(app, tx, roomId, cutoff) {
+  const { todos, resources } = await app.rooms.lock(tx, roomId);
+  const shown = new Set([...todos, ...resources].flatMap(keysShownBy));
+  const attached = await selectOldAttachments(tx.db, cutoff)
+    .select('media.key')
+    .where('roomId', '=', roomId)
+    .execute();
+  for (const { key } of attached.filter((row) => !shown.has(row.key))) {
+    const removal = tx.db.deleteFrom('roomMedia').where((eb) => eb.and({ key, roomId }));
+    await removal.execute();
+  }
+}
+
+function selectOldAttachments(db, cutoff) {
+  const attachments = db.selectFrom('roomMedia').innerJoin('media', 'media.key', 'roomMedia.key');
+  return attachments.where('createdAt', '<', cutoff);
+}
+
+async function deleteIfUnused(tx, key) {
+  // Locked first, so that the check below sees an attachment that was under way.
+  await tx.locking(tx.db.selectFrom('media').select('key').where('key', '=', key)).execute();
+  return deleteMedia(tx).where('key', '=', key).where(isUnused).executeTakeFirst();
+}
+
+/** Files without a row, left by a server that stopped in the middle of an upload. */
+async function removeStrayFiles({ settings, database }, before) {
+  const folder = mediaFolder(settings);
+  const paths = await readdir(folder, { recursive: true }).catch((error) =>
+    error.code === 'ENOENT' ? [] : Promise.reject(error),
+  );
+  const files = paths.map((path) => /^.{3}([\da-f-]{36})\.\w+\.jpg$/.exec(path)).filter(Boolean);
+  for (let start = 0; start < files.length; start += BATCH_SIZE) {
+    const batch = files.slice(start, start + BATCH_SIZE);
+    const fileNames = batch.map(([, fileName]) => fileName);
+    const recorded = await recordedFileNames(database.db, fileNames);
+    for (const [path] of batch.filter(([, fileName]) => !recorded.has(fileName))) {
+      // Another server may have removed it just now.
+      const file = await stat(join(folder, path)).catch(() => null);
+      if (file?.mtimeMs < before) await rm(join(folder, path), { force: true });
+    }
+  }
+}
+
+/**
+ * Deletes the images that nothing refers to, once no device's queued write can name them any more.
+ * Returns how many went. Several servers may run it at once.
+ */
+export async function removeUnusedMedia(app) {
+  const { db, transact } = app.database;
+  const before = Date.parse(app.now()) - IDEMPOTENCY_KEY_DAYS * DAY_MS;
+  const cutoff = new Date(before).toISOString();
+
+  const rooms = await selectOldAttachments(db, cutoff).select('roomId').distinct().execute();
+  for (const { roomId } of rooms) await transact((tx) => detachFromRoom(app, tx, roomId, cutoff));
+
+  const old = db.selectFrom('media').select('key').where('createdAt', '<', cutoff);
+  let count = 0;
+  for (const { key } of await old.where(isUnused).execute()) {
+    const deleted = await transact((tx) => deleteIfUnused(tx, key));
+    if (!deleted) continue;
+    await removeImageFiles(app.settings, deleted.fileName);
+    count += 1;
+  }
+  await removeStrayFiles(app, before);
+  return count;
+}
+
+/** Deletes a user's uploads that no room shows. Returns the names of the files to remove after. */
+export async function deletePersonalMedia(tx, userId) {
+  const rows = await deleteMedia(tx).where('uploaderId', '=', userId).where(isInNoRoom).execute();
+  return rows.map((row) => row.fileName);
+}

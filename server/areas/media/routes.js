@@ -1,0 +1,48 @@
+import { randomUUID } from 'node:crypto';
+import { readFile } from 'node:fs/promises';
+import multipart from '@fastify/multipart';
+import { notFound } from '../../../core/refusal.js';
+import { choice, isId, record } from '../../../core/schemas/fields.js';
+import { writeHandler } from '../rooms/writes/writeHandler.js';
+import { attachToRoom, findVisibleMedia } from './access.js';
+import { imagePath, SIZES } from './files.js';
+import { insertMedia } from './queries.js';
+import { readUpload } from './readUpload.js';
+import { withImageFiles } from './storeImage.js';
+
+const sizeSchema = record({ size: choice(...SIZES) });
+
+// A key's image never changes, and a device's cache gives it only to the session that fetched it.
+const IMAGE_HEADERS = {
+  'content-type': 'image/jpeg',
+  'cache-control': 'private, max-age=31536000, immutable',
+  vary: 'Authorization',
+};
+
+export default async function mediaRoutes(app) {
+  await app.register(multipart);
+  app.rooms.onChange(attachToRoom);
+
+  app.post('/media', async (request, reply) => {
+    const { bytes, id: key = randomUUID() } = await readUpload(request);
+    return withImageFiles(app, bytes, (fileName) => {
+      const handle = writeHandler(app, async (tx) => {
+        await insertMedia(tx, { key, fileName, uploaderId: request.user.id });
+        return { status: 201, body: { key } };
+      });
+      return handle(request, reply);
+    });
+  });
+
+  app.get('/media/:key', { schema: { querystring: sizeSchema } }, async (request, reply) => {
+    const key = request.params.key.toLowerCase();
+    const media = isId(key) && (await findVisibleMedia(app.database.db, key, request.user.id));
+    if (!media) throw notFound('image');
+    const path = imagePath(app.settings, media.fileName, request.query.size);
+    // A restore can bring a row without its files, and says so to the operator.
+    const bytes = await readFile(path).catch((error) => {
+      throw error.code === 'ENOENT' ? notFound('image') : error;
+    });
+    return reply.headers(IMAGE_HEADERS).send(bytes);
+  });
+}

@@ -1,0 +1,49 @@
+import { ackSchema, pushTokenSchema } from '../../../core/nudges/schemas.js';
+import { conflict } from '../../../core/refusal.js';
+import { choice, record } from '../../../core/schemas/fields.js';
+import { userChannel } from '../../platform/streams/channels.js';
+import { subscribe } from '../rooms/feed/subscribe.js';
+import { writeHandler } from '../rooms/writes/writeHandler.js';
+import { cardsChannel } from './channels.js';
+import { readInbox, removeFromInbox } from './inbox.js';
+import { notifyOfChange } from './roomNews.js';
+
+const TOKENS_PER_SESSION = 20;
+
+const feedSchema = record({ cards: choice('true') });
+
+async function registerToken(tx, { sessionId, body: { token } }) {
+  // A token names a device, which belongs to whoever signed in on it last.
+  await tx.db.deleteFrom('pushTokens').where('token', '=', token).execute();
+  const held = tx.db.selectFrom('pushTokens').select('token').where('sessionId', '=', sessionId);
+  if ((await held.execute()).length >= TOKENS_PER_SESSION) {
+    throw conflict('too_many_tokens', `A session holds up to ${TOKENS_PER_SESSION} push tokens.`);
+  }
+  const insert = tx.db.insertInto('pushTokens').values({ sessionId, token });
+  await insert.onConflict((clash) => clash.doNothing()).execute();
+  return {};
+}
+
+async function acknowledge(tx, { user, body }) {
+  await removeFromInbox(tx, user.id, 'id', body.ids);
+  return {};
+}
+
+export default async function notificationRoutes(app) {
+  app.rooms.onChange(notifyOfChange);
+
+  const post = (path, body, work) => app.post(path, { schema: { body } }, writeHandler(app, work));
+  post('/me/push-tokens', pushTokenSchema, registerToken);
+  post('/me/notifications/ack', ackSchema, acknowledge);
+
+  app.get('/me/notifications', ({ user }) => readInbox(app, user.id));
+
+  app.get(
+    '/me/feed',
+    { exposeHeadRoute: false, schema: { querystring: feedSchema } },
+    async (request, reply) => {
+      const channelOf = request.query.cards ? cardsChannel : userChannel;
+      await subscribe(request, reply, channelOf(request.user.id));
+    },
+  );
+}

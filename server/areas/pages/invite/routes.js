@@ -1,0 +1,59 @@
+import { readFile } from 'node:fs/promises';
+import { readInviteCode } from '../../../../core/inviteCode.js';
+import { findInvitedRoom } from '../../rooms/queries.js';
+import { ICON_PATH, invitePage, unknownCodePage } from './page.js';
+
+const PUBLIC = { config: { public: true } };
+const ICON_FILE = new URL('../../../../app/assets/icon.png', import.meta.url);
+const APP_LINK_PATHS = ['/join/*', '/app/*'];
+
+function appleAssociation({ appleTeamId, appleBundleIds }) {
+  const detail = {
+    appIDs: appleBundleIds.map((bundleId) => `${appleTeamId}.${bundleId}`),
+    components: APP_LINK_PATHS.map((path) => ({ '/': path })),
+  };
+  return { applinks: { details: appleTeamId ? [detail] : [] } };
+}
+
+// Android takes the paths from the app's own manifest.
+function androidStatements({ androidPackage, androidCertificates }) {
+  if (androidCertificates.length === 0) return [];
+  const target = {
+    namespace: 'android_app',
+    package_name: androidPackage,
+    sha256_cert_fingerprints: androidCertificates.map((print) => print.toUpperCase()),
+  };
+  return [{ relation: ['delegate_permission/common.handle_all_urls'], target }];
+}
+
+/** What an invite link shows where the app does not take it, and the files that let the app take it. */
+export default async function invitePageRoutes(app) {
+  const { settings, database, rooms } = app;
+
+  async function showInvite({ params, protocol, host }, reply) {
+    const origin = settings.publicUrl ?? `${protocol}://${host}`;
+    // A messenger may take a closing bracket or full stop into the link.
+    const code = readInviteCode(`/join/${params.code}`);
+    const state = await findInvitedRoom(database.db, code, rooms.find).catch((error) => {
+      if (error.status !== 404) throw error;
+    });
+    return reply
+      .code(state ? 200 : 404)
+      .type('text/html; charset=utf-8')
+      .header('cache-control', 'no-store')
+      .send(state ? invitePage(state.room, origin) : unknownCodePage(origin));
+  }
+
+  app.get('/join/:code', PUBLIC, showInvite);
+  app.get('/join/:code/', PUBLIC, showInvite);
+  app.get(ICON_PATH, PUBLIC, async (_, reply) =>
+    reply
+      .type('image/png')
+      .headers({ 'cache-control': 'max-age=86400', 'cross-origin-resource-policy': 'cross-origin' })
+      .send(await readFile(ICON_FILE)),
+  );
+  app.get('/.well-known/apple-app-site-association', PUBLIC, async () =>
+    appleAssociation(settings),
+  );
+  app.get('/.well-known/assetlinks.json', PUBLIC, async () => androidStatements(settings));
+}

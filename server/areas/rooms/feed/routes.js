@@ -1,0 +1,33 @@
+import { instant, record } from '../../../../core/schemas/fields.js';
+import { memberVersion } from '../queries.js';
+import { answerIfUnchanged, markVersion } from '../revalidation.js';
+import { listActivities } from './queries.js';
+import { roomChannel } from '../../../platform/streams/channels.js';
+import { subscribe } from './subscribe.js';
+
+const pageSchema = record({ before: instant(), since: instant() });
+
+export default async function feedRoutes(app) {
+  app.get(
+    '/rooms/:roomId/activity',
+    { schema: { querystring: pageSchema }, preHandler: answerIfUnchanged },
+    ({ params: { roomId }, user, query }, reply) =>
+      app.database.snapshot(async (db) => {
+        const version = await memberVersion(db, roomId, user.id);
+        const activities = await listActivities(db, roomId, query);
+        markVersion(reply, version);
+        return activities;
+      }),
+  );
+
+  app.get('/rooms/:roomId/feed', { exposeHeadRoute: false }, async (request, reply) => {
+    const { roomId } = request.params;
+    const readVersion = () => memberVersion(app.database.db, roomId, request.user.id);
+    await readVersion();
+    // Read again once the stream listens: a change, or leaving, may have come in between.
+    await subscribe(request, reply, roomChannel(roomId), async () => ({
+      roomId,
+      revision: (await readVersion()).revision,
+    }));
+  });
+}

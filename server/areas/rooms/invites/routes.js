@@ -1,0 +1,45 @@
+import { readInviteCode } from '../../../../core/inviteCode.js';
+import { isMember, membersOf } from '../../../../core/roomState.js';
+import { joinSchema } from '../../../../core/schemas/room.js';
+import { markActive } from '../../../../core/writes/catalog.js';
+import { joinRoom } from '../../../../core/writes/membership.js';
+import { findInvitedRoom, requireRoomAllowance, unusedInviteCode } from '../queries.js';
+import { roomView } from '../views.js';
+import { lockUser } from '../../accounts/users/queries.js';
+import { writeHandler } from '../writes/writeHandler.js';
+
+const roomOutcome = (state) => ({ roomId: state.room.id, body: roomView(state) });
+
+export default async function inviteRoutes(app) {
+  const { rooms, database } = app;
+
+  app.get('/invites/:code', async ({ params, user }) => {
+    const state = await findInvitedRoom(database.db, readInviteCode(params.code), rooms.find);
+    const { id, name, goal } = state.room;
+    const preview = { name, goal, memberCount: membersOf(state).length };
+    return isMember(state, user.id) ? { ...preview, roomId: id } : preview;
+  });
+
+  app.post(
+    '/rooms/join',
+    { schema: { body: joinSchema } },
+    writeHandler(app, async (tx, { user, body }) => {
+      const actor = await lockUser(tx, user.id);
+      const before = await findInvitedRoom(tx.db, body.code, (roomId) => rooms.lock(tx, roomId));
+      if (isMember(before, actor.id)) return roomOutcome(before);
+      await requireRoomAllowance(tx.db, actor.id);
+      const change = joinRoom({ state: before, actor, now: tx.now });
+      return roomOutcome((await rooms.commit(tx, before, change, { actorId: actor.id })).state);
+    }),
+  );
+
+  app.post(
+    '/rooms/:roomId/invite-code',
+    writeHandler(app, async (tx, { user, params }) => {
+      const before = await rooms.enter(tx, params.roomId, user.id);
+      const room = { ...before.room, inviteCode: await unusedInviteCode(tx.db) };
+      const change = markActive({ room }, before, user.id, tx.now);
+      return roomOutcome((await rooms.commit(tx, before, change, { actorId: user.id })).state);
+    }),
+  );
+}

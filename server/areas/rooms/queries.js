@@ -1,0 +1,69 @@
+import { randomInt } from 'node:crypto';
+import { INVITE_ALPHABET, INVITE_CODE_LENGTH } from '../../../core/inviteCode.js';
+import { ROOMS_PER_USER } from '../../../core/limits.js';
+import { conflict, notFound, Refusal } from '../../../core/refusal.js';
+import { compileOnce } from '../../platform/db/compileOnce.js';
+
+const selectRoomIds = (db, userId) =>
+  db.selectFrom('people').select('roomId').where('id', '=', userId);
+const roomIds = async (query) => (await query.execute()).map((row) => row.roomId);
+
+export function currentRoomIds(db, userId) {
+  return roomIds(selectRoomIds(db, userId).where('leftAt', 'is', null).orderBy('joinedAt'));
+}
+
+/** Rooms that were left too, in the one order in which transactions lock several rooms. */
+export function allRoomIds(db, userId) {
+  return roomIds(selectRoomIds(db, userId).orderBy('roomId'));
+}
+
+export async function requireRoomAllowance(db, userId) {
+  if ((await currentRoomIds(db, userId)).length < ROOMS_PER_USER) return;
+  throw conflict('too_many_rooms', `You can be in ${ROOMS_PER_USER} rooms. Leave one first.`);
+}
+
+const findVersion = compileOnce((db, { roomId, userId }) =>
+  db
+    .selectFrom('rooms')
+    .innerJoin('people', 'people.roomId', 'rooms.id')
+    .select(['revision', 'stamp'])
+    .where('rooms.id', '=', roomId)
+    .where('people.id', '=', userId)
+    .where('leftAt', 'is', null),
+);
+
+/** A room's { revision, stamp }, for a member. It lets them in without loading the room. */
+export async function memberVersion(db, roomId, userId) {
+  const [version] = await findVersion(db, { roomId, userId });
+  if (!version) throw notFound('room');
+  return version;
+}
+
+const findOwningRoom = compileOnce((db, { id }, table) =>
+  db.selectFrom(table).select('roomId').where('id', '=', id),
+);
+
+export async function roomIdOfRecord(db, collection, id, noun) {
+  const [row] = await findOwningRoom(db, { id }, collection);
+  if (!row) throw notFound(noun);
+  return row.roomId;
+}
+
+const roomWithCode = (db, code) =>
+  db.selectFrom('rooms').select('id').where('inviteCode', '=', code).executeTakeFirst();
+
+/** The state of the open room with this code, got through `getState(roomId)`. */
+export async function findInvitedRoom(db, code, getState) {
+  const row = code && (await roomWithCode(db, code));
+  const state = row && (await getState(row.id));
+  if (state && !state.room.archived && state.room.inviteCode === code) return state;
+  throw new Refusal(404, 'code_not_found', 'Code not found.');
+}
+
+export async function unusedInviteCode(db) {
+  const randomLetter = () => INVITE_ALPHABET[randomInt(INVITE_ALPHABET.length)];
+  for (;;) {
+    const code = Array.from({ length: INVITE_CODE_LENGTH }, randomLetter).join('');
+    if (!(await roomWithCode(db, code))) return code;
+  }
+}

@@ -1,0 +1,111 @@
+import { randomUUID } from 'node:crypto';
+import { LRUCache } from 'lru-cache';
+import { notFound } from '../../../core/refusal.js';
+import { applyChange, byId, COLLECTIONS, isMember } from '../../../core/roomState.js';
+import { compileOnce } from '../../platform/db/compileOnce.js';
+import { insertRows } from '../../platform/db/insertRows.js';
+import { describeChange, stampEntries } from './feed/entries.js';
+import { roomChannel } from '../../platform/streams/channels.js';
+import { loadRoom } from './loadRoom.js';
+import { saveChange } from './saveChange.js';
+
+const CACHED_RECORDS = 100_000;
+
+const countRecords = (state) => COLLECTIONS.reduce((sum, name) => sum + state[name].length, 1);
+const selectStamp = (db, { roomId }) =>
+  db.selectFrom('rooms').select('stamp').where('id', '=', roomId);
+const readStamp = compileOnce(selectStamp);
+
+function requireMember(state, userId, noun) {
+  if (!state || !isMember(state, userId)) throw notFound(noun);
+  return state;
+}
+
+/** For each collection, [stored record or undefined, new record] for all that a change puts. */
+function pairWithStored(before, put) {
+  const pairs = {};
+  for (const name of COLLECTIONS) {
+    pairs[name] = (put[name] ?? []).map((record) => [byId(before[name]).get(record.id), record]);
+  }
+  return pairs;
+}
+
+/**
+ * Reads and changes room states. They are cached under the random stamp that each change leaves on
+ * the room's row, so neither a rollback nor another server can make the cache answer wrongly.
+ */
+export function createRoomStore(database) {
+  const states = new LRUCache({ maxSize: CACHED_RECORDS, sizeCalculation: countRecords });
+  const stamps = new WeakMap();
+  const listeners = [];
+  const lockStamp = compileOnce((db, values) => database.locking(selectStamp(db, values)));
+
+  function remember({ stamp, state }) {
+    states.set(stamp, state);
+    stamps.set(state, stamp);
+    return state;
+  }
+
+  async function stateAt(stampRows, load) {
+    const [row] = await stampRows;
+    return row && (states.get(row.stamp) ?? remember(await load()));
+  }
+
+  /** The committed state, for anyone; undefined for an unknown room. Not inside a transaction. */
+  const find = (roomId) =>
+    stateAt(readStamp(database.db, { roomId }), () =>
+      database.snapshot((db) => loadRoom(db, roomId)),
+    );
+
+  /** The same inside a transaction, which then holds the room until it ends. */
+  const lock = (tx, roomId) => stateAt(lockStamp(tx.db, { roomId }), () => loadRoom(tx.db, roomId));
+
+  /** Stores a change to a locked room with its feed entries, and publishes both after the commit. */
+  async function commit(tx, before, decided, { actorId, entries = [] } = {}) {
+    const { room = before.room, put = {}, remove = {} } = decided;
+    const replaced = pairWithStored(before, put);
+    const activities = stampEntries(
+      [...describeChange(replaced), ...entries],
+      room,
+      actorId,
+      tx.now,
+    );
+    const revision = room.revision + 1;
+    const lastActivityAt = activities.at(-1)?.createdAt ?? room.lastActivityAt;
+    const change = {
+      roomId: room.id,
+      revision,
+      room: { ...room, revision, lastActivityAt },
+      put,
+      remove,
+    };
+    const stamp = randomUUID();
+    await saveChange(tx.db, { before, change, replaced, stamp });
+    await insertRows(tx.db, 'activities', activities);
+    const state = remember({ stamp, state: applyChange(before, change) });
+    tx.afterCommit(() => states.delete(stamps.get(before)));
+
+    const channel = roomChannel(room.id);
+    const goneIds = (put.people ?? []).filter(({ leftAt }) => leftAt).map(({ id }) => id);
+    for (const userId of goneIds) tx.publish({ close: { userId, channel } });
+    const events = [['change', change], ...activities.map((entry) => ['activity', entry])];
+    tx.publish({ channel, events });
+
+    for (const listener of listeners)
+      await listener(tx, { before, state, change, replaced, actorId });
+    return { state, change };
+  }
+
+  return {
+    find,
+    lock,
+    commit,
+    versionOf: (state) => ({ revision: state.room.revision, stamp: stamps.get(state) }),
+    // Finding a room and being allowed into it are one step.
+    read: async (roomId, userId, noun = 'room') => requireMember(await find(roomId), userId, noun),
+    enter: async (tx, roomId, userId, noun = 'room') =>
+      requireMember(await lock(tx, roomId), userId, noun),
+    /** Runs inside the transaction of every change, and may refuse it by throwing. */
+    onChange: (listener) => listeners.push(listener),
+  };
+}

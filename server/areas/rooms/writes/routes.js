@@ -1,0 +1,60 @@
+// One route for each write in core's catalog.
+import { randomUUID } from 'node:crypto';
+import { NO_ROOM } from '../../../../core/roomState.js';
+import { decideWrite, ROOM_WRITES } from '../../../../core/writes/catalog.js';
+import { requireRoomAllowance, roomIdOfRecord, unusedInviteCode } from '../queries.js';
+import { roomView } from '../views.js';
+import { lockUser } from '../../accounts/users/queries.js';
+import { writeHandler } from './writeHandler.js';
+
+async function beforeNewRoom(tx, user, roomId) {
+  const actor = await lockUser(tx, user.id);
+  await requireRoomAllowance(tx.db, user.id);
+  return { roomId, state: NO_ROOM, actor, inviteCode: await unusedInviteCode(tx.db) };
+}
+
+async function inExistingRoom(app, tx, { params, user }, { collection, noun }) {
+  const roomId = params.roomId ?? (await roomIdOfRecord(tx.db, collection, params.id, noun));
+  const state = await app.rooms.enter(tx, roomId, user.id, params.id && noun);
+  return { roomId, state, actor: user };
+}
+
+function answerTo({ method, collection, many }, { state, change }, id) {
+  if (method === 'DELETE') return undefined;
+  if (!collection) return roomView(state);
+  const records = change.put[collection];
+  return many ? records : records.find((record) => record.id === id);
+}
+
+export default async function writeRoutes(app) {
+  for (const [type, definition] of Object.entries(ROOM_WRITES)) {
+    const { method, path, schema, creates, leaves } = definition;
+
+    async function work(tx, request) {
+      const body = schema ? request.body : {};
+      const id = request.params.id ?? body.id ?? randomUUID();
+      const { roomId, state, ...situation } =
+        type === 'room.create'
+          ? await beforeNewRoom(tx, request.user, id)
+          : await inExistingRoom(app, tx, request, definition);
+      const key = request.headers['idempotency-key'] || randomUUID();
+      const write = { type, key, roomId, id, body };
+      const decided = decideWrite(state, write, { ...situation, now: tx.now });
+      const committed = await app.rooms.commit(tx, state, decided, { actorId: request.user.id });
+      if (leaves) return {};
+      return {
+        status: creates ? 201 : undefined,
+        body: answerTo(definition, committed, id),
+        roomId,
+        change: committed.change,
+      };
+    }
+
+    app.route({
+      method,
+      url: path,
+      schema: schema && { body: schema },
+      handler: writeHandler(app, work),
+    });
+  }
+}

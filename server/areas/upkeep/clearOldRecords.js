@@ -1,0 +1,27 @@
+import { DAY_MS } from '../../../core/dates.js';
+import { IDEMPOTENCY_KEY_DAYS } from '../../../core/limits.js';
+import { removeUnusedMedia } from '../media/cleanUp.js';
+
+const UNUSED_SESSION_DAYS = 180;
+const USERS_PER_STEP = 20;
+
+// Going by user needs no further index, and keeps each transaction short.
+async function clearFor(tx, userIds) {
+  const daysAgo = (days) => new Date(Date.parse(tx.now) - days * DAY_MS).toISOString();
+  const theirs = (table) => tx.db.deleteFrom(table).where('userId', 'in', userIds);
+  await theirs('idempotencyKeys').where('createdAt', '<', daysAgo(IDEMPOTENCY_KEY_DAYS)).execute();
+  await theirs('sessions').where('lastUsedAt', '<', daysAgo(UNUSED_SESSION_DAYS)).execute();
+}
+
+/** May be cut off at any point, and may run on several servers at once. */
+export async function clearOldRecords(app) {
+  const { db, transact } = app.database;
+  const page = db.selectFrom('users').select('id').orderBy('id').limit(USERS_PER_STEP);
+  for (let last = ''; ;) {
+    const userIds = (await page.where('id', '>', last).execute()).map(({ id }) => id);
+    if (userIds.length === 0) break;
+    await transact((tx) => clearFor(tx, userIds));
+    last = userIds.at(-1);
+  }
+  await removeUnusedMedia(app);
+}

@@ -1,3 +1,0 @@
-import { startServer } from '../startServer.js';
-
-export default (settings) => startServer(settings);

@@ -1,0 +1,37 @@
+import { randomInt } from 'node:crypto';
+import { text } from 'node:stream/consumers';
+import { INVITE_ALPHABET } from '../../../core/inviteCode.js';
+import { email, newPassword } from '../../../core/schemas/account.js';
+import { emailSubject, hashPassword } from '../../areas/accounts/auth/emailAccounts.js';
+import { endSessions } from '../../areas/accounts/auth/sessions.js';
+import { withInstallation } from '../storage/databases.js';
+import { findUserBySubject } from '../../areas/accounts/users/queries.js';
+
+// Sixteen letters that cannot be mistaken for each other: about 79 bits.
+function randomPassword() {
+  const letter = () => INVITE_ALPHABET[randomInt(INVITE_ALPHABET.length)].toLowerCase();
+  const group = () => Array.from({ length: 4 }, letter).join('');
+  return Array.from({ length: 4 }, group).join('-');
+}
+
+async function readPassword() {
+  if (process.stdin.isTTY) throw new Error('Pipe the password in, or it would show as you type.');
+  return (await text(process.stdin)).replace(/\r?\n$/, '');
+}
+
+export default async function resetPassword(settings, [typedAddress], { stdin }) {
+  const address = email.validateSync(typedAddress);
+  const password = newPassword.validateSync(stdin ? await readPassword() : randomPassword());
+  const passwordHash = await hashPassword(password);
+
+  const messages = [];
+  async function change(db) {
+    const user = await findUserBySubject(db, emailSubject(address));
+    if (!user) throw new Error(`No account signs in with ${address} and a password.`);
+    await db.updateTable('users').set({ passwordHash }).where('id', '=', user.id).execute();
+    await endSessions({ db, publish: (message) => messages.push(message) }, user.id);
+  }
+  await withInstallation(settings, ({ commit }) => commit(change, messages));
+  console.log(`${address} is signed out everywhere.`);
+  console.log(stdin ? 'The password is changed.' : `New password: ${password}`);
+}

@@ -1,0 +1,3 @@
+import { startServer } from '../../startServer.js';
+
+export default (settings) => startServer(settings);

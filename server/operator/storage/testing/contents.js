@@ -1,0 +1,26 @@
+import { uploadPicture } from '../../../areas/media/testImages.js';
+import { createRoom } from '../../../testing/people.js';
+
+/** Gives a server a room with something of each kind, and more to-dos than one batch of a copy. */
+export async function fill(server) {
+  const [ana, ben] = await Promise.all(['Ana', '민준 🌱'].map(server.signUp));
+  const path = `/rooms/${(await createRoom([ana, ben])).id}`;
+  const key = await uploadPicture(ana);
+  const todo = { title: "Ben's photo", memo: '첫 줄\n"two" \\ 👨‍👩‍👧‍👦', assigneeId: ben.id };
+  await ana.post(`${path}/todos`, { ...todo, photoKeys: [key] });
+  for (const part of [1, 2, 3]) {
+    const todos = Array.from({ length: 200 }, (_, index) => ({ title: `Read ${part}.${index}` }));
+    await ana.post(`${path}/todos/batch`, { todos });
+  }
+  await ana.post(`${path}/events`, { title: 'Meet', date: '2027-04-09', allDay: true });
+  await ana.post(`${path}/nudges`, { toId: ben.id, message: 'How is it going?' });
+  await ben.post('/me/push-tokens', { token: 'device-1' });
+
+  const paths = [
+    ...['/me', '/me/nudges', '/me/notifications', `${path}/snapshot`, `${path}/activity`],
+    ...[`/media/${key}`, `/media/${key}?size=thumbnail`],
+  ];
+  /** All that Ben's session reads from a server. */
+  const readFrom = (other) => Promise.all(paths.map((each) => other.as(ben).get(each)));
+  return { ana, ben, path, readFrom };
+}
