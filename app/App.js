@@ -4,7 +4,7 @@ import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { Provider } from 'react-redux';
 import Navigation from './src/components/navigation/Navigation.js';
 import { startAppStore } from './src/store/appStore.js';
-import AppFrame from './src/ui/AppFrame.js';
+import AppFrame from './src/ui/layout/AppFrame.js';
 import { useAppFonts } from './src/ui/fonts';
 
 export default function App() {

@@ -7,7 +7,7 @@ import { signUp } from '../../server/testing/people.js';
 import App from '../App.js';
 import { savedSession } from '../src/services/savedSession';
 import { startAppStore } from '../src/store/appStore.js';
-import AppFrame from '../src/ui/AppFrame.js';
+import AppFrame from '../src/ui/layout/AppFrame.js';
 
 let stopStore;
 afterEach(() => stopStore?.());

@@ -1,5 +1,5 @@
 import { colors } from '../ui/theme.js';
-import ToastCard from '../ui/ToastCard.js';
+import ToastCard from '../ui/feedback/ToastCard.js';
 
 function look(cardProps) {
   // The library only slides a hidden toast off the screen, where it could still be read out.

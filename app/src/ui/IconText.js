@@ -1,6 +1,6 @@
 import { StyleSheet } from 'react-native';
 import AppText from './AppText.js';
-import Row from './Row.js';
+import Row from './layout/Row.js';
 import { tones } from './theme.js';
 
 /** One small fact on a card: an icon and a few words. */

@@ -1,5 +1,5 @@
 import { StyleSheet, View } from 'react-native';
-import ListRow from './ListRow.js';
+import ListRow from './layout/ListRow.js';
 import { colors, radius } from './theme.js';
 
 /** The whole row is the switch, so that it is one large target with one name. */

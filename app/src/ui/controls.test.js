@@ -1,7 +1,7 @@
 import { fireEvent, render, screen } from '@testing-library/react-native';
 import Avatar from './Avatar.js';
 import Checkbox from './Checkbox.js';
-import ProgressRing from './ProgressRing.js';
+import ProgressRing from './feedback/ProgressRing.js';
 import SwitchRow from './SwitchRow.js';
 
 test.each([

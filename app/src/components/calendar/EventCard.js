@@ -1,6 +1,6 @@
 import { StyleSheet } from 'react-native';
 import AppText from '../../ui/AppText.js';
-import Card from '../../ui/Card.js';
+import Card from '../../ui/layout/Card.js';
 import { ClockIcon } from '../../ui/icons.js';
 import IconText from '../../ui/IconText.js';
 import { spacing } from '../../ui/theme.js';

@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { useSelector } from 'react-redux';
 import { eventSchema } from '../../../../core/schemas/event.js';
 import { selectToday } from '../../store/deviceSlice.js';
-import { useSave } from '../../store/useSave.js';
+import { useSave } from '../shared/useSave.js';
 import Button from '../../ui/Button.js';
 import FormDateField from '../../ui/forms/FormDateField.js';
 import FormSheet from '../../ui/forms/FormSheet.js';

@@ -1,7 +1,7 @@
 import { useFormikContext } from 'formik';
 import { StyleSheet } from 'react-native';
 import FormTimeField from '../../ui/forms/FormTimeField.js';
-import Row from '../../ui/Row.js';
+import Row from '../../ui/layout/Row.js';
 import SwitchRow from '../../ui/SwitchRow.js';
 import { spacing } from '../../ui/theme.js';
 import { endAfterMove } from './eventTimes.js';

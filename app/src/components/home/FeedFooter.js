@@ -1,9 +1,9 @@
 import { StyleSheet } from 'react-native';
 import { useSelector } from 'react-redux';
 import { selectIsOnline } from '../../store/deviceSlice.js';
-import Banner from '../../ui/Banner.js';
+import Banner from '../../ui/feedback/Banner.js';
 import { CloudOffIcon } from '../../ui/icons.js';
-import LoadingState from '../../ui/LoadingState.js';
+import LoadingState from '../../ui/feedback/LoadingState.js';
 import { spacing } from '../../ui/theme.js';
 
 export default function FeedFooter({ feed, hasFailed, onRetry }) {

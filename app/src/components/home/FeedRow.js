@@ -18,7 +18,7 @@ import {
 import IconText from '../../ui/IconText.js';
 import { colors, radius, spacing } from '../../ui/theme.js';
 import Touchable from '../../ui/Touchable.js';
-import PersonAvatar from '../rooms/PersonAvatar.js';
+import PersonAvatar from '../shared/PersonAvatar.js';
 
 const MARKS = {
   joined: { icon: UserPlusIcon },

@@ -1,9 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 import { StyleSheet } from 'react-native';
 import AppText from '../../ui/AppText.js';
-import Card from '../../ui/Card.js';
+import Card from '../../ui/layout/Card.js';
 import { CircleCheckIcon, CircleDashedIcon } from '../../ui/icons.js';
-import ListRow from '../../ui/ListRow.js';
+import ListRow from '../../ui/layout/ListRow.js';
 import { spacing } from '../../ui/theme.js';
 
 export default function FirstStepsCard({ hasTodos, onInvite }) {

@@ -5,7 +5,7 @@ import { shortDate } from '../../../../core/dates.js';
 import { selectToday } from '../../store/deviceSlice.js';
 import { selectRoom } from '../../store/roomSelectors.js';
 import AppText from '../../ui/AppText.js';
-import Card from '../../ui/Card.js';
+import Card from '../../ui/layout/Card.js';
 import IconButton from '../../ui/IconButton.js';
 import { PencilIcon } from '../../ui/icons.js';
 import { spacing } from '../../ui/theme.js';

@@ -3,7 +3,7 @@ import { useCallback, useRef } from 'react';
 import { FlatList, StyleSheet } from 'react-native';
 import { useSelector } from 'react-redux';
 import { selectFeed } from '../../store/feedSlice.js';
-import Screen from '../../ui/Screen.js';
+import Screen from '../../ui/layout/Screen.js';
 import { spacing } from '../../ui/theme.js';
 import FeedFooter from './FeedFooter.js';
 import FeedRow from './FeedRow.js';

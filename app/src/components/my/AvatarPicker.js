@@ -1,14 +1,14 @@
 import { useDispatch } from 'react-redux';
 import { mediaUrl } from '../../../../core/media.js';
 import { queueImage } from '../../store/mediaUploads.js';
-import { useSave } from '../../store/useSave.js';
+import { useSave } from '../shared/useSave.js';
 import Avatar from '../../ui/Avatar.js';
 import Button from '../../ui/Button.js';
 import { CameraIcon, TrashIcon } from '../../ui/icons.js';
-import Row from '../../ui/Row.js';
+import Row from '../../ui/layout/Row.js';
 import { spacing } from '../../ui/theme.js';
 import PhotoPicker from '../photos/PhotoPicker.js';
-import { useMediaSource } from '../photos/useMediaSource.js';
+import { useMediaSource } from '../shared/useMediaSource.js';
 
 export default function AvatarPicker({ user }) {
   const dispatch = useDispatch();

@@ -3,14 +3,14 @@ import { useStore } from 'react-redux';
 import { inquirySchema } from '../../../../core/schemas/account.js';
 import { APP_VERSION } from '../../config/environment';
 import { sendInquiry } from '../../store/accountActions.js';
-import Card from '../../ui/Card.js';
+import Card from '../../ui/layout/Card.js';
 import Form from '../../ui/forms/Form.js';
 import FormTextField from '../../ui/forms/FormTextField.js';
 import SubmitButton from '../../ui/forms/SubmitButton.js';
-import Screen from '../../ui/Screen.js';
+import Screen from '../../ui/layout/Screen.js';
 import { spacing } from '../../ui/theme.js';
-import { showToast } from '../../ui/toast.js';
-import DiscardGuard from '../navigation/DiscardGuard.js';
+import { showToast } from '../../ui/feedback/toast.js';
+import DiscardGuard from '../shared/DiscardGuard.js';
 import PhotoPicker from '../photos/PhotoPicker.js';
 import ScreenshotField from './ScreenshotField.js';
 

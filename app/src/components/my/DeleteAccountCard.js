@@ -5,10 +5,10 @@ import { FORMER_MEMBER } from '../../../../core/roomState.js';
 import { deleteAccount } from '../../store/accountActions.js';
 import AppText from '../../ui/AppText.js';
 import Button from '../../ui/Button.js';
-import Card from '../../ui/Card.js';
+import Card from '../../ui/layout/Card.js';
 import ConfirmModal from '../../ui/overlays/ConfirmModal.js';
 import { colors } from '../../ui/theme.js';
-import { showToast } from '../../ui/toast.js';
+import { showToast } from '../../ui/feedback/toast.js';
 
 export default function DeleteAccountCard() {
   const dispatch = useDispatch();

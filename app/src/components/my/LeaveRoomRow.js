@@ -1,9 +1,9 @@
 import { useState } from 'react';
 import { useSelector } from 'react-redux';
 import { selectMembers, selectRoom } from '../../store/roomSelectors.js';
-import { useSave } from '../../store/useSave.js';
+import { useSave } from '../shared/useSave.js';
 import { DoorOpenIcon } from '../../ui/icons.js';
-import ListRow from '../../ui/ListRow.js';
+import ListRow from '../../ui/layout/ListRow.js';
 import ConfirmModal from '../../ui/overlays/ConfirmModal.js';
 
 export default function LeaveRoomRow() {

@@ -2,14 +2,14 @@ import { StyleSheet } from 'react-native';
 import { useSelector } from 'react-redux';
 import { profileSchema } from '../../../../core/schemas/account.js';
 import { selectUser } from '../../store/sessionSlice.js';
-import { useSave } from '../../store/useSave.js';
+import { useSave } from '../shared/useSave.js';
 import AppText from '../../ui/AppText.js';
-import Card from '../../ui/Card.js';
+import Card from '../../ui/layout/Card.js';
 import Form from '../../ui/forms/Form.js';
 import FormTextField from '../../ui/forms/FormTextField.js';
 import SubmitButton from '../../ui/forms/SubmitButton.js';
 import { spacing } from '../../ui/theme.js';
-import { showToast } from '../../ui/toast.js';
+import { showToast } from '../../ui/feedback/toast.js';
 import AvatarPicker from './AvatarPicker.js';
 
 function describeSignIn(authSubject) {

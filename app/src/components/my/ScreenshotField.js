@@ -3,7 +3,7 @@ import AppText from '../../ui/AppText.js';
 import Button from '../../ui/Button.js';
 import IconButton from '../../ui/IconButton.js';
 import { ImagePlusIcon, XIcon } from '../../ui/icons.js';
-import Row from '../../ui/Row.js';
+import Row from '../../ui/layout/Row.js';
 import { colors, radius, spacing } from '../../ui/theme.js';
 
 export default function ScreenshotField({ uri, isBusy, disabled, onAdd, onRemove }) {

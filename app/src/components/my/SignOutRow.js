@@ -4,7 +4,7 @@ import { plural } from '../../../../core/text.js';
 import { selectPendingWrites, selectRefusedWrites } from '../../store/outbox/outboxSlice.js';
 import { signOut } from '../../store/sessionActions.js';
 import { LogOutIcon } from '../../ui/icons.js';
-import ListRow from '../../ui/ListRow.js';
+import ListRow from '../../ui/layout/ListRow.js';
 import ConfirmModal from '../../ui/overlays/ConfirmModal.js';
 
 const countUnsaved = (state) =>

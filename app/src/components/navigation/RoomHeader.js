@@ -8,7 +8,7 @@ import IconButton from '../../ui/IconButton.js';
 import { ChevronDownIcon, LayoutGridIcon } from '../../ui/icons.js';
 import { colors, sizes, spacing } from '../../ui/theme.js';
 import Touchable from '../../ui/Touchable.js';
-import WaitingDot from '../nudges/WaitingDot.js';
+import WaitingDot from '../shared/WaitingDot.js';
 import DDayBadge from '../rooms/DDayBadge.js';
 import RoomSwitcherSheet from '../rooms/RoomSwitcherSheet.js';
 import HeaderBar from './HeaderBar.js';

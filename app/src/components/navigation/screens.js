@@ -17,7 +17,7 @@ import ResourcesScreen from '../resources/ResourcesScreen.js';
 import { resourcesScreens } from '../resources/screens.js';
 import { roomScreens } from '../rooms/screens.js';
 import { todosScreens } from '../todos/screens.js';
-import TodosScreen from '../todos/TodosScreen.js';
+import TodosScreen from '../todos/list/TodosScreen.js';
 
 export const SIGNED_OUT_SCREENS = [
   { name: 'SignIn', component: SignInScreen, title: 'Sign in', path: 'sign-in' },

@@ -5,11 +5,11 @@ import { isAwayOn } from '../../../../core/progress/presence.js';
 import { selectToday } from '../../store/deviceSlice.js';
 import { selectRecord } from '../../store/roomSelectors.js';
 import { selectUserId } from '../../store/sessionSlice.js';
-import { useSave } from '../../store/useSave.js';
+import { useSave } from '../shared/useSave.js';
 import AppText from '../../ui/AppText.js';
 import Button from '../../ui/Button.js';
 import { PlaneIcon } from '../../ui/icons.js';
-import Row from '../../ui/Row.js';
+import Row from '../../ui/layout/Row.js';
 import AwaySheet from './AwaySheet.js';
 
 function selectAwayUntil(state) {

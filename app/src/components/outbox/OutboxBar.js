@@ -8,10 +8,10 @@ import {
   selectPendingWrites,
   selectRefusedWrites,
 } from '../../store/outbox/outboxSlice.js';
-import Banner from '../../ui/Banner.js';
+import Banner from '../../ui/feedback/Banner.js';
 import { CloudOffIcon, CloudUploadIcon } from '../../ui/icons.js';
 import IconText from '../../ui/IconText.js';
-import Row from '../../ui/Row.js';
+import Row from '../../ui/layout/Row.js';
 import { colors, spacing } from '../../ui/theme.js';
 import RefusedWritesSheet from './RefusedWritesSheet.js';
 

@@ -2,7 +2,7 @@ import { CameraView } from 'expo-camera';
 import { useRef, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { colors, radius, spacing } from '../../ui/theme.js';
-import { showToast } from '../../ui/toast.js';
+import { showToast } from '../../ui/feedback/toast.js';
 import Touchable from '../../ui/Touchable.js';
 import FullScreenModal from './FullScreenModal.js';
 

@@ -5,7 +5,7 @@ import AppText from '../../ui/AppText.js';
 import IconButton from '../../ui/IconButton.js';
 import { XIcon } from '../../ui/icons.js';
 import Overlay from '../../ui/overlays/Overlay.js';
-import Row from '../../ui/Row.js';
+import Row from '../../ui/layout/Row.js';
 import { colors, sizes, spacing } from '../../ui/theme.js';
 
 /** The black frame that the viewer and the camera share. */

@@ -5,7 +5,7 @@ import { NOT_AN_IMAGE } from '../../../../core/media.js';
 import { shrinkImage } from '../../services/shrinkImage.js';
 import { CameraIcon, ImageIcon } from '../../ui/icons.js';
 import OptionSheet from '../../ui/overlays/OptionSheet.js';
-import { showToast } from '../../ui/toast.js';
+import { showToast } from '../../ui/feedback/toast.js';
 import CameraModal from './CameraModal.js';
 import PermissionModal from './PermissionModal.js';
 

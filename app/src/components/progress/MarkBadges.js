@@ -1,7 +1,7 @@
-import Badge from '../../ui/Badge.js';
-import Row from '../../ui/Row.js';
+import Badge from '../../ui/feedback/Badge.js';
+import Row from '../../ui/layout/Row.js';
 import { spacing } from '../../ui/theme.js';
-import { marksOf } from './marks.js';
+import { marksOf } from '../shared/marks.js';
 
 export default function MarkBadges({ line, today, style }) {
   return (

@@ -1,6 +1,6 @@
-import ProgressRing from '../../ui/ProgressRing.js';
-import PersonAvatar from '../rooms/PersonAvatar.js';
-import { ringTone } from './marks.js';
+import ProgressRing from '../../ui/feedback/ProgressRing.js';
+import PersonAvatar from '../shared/PersonAvatar.js';
+import { ringTone } from '../shared/marks.js';
 
 /** A line without an id is Unassigned, and gets the avatar that stands for nobody. */
 export default function PersonRing({ line, size, thickness = 4, style }) {

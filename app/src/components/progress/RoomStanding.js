@@ -3,11 +3,11 @@ import { useSelector } from 'react-redux';
 import { doneLabel } from '../../../../core/progress/standingWords.js';
 import { selectProgress } from '../../store/progressSelectors.js';
 import AppText from '../../ui/AppText.js';
-import Badge from '../../ui/Badge.js';
-import ProgressBar from '../../ui/ProgressBar.js';
-import Row from '../../ui/Row.js';
+import Badge from '../../ui/feedback/Badge.js';
+import ProgressBar from '../../ui/feedback/ProgressBar.js';
+import Row from '../../ui/layout/Row.js';
 import { spacing } from '../../ui/theme.js';
-import { barTone, roomMark } from './marks.js';
+import { barTone, roomMark } from '../shared/marks.js';
 
 export default function RoomStanding({ roomId }) {
   const progress = useSelector((state) => selectProgress(state, roomId));

@@ -1,7 +1,7 @@
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import AppText from '../../ui/AppText.js';
-import ProgressBar from '../../ui/ProgressBar.js';
-import Row from '../../ui/Row.js';
+import ProgressBar from '../../ui/feedback/ProgressBar.js';
+import Row from '../../ui/layout/Row.js';
 import { spacing } from '../../ui/theme.js';
 
 const NAME_WIDTH = 70;

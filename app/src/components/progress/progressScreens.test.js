@@ -7,9 +7,9 @@ import { createRoom } from '../../../../server/testing/people.js';
 import { newPerson, renderPart } from '../../../test/renderApp.js';
 import { roomOpened } from '../../store/roomsSlice.js';
 import { selectRoomsLoaded } from '../../store/roomSelectors.js';
-import MemberRow from './MemberRow.js';
+import MemberRow from './home/MemberRow.js';
 import { progressScreens } from './screens.js';
-import TeamProgressCard from './TeamProgressCard.js';
+import TeamProgressCard from './home/TeamProgressCard.js';
 
 const Stack = createStackNavigator();
 const dateIn = (days) => addDays(dateOf(Date.now()), days);

@@ -1,5 +1,5 @@
-import PersonScreen from './PersonScreen.js';
-import TeamScreen from './TeamScreen.js';
+import PersonScreen from './person/PersonScreen.js';
+import TeamScreen from './team/TeamScreen.js';
 
 export const progressScreens = [
   { name: 'Team', component: TeamScreen, title: 'Team progress', path: 'team' },

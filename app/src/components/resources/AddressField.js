@@ -5,7 +5,7 @@ import { NO_LINK_FOUND } from '../../../../core/schemas/link.js';
 import FormTextField from '../../ui/forms/FormTextField.js';
 import IconButton from '../../ui/IconButton.js';
 import { ClipboardPasteIcon } from '../../ui/icons.js';
-import { showToast } from '../../ui/toast.js';
+import { showToast } from '../../ui/feedback/toast.js';
 
 export default function AddressField({ autoFocus }) {
   const { setFieldValue } = useFormikContext();

@@ -3,7 +3,7 @@ import { useState } from 'react';
 import { useSelector } from 'react-redux';
 import { plural } from '../../../../core/text.js';
 import { selectLinksIn } from '../../store/linkSelectors.js';
-import { useSave } from '../../store/useSave.js';
+import { useSave } from '../shared/useSave.js';
 import IconButton from '../../ui/IconButton.js';
 import { EllipsisIcon, PencilIcon, TrashIcon } from '../../ui/icons.js';
 import ConfirmModal from '../../ui/overlays/ConfirmModal.js';

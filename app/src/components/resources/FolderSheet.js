@@ -1,5 +1,5 @@
 import { folderSchema } from '../../../../core/schemas/link.js';
-import { useSave } from '../../store/useSave.js';
+import { useSave } from '../shared/useSave.js';
 import FormSheet from '../../ui/forms/FormSheet.js';
 import FormTextField from '../../ui/forms/FormTextField.js';
 

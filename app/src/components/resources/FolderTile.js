@@ -3,7 +3,7 @@ import { useSelector } from 'react-redux';
 import { plural } from '../../../../core/text.js';
 import { selectLinksIn } from '../../store/linkSelectors.js';
 import AppText from '../../ui/AppText.js';
-import Card from '../../ui/Card.js';
+import Card from '../../ui/layout/Card.js';
 import { FolderIcon } from '../../ui/icons.js';
 import { colors, radius, spacing } from '../../ui/theme.js';
 

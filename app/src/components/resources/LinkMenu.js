@@ -1,5 +1,5 @@
-import { useSave } from '../../store/useSave.js';
-import { copyText } from '../../ui/copyText.js';
+import { useSave } from '../shared/useSave.js';
+import { copyText } from '../../ui/sharing/copyText.js';
 import { CopyIcon, PencilIcon, TrashIcon } from '../../ui/icons.js';
 import ConfirmModal from '../../ui/overlays/ConfirmModal.js';
 import OptionSheet from '../../ui/overlays/OptionSheet.js';

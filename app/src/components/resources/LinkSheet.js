@@ -1,12 +1,12 @@
 import { useState } from 'react';
 import { linkFormSchema } from '../../../../core/schemas/link.js';
-import { useSave } from '../../store/useSave.js';
+import { useSave } from '../shared/useSave.js';
 import FormSheet from '../../ui/forms/FormSheet.js';
 import FormTextField from '../../ui/forms/FormTextField.js';
 import { changedFields } from '../../utils/changedFields.js';
 import AddressField from './AddressField.js';
 import FolderField from './FolderField.js';
-import RoomField from './RoomField.js';
+import RoomField from './share/RoomField.js';
 
 /** Edits `link`, or saves it if it has no id yet. `onSaved` receives the write. */
 export default function LinkSheet({ title, link, asksForRoom, onSaved, onClose }) {

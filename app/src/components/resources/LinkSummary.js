@@ -1,13 +1,13 @@
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { useSelector } from 'react-redux';
 import { selectIsOnline } from '../../store/deviceSlice.js';
-import { useSave } from '../../store/useSave.js';
+import { useSave } from '../shared/useSave.js';
 import AppText from '../../ui/AppText.js';
-import Badge from '../../ui/Badge.js';
+import Badge from '../../ui/feedback/Badge.js';
 import Button from '../../ui/Button.js';
 import { CircleAlertIcon, CloudOffIcon, RefreshCwIcon, SparklesIcon } from '../../ui/icons.js';
 import IconText from '../../ui/IconText.js';
-import Row from '../../ui/Row.js';
+import Row from '../../ui/layout/Row.js';
 import { colors, spacing } from '../../ui/theme.js';
 
 function Waiting() {

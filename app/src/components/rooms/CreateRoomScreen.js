@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { useSelector } from 'react-redux';
 import { selectToday } from '../../store/deviceSlice.js';
-import { useSave } from '../../store/useSave.js';
+import { useSave } from '../shared/useSave.js';
 import RoomPlanCard from '../suggestions/RoomPlanCard.js';
 import { lastDayOf } from './periodPresets.js';
 import RoomForm from './RoomForm.js';

@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { useSelector } from 'react-redux';
 import { selectRoom } from '../../store/roomSelectors.js';
-import { useSave } from '../../store/useSave.js';
+import { useSave } from '../shared/useSave.js';
 import { changedFields } from '../../utils/changedFields.js';
 import RoomForm from './RoomForm.js';
 

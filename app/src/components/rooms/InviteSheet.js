@@ -7,16 +7,16 @@ import { renewInviteCode } from '../../store/roomActions.js';
 import { selectMembers, selectRoom } from '../../store/roomSelectors.js';
 import { selectPublicUrl } from '../../store/sessionSlice.js';
 import AppText from '../../ui/AppText.js';
-import Banner from '../../ui/Banner.js';
+import Banner from '../../ui/feedback/Banner.js';
 import Button from '../../ui/Button.js';
-import { copyText } from '../../ui/copyText.js';
+import { copyText } from '../../ui/sharing/copyText.js';
 import { CloudUploadIcon, CopyIcon, RefreshCwIcon, ShareIcon } from '../../ui/icons.js';
 import ConfirmModal from '../../ui/overlays/ConfirmModal.js';
 import Sheet from '../../ui/overlays/Sheet.js';
-import Row from '../../ui/Row.js';
-import { shareText } from '../../ui/shareText';
+import Row from '../../ui/layout/Row.js';
+import { shareText } from '../../ui/sharing/shareText';
 import { colors, radius, spacing } from '../../ui/theme.js';
-import { showToast } from '../../ui/toast.js';
+import { showToast } from '../../ui/feedback/toast.js';
 
 // A link does not survive installing the app, so the code is spelled out too.
 const invitation = ({ name, inviteCode }, origin) =>

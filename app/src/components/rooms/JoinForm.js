@@ -8,14 +8,14 @@ import { plural } from '../../../../core/text.js';
 import { selectIsOnline } from '../../store/deviceSlice.js';
 import { joinWithCode, previewInvite } from '../../store/roomActions.js';
 import AppText from '../../ui/AppText.js';
-import Banner from '../../ui/Banner.js';
-import Card from '../../ui/Card.js';
+import Banner from '../../ui/feedback/Banner.js';
+import Card from '../../ui/layout/Card.js';
 import Form from '../../ui/forms/Form.js';
 import FormTextField from '../../ui/forms/FormTextField.js';
 import SubmitButton from '../../ui/forms/SubmitButton.js';
 import { UsersIcon } from '../../ui/icons.js';
 import IconText from '../../ui/IconText.js';
-import Screen from '../../ui/Screen.js';
+import Screen from '../../ui/layout/Screen.js';
 
 /** Sends the form as it mounts. */
 function AutoSubmit() {

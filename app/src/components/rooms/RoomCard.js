@@ -1,8 +1,8 @@
 import { StyleSheet } from 'react-native';
 import AppText from '../../ui/AppText.js';
-import Card from '../../ui/Card.js';
-import Row from '../../ui/Row.js';
-import WaitingDot from '../nudges/WaitingDot.js';
+import Card from '../../ui/layout/Card.js';
+import Row from '../../ui/layout/Row.js';
+import WaitingDot from '../shared/WaitingDot.js';
 import RoomStanding from '../progress/RoomStanding.js';
 import DDayBadge from './DDayBadge.js';
 

@@ -5,14 +5,14 @@ import { daysBetween } from '../../../../core/dates.js';
 import { roomSchema } from '../../../../core/schemas/room.js';
 import { plural } from '../../../../core/text.js';
 import { selectToday } from '../../store/deviceSlice.js';
-import Card from '../../ui/Card.js';
+import Card from '../../ui/layout/Card.js';
 import Form from '../../ui/forms/Form.js';
 import FormDateField from '../../ui/forms/FormDateField.js';
 import FormTextField from '../../ui/forms/FormTextField.js';
 import SubmitButton from '../../ui/forms/SubmitButton.js';
-import Screen from '../../ui/Screen.js';
+import Screen from '../../ui/layout/Screen.js';
 import { spacing } from '../../ui/theme.js';
-import DiscardGuard from '../navigation/DiscardGuard.js';
+import DiscardGuard from '../shared/DiscardGuard.js';
 import { endPresets } from './periodPresets.js';
 
 const DATES_OFFSET = 200;

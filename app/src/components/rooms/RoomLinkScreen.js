@@ -4,10 +4,10 @@ import { selectIsOnline } from '../../store/deviceSlice.js';
 import { refreshRoomList } from '../../store/roomActions.js';
 import { selectRoomState } from '../../store/roomSelectors.js';
 import Button from '../../ui/Button.js';
-import EmptyState from '../../ui/EmptyState.js';
+import EmptyState from '../../ui/feedback/EmptyState.js';
 import { CloudOffIcon, DoorOpenIcon } from '../../ui/icons.js';
-import LoadingState from '../../ui/LoadingState.js';
-import Screen from '../../ui/Screen.js';
+import LoadingState from '../../ui/feedback/LoadingState.js';
+import Screen from '../../ui/layout/Screen.js';
 import { useEnterRoom } from './useEnterRoom.js';
 
 /** Where a link to a room lands, until that room is open. */

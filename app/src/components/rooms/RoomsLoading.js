@@ -2,9 +2,9 @@ import { useNavigation } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import Button from '../../ui/Button.js';
-import EmptyState from '../../ui/EmptyState.js';
+import EmptyState from '../../ui/feedback/EmptyState.js';
 import { HourglassIcon } from '../../ui/icons.js';
-import LoadingState from '../../ui/LoadingState.js';
+import LoadingState from '../../ui/feedback/LoadingState.js';
 
 const PATIENCE_MS = 8000;
 

@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import AppText from '../../ui/AppText.js';
 import Chip from '../../ui/Chip.js';
-import Row from '../../ui/Row.js';
+import Row from '../../ui/layout/Row.js';
 
 /** A labelled choice of one among a few `options`: [{ value, title }]. */
 export default function ChipGroup({ label, options, value, onChange }) {

@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import AppText from '../../ui/AppText.js';
 import { SparklesIcon } from '../../ui/icons.js';
-import Row from '../../ui/Row.js';
+import Row from '../../ui/layout/Row.js';
 import { colors, radius, spacing } from '../../ui/theme.js';
 
 export default function PlanHeading({ icon: Icon = SparklesIcon, title, text }) {

@@ -5,7 +5,7 @@ import { allTicked, isBusy, isChosen, itemSaved, itemTicked } from '../../store/
 import AppText from '../../ui/AppText.js';
 import Button from '../../ui/Button.js';
 import { CheckCheckIcon } from '../../ui/icons.js';
-import Row from '../../ui/Row.js';
+import Row from '../../ui/layout/Row.js';
 import { colors, spacing } from '../../ui/theme.js';
 import PlanStatus from './PlanStatus.js';
 import RetryControls from './RetryControls.js';

@@ -1,10 +1,10 @@
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import AppText from '../../ui/AppText.js';
-import Banner from '../../ui/Banner.js';
+import Banner from '../../ui/feedback/Banner.js';
 import Button from '../../ui/Button.js';
 import { DownloadIcon, HourglassIcon, PencilIcon, WifiOffIcon } from '../../ui/icons.js';
-import ProgressBar from '../../ui/ProgressBar.js';
-import Row from '../../ui/Row.js';
+import ProgressBar from '../../ui/feedback/ProgressBar.js';
+import Row from '../../ui/layout/Row.js';
 import { colors, radius, spacing } from '../../ui/theme.js';
 
 const FAILURE_LOOKS = {

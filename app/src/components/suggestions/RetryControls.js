@@ -5,7 +5,7 @@ import { cleanLine, fitsIn } from '../../../../core/text.js';
 import Button from '../../ui/Button.js';
 import TextField from '../../ui/forms/TextField.js';
 import { PlusIcon, RefreshCwIcon } from '../../ui/icons.js';
-import Row from '../../ui/Row.js';
+import Row from '../../ui/layout/Row.js';
 import { spacing } from '../../ui/theme.js';
 
 /** The steer and Try again, which wait while `busy`, and Add my own, which never does. */

@@ -7,7 +7,7 @@ import IconButton from '../../ui/IconButton.js';
 import { PencilIcon } from '../../ui/icons.js';
 import RiseView from '../../ui/overlays/RiseView.js';
 import { colors, spacing } from '../../ui/theme.js';
-import { selectAssigneeName } from '../todos/assignees.js';
+import { selectAssigneeName } from '../shared/assignees.js';
 
 /** `takerId` is who would get it when the work is split. */
 export default function SuggestionRow({ item, takerId, today, onTick, onEdit }) {

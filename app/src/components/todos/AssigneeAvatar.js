@@ -2,7 +2,7 @@ import { StyleSheet, View } from 'react-native';
 import { EVERYONE } from '../../../../core/schemas/todo.js';
 import { UsersIcon } from '../../ui/icons.js';
 import { colors, radius } from '../../ui/theme.js';
-import PersonAvatar from '../rooms/PersonAvatar.js';
+import PersonAvatar from '../shared/PersonAvatar.js';
 
 /** `assigneeId` is a person's id, EVERYONE or null. */
 export default function AssigneeAvatar({ assigneeId, size = 36 }) {

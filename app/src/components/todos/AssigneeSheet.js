@@ -4,7 +4,7 @@ import { EVERYONE } from '../../../../core/schemas/todo.js';
 import { selectProgress } from '../../store/progressSelectors.js';
 import { selectUserId } from '../../store/sessionSlice.js';
 import OptionSheet from '../../ui/overlays/OptionSheet.js';
-import { UNASSIGNED_NAME } from '../progress/unassigned.js';
+import { UNASSIGNED_NAME } from '../shared/unassigned.js';
 import AssigneeAvatar from './AssigneeAvatar.js';
 
 const FOR_EVERYONE = {

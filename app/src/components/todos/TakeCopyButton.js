@@ -1,4 +1,4 @@
-import { useSave } from '../../store/useSave.js';
+import { useSave } from '../shared/useSave.js';
 import IconButton from '../../ui/IconButton.js';
 import { PlusIcon } from '../../ui/icons.js';
 

@@ -2,8 +2,8 @@ import { useSelector } from 'react-redux';
 import { isDone } from '../../../../core/progress/todoFacts.js';
 import { selectRecord } from '../../store/roomSelectors.js';
 import { selectCopies } from '../../store/todoSelectors.js';
-import { useSave } from '../../store/useSave.js';
-import { assigneeOf } from './assignees.js';
+import { useSave } from '../shared/useSave.js';
+import { assigneeOf } from '../shared/assignees.js';
 import AssigneeSheet from './AssigneeSheet.js';
 
 /** Assigns a to-do. `onUngrouped` hears which copy of an Everyone to-do lives on as the to-do. */

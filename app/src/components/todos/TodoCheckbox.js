@@ -1,6 +1,6 @@
 import { startTransition, useOptimistic } from 'react';
 import { isDone } from '../../../../core/progress/todoFacts.js';
-import { useSave } from '../../store/useSave.js';
+import { useSave } from '../shared/useSave.js';
 import Checkbox from '../../ui/Checkbox.js';
 
 export default function TodoCheckbox({ todo, ...checkboxProps }) {

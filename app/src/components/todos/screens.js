@@ -1,5 +1,5 @@
 import SuggestScreen from '../suggestions/SuggestScreen.js';
-import TodoDetailScreen from './TodoDetailScreen.js';
+import TodoDetailScreen from './detail/TodoDetailScreen.js';
 
 export const todosScreens = [
   { name: 'TodoDetail', component: TodoDetailScreen, title: 'To-do', path: 'todos/:todoId' },

@@ -2,10 +2,12 @@ import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { FlatList } from 'react-native';
 import { createRoom } from '../../../../server/testing/people.js';
 import { fill, newPerson, press, renderApp } from '../../../test/renderApp.js';
-import TodoFacts from './TodoFacts.js';
+import TodoFacts from './detail/TodoFacts.js';
 
 // Every row draws its facts, so their calls count the rows' redraws.
-jest.mock('./TodoFacts.js', () => jest.fn(jest.requireActual('./TodoFacts.js').default));
+jest.mock('./detail/TodoFacts.js', () =>
+  jest.fn(jest.requireActual('./detail/TodoFacts.js').default),
+);
 
 /** Ana's phone on the To-dos tab, with `batches` of to-dos in the room. */
 async function renderTodos(...batches) {

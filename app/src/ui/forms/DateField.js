@@ -4,7 +4,7 @@ import { dateOf, shortDate, weekdayName } from '../../../../core/dates.js';
 import Chip from '../Chip.js';
 import { CalendarIcon } from '../icons.js';
 import DatePickerModal from '../pickers/DatePickerModal';
-import Row from '../Row.js';
+import Row from '../layout/Row.js';
 import { spacing } from '../theme.js';
 import SelectField from './SelectField.js';
 

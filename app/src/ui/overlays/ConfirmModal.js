@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import AppText from '../AppText.js';
 import Button from '../Button.js';
-import ScrollArea from '../ScrollArea.js';
+import ScrollArea from '../layout/ScrollArea.js';
 import { colors, radius, spacing } from '../theme.js';
 import { closeThen } from './modalTurns.js';
 import Overlay from './Overlay.js';

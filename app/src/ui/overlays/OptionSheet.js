@@ -1,6 +1,6 @@
 import { StyleSheet } from 'react-native';
 import { CheckIcon } from '../icons.js';
-import ListRow from '../ListRow.js';
+import ListRow from '../layout/ListRow.js';
 import { colors } from '../theme.js';
 import { closeThen } from './modalTurns.js';
 import Sheet from './Sheet.js';

@@ -1,8 +1,8 @@
 import { useState } from 'react';
 import { Modal, Platform, Pressable, StyleSheet, View } from 'react-native';
-import KeyboardSafeView from '../KeyboardSafeView.js';
+import KeyboardSafeView from '../layout/KeyboardSafeView.js';
 import { colors, sizes } from '../theme.js';
-import ToastHost from '../ToastHost.js';
+import ToastHost from '../feedback/ToastHost.js';
 import { createModalQueue, ModalQueueContext, useModalTurn } from './modalTurns.js';
 
 /** The one Modal of the app, shown while mounted. The scrim, Escape and Android's back close it. */

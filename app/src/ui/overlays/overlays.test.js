@@ -1,9 +1,9 @@
 import { act, fireEvent, render, screen, waitFor, within } from '@testing-library/react-native';
 import { useState } from 'react';
 import { AccessibilityInfo, Modal, Platform } from 'react-native';
-import AppFrame from '../AppFrame.js';
+import AppFrame from '../layout/AppFrame.js';
 import DateField from '../forms/DateField.js';
-import { showToast } from '../toast.js';
+import { showToast } from '../feedback/toast.js';
 import ConfirmModal from './ConfirmModal.js';
 import OptionSheet from './OptionSheet.js';
 import Sheet from './Sheet.js';

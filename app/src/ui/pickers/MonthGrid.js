@@ -4,7 +4,7 @@ import { dateOf, monthTitle, weekdayName, weekOf } from '../../../../core/dates.
 import AppText from '../AppText.js';
 import IconButton from '../IconButton.js';
 import { ChevronLeftIcon, ChevronRightIcon } from '../icons.js';
-import Row from '../Row.js';
+import Row from '../layout/Row.js';
 import { sizes, spacing } from '../theme.js';
 import DayCell from './DayCell.js';
 import { firstOfMonth, monthAfter, monthBefore, monthWeeks } from './monthWeeks.js';

@@ -4,7 +4,7 @@ import AppText from '../AppText.js';
 import Button from '../Button.js';
 import { closeThen } from '../overlays/modalTurns.js';
 import Sheet from '../overlays/Sheet.js';
-import Row from '../Row.js';
+import Row from '../layout/Row.js';
 import { colors, radius, sizes } from '../theme.js';
 import { joinTime, splitTime } from './clockTime.js';
 import NumberWheel from './NumberWheel.js';

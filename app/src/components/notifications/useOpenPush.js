@@ -1,0 +1,39 @@
+import { useNavigation } from '@react-navigation/native';
+import { useCallback, useEffect, useState } from 'react';
+import { useDispatch } from 'react-redux';
+import { openRoomOf } from '../../store/notifications/nudgeActions.js';
+import { showToast } from '../../ui/feedback/toast.js';
+
+function placeOf({ type, count, date }, todo) {
+  if (type === 'event') return { tab: { screen: 'Calendar', params: { date } } };
+  const screen = type === 'assigned' ? 'Todos' : 'Home';
+  return { tab: { screen }, todoId: count > 1 ? undefined : todo?.id };
+}
+
+/** Returns open(push), which goes to its room, and to its to-do or day. */
+export function useOpenPush() {
+  const dispatch = useDispatch();
+  const navigation = useNavigation();
+  const [place, setPlace] = useState(null);
+
+  // In an effect, so that the navigator has drawn the room first. At a cold start it is late.
+  useEffect(() => {
+    if (!place) return;
+    function go() {
+      navigation.navigate('Room', place.tab, { pop: true });
+      if (place.todoId) navigation.navigate('TodoDetail', { todoId: place.todoId });
+    }
+    if (!navigation.isReady()) return navigation.addListener('ready', go);
+    go();
+  }, [navigation, place]);
+
+  return useCallback(
+    async (push) => {
+      if (!push.roomId) return;
+      const { room, todo } = await dispatch(openRoomOf(push));
+      if (room) setPlace(placeOf(push, todo));
+      else showToast({ type: 'info', title: 'This room is no longer available.' });
+    },
+    [dispatch],
+  );
+}

@@ -1,0 +1,70 @@
+import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useSelector } from 'react-redux';
+import { timeAgo } from '../../../../../core/dateLabels.js';
+import { nameOf } from '../../../../../core/roomState.js';
+import { selectNow } from '../../../store/deviceSlice.js';
+import { selectRoomState } from '../../../store/roomSelectors.js';
+import { useSave } from '../../shared/useSave.js';
+import AppText from '../../../ui/AppText.js';
+import Button from '../../../ui/Button.js';
+import Card from '../../../ui/layout/Card.js';
+import { colors, spacing } from '../../../ui/theme.js';
+import PersonAvatar from '../../shared/PersonAvatar.js';
+import CardHeading from './CardHeading.js';
+import ReplyButtons from './ReplyButtons.js';
+import TodoLink from './TodoLink.js';
+import WordsBubble from './WordsBubble.js';
+
+const SHOWN_AT_FIRST = 2;
+
+function headline([first, ...others]) {
+  if (others.length === 0) return `${first} nudged you`;
+  return `${first} and ${others.length === 1 ? others[0] : `${others.length} others`} nudged you`;
+}
+
+/** All the nudges that wait in this room, newest first, as one card. */
+export default function ReceivedCard({ nudges, onChangeHelp }) {
+  const save = useSave();
+  const now = useSelector(selectNow);
+  const room = useSelector((state) => selectRoomState(state));
+  const [showsAll, setShowsAll] = useState(false);
+  const senderIds = [...new Set(nudges.map(({ fromId }) => fromId))];
+  const shown = showsAll ? nudges : nudges.slice(0, SHOWN_AT_FIRST);
+  const isSingle = nudges.length === 1;
+
+  return (
+    <Card testID="received-nudges" style={styles.card}>
+      <CardHeading
+        left={<PersonAvatar userId={senderIds[0]} size={40} />}
+        title={headline(senderIds.map((id) => nameOf(room, id)))}
+        detail={isSingle ? timeAgo(nudges[0].createdAt, now) : 'One reply answers them all'}
+        dismissLabel="Dismiss without replying"
+        onDismiss={() => nudges.forEach(({ id }) => save('nudge.dismiss', { id }))}
+      />
+      {shown.map(({ id, fromId, message, todoId, createdAt }) => (
+        <View key={id} style={styles.nudge}>
+          <AppText variant="meta" tone="muted">
+            {isSingle ? null : `${nameOf(room, fromId)}, ${timeAgo(createdAt, now)}`}
+          </AppText>
+          <WordsBubble message={message} />
+          <TodoLink todoId={todoId} />
+        </View>
+      ))}
+      {shown.length < nudges.length && (
+        <Button
+          small
+          variant="plain"
+          title={`Show ${nudges.length - shown.length} more`}
+          onPress={() => setShowsAll(true)}
+        />
+      )}
+      <ReplyButtons nudges={nudges} onChangeHelp={onChangeHelp} />
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { gap: spacing.md, borderLeftWidth: 4, borderLeftColor: colors.brand },
+  nudge: { gap: spacing.sm },
+});

@@ -1,0 +1,49 @@
+import { useDispatch, useSelector } from 'react-redux';
+import { outcomeOf } from '../../../../../core/nudges/cards.js';
+import { outcomeWords } from '../../../../../core/nudges/outcomeWords.js';
+import { selectNow } from '../../../store/deviceSlice.js';
+import { chatMessageFor } from '../../../store/notifications/nudgeActions.js';
+import { selectRoomState } from '../../../store/roomSelectors.js';
+import { useSave } from '../../shared/useSave.js';
+import Button from '../../../ui/Button.js';
+import Card from '../../../ui/layout/Card.js';
+import { ShareIcon } from '../../../ui/icons.js';
+import { shareText } from '../../../ui/sharing/shareText';
+import TakeButton from '../../shared/TakeButton.js';
+import PersonAvatar from '../../shared/PersonAvatar.js';
+import CardHeading from './CardHeading.js';
+import TodoLink from './TodoLink.js';
+
+export default function SentCard({ nudge }) {
+  const dispatch = useDispatch();
+  const save = useSave();
+  const now = useSelector(selectNow);
+  const room = useSelector((state) => selectRoomState(state));
+  const outcome = outcomeOf(nudge, room);
+  const { stage, todo, doneSince } = outcome;
+  const { title, detail } = outcomeWords(nudge, outcome, room, now);
+  const faceId = { done: todo?.doneBy, taken: todo?.assigneeId }[stage] ?? nudge.toId;
+
+  return (
+    <Card testID="sent-nudge">
+      <CardHeading
+        left={<PersonAvatar userId={faceId} size={40} />}
+        title={title}
+        detail={detail}
+        dismissLabel={`Dismiss: ${title}`}
+        onDismiss={() => save('nudge.dismiss', { id: nudge.id })}
+      />
+      <TodoLink todoId={todo?.id} />
+      {stage === 'need_help' && todo?.needsHelp && <TakeButton todo={todo} />}
+      {stage === 'sent' && doneSince === 0 && (
+        <Button
+          small
+          variant="secondary"
+          icon={ShareIcon}
+          title="Also send in your chat"
+          onPress={() => shareText(dispatch(chatMessageFor(nudge)))}
+        />
+      )}
+    </Card>
+  );
+}

@@ -1,0 +1,31 @@
+import { useNavigation } from '@react-navigation/native';
+import { StyleSheet } from 'react-native';
+import { useSelector } from 'react-redux';
+import { dueLabel } from '../../../../../core/dateLabels.js';
+import { isDone } from '../../../../../core/progress/todoFacts.js';
+import { selectToday } from '../../../store/deviceSlice.js';
+import { selectRecord } from '../../../store/roomSelectors.js';
+import { CircleCheckIcon, ListChecksIcon } from '../../../ui/icons.js';
+import ListRow from '../../../ui/layout/ListRow.js';
+import { colors, radius } from '../../../ui/theme.js';
+
+export default function TodoLink({ todoId }) {
+  const navigation = useNavigation();
+  const today = useSelector(selectToday);
+  const todo = useSelector((state) => selectRecord(state, 'todos', todoId));
+  if (!todo) return null;
+  return (
+    <ListRow
+      chevron
+      icon={isDone(todo) ? CircleCheckIcon : ListChecksIcon}
+      title={todo.title}
+      subtitle={!isDone(todo) && todo.dueDate ? dueLabel(todo.dueDate, today) : null}
+      style={styles.link}
+      onPress={() => navigation.navigate('TodoDetail', { todoId })}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  link: { borderWidth: 1, borderColor: colors.border, borderRadius: radius.field },
+});

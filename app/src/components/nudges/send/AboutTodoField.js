@@ -1,0 +1,37 @@
+import { useState } from 'react';
+import { useSelector } from 'react-redux';
+import { selectOpenTodosOf } from '../../../store/notifications/nudgeSelectors.js';
+import { selectRecord } from '../../../store/roomSelectors.js';
+import SelectField from '../../../ui/forms/SelectField.js';
+import { useChoiceField } from '../../../ui/forms/useChoiceField.js';
+import OpenTodoSheet from './OpenTodoSheet.js';
+
+export default function AboutTodoField({ toId }) {
+  const { value, disabled, onChange } = useChoiceField('aboutId');
+  const hasOpenTodos = useSelector((state) => selectOpenTodosOf(state, toId).length > 0);
+  const title = useSelector((state) => selectRecord(state, 'todos', value)?.title);
+  const [isChoosing, setIsChoosing] = useState(false);
+  if (!hasOpenTodos && !value) return null;
+
+  return (
+    <>
+      <SelectField
+        label="About a to-do"
+        text={value && (title ?? 'A deleted to-do')}
+        placeholder="None in particular"
+        disabled={disabled}
+        onPress={() => setIsChoosing(true)}
+        onClear={() => onChange(null)}
+      />
+      {isChoosing && (
+        <OpenTodoSheet
+          title="About which to-do?"
+          userId={toId}
+          value={value}
+          onSelect={onChange}
+          onClose={() => setIsChoosing(false)}
+        />
+      )}
+    </>
+  );
+}

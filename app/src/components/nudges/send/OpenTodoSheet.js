@@ -1,0 +1,19 @@
+import { useSelector } from 'react-redux';
+import { dueLabel } from '../../../../../core/dateLabels.js';
+import { selectToday } from '../../../store/deviceSlice.js';
+import { selectOpenTodosOf } from '../../../store/notifications/nudgeSelectors.js';
+import OptionSheet from '../../../ui/overlays/OptionSheet.js';
+
+const MOST_SHOWN = 50;
+
+/** A choice among a person's most pressing open to-dos, shown while mounted. */
+export default function OpenTodoSheet({ userId, ...sheetProps }) {
+  const today = useSelector(selectToday);
+  const todos = useSelector((state) => selectOpenTodosOf(state, userId));
+  const options = todos.slice(0, MOST_SHOWN).map(({ id, title, dueDate }) => ({
+    value: id,
+    title,
+    subtitle: dueDate && dueLabel(dueDate, today),
+  }));
+  return <OptionSheet options={options} {...sheetProps} />;
+}

@@ -1,0 +1,99 @@
+import { memo, useMemo, useState } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import Svg, { Path } from 'react-native-svg';
+import { chartInWords, dayInWords } from '../../../../../core/progress/chartWords.js';
+import AppText from '../../../ui/AppText.js';
+import Row from '../../../ui/layout/Row.js';
+import { sizes, spacing } from '../../../ui/theme.js';
+import BurnUpDrawing from './BurnUpDrawing.js';
+import { chartGeometry } from './chartGeometry.js';
+import { CHART_LINES } from './chartLines.js';
+
+const HEIGHT = 164;
+const STEPS = { increment: 1, decrement: -1, ArrowRight: 1, ArrowLeft: -1 };
+const SCREEN_READER_ACTIONS = [{ name: 'increment' }, { name: 'decrement' }];
+
+/** A slider over the days: a finger, the arrow keys and a screen reader all read the same figures. */
+function BurnUpChart({ progress, days }) {
+  // Starting from the width that it will have saves waiting a frame to be measured.
+  const pageWidth = Math.min(useWindowDimensions().width, sizes.column);
+  const [width, setWidth] = useState(pageWidth - 2 * (spacing.lg + spacing.card));
+  const [touchedDay, setTouchedDay] = useState(null);
+  const geometry = useMemo(
+    () => chartGeometry(progress, days, width, HEIGHT),
+    [progress, days, width],
+  );
+  const onChart = (day) => Math.min(geometry.lastDay, Math.max(0, day));
+  const day = onChart(touchedDay ?? progress.period.todayIndex);
+  const { title, figures } = dayInWords(day, days, progress);
+  const lineNames = Object.keys(CHART_LINES).filter(
+    (name) => name !== 'Forecast' || geometry.forecast,
+  );
+
+  const handleTouch = ({ nativeEvent }) => setTouchedDay(geometry.dayAt(nativeEvent.locationX));
+  const handleStep = (name) => name in STEPS && setTouchedDay(onChart(day + STEPS[name]));
+
+  return (
+    <View style={styles.chart}>
+      <View
+        accessible
+        focusable
+        role="slider"
+        aria-label={chartInWords(progress)}
+        aria-valuemin={0}
+        aria-valuemax={geometry.lastDay}
+        aria-valuenow={day}
+        aria-valuetext={`${title}: ${figures.join(', ')}`}
+        accessibilityActions={SCREEN_READER_ACTIONS}
+        onAccessibilityAction={({ nativeEvent }) => handleStep(nativeEvent.actionName)}
+        onKeyDown={({ key }) => handleStep(key)}
+        onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
+        onStartShouldSetResponder={() => true}
+        onResponderGrant={handleTouch}
+        onResponderMove={handleTouch}
+        style={styles.plot}
+      >
+        <View aria-hidden style={styles.drawing}>
+          {width > 0 && (
+            <BurnUpDrawing
+              progress={progress}
+              days={days}
+              geometry={geometry}
+              pickedDay={touchedDay === null ? null : day}
+              width={width}
+              height={HEIGHT}
+            />
+          )}
+        </View>
+      </View>
+      <Row aria-hidden wrap gap={2} style={styles.key}>
+        {lineNames.map((name) => (
+          <Row key={name} gap={spacing.xs}>
+            <Svg width={16} height={6}>
+              <Path d="M1.5,3H14.5" {...CHART_LINES[name]} />
+            </Svg>
+            <AppText variant="meta" tone="muted">
+              {name}
+            </AppText>
+          </Row>
+        ))}
+      </Row>
+      <AppText aria-hidden variant="meta" tone="muted" center>
+        <AppText variant="meta" bold>
+          {title}
+        </AppText>
+        {` · ${figures.join(' · ')}`}
+      </AppText>
+    </View>
+  );
+}
+
+export default memo(BurnUpChart);
+
+const styles = StyleSheet.create({
+  chart: { gap: spacing.xs },
+  plot: { height: HEIGHT, userSelect: 'none' },
+  // Touches must land on the plot, so that their position is measured from its edge.
+  drawing: { position: 'absolute', pointerEvents: 'none' },
+  key: { justifyContent: 'space-evenly', columnGap: spacing.sm },
+});

@@ -1,0 +1,80 @@
+import { memo } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { shallowEqual, useSelector } from 'react-redux';
+import { percentLabel } from '../../../../../core/progress/percent.js';
+import { selectToday } from '../../../store/deviceSlice.js';
+import { selectMemberProgress } from '../../../store/progressSelectors.js';
+import AppText from '../../../ui/AppText.js';
+import { colors, radius, spacing, tones } from '../../../ui/theme.js';
+import Touchable from '../../../ui/Touchable.js';
+import { presenceMarks, statusMark } from '../../shared/marks.js';
+import PersonRing from '../PersonRing.js';
+
+export const RING_SIZE = 54;
+const NUDGE_ACTIONS = [{ name: 'longpress', label: 'Nudge' }];
+
+function CornerMark({ tone, icon: Icon, style }) {
+  return (
+    <View style={[styles.mark, { backgroundColor: tones[tone].ink }, style]}>
+      <Icon size={12} strokeWidth={2.5} color={colors.inverse} />
+    </View>
+  );
+}
+
+// Selects its own figures, so that one person's tick redraws one ring.
+function MemberChip({ userId, onPress, onNudge, style }) {
+  const selectMember = (state) => selectMemberProgress(state, undefined, userId);
+  const member = useSelector(selectMember, shallowEqual);
+  const today = useSelector(selectToday);
+  if (!member) return null;
+
+  const handleNudge = onNudge && (() => onNudge(userId));
+  const behind = member.status === 'behind' ? [statusMark(member)] : [];
+  const marks = [...behind, ...presenceMarks(member, today)];
+  const rate = percentLabel(member.percent);
+  const spokenRate = member.percent === null ? statusMark(member).title : rate;
+
+  return (
+    <Touchable
+      label={[member.displayName, spokenRate, ...marks.map(({ title }) => title)].join(', ')}
+      accessibilityHint="Invites a teammate"
+      accessibilityActions={onNudge && NUDGE_ACTIONS}
+      onAccessibilityAction={handleNudge}
+      onPress={onPress}
+      onLongPress={handleNudge}
+      style={style}
+    >
+      <View style={styles.ring}>
+        <PersonRing line={member} size={RING_SIZE} />
+        {marks[0] && <CornerMark {...marks[0]} style={styles.firstMark} />}
+        {marks[1] && <CornerMark {...marks[1]} style={styles.secondMark} />}
+      </View>
+      <AppText variant="meta" numberOfLines={1} style={styles.name}>
+        {member.displayName}
+      </AppText>
+      <AppText variant="label" bold>
+        {rate}
+      </AppText>
+    </Touchable>
+  );
+}
+
+export default memo(MemberChip);
+
+const styles = StyleSheet.create({
+  ring: { marginBottom: spacing.xs },
+  name: { maxWidth: 66 },
+  mark: {
+    position: 'absolute',
+    right: -5,
+    width: 22,
+    height: 22,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderWidth: 2,
+    borderColor: colors.card,
+    borderRadius: radius.round,
+  },
+  firstMark: { bottom: -2 },
+  secondMark: { top: -2 },
+});

@@ -1,0 +1,70 @@
+import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
+import { useSelector } from 'react-redux';
+import { dueLabel } from '../../../../../core/dateLabels.js';
+import { isWorthSplitting } from '../../../../../core/progress/splitEvenly.js';
+import { selectNextStep } from '../../../store/progressSelectors.js';
+import { selectName } from '../../../store/roomSelectors.js';
+import {
+  HandHelpingIcon,
+  ListPlusIcon,
+  ScaleIcon,
+  TargetIcon,
+  UserCheckIcon,
+} from '../../../ui/icons.js';
+import ListRow from '../../../ui/layout/ListRow.js';
+import SplitSheet from '../team/SplitSheet.js';
+import { useOpenTodos } from '../../shared/useOpenTodos.js';
+
+const STEP_LOOKS = {
+  mine: { icon: TargetIcon, why: () => 'Next for you' },
+  help: { icon: HandHelpingIcon, why: (name) => `${name} asked for help` },
+  take: { icon: UserCheckIcon, why: () => 'Nobody has this yet' },
+};
+
+function ShareOutRow({ count }) {
+  const [isOpen, setIsOpen] = useState(false);
+  return (
+    <>
+      <ListRow
+        divider
+        chevron
+        icon={ScaleIcon}
+        title={`Share out ${count} to-dos`}
+        subtitle="Nobody has them yet"
+        onPress={() => setIsOpen(true)}
+      />
+      {isOpen && <SplitSheet onClose={() => setIsOpen(false)} />}
+    </>
+  );
+}
+
+export default function NextStepRow({ progress }) {
+  const navigation = useNavigation();
+  const openTodos = useOpenTodos();
+  const step = useSelector(selectNextStep);
+  const assigneeName = useSelector((state) => selectName(state, step?.todo.assigneeId));
+  const { period, team, unassigned } = progress;
+
+  if (team.total === 0) {
+    return (
+      <ListRow divider chevron icon={ListPlusIcon} title="Plan the work" onPress={openTodos} />
+    );
+  }
+  if (!step) return null;
+  if (step.kind === 'take' && isWorthSplitting(progress))
+    return <ShareOutRow count={unassigned.open} />;
+
+  const { id, title, dueDate } = step.todo;
+  const { icon, why } = STEP_LOOKS[step.kind];
+  return (
+    <ListRow
+      divider
+      chevron
+      icon={icon}
+      title={title}
+      subtitle={why(assigneeName) + (dueDate ? ` · ${dueLabel(dueDate, period.today)}` : '')}
+      onPress={() => navigation.navigate('TodoDetail', { todoId: id })}
+    />
+  );
+}

@@ -1,0 +1,64 @@
+import { useDeferredValue, useMemo, useState } from 'react';
+import { useSelector } from 'react-redux';
+import { activityByDay, workOf } from '../../../../../core/progress/personWork.js';
+import { selectProgress, selectRoomTodos } from '../../../store/progressSelectors.js';
+import EmptyState from '../../../ui/feedback/EmptyState.js';
+import { DoorOpenIcon } from '../../../ui/icons.js';
+import Screen from '../../../ui/layout/Screen.js';
+import ActivityCard from './ActivityCard.js';
+import PersonCard from './PersonCard.js';
+import { UNASSIGNED } from '../../shared/unassigned.js';
+import WorkActions from './WorkActions.js';
+import WorkList from './WorkList.js';
+
+const ROWS_THAT_FILL_A_PHONE = 8;
+
+function PersonPage({ line, progress }) {
+  const todos = useSelector(selectRoomTodos);
+  const [chosenId, setChosenId] = useState(null);
+  const { id = null } = line;
+  const { today } = progress.period;
+  const work = useMemo(() => workOf(todos, id, today), [todos, id, today]);
+  const activity = useMemo(() => id && activityByDay(todos, id, today), [todos, id, today]);
+  // The first frame leaves out what the lists above push off the screen.
+  const whole = useDeferredValue(true, false);
+  const showsAfter = (...lists) => whole || lists.flat().length < ROWS_THAT_FILL_A_PHONE;
+  const listProps = { today, onMore: setChosenId };
+
+  return (
+    <Screen>
+      <PersonCard line={line} progress={progress} />
+      <WorkList title="Overdue" urgent todos={work.overdue} {...listProps} />
+      {showsAfter(work.overdue) && (
+        <WorkList title="Upcoming" todos={work.upcoming} {...listProps} />
+      )}
+      {showsAfter(work.overdue, work.upcoming) && (
+        <>
+          {activity && <ActivityCard days={activity} />}
+          <WorkList title="Done" todos={work.done} {...listProps} />
+        </>
+      )}
+      {chosenId && (
+        <WorkActions key={chosenId} todoId={chosenId} onClose={() => setChosenId(null)} />
+      )}
+    </Screen>
+  );
+}
+
+export default function PersonScreen({ route }) {
+  const progress = useSelector(selectProgress);
+  if (!progress) return null;
+  const { userId } = route.params;
+  const line =
+    userId === UNASSIGNED ? progress.unassigned : progress.members.find(({ id }) => id === userId);
+  if (line) return <PersonPage line={line} progress={progress} />;
+  return (
+    <Screen>
+      <EmptyState
+        icon={DoorOpenIcon}
+        title="Not in this room"
+        text="When someone leaves, their to-dos move to Unassigned in Team progress."
+      />
+    </Screen>
+  );
+}

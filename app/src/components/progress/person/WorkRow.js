@@ -1,0 +1,63 @@
+import { useNavigation } from '@react-navigation/native';
+import { memo } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useSelector } from 'react-redux';
+import { dueLabel } from '../../../../../core/dateLabels.js';
+import { dateOf, shortDate } from '../../../../../core/dates.js';
+import { isDone, isOverdue } from '../../../../../core/progress/todoFacts.js';
+import { selectName } from '../../../store/roomSelectors.js';
+import Badge from '../../../ui/feedback/Badge.js';
+import IconButton from '../../../ui/IconButton.js';
+import { CircleCheckIcon, EllipsisIcon } from '../../../ui/icons.js';
+import ListRow from '../../../ui/layout/ListRow.js';
+import Row from '../../../ui/layout/Row.js';
+import { colors, spacing } from '../../../ui/theme.js';
+import NudgeButton from '../../nudges/send/NudgeButton.js';
+import { HELP_MARK } from '../../shared/marks.js';
+import TakeButton from '../../shared/TakeButton.js';
+
+function whenAndWho(todo, tickerName, today) {
+  if (!isDone(todo)) return todo.dueDate ? dueLabel(todo.dueDate, today) : 'No due date';
+  const done = `Done ${shortDate(dateOf(todo.doneAt), today)}`;
+  if (!todo.assigneeId) return `${done} by ${tickerName}`;
+  return todo.doneBy === todo.assigneeId ? done : `${done}, ticked by ${tickerName}`;
+}
+
+function WorkRow({ todo, today, divider, onMore }) {
+  const navigation = useNavigation();
+  const tickerName = useSelector((state) => selectName(state, todo.doneBy));
+  const { id, title, assigneeId, needsHelp } = todo;
+
+  const actions = (
+    <Row gap={0}>
+      {assigneeId && isOverdue(todo, today) && (
+        <NudgeButton compact subject={`about ${title}`} toId={assigneeId} todoId={id} />
+      )}
+      <IconButton icon={EllipsisIcon} label={`Options for ${title}`} onPress={() => onMore(id)} />
+    </Row>
+  );
+  return (
+    <View>
+      <ListRow
+        divider={divider}
+        left={isDone(todo) && <CircleCheckIcon size={20} color={colors.success} />}
+        title={title}
+        subtitle={whenAndWho(todo, tickerName, today)}
+        action={!isDone(todo) && actions}
+        onPress={() => navigation.navigate('TodoDetail', { todoId: id })}
+      />
+      {needsHelp && (
+        <Row spread wrap style={styles.help}>
+          <Badge {...HELP_MARK} />
+          <TakeButton todo={todo} variant="secondary" />
+        </Row>
+      )}
+    </View>
+  );
+}
+
+export default memo(WorkRow);
+
+const styles = StyleSheet.create({
+  help: { paddingHorizontal: spacing.card, paddingBottom: spacing.gap },
+});

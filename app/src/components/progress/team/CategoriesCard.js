@@ -1,0 +1,32 @@
+import { StyleSheet, View } from 'react-native';
+import AppText from '../../../ui/AppText.js';
+import Card from '../../../ui/layout/Card.js';
+import ProgressBar from '../../../ui/feedback/ProgressBar.js';
+import Row from '../../../ui/layout/Row.js';
+import { spacing } from '../../../ui/theme.js';
+import CountsText from '../CountsText.js';
+import { barTone } from '../../shared/marks.js';
+
+export default function CategoriesCard({ categories }) {
+  return (
+    <Card style={styles.card}>
+      {categories.map((category) => (
+        <View key={category.id} style={styles.category}>
+          <Row>
+            <AppText variant="label" style={styles.name}>
+              {category.name}
+            </AppText>
+            <CountsText line={category} />
+          </Row>
+          <ProgressBar percent={category.percent} tone={barTone(category)} label={category.name} />
+        </View>
+      ))}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { gap: spacing.card },
+  category: { gap: 6 },
+  name: { flex: 1 },
+});

@@ -1,0 +1,63 @@
+import { useNavigation } from '@react-navigation/native';
+import { memo } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useSelector } from 'react-redux';
+import { percentLabel } from '../../../../../core/progress/percent.js';
+import { activeLabel } from '../../../../../core/progress/standingWords.js';
+import { selectNow } from '../../../store/deviceSlice.js';
+import { selectUserId } from '../../../store/sessionSlice.js';
+import AppText from '../../../ui/AppText.js';
+import ListRow from '../../../ui/layout/ListRow.js';
+import NudgeButton from '../../nudges/send/NudgeButton.js';
+import CountsText from '../CountsText.js';
+import MarkBadges from '../MarkBadges.js';
+import PersonRing from '../PersonRing.js';
+import { UNASSIGNED, UNASSIGNED_NAME } from '../../shared/unassigned.js';
+
+// Wide enough for "100%", so that the names line up at any text size.
+const RATE_WIDTH = 44;
+
+function PersonRow({ line, today, divider }) {
+  const navigation = useNavigation();
+  const now = useSelector(selectNow);
+  const isMe = useSelector((state) => selectUserId(state) === line.id);
+  const { fontScale } = useWindowDimensions();
+  const { id, displayName = UNASSIGNED_NAME, doneThisWeek } = line;
+
+  const rate = (
+    <View style={[styles.rate, { minWidth: RATE_WIDTH * fontScale }]}>
+      <PersonRing line={line} size={50} />
+      <AppText variant="label" bold>
+        {percentLabel(line.percent)}
+      </AppText>
+    </View>
+  );
+  const name = (
+    <AppText bold>
+      {displayName}
+      {isMe && <AppText tone="muted"> (you)</AppText>}
+    </AppText>
+  );
+  return (
+    <View testID={`person-${id ?? UNASSIGNED}`}>
+      <ListRow
+        divider={divider}
+        left={rate}
+        title={name}
+        subtitle={id && activeLabel(line, now)}
+        action={id && !isMe && <NudgeButton compact toId={id} />}
+        onPress={() => navigation.navigate('Person', { userId: id ?? UNASSIGNED })}
+      >
+        <MarkBadges line={line} today={today} style={styles.marks} />
+        <CountsText line={line}>{doneThisWeek > 0 && ` · ${doneThisWeek} this week`}</CountsText>
+      </ListRow>
+    </View>
+  );
+}
+
+export default memo(PersonRow);
+
+const styles = StyleSheet.create({
+  rate: { alignItems: 'center', gap: 2 },
+  marks: { marginVertical: 3 },
+});

@@ -1,0 +1,39 @@
+import { useState } from 'react';
+import { StyleSheet } from 'react-native';
+import Button from '../../../ui/Button.js';
+import { CalendarPlusIcon, ShareIcon } from '../../../ui/icons.js';
+import Row from '../../../ui/layout/Row.js';
+import ExtendSheet from './ExtendSheet.js';
+import SummarySheet from './SummarySheet.js';
+
+export const isWrappingUp = ({ period, team }) =>
+  period.phase === 'ended' || team.status === 'done';
+
+/** The summary, and once the end date has passed, the offer to extend. */
+export default function WrapUpButtons({ progress: { period, team }, style }) {
+  const [sheet, setSheet] = useState(null);
+  const close = () => setSheet(null);
+  const look = { small: true, variant: 'secondary', style: styles.button };
+
+  return (
+    <Row wrap style={style}>
+      {team.total > 0 && (
+        <Button {...look} icon={ShareIcon} title="Summary" onPress={() => setSheet('summary')} />
+      )}
+      {period.phase === 'ended' && (
+        <Button
+          {...look}
+          icon={CalendarPlusIcon}
+          title="Extend"
+          onPress={() => setSheet('extend')}
+        />
+      )}
+      {sheet === 'summary' && <SummarySheet onClose={close} />}
+      {sheet === 'extend' && <ExtendSheet onClose={close} />}
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  button: { flexGrow: 1 },
+});

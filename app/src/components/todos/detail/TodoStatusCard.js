@@ -1,0 +1,80 @@
+import { StyleSheet } from 'react-native';
+import { useSelector } from 'react-redux';
+import { dueLabel } from '../../../../../core/dateLabels.js';
+import { dateOf, shortDate } from '../../../../../core/dates.js';
+import { isDone, isOverdue } from '../../../../../core/progress/todoFacts.js';
+import { selectToday } from '../../../store/deviceSlice.js';
+import { selectName } from '../../../store/roomSelectors.js';
+import { selectUserId } from '../../../store/sessionSlice.js';
+import { useSave } from '../../shared/useSave.js';
+import AppText from '../../../ui/AppText.js';
+import Badge from '../../../ui/feedback/Badge.js';
+import Button from '../../../ui/Button.js';
+import Card from '../../../ui/layout/Card.js';
+import { UsersIcon } from '../../../ui/icons.js';
+import Row from '../../../ui/layout/Row.js';
+import { spacing } from '../../../ui/theme.js';
+import NudgeButton from '../../nudges/send/NudgeButton.js';
+import { HELP_MARK } from '../../shared/marks.js';
+import TakeButton from '../../shared/TakeButton.js';
+import { selectTickNote } from '../../shared/assignees.js';
+import TodoCheckbox from '../TodoCheckbox.js';
+
+/** The top of the detail screen: its children, the tick, and what a teammate can do to help. */
+export default function TodoStatusCard({ todo, children }) {
+  const { id, assigneeId, groupId, dueDate, needsHelp } = todo;
+  const save = useSave();
+  const today = useSelector(selectToday);
+  const myId = useSelector(selectUserId);
+  const holder = useSelector((state) => selectName(state, assigneeId));
+  const tickNote = useSelector((state) => selectTickNote(state, todo));
+  const done = isDone(todo);
+  const overdue = isOverdue(todo, today);
+  const isMine = assigneeId === myId;
+  const doneWords = done && [`Done ${shortDate(dateOf(todo.doneAt), today)}`, tickNote];
+
+  return (
+    <Card urgent={overdue}>
+      {groupId && (
+        <Row>
+          <Badge
+            tone="brand"
+            icon={UsersIcon}
+            title={`For everyone · ${isMine ? 'your' : `${holder}’s`} copy`}
+          />
+        </Row>
+      )}
+      {children}
+      <Row spread wrap>
+        <TodoCheckbox todo={todo} style={styles.tick}>
+          <AppText tone={done ? 'success' : 'default'} style={styles.shrink}>
+            {done ? doneWords.filter(Boolean).join(', ') : 'Mark as done'}
+          </AppText>
+        </TodoCheckbox>
+        {!done && dueDate && (
+          <Badge title={dueLabel(dueDate, today)} tone={overdue ? 'danger' : 'neutral'} />
+        )}
+      </Row>
+      {needsHelp && (
+        <Row spread wrap>
+          <Badge {...HELP_MARK} />
+          {isMine && (
+            <Button
+              small
+              variant="secondary"
+              title="I can manage now"
+              onPress={() => save('todo.update', { id, body: { needsHelp: false } })}
+            />
+          )}
+          <TakeButton todo={todo} />
+        </Row>
+      )}
+      {overdue && assigneeId && <NudgeButton toId={assigneeId} todoId={id} />}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  tick: { flexShrink: 1, marginLeft: -spacing.gap },
+  shrink: { flexShrink: 1 },
+});

@@ -1,0 +1,71 @@
+import { memo } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useSelector } from 'react-redux';
+import { selectDoneCountIn } from '../../../store/progressSelectors.js';
+import { selectRecord } from '../../../store/roomSelectors.js';
+import AppText from '../../../ui/AppText.js';
+import IconButton from '../../../ui/IconButton.js';
+import { ChevronDownIcon, ChevronRightIcon, EllipsisIcon } from '../../../ui/icons.js';
+import { colors, sizes, spacing } from '../../../ui/theme.js';
+import Touchable from '../../../ui/Touchable.js';
+import { groupCard } from './groupCard.js';
+
+// Apart from the header, so that a tick redraws only these words.
+function DoneCount({ categoryId }) {
+  const count = useSelector((state) => selectDoneCountIn(state, categoryId));
+  return (
+    <AppText variant="meta" tone="muted">
+      {count}
+    </AppText>
+  );
+}
+
+function CategoryHeader({ categoryId, folded, counted, onFold, onOptions }) {
+  const category = useSelector((state) => selectRecord(state, 'categories', categoryId));
+  if (!category) return null;
+
+  const Chevron = folded ? ChevronRightIcon : ChevronDownIcon;
+  return (
+    <View style={[groupCard.cell, groupCard.top, folded && groupCard.bottom, styles.header]}>
+      <Touchable aria-expanded={!folded} onPress={() => onFold(categoryId)} style={styles.fold}>
+        <Chevron size={20} color={colors.outline} />
+        <View style={styles.words}>
+          <AppText variant="heading" style={styles.name}>
+            {category.name}
+          </AppText>
+          {counted && <DoneCount categoryId={categoryId} />}
+        </View>
+      </Touchable>
+      {!category.isDefault && (
+        <IconButton
+          icon={EllipsisIcon}
+          label={`Options for ${category.name}`}
+          onPress={() => onOptions(categoryId)}
+        />
+      )}
+    </View>
+  );
+}
+
+export default memo(CategoryHeader);
+
+const styles = StyleSheet.create({
+  header: { flexDirection: 'row', alignItems: 'center', paddingRight: spacing.xs },
+  fold: {
+    flex: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 14,
+    minHeight: sizes.field,
+    paddingVertical: spacing.sm,
+    paddingLeft: spacing.lg,
+  },
+  words: {
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'baseline',
+    columnGap: spacing.sm,
+  },
+  name: { flexShrink: 1 },
+});

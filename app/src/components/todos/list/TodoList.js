@@ -1,0 +1,92 @@
+import { useCallback, useMemo, useRef, useState } from 'react';
+import { FlatList, StyleSheet, View } from 'react-native';
+import { shallowEqual, useSelector } from 'react-redux';
+import { selectUserId } from '../../../store/sessionSlice.js';
+import { FOOT, HEAD, selectListKeys } from '../../../store/todoSelectors.js';
+import { spacing } from '../../../ui/theme.js';
+import AddTodoRow from './AddTodoRow.js';
+import CategoryHeader from './CategoryHeader.js';
+import { groupCard } from './groupCard.js';
+import TodoRow from './TodoRow.js';
+import { useKeepInView } from './useKeepInView.js';
+
+const keyOf = (key) => key;
+
+// A FlatList that grows drops its last cells for a moment, which would take the focus from an add
+// field near the end. The bottom margin is made of cells, so that those are the ones dropped.
+const MARGIN = 'margin:';
+const MARGIN_KEYS = Array.from({ length: spacing.xl }, (_, index) => MARGIN + index);
+
+export default function TodoList({ filter, onOpen, onAssign, onCategoryOptions, ...listProps }) {
+  const myId = useSelector(selectUserId);
+  const [foldedIds, setFoldedIds] = useState([]);
+  const keys = useSelector((state) => selectListKeys(state, filter, foldedIds), shallowEqual);
+  const cells = useMemo(() => (keys.length > 0 ? keys.concat(MARGIN_KEYS) : keys), [keys]);
+  const list = useRef(null);
+  const { onTyping, onScroll, reveal } = useKeepInView(list);
+
+  const handleFold = useCallback(
+    (id) => setFoldedIds((ids) => (ids.includes(id) ? ids.filter((x) => x !== id) : [...ids, id])),
+    [],
+  );
+
+  const renderItem = useCallback(
+    ({ item: key }) => {
+      if (key.startsWith(MARGIN)) return <View style={styles.margin} />;
+      if (key.startsWith(HEAD)) {
+        const categoryId = key.slice(HEAD.length);
+        return (
+          <CategoryHeader
+            categoryId={categoryId}
+            folded={foldedIds.includes(categoryId)}
+            counted={filter === 'all'}
+            onFold={handleFold}
+            onOptions={onCategoryOptions}
+          />
+        );
+      }
+      if (!key.startsWith(FOOT))
+        return <TodoRow todoId={key} onOpen={onOpen} onAssign={onAssign} />;
+      if (filter === 'done') return <View style={[groupCard.cell, groupCard.bottom, styles.cap]} />;
+      return (
+        <AddTodoRow
+          categoryId={key.slice(FOOT.length)}
+          assigneeId={filter === 'mine' ? myId : null}
+          onTyping={onTyping}
+        />
+      );
+    },
+    [filter, foldedIds, myId, handleFold, onAssign, onCategoryOptions, onOpen, onTyping],
+  );
+
+  return (
+    <FlatList
+      // Each filter starts at its top.
+      key={filter}
+      ref={list}
+      testID="todo-list"
+      data={cells}
+      keyExtractor={keyOf}
+      renderItem={renderItem}
+      initialNumToRender={13}
+      maxToRenderPerBatch={4}
+      updateCellsBatchingPeriod={10}
+      windowSize={5}
+      // On Android, clipping takes the focus from a field.
+      removeClippedSubviews={false}
+      keyboardShouldPersistTaps="handled"
+      scrollEventThrottle={16}
+      onScroll={onScroll}
+      onLayout={reveal}
+      onContentSizeChange={reveal}
+      contentContainerStyle={styles.content}
+      {...listProps}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { paddingHorizontal: spacing.lg },
+  margin: { height: 1 },
+  cap: { height: spacing.sm },
+});

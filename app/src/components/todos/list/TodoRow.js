@@ -1,0 +1,83 @@
+import { memo } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useSelector } from 'react-redux';
+import { isDone, isOverdue } from '../../../../../core/progress/todoFacts.js';
+import { selectToday } from '../../../store/deviceSlice.js';
+import { selectRecord } from '../../../store/roomSelectors.js';
+import { selectUserId } from '../../../store/sessionSlice.js';
+import AppText from '../../../ui/AppText.js';
+import { colors, sizes, spacing } from '../../../ui/theme.js';
+import Touchable from '../../../ui/Touchable.js';
+import PhotoThumbnail from '../../photos/PhotoThumbnail.js';
+import AssigneeAvatar from '../AssigneeAvatar.js';
+import { assigneeOf, selectAssigneeName } from '../../shared/assignees.js';
+import { groupCard } from './groupCard.js';
+import TakeCopyButton from '../TakeCopyButton.js';
+import TodoCheckbox from '../TodoCheckbox.js';
+import TodoFacts from '../detail/TodoFacts.js';
+
+function TodoRow({ todoId, onOpen, onAssign }) {
+  const todo = useSelector((state) => selectRecord(state, 'todos', todoId));
+  const today = useSelector(selectToday);
+  const myId = useSelector(selectUserId);
+  const assigneeId = todo && assigneeOf(todo);
+  const assigneeName = useSelector((state) => selectAssigneeName(state, assigneeId));
+  if (!todo) return null;
+
+  const { title, photoKeys } = todo;
+  const done = isDone(todo);
+  const lacksMyCopy = todo.groupId && todo.assigneeId !== myId;
+  return (
+    <View style={[groupCard.cell, styles.row]}>
+      {isOverdue(todo, today) && <View testID="overdue-edge" style={styles.edge} />}
+      {lacksMyCopy ? <TakeCopyButton todo={todo} /> : <TodoCheckbox todo={todo} label={title} />}
+      <Touchable onPress={() => onOpen(todoId)} style={styles.main}>
+        <View style={styles.words}>
+          <AppText tone={done ? 'muted' : 'default'} numberOfLines={3} style={done && styles.done}>
+            {title}
+          </AppText>
+          <TodoFacts todo={todo} today={today} />
+        </View>
+        {photoKeys.length > 0 && <PhotoThumbnail photoKey={photoKeys[0]} />}
+      </Touchable>
+      <Touchable
+        label={`Assign ${title}, now ${assigneeName}`}
+        onPress={() => onAssign(todoId)}
+        style={styles.assignee}
+      >
+        <AssigneeAvatar assigneeId={assigneeId} size={30} />
+      </Touchable>
+    </View>
+  );
+}
+
+export default memo(TodoRow);
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center', paddingHorizontal: spacing.xs },
+  edge: {
+    position: 'absolute',
+    top: 0,
+    bottom: 0,
+    left: 0,
+    width: 4,
+    backgroundColor: colors.coral,
+  },
+  main: {
+    flex: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.sm,
+    minHeight: 58,
+    paddingVertical: spacing.sm,
+    paddingHorizontal: 2,
+  },
+  words: { flex: 1, gap: 2 },
+  done: { textDecorationLine: 'line-through' },
+  assignee: {
+    width: sizes.target,
+    height: sizes.target,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
+});

@@ -1,0 +1,28 @@
+import { StyleSheet, View } from 'react-native';
+import AppText from '../AppText.js';
+import { radius, spacing, tones } from '../theme.js';
+
+export default function Badge({ title, tone = 'neutral', icon: Icon, style }) {
+  const { ink, ground } = tones[tone];
+  return (
+    <View style={[styles.badge, { backgroundColor: ground }, style]}>
+      {Icon && <Icon size={13} strokeWidth={2.5} color={ink} />}
+      <AppText variant="badge" tone={tone} style={styles.title}>
+        {title}
+      </AppText>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  badge: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.xs,
+    maxWidth: '100%',
+    paddingHorizontal: spacing.sm,
+    paddingVertical: spacing.xs,
+    borderRadius: radius.card,
+  },
+  title: { flexShrink: 1 },
+});

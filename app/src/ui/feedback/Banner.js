@@ -1,0 +1,52 @@
+import { StyleSheet, View } from 'react-native';
+import AppText from '../AppText.js';
+import { CircleAlertIcon, InfoIcon, TriangleAlertIcon } from '../icons.js';
+import Row from '../layout/Row.js';
+import { radius, sizes, spacing, tones } from '../theme.js';
+import Touchable from '../Touchable.js';
+
+const ICONS = { warning: TriangleAlertIcon, danger: CircleAlertIcon };
+
+export default function Banner({ tone = 'info', icon, title, text, action, style }) {
+  // Plain information wears the brand's tint; blue is kept for statuses.
+  const look = tone === 'info' ? 'brand' : tone;
+  const { ink, ground } = tones[look];
+  const Icon = icon ?? ICONS[tone] ?? InfoIcon;
+  return (
+    <Row
+      role={tone === 'danger' ? 'alert' : 'status'}
+      aria-live="polite"
+      gap={spacing.gap}
+      style={[styles.banner, { backgroundColor: ground }, style]}
+    >
+      <Icon size={20} color={ink} />
+      <View style={styles.words}>
+        <AppText variant="label" tone={look} bold>
+          {title}
+        </AppText>
+        <AppText variant={title ? 'meta' : 'label'} tone={look}>
+          {text}
+        </AppText>
+      </View>
+      {action && (
+        <Touchable onPress={action.onPress} style={styles.action}>
+          <AppText variant="label" tone={look} bold center style={styles.actionText}>
+            {action.label}
+          </AppText>
+        </Touchable>
+      )}
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  banner: { paddingHorizontal: spacing.md, borderRadius: radius.field },
+  words: { flex: 1, paddingVertical: spacing.md },
+  action: {
+    minWidth: sizes.target,
+    maxWidth: '35%',
+    minHeight: sizes.target,
+    justifyContent: 'center',
+  },
+  actionText: { textDecorationLine: 'underline' },
+});

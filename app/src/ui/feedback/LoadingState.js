@@ -1,0 +1,24 @@
+import { ActivityIndicator, StyleSheet, View } from 'react-native';
+import AppText from '../AppText.js';
+import { colors, spacing } from '../theme.js';
+
+export default function LoadingState({ text = 'Loading…', style }) {
+  return (
+    <View role="status" style={[styles.state, style]}>
+      <ActivityIndicator aria-hidden size="large" color={colors.brand} />
+      <AppText variant="label" tone="muted" center>
+        {text}
+      </AppText>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  state: {
+    flexGrow: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: spacing.md,
+    padding: spacing.xxl,
+  },
+});

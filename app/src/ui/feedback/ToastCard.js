@@ -1,0 +1,74 @@
+import { StyleSheet, View } from 'react-native';
+import AppText from '../AppText.js';
+import IconButton from '../IconButton.js';
+import { XIcon } from '../icons.js';
+import { colors, radius, shadow, sizes, spacing } from '../theme.js';
+import Touchable from '../Touchable.js';
+
+export default function ToastCard({ title, text, action, edgeColor, dark, onPress, onDismiss }) {
+  const interactive = Boolean(action || onPress);
+  const Words = onPress ? Touchable : View;
+  const dismissThen = (callback) => () => {
+    onDismiss();
+    callback();
+  };
+
+  return (
+    <View
+      role="alert"
+      style={[
+        styles.card,
+        dark && styles.dark,
+        !interactive && styles.passive,
+        { borderLeftColor: edgeColor },
+      ]}
+    >
+      <Words style={styles.words} {...(onPress && { onPress: dismissThen(onPress) })}>
+        <AppText variant="label" tone={dark ? 'inverse' : 'default'} bold>
+          {title}
+        </AppText>
+        <AppText variant="label" tone={dark ? 'inverse' : 'muted'}>
+          {text}
+        </AppText>
+      </Words>
+      {action && (
+        <Touchable onPress={dismissThen(action.onPress)} style={styles.action}>
+          <AppText variant="label" tone={dark ? 'inverse' : 'brand'} bold center>
+            {action.label}
+          </AppText>
+        </Touchable>
+      )}
+      {interactive && (
+        <IconButton
+          icon={XIcon}
+          label="Dismiss message"
+          size={18}
+          color={dark ? colors.inverse : colors.muted}
+          onPress={() => onDismiss()}
+        />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    width: '92%',
+    borderLeftWidth: 5,
+    borderRadius: radius.card,
+    backgroundColor: colors.card,
+    ...shadow.raised,
+  },
+  dark: { backgroundColor: colors.text },
+  // A toast with nothing to press must not block what lies under it.
+  passive: { pointerEvents: 'none' },
+  words: { flex: 1, gap: 2, padding: spacing.card },
+  action: {
+    minWidth: sizes.target,
+    maxWidth: '35%',
+    minHeight: sizes.target,
+    justifyContent: 'center',
+  },
+});

@@ -1,0 +1,27 @@
+import { StyleSheet, View } from 'react-native';
+import { colors, shadow, sizes } from '../theme.js';
+import ToastHost from '../feedback/ToastHost.js';
+
+/** Keeps the app in a phone-width column on a wide screen, with the toasts over it. */
+export default function AppFrame({ children }) {
+  return (
+    <View style={styles.backdrop}>
+      <View role="main" style={styles.column}>
+        {children}
+        <ToastHost />
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  backdrop: { flex: 1, alignItems: 'center', backgroundColor: colors.backdrop },
+  column: {
+    flex: 1,
+    width: '100%',
+    maxWidth: sizes.column,
+    overflow: 'hidden',
+    backgroundColor: colors.page,
+    ...shadow.raised,
+  },
+});

@@ -1,0 +1,21 @@
+import { StyleSheet, View } from 'react-native';
+import { colors, radius, shadow, spacing } from '../theme.js';
+import Touchable from '../Touchable.js';
+
+/** `flush` drops the padding, for rows that bring their own. */
+export default function Card({ urgent, flush, style, ...props }) {
+  const Container = props.onPress ? Touchable : View;
+  return (
+    <Container
+      style={[styles.card, flush ? styles.flush : styles.padded, urgent && styles.urgent, style]}
+      {...props}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { backgroundColor: colors.card, borderRadius: radius.card, ...shadow.card },
+  padded: { padding: spacing.card, gap: spacing.sm },
+  flush: { paddingVertical: spacing.xs },
+  urgent: { borderLeftWidth: 4, borderLeftColor: colors.coral },
+});
