@@ -2,7 +2,8 @@ import { Image, StyleSheet, View } from 'react-native';
 import { splitGraphemes } from 'unicode-segmenter/grapheme';
 import AppText from './AppText.js';
 import { UserIcon } from './icons.js';
-import { avatarColors, colors, radius } from './theme.js';
+import { avatarColors, radius } from './theme.js';
+import { useTheme } from './useTheme.js';
 
 function colorOf(id) {
   const hash = [...id].reduce((sum, letter) => (sum * 31 + letter.codePointAt(0)) % 9973, 0);
@@ -11,6 +12,7 @@ function colorOf(id) {
 
 /** Silent to screen readers unless it has a `label`. With no name it stands for nobody. */
 export default function Avatar({ id, name, imageSource, size = 36, label, style }) {
+  const { colors } = useTheme();
   const [initial] = splitGraphemes(name ?? '');
   const access = label
     ? { accessible: true, role: 'img', 'aria-label': label }

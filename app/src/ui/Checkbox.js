@@ -1,9 +1,11 @@
 import { StyleSheet, View } from 'react-native';
-import { colors, radius, sizes, spacing } from './theme.js';
+import { radius, sizes, spacing } from './theme.js';
+import { themed } from './useTheme.js';
 import Touchable from './Touchable.js';
 
 /** Children stand beside the box and share its target. */
 export default function Checkbox({ checked, onChange, style, children, ...touchableProps }) {
+  const styles = useStyles();
   return (
     <Touchable
       role="checkbox"
@@ -20,29 +22,31 @@ export default function Checkbox({ checked, onChange, style, children, ...toucha
   );
 }
 
-const styles = StyleSheet.create({
-  target: { flexDirection: 'row', alignItems: 'center', minHeight: sizes.target },
-  box: {
-    width: 24,
-    height: 24,
-    margin: spacing.gap,
-    alignItems: 'center',
-    justifyContent: 'center',
-    borderWidth: 2,
-    borderColor: colors.brandDark,
-    borderRadius: radius.card,
-  },
-  checked: { backgroundColor: colors.brandDark },
-  // Two borders of a turned box: far cheaper than an SVG in a long list.
-  tick: {
-    width: 7,
-    height: 12,
-    marginTop: -3,
-    borderRightWidth: 2,
-    borderBottomWidth: 2,
-    borderColor: colors.transparent,
-    transform: [{ rotate: '45deg' }],
-  },
-  // Only colours change, so a tick needs no layout.
-  shownTick: { borderColor: colors.inverse },
-});
+const useStyles = themed(({ colors }) =>
+  StyleSheet.create({
+    target: { flexDirection: 'row', alignItems: 'center', minHeight: sizes.target },
+    box: {
+      width: 24,
+      height: 24,
+      margin: spacing.gap,
+      alignItems: 'center',
+      justifyContent: 'center',
+      borderWidth: 2,
+      borderColor: colors.brandDark,
+      borderRadius: radius.card,
+    },
+    checked: { backgroundColor: colors.brandDark },
+    // Two borders of a turned box: far cheaper than an SVG in a long list.
+    tick: {
+      width: 7,
+      height: 12,
+      marginTop: -3,
+      borderRightWidth: 2,
+      borderBottomWidth: 2,
+      borderColor: colors.transparent,
+      transform: [{ rotate: '45deg' }],
+    },
+    // Only colours change, so a tick needs no layout.
+    shownTick: { borderColor: colors.inverse },
+  }),
+);

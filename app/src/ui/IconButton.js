@@ -1,5 +1,6 @@
 import { StyleSheet } from 'react-native';
 import { colors, radius, sizes } from './theme.js';
+import { themed } from './useTheme.js';
 import Touchable from './Touchable.js';
 
 export default function IconButton({
@@ -11,6 +12,7 @@ export default function IconButton({
   children,
   ...touchableProps
 }) {
+  const styles = useStyles();
   return (
     <Touchable style={[styles.button, tinted && styles.tinted, style]} {...touchableProps}>
       <Icon size={size} color={color} />
@@ -19,13 +21,15 @@ export default function IconButton({
   );
 }
 
-const styles = StyleSheet.create({
-  button: {
-    width: sizes.target,
-    height: sizes.target,
-    alignItems: 'center',
-    justifyContent: 'center',
-    borderRadius: radius.round,
-  },
-  tinted: { backgroundColor: colors.tint },
-});
+const useStyles = themed(({ colors }) =>
+  StyleSheet.create({
+    button: {
+      width: sizes.target,
+      height: sizes.target,
+      alignItems: 'center',
+      justifyContent: 'center',
+      borderRadius: radius.round,
+    },
+    tinted: { backgroundColor: colors.tint },
+  }),
+);

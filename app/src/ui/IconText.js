@@ -1,10 +1,11 @@
 import { StyleSheet } from 'react-native';
 import AppText from './AppText.js';
 import Row from './layout/Row.js';
-import { tones } from './theme.js';
+import { useTheme } from './useTheme.js';
 
 /** One small fact on a card: an icon and a few words. */
 export default function IconText({ icon: Icon, tone = 'neutral', style, ...textProps }) {
+  const { tones } = useTheme();
   return (
     <Row gap={6} style={[styles.shrink, style]}>
       <Icon size={14} color={tones[tone].ink} />

@@ -1,8 +1,9 @@
 import Svg, { Circle, Path } from 'react-native-svg';
-import { colors } from './theme.js';
+import { useTheme } from './useTheme.js';
 
 /** The mark of assets/icon.svg: a flag inside a progress ring that is nearly closed. */
 export default function LogoDisc({ size = 92 }) {
+  const { colors } = useTheme();
   return (
     <Svg aria-hidden width={size} height={size} viewBox="0 0 100 100">
       <Circle cx={50} cy={50} r={50} fill={colors.brand} />

@@ -1,9 +1,11 @@
 import { StyleSheet, View } from 'react-native';
 import ListRow from './layout/ListRow.js';
-import { colors, radius } from './theme.js';
+import { radius } from './theme.js';
+import { themed } from './useTheme.js';
 
 /** The whole row is the switch, so that it is one large target with one name. */
 export default function SwitchRow({ value, onChange, ...rowProps }) {
+  const styles = useStyles();
   return (
     <ListRow
       role="switch"
@@ -19,8 +21,10 @@ export default function SwitchRow({ value, onChange, ...rowProps }) {
   );
 }
 
-const styles = StyleSheet.create({
-  track: { width: 48, padding: 3, borderRadius: radius.round, backgroundColor: colors.outline },
-  trackOn: { alignItems: 'flex-end', backgroundColor: colors.brandDark },
-  thumb: { width: 22, height: 22, borderRadius: radius.round, backgroundColor: colors.card },
-});
+const useStyles = themed(({ colors }) =>
+  StyleSheet.create({
+    track: { width: 48, padding: 3, borderRadius: radius.round, backgroundColor: colors.outline },
+    trackOn: { alignItems: 'flex-end', backgroundColor: colors.brandDark },
+    thumb: { width: 22, height: 22, borderRadius: radius.round, backgroundColor: colors.card },
+  }),
+);

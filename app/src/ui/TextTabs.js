@@ -1,9 +1,11 @@
 import { ScrollView, StyleSheet, View } from 'react-native';
 import AppText from './AppText.js';
-import { colors, radius, sizes, spacing } from './theme.js';
+import { radius, sizes, spacing } from './theme.js';
+import { themed } from './useTheme.js';
 import Touchable from './Touchable.js';
 
 export default function TextTabs({ label, options, value, onChange, style }) {
+  const styles = useStyles();
   return (
     <ScrollView
       horizontal
@@ -34,24 +36,26 @@ export default function TextTabs({ label, options, value, onChange, style }) {
   );
 }
 
-const styles = StyleSheet.create({
-  scroller: { flexGrow: 0, flexShrink: 0 },
-  list: { flexDirection: 'row' },
-  tab: {
-    minWidth: sizes.target,
-    minHeight: sizes.target,
-    alignItems: 'center',
-    justifyContent: 'center',
-    padding: spacing.gap,
-    // The scroller would clip a focus ring drawn outside the tab.
-    outlineOffset: -2,
-  },
-  rule: {
-    position: 'absolute',
-    bottom: 6,
-    width: '50%',
-    height: 2,
-    borderRadius: radius.round,
-    backgroundColor: colors.brand,
-  },
-});
+const useStyles = themed(({ colors }) =>
+  StyleSheet.create({
+    scroller: { flexGrow: 0, flexShrink: 0 },
+    list: { flexDirection: 'row' },
+    tab: {
+      minWidth: sizes.target,
+      minHeight: sizes.target,
+      alignItems: 'center',
+      justifyContent: 'center',
+      padding: spacing.gap,
+      // The scroller would clip a focus ring drawn outside the tab.
+      outlineOffset: -2,
+    },
+    rule: {
+      position: 'absolute',
+      bottom: 6,
+      width: '50%',
+      height: 2,
+      borderRadius: radius.round,
+      backgroundColor: colors.brand,
+    },
+  }),
+);

@@ -1,5 +1,5 @@
 import { Pressable, StyleSheet } from 'react-native';
-import { colors } from './theme.js';
+import { themed } from './useTheme.js';
 
 /** The base of everything that can be tapped: a role, a pressed look and a disabled look. */
 export default function Touchable({
@@ -11,6 +11,7 @@ export default function Touchable({
   style,
   ...pressableProps
 }) {
+  const styles = useStyles();
   // A browser presses only buttons with the space bar, but checkboxes and tabs promise it too.
   function handleKeyDown(event) {
     if (event.key !== ' ' || disabled || event.target !== event.currentTarget) return;
@@ -39,8 +40,10 @@ export default function Touchable({
   );
 }
 
-const styles = StyleSheet.create({
-  focusRing: { outlineColor: colors.brandDark },
-  pressed: { opacity: 0.6 },
-  disabled: { opacity: 0.45 },
-});
+const useStyles = themed(({ colors }) =>
+  StyleSheet.create({
+    focusRing: { outlineColor: colors.brandDark },
+    pressed: { opacity: 0.6 },
+    disabled: { opacity: 0.45 },
+  }),
+);

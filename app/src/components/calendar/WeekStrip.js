@@ -7,13 +7,15 @@ import { selectToday } from '../../store/deviceSlice.js';
 import AppText from '../../ui/AppText.js';
 import Card from '../../ui/layout/Card.js';
 import Row from '../../ui/layout/Row.js';
-import { colors, radius, sizes, spacing } from '../../ui/theme.js';
+import { radius, sizes, spacing } from '../../ui/theme.js';
+import { themed } from '../../ui/useTheme.js';
 import Touchable from '../../ui/Touchable.js';
 import { timeLabel } from './eventTimes.js';
 
 const SHOWN_PER_DAY = 3;
 
 function Day({ date, isToday, hasEvents }) {
+  const styles = useStyles();
   const text = { tone: isToday ? 'brand' : 'muted', bold: isToday, maxFontSizeMultiplier: 1.2 };
   return (
     <View style={[styles.day, isToday && styles.today]}>
@@ -29,6 +31,7 @@ function Day({ date, isToday, hasEvents }) {
 }
 
 function DayEvents({ date, today, events, onPress }) {
+  const styles = useStyles();
   const shown = events.slice(0, SHOWN_PER_DAY);
   const more = events.length > shown.length ? `${events.length - shown.length} more` : null;
   const day = date === today ? 'Today' : weekdayName(date);
@@ -62,6 +65,7 @@ function DayEvents({ date, today, events, onPress }) {
 }
 
 export default function WeekStrip() {
+  const styles = useStyles();
   const navigation = useNavigation();
   const today = useSelector(selectToday);
   const eventsByDate = useSelector(selectEventsByDate);
@@ -101,22 +105,24 @@ export default function WeekStrip() {
   );
 }
 
-const styles = StyleSheet.create({
-  top: { gap: spacing.sm, paddingHorizontal: spacing.card, paddingVertical: spacing.gap },
-  day: { flex: 1, alignItems: 'center', paddingVertical: 6, borderRadius: radius.field },
-  today: { backgroundColor: colors.tint },
-  dot: { width: 5, height: 5, marginTop: 2, borderRadius: radius.round },
-  shownDot: { backgroundColor: colors.brandDark },
-  events: {
-    flexDirection: 'row',
-    gap: spacing.sm,
-    minHeight: sizes.target,
-    paddingHorizontal: spacing.card,
-    paddingVertical: spacing.md,
-    borderTopWidth: StyleSheet.hairlineWidth,
-    borderTopColor: colors.border,
-  },
-  name: { minWidth: 48 },
-  list: { flex: 1, gap: spacing.xs },
-  title: { flex: 1 },
-});
+const useStyles = themed(({ colors }) =>
+  StyleSheet.create({
+    top: { gap: spacing.sm, paddingHorizontal: spacing.card, paddingVertical: spacing.gap },
+    day: { flex: 1, alignItems: 'center', paddingVertical: 6, borderRadius: radius.field },
+    today: { backgroundColor: colors.tint },
+    dot: { width: 5, height: 5, marginTop: 2, borderRadius: radius.round },
+    shownDot: { backgroundColor: colors.brandDark },
+    events: {
+      flexDirection: 'row',
+      gap: spacing.sm,
+      minHeight: sizes.target,
+      paddingHorizontal: spacing.card,
+      paddingVertical: spacing.md,
+      borderTopWidth: StyleSheet.hairlineWidth,
+      borderTopColor: colors.border,
+    },
+    name: { minWidth: 48 },
+    list: { flex: 1, gap: spacing.xs },
+    title: { flex: 1 },
+  }),
+);

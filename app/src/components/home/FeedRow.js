@@ -16,7 +16,8 @@ import {
   UserPlusIcon,
 } from '../../ui/icons.js';
 import IconText from '../../ui/IconText.js';
-import { colors, radius, spacing } from '../../ui/theme.js';
+import { radius, spacing } from '../../ui/theme.js';
+import { themed } from '../../ui/useTheme.js';
 import Touchable from '../../ui/Touchable.js';
 import PersonAvatar from '../shared/PersonAvatar.js';
 
@@ -38,6 +39,7 @@ const selectHasTodo = (state, { type, targetId }) =>
   type.startsWith('todo_') && selectRecord(state, 'todos', targetId) !== undefined;
 
 function FeedRow({ entry, isFirst, isLast }) {
+  const styles = useStyles();
   const navigation = useNavigation();
   const name = useSelector((state) => selectName(state, entry.actorId));
   const deed = useSelector((state) => selectDeed(state, entry));
@@ -69,17 +71,19 @@ function FeedRow({ entry, isFirst, isLast }) {
 
 export default memo(FeedRow);
 
-const styles = StyleSheet.create({
-  row: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: spacing.md,
-    paddingHorizontal: spacing.card,
-    paddingVertical: spacing.gap,
-    backgroundColor: colors.card,
-  },
-  first: { borderTopLeftRadius: radius.card, borderTopRightRadius: radius.card },
-  last: { borderBottomLeftRadius: radius.card, borderBottomRightRadius: radius.card },
-  divided: { borderTopWidth: StyleSheet.hairlineWidth, borderTopColor: colors.border },
-  words: { flex: 1, gap: 2 },
-});
+const useStyles = themed(({ colors }) =>
+  StyleSheet.create({
+    row: {
+      flexDirection: 'row',
+      alignItems: 'center',
+      gap: spacing.md,
+      paddingHorizontal: spacing.card,
+      paddingVertical: spacing.gap,
+      backgroundColor: colors.card,
+    },
+    first: { borderTopLeftRadius: radius.card, borderTopRightRadius: radius.card },
+    last: { borderBottomLeftRadius: radius.card, borderBottomRightRadius: radius.card },
+    divided: { borderTopWidth: StyleSheet.hairlineWidth, borderTopColor: colors.border },
+    words: { flex: 1, gap: 2 },
+  }),
+);

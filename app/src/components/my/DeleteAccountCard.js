@@ -7,10 +7,11 @@ import AppText from '../../ui/AppText.js';
 import Button from '../../ui/Button.js';
 import Card from '../../ui/layout/Card.js';
 import ConfirmModal from '../../ui/overlays/ConfirmModal.js';
-import { colors } from '../../ui/theme.js';
+import { themed } from '../../ui/useTheme.js';
 import { showToast } from '../../ui/feedback/toast.js';
 
 export default function DeleteAccountCard() {
+  const styles = useStyles();
   const dispatch = useDispatch();
   const [step, setStep] = useState(null);
 
@@ -52,6 +53,8 @@ export default function DeleteAccountCard() {
   );
 }
 
-const styles = StyleSheet.create({
-  card: { backgroundColor: colors.dangerTint },
-});
+const useStyles = themed(({ colors }) =>
+  StyleSheet.create({
+    card: { backgroundColor: colors.dangerTint },
+  }),
+);

@@ -4,9 +4,11 @@ import Button from '../../ui/Button.js';
 import IconButton from '../../ui/IconButton.js';
 import { ImagePlusIcon, XIcon } from '../../ui/icons.js';
 import Row from '../../ui/layout/Row.js';
-import { colors, radius, spacing } from '../../ui/theme.js';
+import { radius, spacing } from '../../ui/theme.js';
+import { themed } from '../../ui/useTheme.js';
 
 export default function ScreenshotField({ uri, isBusy, disabled, onAdd, onRemove }) {
+  const styles = useStyles();
   if (!uri) {
     return (
       <Button
@@ -29,13 +31,15 @@ export default function ScreenshotField({ uri, isBusy, disabled, onAdd, onRemove
   );
 }
 
-const styles = StyleSheet.create({
-  preview: {
-    width: 56,
-    height: 72,
-    borderWidth: StyleSheet.hairlineWidth,
-    borderColor: colors.border,
-    borderRadius: radius.card,
-  },
-  words: { flex: 1 },
-});
+const useStyles = themed(({ colors }) =>
+  StyleSheet.create({
+    preview: {
+      width: 56,
+      height: 72,
+      borderWidth: StyleSheet.hairlineWidth,
+      borderColor: colors.border,
+      borderRadius: radius.card,
+    },
+    words: { flex: 1 },
+  }),
+);

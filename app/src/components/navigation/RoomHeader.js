@@ -6,7 +6,8 @@ import { selectRoom } from '../../store/roomSelectors.js';
 import AppText from '../../ui/AppText.js';
 import IconButton from '../../ui/IconButton.js';
 import { ChevronDownIcon, LayoutGridIcon } from '../../ui/icons.js';
-import { colors, sizes, spacing } from '../../ui/theme.js';
+import { sizes, spacing } from '../../ui/theme.js';
+import { useTheme } from '../../ui/useTheme.js';
 import Touchable from '../../ui/Touchable.js';
 import WaitingDot from '../shared/WaitingDot.js';
 import DDayBadge from '../rooms/DDayBadge.js';
@@ -14,6 +15,7 @@ import RoomSwitcherSheet from '../rooms/RoomSwitcherSheet.js';
 import HeaderBar from './HeaderBar.js';
 
 export default function RoomHeader({ navigation }) {
+  const { colors } = useTheme();
   const name = useSelector((state) => selectRoom(state)?.name);
   const endDate = useSelector((state) => selectRoom(state)?.endDate);
   const isNudgeWaiting = useSelector((state) => selectIsNudgeWaiting(state));

@@ -1,9 +1,12 @@
 import { StyleSheet, View } from 'react-native';
 import AppText from '../../ui/AppText.js';
-import { colors, sizes } from '../../ui/theme.js';
+import { sizes } from '../../ui/theme.js';
+import { themed, useTheme } from '../../ui/useTheme.js';
 import Touchable from '../../ui/Touchable.js';
 
 export default function TabBar({ state, descriptors, navigation, insets }) {
+  const { colors } = useTheme();
+  const styles = useStyles();
   function handlePress({ key, name }) {
     // A list that is already in view hears this and scrolls to its top.
     navigation.emit({ type: 'tabPress', target: key, canPreventDefault: true });
@@ -45,13 +48,21 @@ export default function TabBar({ state, descriptors, navigation, insets }) {
   );
 }
 
-const styles = StyleSheet.create({
-  bar: {
-    flexDirection: 'row',
-    borderTopWidth: StyleSheet.hairlineWidth,
-    borderTopColor: colors.border,
-    backgroundColor: colors.card,
-  },
-  tab: { flex: 1, minHeight: sizes.header, alignItems: 'center', justifyContent: 'center', gap: 2 },
-  title: { fontSize: 11, lineHeight: 14 },
-});
+const useStyles = themed(({ colors }) =>
+  StyleSheet.create({
+    bar: {
+      flexDirection: 'row',
+      borderTopWidth: StyleSheet.hairlineWidth,
+      borderTopColor: colors.border,
+      backgroundColor: colors.card,
+    },
+    tab: {
+      flex: 1,
+      minHeight: sizes.header,
+      alignItems: 'center',
+      justifyContent: 'center',
+      gap: 2,
+    },
+    title: { fontSize: 11, lineHeight: 14 },
+  }),
+);

@@ -12,7 +12,8 @@ import Banner from '../../ui/feedback/Banner.js';
 import { CloudOffIcon, CloudUploadIcon } from '../../ui/icons.js';
 import IconText from '../../ui/IconText.js';
 import Row from '../../ui/layout/Row.js';
-import { colors, spacing } from '../../ui/theme.js';
+import { spacing } from '../../ui/theme.js';
+import { themed } from '../../ui/useTheme.js';
 import RefusedWritesSheet from './RefusedWritesSheet.js';
 
 // Every tap waits a moment for the server. Saying so each time would shake the page.
@@ -35,6 +36,7 @@ function useIsSlow() {
 }
 
 function ConnectionStrip() {
+  const styles = useStyles();
   const isOnline = useSelector(selectIsOnline);
   const waiting = useSelector((state) => selectPendingWrites(state).length);
   const isSlow = useIsSlow();
@@ -56,6 +58,7 @@ function ConnectionStrip() {
 
 /** Under every header: what has not reached the server, and what it refused. */
 export default function OutboxBar() {
+  const styles = useStyles();
   const refused = useSelector(selectRefusedWrites);
   const isDeviceFull = useSelector(selectIsDeviceFull);
   const [isReviewing, setIsReviewing] = useState(false);
@@ -85,7 +88,9 @@ export default function OutboxBar() {
   );
 }
 
-const styles = StyleSheet.create({
-  strip: { justifyContent: 'center', padding: spacing.xs, backgroundColor: colors.warningTint },
-  banner: { borderRadius: 0 },
-});
+const useStyles = themed(({ colors }) =>
+  StyleSheet.create({
+    strip: { justifyContent: 'center', padding: spacing.xs, backgroundColor: colors.warningTint },
+    banner: { borderRadius: 0 },
+  }),
+);

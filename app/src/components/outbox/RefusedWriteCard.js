@@ -10,11 +10,13 @@ import Button from '../../ui/Button.js';
 import { copyText } from '../../ui/sharing/copyText.js';
 import ConfirmModal from '../../ui/overlays/ConfirmModal.js';
 import Row from '../../ui/layout/Row.js';
-import { colors, radius, spacing } from '../../ui/theme.js';
+import { radius, spacing } from '../../ui/theme.js';
+import { themed } from '../../ui/useTheme.js';
 import { canRetry } from './canRetry.js';
 import { describeWrite, mergedMemo, typedText } from './describeWrite.js';
 
 function Quote({ label, text }) {
+  const styles = useStyles();
   if (!text) return null;
   return (
     <View style={styles.quote}>
@@ -29,6 +31,7 @@ function Quote({ label, text }) {
 }
 
 export default function RefusedWriteCard({ write }) {
+  const styles = useStyles();
   const dispatch = useDispatch();
   const save = useSave();
   const room = useSelector((state) => selectRoomState(state, write.roomId));
@@ -86,12 +89,19 @@ export default function RefusedWriteCard({ write }) {
   );
 }
 
-const styles = StyleSheet.create({
-  card: {
-    gap: spacing.sm,
-    paddingTop: spacing.md,
-    borderTopWidth: StyleSheet.hairlineWidth,
-    borderTopColor: colors.border,
-  },
-  quote: { gap: 2, padding: spacing.md, borderRadius: radius.field, backgroundColor: colors.field },
-});
+const useStyles = themed(({ colors }) =>
+  StyleSheet.create({
+    card: {
+      gap: spacing.sm,
+      paddingTop: spacing.md,
+      borderTopWidth: StyleSheet.hairlineWidth,
+      borderTopColor: colors.border,
+    },
+    quote: {
+      gap: 2,
+      padding: spacing.md,
+      borderRadius: radius.field,
+      backgroundColor: colors.field,
+    },
+  }),
+);

@@ -1,7 +1,8 @@
 import { CameraView } from 'expo-camera';
 import { useRef, useState } from 'react';
 import { StyleSheet } from 'react-native';
-import { colors, radius, spacing } from '../../ui/theme.js';
+import { radius, spacing } from '../../ui/theme.js';
+import { themed } from '../../ui/useTheme.js';
 import { showToast } from '../../ui/feedback/toast.js';
 import Touchable from '../../ui/Touchable.js';
 import FullScreenModal from './FullScreenModal.js';
@@ -9,6 +10,7 @@ import FullScreenModal from './FullScreenModal.js';
 const SHUTTER_SIZE = 68;
 
 export default function CameraModal({ onTake, onClose }) {
+  const styles = useStyles();
   const camera = useRef(null);
   const [isReady, setIsReady] = useState(false);
 
@@ -52,15 +54,17 @@ export default function CameraModal({ onTake, onClose }) {
   );
 }
 
-const styles = StyleSheet.create({
-  preview: { flex: 1 },
-  shutter: {
-    width: SHUTTER_SIZE,
-    height: SHUTTER_SIZE,
-    marginVertical: spacing.md,
-    borderWidth: 5,
-    borderColor: colors.brand,
-    borderRadius: radius.round,
-    backgroundColor: colors.inverse,
-  },
-});
+const useStyles = themed(({ colors }) =>
+  StyleSheet.create({
+    preview: { flex: 1 },
+    shutter: {
+      width: SHUTTER_SIZE,
+      height: SHUTTER_SIZE,
+      marginVertical: spacing.md,
+      borderWidth: 5,
+      borderColor: colors.brand,
+      borderRadius: radius.round,
+      backgroundColor: colors.inverse,
+    },
+  }),
+);

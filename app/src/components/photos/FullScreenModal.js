@@ -6,10 +6,12 @@ import IconButton from '../../ui/IconButton.js';
 import { XIcon } from '../../ui/icons.js';
 import Overlay from '../../ui/overlays/Overlay.js';
 import Row from '../../ui/layout/Row.js';
-import { colors, sizes, spacing } from '../../ui/theme.js';
+import { sizes, spacing } from '../../ui/theme.js';
+import { useTheme } from '../../ui/useTheme.js';
 
 /** The black frame that the viewer and the camera share. */
 export default function FullScreenModal({ title, action, controls, onClose, children }) {
+  const { colors } = useTheme();
   const { top, bottom } = useSafeAreaInsets();
   return (
     <Overlay label={title} onClose={onClose} scrimColor={colors.black}>

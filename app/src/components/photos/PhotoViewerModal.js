@@ -7,7 +7,8 @@ import Button from '../../ui/Button.js';
 import IconButton from '../../ui/IconButton.js';
 import { ChevronLeftIcon, ChevronRightIcon, TrashIcon } from '../../ui/icons.js';
 import ConfirmModal from '../../ui/overlays/ConfirmModal.js';
-import { colors, spacing } from '../../ui/theme.js';
+import { spacing } from '../../ui/theme.js';
+import { useTheme } from '../../ui/useTheme.js';
 import FullScreenModal from './FullScreenModal.js';
 import MediaImage from './MediaImage.js';
 
@@ -25,6 +26,7 @@ function Notice({ text, children }) {
 }
 
 export default function PhotoViewerModal({ photoKeys, photoKey, onShow, onRemove, onClose }) {
+  const { colors } = useTheme();
   const isOnline = useSelector(selectIsOnline);
   const [isConfirming, setIsConfirming] = useState(false);
   const [attempt, setAttempt] = useState(0);

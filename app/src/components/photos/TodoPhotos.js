@@ -9,7 +9,8 @@ import Card from '../../ui/layout/Card.js';
 import { ImagePlusIcon } from '../../ui/icons.js';
 import Row from '../../ui/layout/Row.js';
 import SectionHeader from '../../ui/layout/SectionHeader.js';
-import { colors, radius } from '../../ui/theme.js';
+import { radius } from '../../ui/theme.js';
+import { themed, useTheme } from '../../ui/useTheme.js';
 import Touchable from '../../ui/Touchable.js';
 import PhotoPicker from './PhotoPicker.js';
 import PhotoTile from './PhotoTile.js';
@@ -18,6 +19,8 @@ import PhotoViewerModal from './PhotoViewerModal.js';
 const SLOTS = Array.from({ length: PHOTOS_PER_TODO }, (_, index) => index);
 
 export default function TodoPhotos({ todoId }) {
+  const { colors } = useTheme();
+  const styles = useStyles();
   const dispatch = useDispatch();
   const save = useSave();
   const todo = useSelector((state) => selectRecord(state, 'todos', todoId));
@@ -88,14 +91,16 @@ export default function TodoPhotos({ todoId }) {
   );
 }
 
-const styles = StyleSheet.create({
-  header: { minHeight: 0 },
-  slot: { flex: 1 },
-  add: {
-    aspectRatio: 1,
-    alignItems: 'center',
-    justifyContent: 'center',
-    borderRadius: radius.card,
-    backgroundColor: colors.tint,
-  },
-});
+const useStyles = themed(({ colors }) =>
+  StyleSheet.create({
+    header: { minHeight: 0 },
+    slot: { flex: 1 },
+    add: {
+      aspectRatio: 1,
+      alignItems: 'center',
+      justifyContent: 'center',
+      borderRadius: radius.card,
+      backgroundColor: colors.tint,
+    },
+  }),
+);

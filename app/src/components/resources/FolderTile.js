@@ -5,9 +5,12 @@ import { selectLinksIn } from '../../store/linkSelectors.js';
 import AppText from '../../ui/AppText.js';
 import Card from '../../ui/layout/Card.js';
 import { FolderIcon } from '../../ui/icons.js';
-import { colors, radius, spacing } from '../../ui/theme.js';
+import { radius, spacing } from '../../ui/theme.js';
+import { themed, useTheme } from '../../ui/useTheme.js';
 
 export default function FolderTile({ folder, style, onPress }) {
+  const { colors } = useTheme();
+  const styles = useStyles();
   const count = useSelector((state) => plural(selectLinksIn(state, folder.id).length, 'link'));
   return (
     <Card label={`${folder.name}, ${count}`} style={style} onPress={onPress}>
@@ -24,12 +27,14 @@ export default function FolderTile({ folder, style, onPress }) {
   );
 }
 
-const styles = StyleSheet.create({
-  disc: {
-    marginBottom: spacing.xs,
-    padding: spacing.card,
-    borderRadius: radius.round,
-    backgroundColor: colors.field,
-  },
-  name: { alignSelf: 'stretch' },
-});
+const useStyles = themed(({ colors }) =>
+  StyleSheet.create({
+    disc: {
+      marginBottom: spacing.xs,
+      padding: spacing.card,
+      borderRadius: radius.round,
+      backgroundColor: colors.field,
+    },
+    name: { alignSelf: 'stretch' },
+  }),
+);

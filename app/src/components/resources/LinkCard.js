@@ -6,7 +6,8 @@ import Card from '../../ui/layout/Card.js';
 import IconButton from '../../ui/IconButton.js';
 import { EllipsisIcon, GlobeIcon } from '../../ui/icons.js';
 import Row from '../../ui/layout/Row.js';
-import { colors, radius, spacing } from '../../ui/theme.js';
+import { radius, spacing } from '../../ui/theme.js';
+import { themed, useTheme } from '../../ui/useTheme.js';
 import { showToast } from '../../ui/feedback/toast.js';
 import Touchable from '../../ui/Touchable.js';
 import MediaImage from '../photos/MediaImage.js';
@@ -20,6 +21,8 @@ const openLink = (url) =>
   );
 
 function LinkCard({ link, onOptions }) {
+  const { colors } = useTheme();
+  const styles = useStyles();
   const { url, title, domain, imageUrl } = link;
   return (
     <Card role="article" style={styles.card}>
@@ -58,19 +61,21 @@ function LinkCard({ link, onOptions }) {
 
 export default memo(LinkCard);
 
-const styles = StyleSheet.create({
-  card: { gap: spacing.md },
-  top: { alignItems: 'flex-start' },
-  page: { flex: 1, flexDirection: 'row', gap: spacing.md },
-  picture: {
-    width: PICTURE_SIZE,
-    height: PICTURE_SIZE,
-    alignItems: 'center',
-    justifyContent: 'center',
-    overflow: 'hidden',
-    borderRadius: radius.card,
-    backgroundColor: colors.field,
-  },
-  words: { flex: 1, justifyContent: 'center', gap: 2 },
-  options: { marginTop: -spacing.gap, marginRight: -spacing.gap },
-});
+const useStyles = themed(({ colors }) =>
+  StyleSheet.create({
+    card: { gap: spacing.md },
+    top: { alignItems: 'flex-start' },
+    page: { flex: 1, flexDirection: 'row', gap: spacing.md },
+    picture: {
+      width: PICTURE_SIZE,
+      height: PICTURE_SIZE,
+      alignItems: 'center',
+      justifyContent: 'center',
+      overflow: 'hidden',
+      borderRadius: radius.card,
+      backgroundColor: colors.field,
+    },
+    words: { flex: 1, justifyContent: 'center', gap: 2 },
+    options: { marginTop: -spacing.gap, marginRight: -spacing.gap },
+  }),
+);

@@ -8,9 +8,11 @@ import Button from '../../ui/Button.js';
 import { CircleAlertIcon, CloudOffIcon, RefreshCwIcon, SparklesIcon } from '../../ui/icons.js';
 import IconText from '../../ui/IconText.js';
 import Row from '../../ui/layout/Row.js';
-import { colors, spacing } from '../../ui/theme.js';
+import { spacing } from '../../ui/theme.js';
+import { useTheme } from '../../ui/useTheme.js';
 
 function Waiting() {
+  const { colors } = useTheme();
   const isOnline = useSelector(selectIsOnline);
   if (!isOnline) return <IconText icon={CloudOffIcon}>Summary waits for a connection</IconText>;
   return (

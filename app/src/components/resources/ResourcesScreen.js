@@ -7,7 +7,8 @@ import AppText from '../../ui/AppText.js';
 import Card from '../../ui/layout/Card.js';
 import { PlusIcon } from '../../ui/icons.js';
 import Screen from '../../ui/layout/Screen.js';
-import { colors, spacing } from '../../ui/theme.js';
+import { spacing } from '../../ui/theme.js';
+import { themed, useTheme } from '../../ui/useTheme.js';
 import FolderSheet from './FolderSheet.js';
 import FolderTile from './FolderTile.js';
 
@@ -15,6 +16,8 @@ const THREE_COLUMNS_WIDTH = 360;
 const HALF_GAP = spacing.gap / 2;
 
 export default function ResourcesScreen({ navigation }) {
+  const { colors } = useTheme();
+  const styles = useStyles();
   const folders = useSelector((state) => selectFolders(state));
   const hasLinks = useSelector((state) => selectRoomState(state).resources.length > 0);
   const [isAdding, setIsAdding] = useState(false);
@@ -53,17 +56,19 @@ export default function ResourcesScreen({ navigation }) {
   );
 }
 
-const styles = StyleSheet.create({
-  grid: { flexDirection: 'row', flexWrap: 'wrap', margin: -HALF_GAP },
-  cell: { width: '33.33%', padding: HALF_GAP },
-  wideCell: { width: '50%' },
-  tile: {
-    flexGrow: 1,
-    alignItems: 'center',
-    gap: 2,
-    minHeight: 132,
-    paddingHorizontal: spacing.sm,
-  },
-  newTile: { justifyContent: 'center', backgroundColor: colors.tint },
-  hint: { padding: spacing.lg },
-});
+const useStyles = themed(({ colors }) =>
+  StyleSheet.create({
+    grid: { flexDirection: 'row', flexWrap: 'wrap', margin: -HALF_GAP },
+    cell: { width: '33.33%', padding: HALF_GAP },
+    wideCell: { width: '50%' },
+    tile: {
+      flexGrow: 1,
+      alignItems: 'center',
+      gap: 2,
+      minHeight: 132,
+      paddingHorizontal: spacing.sm,
+    },
+    newTile: { justifyContent: 'center', backgroundColor: colors.tint },
+    hint: { padding: spacing.lg },
+  }),
+);

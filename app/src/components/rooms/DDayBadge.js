@@ -3,9 +3,11 @@ import { useSelector } from 'react-redux';
 import { dDayLabel } from '../../../../core/dateLabels.js';
 import { selectToday } from '../../store/deviceSlice.js';
 import AppText from '../../ui/AppText.js';
-import { radius, spacing, tones } from '../../ui/theme.js';
+import { radius, spacing } from '../../ui/theme.js';
+import { themed } from '../../ui/useTheme.js';
 
 export default function DDayBadge({ endDate, style }) {
+  const styles = useStyles();
   const today = useSelector(selectToday);
   const isLastDay = endDate === today;
   return (
@@ -17,12 +19,14 @@ export default function DDayBadge({ endDate, style }) {
   );
 }
 
-const styles = StyleSheet.create({
-  pill: {
-    paddingHorizontal: spacing.gap,
-    paddingVertical: 6,
-    borderRadius: radius.round,
-    backgroundColor: tones.neutral.ground,
-  },
-  lastDay: { backgroundColor: tones.warning.ground },
-});
+const useStyles = themed(({ tones }) =>
+  StyleSheet.create({
+    pill: {
+      paddingHorizontal: spacing.gap,
+      paddingVertical: 6,
+      borderRadius: radius.round,
+      backgroundColor: tones.neutral.ground,
+    },
+    lastDay: { backgroundColor: tones.warning.ground },
+  }),
+);

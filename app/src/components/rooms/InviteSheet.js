@@ -15,7 +15,8 @@ import ConfirmModal from '../../ui/overlays/ConfirmModal.js';
 import Sheet from '../../ui/overlays/Sheet.js';
 import Row from '../../ui/layout/Row.js';
 import { shareText } from '../../ui/sharing/shareText';
-import { colors, radius, spacing } from '../../ui/theme.js';
+import { radius, spacing } from '../../ui/theme.js';
+import { themed } from '../../ui/useTheme.js';
 import { showToast } from '../../ui/feedback/toast.js';
 
 // A link does not survive installing the app, so the code is spelled out too.
@@ -57,6 +58,7 @@ function RenewButton({ roomId }) {
 }
 
 export default function InviteSheet({ onClose }) {
+  const styles = useStyles();
   const room = useSelector(selectRoom);
   const memberCount = useSelector((state) => selectMembers(state).length);
   const origin = useSelector(selectPublicUrl) ?? API_URL;
@@ -117,12 +119,14 @@ export default function InviteSheet({ onClose }) {
   );
 }
 
-const styles = StyleSheet.create({
-  plate: {
-    paddingVertical: spacing.xl,
-    borderRadius: radius.button,
-    backgroundColor: colors.field,
-  },
-  code: { letterSpacing: 6 },
-  action: { flexGrow: 1 },
-});
+const useStyles = themed(({ colors }) =>
+  StyleSheet.create({
+    plate: {
+      paddingVertical: spacing.xl,
+      borderRadius: radius.button,
+      backgroundColor: colors.field,
+    },
+    code: { letterSpacing: 6 },
+    action: { flexGrow: 1 },
+  }),
+);

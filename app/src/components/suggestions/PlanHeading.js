@@ -2,9 +2,12 @@ import { StyleSheet, View } from 'react-native';
 import AppText from '../../ui/AppText.js';
 import { SparklesIcon } from '../../ui/icons.js';
 import Row from '../../ui/layout/Row.js';
-import { colors, radius, spacing } from '../../ui/theme.js';
+import { radius, spacing } from '../../ui/theme.js';
+import { themed, useTheme } from '../../ui/useTheme.js';
 
 export default function PlanHeading({ icon: Icon = SparklesIcon, title, text }) {
+  const { colors } = useTheme();
+  const styles = useStyles();
   return (
     <Row gap={spacing.md} style={styles.heading}>
       <View style={styles.disc}>
@@ -22,10 +25,12 @@ export default function PlanHeading({ icon: Icon = SparklesIcon, title, text }) 
   );
 }
 
-const styles = StyleSheet.create({
-  heading: { alignItems: 'flex-start' },
-  disc: { padding: spacing.gap, borderRadius: radius.round, backgroundColor: colors.tint },
-  words: { flex: 1 },
-  // Room for two lines, so that changing words do not move the list under a thumb.
-  text: { minHeight: 36 },
-});
+const useStyles = themed(({ colors }) =>
+  StyleSheet.create({
+    heading: { alignItems: 'flex-start' },
+    disc: { padding: spacing.gap, borderRadius: radius.round, backgroundColor: colors.tint },
+    words: { flex: 1 },
+    // Room for two lines, so that changing words do not move the list under a thumb.
+    text: { minHeight: 36 },
+  }),
+);

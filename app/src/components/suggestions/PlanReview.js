@@ -6,7 +6,8 @@ import AppText from '../../ui/AppText.js';
 import Button from '../../ui/Button.js';
 import { CheckCheckIcon } from '../../ui/icons.js';
 import Row from '../../ui/layout/Row.js';
-import { colors, spacing } from '../../ui/theme.js';
+import { spacing } from '../../ui/theme.js';
+import { themed } from '../../ui/useTheme.js';
 import PlanStatus from './PlanStatus.js';
 import RetryControls from './RetryControls.js';
 import SuggestionRow from './SuggestionRow.js';
@@ -17,6 +18,7 @@ import SuggestionSheet from './SuggestionSheet.js';
  * first being the usual one. `takers` maps an item's key to who would get it.
  */
 export default function PlanReview({ plan, categories, takers }) {
+  const styles = useStyles();
   const { items, status, today, endDate, change } = plan;
   const [editing, setEditing] = useState(null);
   const groups = groupByCategory(items);
@@ -79,9 +81,11 @@ export default function PlanReview({ plan, categories, takers }) {
   );
 }
 
-const styles = StyleSheet.create({
-  review: { gap: spacing.md },
-  tally: { borderBottomWidth: StyleSheet.hairlineWidth, borderBottomColor: colors.border },
-  tickAll: { marginRight: -spacing.md },
-  category: { marginBottom: 2 },
-});
+const useStyles = themed(({ colors }) =>
+  StyleSheet.create({
+    review: { gap: spacing.md },
+    tally: { borderBottomWidth: StyleSheet.hairlineWidth, borderBottomColor: colors.border },
+    tickAll: { marginRight: -spacing.md },
+    category: { marginBottom: 2 },
+  }),
+);

@@ -5,7 +5,8 @@ import Button from '../../ui/Button.js';
 import { DownloadIcon, HourglassIcon, PencilIcon, WifiOffIcon } from '../../ui/icons.js';
 import ProgressBar from '../../ui/feedback/ProgressBar.js';
 import Row from '../../ui/layout/Row.js';
-import { colors, radius, spacing } from '../../ui/theme.js';
+import { radius, spacing } from '../../ui/theme.js';
+import { themed, useTheme } from '../../ui/useTheme.js';
 
 const FAILURE_LOOKS = {
   goal_too_vague: { tone: 'info', icon: PencilIcon, title: 'Say a little more about the goal' },
@@ -37,6 +38,8 @@ function waitingWords({ phase, position, progress }) {
 
 /** What the request is doing, or why it failed. Nothing once it has ended well. */
 export default function PlanStatus({ status, onStop }) {
+  const { colors } = useTheme();
+  const styles = useStyles();
   const { phase, progress, code, why, text } = status;
   if (phase === 'failed') {
     const look = FAILURE_LOOKS[code] ?? FAILURE_LOOKS[why];
@@ -63,8 +66,10 @@ export default function PlanStatus({ status, onStop }) {
   );
 }
 
-const styles = StyleSheet.create({
-  working: { paddingLeft: spacing.md, borderRadius: radius.field, backgroundColor: colors.tint },
-  words: { flex: 1, paddingVertical: spacing.sm },
-  waiting: { gap: spacing.sm },
-});
+const useStyles = themed(({ colors }) =>
+  StyleSheet.create({
+    working: { paddingLeft: spacing.md, borderRadius: radius.field, backgroundColor: colors.tint },
+    words: { flex: 1, paddingVertical: spacing.sm },
+    waiting: { gap: spacing.sm },
+  }),
+);

@@ -6,11 +6,13 @@ import Checkbox from '../../ui/Checkbox.js';
 import IconButton from '../../ui/IconButton.js';
 import { PencilIcon } from '../../ui/icons.js';
 import RiseView from '../../ui/overlays/RiseView.js';
-import { colors, spacing } from '../../ui/theme.js';
+import { spacing } from '../../ui/theme.js';
+import { useTheme } from '../../ui/useTheme.js';
 import { selectAssigneeName } from '../shared/assignees.js';
 
 /** `takerId` is who would get it when the work is split. */
 export default function SuggestionRow({ item, takerId, today, onTick, onEdit }) {
+  const { colors } = useTheme();
   const { title, dueDate, source, ticked } = item;
   const taker = useSelector((state) => takerId && selectAssigneeName(state, takerId));
   const facts = [dueDate && dueLabel(dueDate, today), source === 'manual' && 'Your own'];

@@ -1,8 +1,10 @@
 import { StyleSheet, View } from 'react-native';
 import AppText from '../AppText.js';
-import { radius, spacing, tones } from '../theme.js';
+import { radius, spacing } from '../theme.js';
+import { useTheme } from '../useTheme.js';
 
 export default function Badge({ title, tone = 'neutral', icon: Icon, style }) {
+  const { tones } = useTheme();
   const { ink, ground } = tones[tone];
   return (
     <View style={[styles.badge, { backgroundColor: ground }, style]}>

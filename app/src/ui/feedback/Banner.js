@@ -2,12 +2,14 @@ import { StyleSheet, View } from 'react-native';
 import AppText from '../AppText.js';
 import { CircleAlertIcon, InfoIcon, TriangleAlertIcon } from '../icons.js';
 import Row from '../layout/Row.js';
-import { radius, sizes, spacing, tones } from '../theme.js';
+import { radius, sizes, spacing } from '../theme.js';
+import { useTheme } from '../useTheme.js';
 import Touchable from '../Touchable.js';
 
 const ICONS = { warning: TriangleAlertIcon, danger: CircleAlertIcon };
 
 export default function Banner({ tone = 'info', icon, title, text, action, style }) {
+  const { tones } = useTheme();
   // Plain information wears the brand's tint; blue is kept for statuses.
   const look = tone === 'info' ? 'brand' : tone;
   const { ink, ground } = tones[look];

@@ -1,8 +1,10 @@
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import AppText from '../AppText.js';
-import { colors, spacing } from '../theme.js';
+import { spacing } from '../theme.js';
+import { useTheme } from '../useTheme.js';
 
 export default function LoadingState({ text = 'Loading…', style }) {
+  const { colors } = useTheme();
   return (
     <View role="status" style={[styles.state, style]}>
       <ActivityIndicator aria-hidden size="large" color={colors.brand} />

@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import { CircularProgress } from 'react-native-circular-progress';
 import { progressAccess } from './progressAccess.js';
-import { colors, tones } from '../theme.js';
+import { useTheme } from '../useTheme.js';
 
 export default function ProgressRing({
   percent,
@@ -12,6 +12,7 @@ export default function ProgressRing({
   style,
   children,
 }) {
+  const { colors, tones } = useTheme();
   return (
     <View
       {...progressAccess(label, percent)}

@@ -2,10 +2,13 @@ import { StyleSheet, View } from 'react-native';
 import AppText from '../AppText.js';
 import IconButton from '../IconButton.js';
 import { XIcon } from '../icons.js';
-import { colors, radius, shadow, sizes, spacing } from '../theme.js';
+import { radius, sizes, spacing } from '../theme.js';
+import { themed, useTheme } from '../useTheme.js';
 import Touchable from '../Touchable.js';
 
 export default function ToastCard({ title, text, action, edgeColor, dark, onPress, onDismiss }) {
+  const { colors } = useTheme();
+  const styles = useStyles();
   const interactive = Boolean(action || onPress);
   const Words = onPress ? Touchable : View;
   const dismissThen = (callback) => () => {
@@ -51,24 +54,26 @@ export default function ToastCard({ title, text, action, edgeColor, dark, onPres
   );
 }
 
-const styles = StyleSheet.create({
-  card: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    width: '92%',
-    borderLeftWidth: 5,
-    borderRadius: radius.card,
-    backgroundColor: colors.card,
-    ...shadow.raised,
-  },
-  dark: { backgroundColor: colors.text },
-  // A toast with nothing to press must not block what lies under it.
-  passive: { pointerEvents: 'none' },
-  words: { flex: 1, gap: 2, padding: spacing.card },
-  action: {
-    minWidth: sizes.target,
-    maxWidth: '35%',
-    minHeight: sizes.target,
-    justifyContent: 'center',
-  },
-});
+const useStyles = themed(({ colors, shadow }) =>
+  StyleSheet.create({
+    card: {
+      flexDirection: 'row',
+      alignItems: 'center',
+      width: '92%',
+      borderLeftWidth: 5,
+      borderRadius: radius.card,
+      backgroundColor: colors.card,
+      ...shadow.raised,
+    },
+    dark: { backgroundColor: colors.text },
+    // A toast with nothing to press must not block what lies under it.
+    passive: { pointerEvents: 'none' },
+    words: { flex: 1, gap: 2, padding: spacing.card },
+    action: {
+      minWidth: sizes.target,
+      maxWidth: '35%',
+      minHeight: sizes.target,
+      justifyContent: 'center',
+    },
+  }),
+);

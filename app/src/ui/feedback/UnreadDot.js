@@ -1,8 +1,10 @@
 import { StyleSheet, View } from 'react-native';
-import { colors, radius } from '../theme.js';
+import { radius } from '../theme.js';
+import { themed } from '../useTheme.js';
 
 /** `corner` pins it to the top right of its parent. */
 export default function UnreadDot({ label = 'Unread', corner, style }) {
+  const styles = useStyles();
   return (
     <View
       accessible
@@ -13,14 +15,16 @@ export default function UnreadDot({ label = 'Unread', corner, style }) {
   );
 }
 
-const styles = StyleSheet.create({
-  dot: {
-    width: 12,
-    height: 12,
-    borderWidth: 2,
-    borderColor: colors.card,
-    borderRadius: radius.round,
-    backgroundColor: colors.danger,
-  },
-  corner: { position: 'absolute', top: 6, right: 6 },
-});
+const useStyles = themed(({ colors }) =>
+  StyleSheet.create({
+    dot: {
+      width: 12,
+      height: 12,
+      borderWidth: 2,
+      borderColor: colors.card,
+      borderRadius: radius.round,
+      backgroundColor: colors.danger,
+    },
+    corner: { position: 'absolute', top: 6, right: 6 },
+  }),
+);

@@ -1,9 +1,11 @@
 import { StyleSheet, View } from 'react-native';
 import AppText from '../AppText.js';
-import { colors, radius, sizes, spacing } from '../theme.js';
+import { radius, sizes, spacing } from '../theme.js';
+import { themed } from '../useTheme.js';
 
 /** A label, the grey box around a control, and the error or hint under it. */
 export default function Field({ label, error, hint, noteId, focused, above, style, children }) {
+  const styles = useStyles();
   const note = error || hint;
   return (
     <View style={[styles.field, style]}>
@@ -30,22 +32,24 @@ export default function Field({ label, error, hint, noteId, focused, above, styl
   );
 }
 
-const styles = StyleSheet.create({
-  field: { gap: 6 },
-  box: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    minHeight: sizes.field,
-    paddingRight: spacing.xs,
-    borderWidth: 1,
-    borderColor: colors.border,
-    borderRadius: radius.field,
-    backgroundColor: colors.field,
-  },
-  focused: {
-    borderColor: colors.brandDark,
-    backgroundColor: colors.card,
-    boxShadow: `0 0 0 3px ${colors.tint}`,
-  },
-  invalid: { borderColor: colors.danger },
-});
+const useStyles = themed(({ colors }) =>
+  StyleSheet.create({
+    field: { gap: 6 },
+    box: {
+      flexDirection: 'row',
+      alignItems: 'center',
+      minHeight: sizes.field,
+      paddingRight: spacing.xs,
+      borderWidth: 1,
+      borderColor: colors.border,
+      borderRadius: radius.field,
+      backgroundColor: colors.field,
+    },
+    focused: {
+      borderColor: colors.brandDark,
+      backgroundColor: colors.card,
+      boxShadow: `0 0 0 3px ${colors.tint}`,
+    },
+    invalid: { borderColor: colors.danger },
+  }),
+);

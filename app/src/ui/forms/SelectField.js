@@ -3,7 +3,8 @@ import { Keyboard, StyleSheet } from 'react-native';
 import AppText from '../AppText.js';
 import IconButton from '../IconButton.js';
 import { ChevronDownIcon, XIcon } from '../icons.js';
-import { colors, radius, sizes, spacing } from '../theme.js';
+import { radius, sizes, spacing } from '../theme.js';
+import { useTheme } from '../useTheme.js';
 import Touchable from '../Touchable.js';
 import Field from './Field.js';
 
@@ -19,6 +20,7 @@ export default function SelectField({
   onClear,
   ...fieldProps
 }) {
+  const { colors } = useTheme();
   const noteId = useId();
   const clearable = Boolean(onClear && text);
 

@@ -3,7 +3,8 @@ import { StyleSheet, TextInput } from 'react-native';
 import { fonts } from '../fonts';
 import IconButton from '../IconButton.js';
 import { EyeIcon, EyeOffIcon } from '../icons.js';
-import { colors, sizes, spacing, type } from '../theme.js';
+import { sizes, spacing, type } from '../theme.js';
+import { themed, useTheme } from '../useTheme.js';
 import Field from './Field.js';
 
 const SECURE_PROPS = { autoCapitalize: 'none', autoCorrect: false };
@@ -24,6 +25,8 @@ export default function TextField({
   onBlur,
   ...inputProps
 }) {
+  const { colors } = useTheme();
+  const styles = useStyles();
   const noteId = useId();
   const [focused, setFocused] = useState(false);
   const [revealed, setRevealed] = useState(false);
@@ -77,18 +80,20 @@ export default function TextField({
   );
 }
 
-const styles = StyleSheet.create({
-  input: {
-    ...fonts.regular,
-    flex: 1,
-    minWidth: 0,
-    minHeight: sizes.field - 2,
-    padding: spacing.md,
-    fontSize: type.body.fontSize,
-    color: colors.text,
-    // The box around it shows the focus.
-    outlineStyle: 'solid',
-    outlineWidth: 0,
-  },
-  multiline: { minHeight: 96, lineHeight: type.body.lineHeight, textAlignVertical: 'top' },
-});
+const useStyles = themed(({ colors }) =>
+  StyleSheet.create({
+    input: {
+      ...fonts.regular,
+      flex: 1,
+      minWidth: 0,
+      minHeight: sizes.field - 2,
+      padding: spacing.md,
+      fontSize: type.body.fontSize,
+      color: colors.text,
+      // The box around it shows the focus.
+      outlineStyle: 'solid',
+      outlineWidth: 0,
+    },
+    multiline: { minHeight: 96, lineHeight: type.body.lineHeight, textAlignVertical: 'top' },
+  }),
+);

@@ -1,9 +1,11 @@
 import { StyleSheet, View } from 'react-native';
-import { colors, shadow, sizes } from '../theme.js';
+import { sizes } from '../theme.js';
+import { themed } from '../useTheme.js';
 import ToastHost from '../feedback/ToastHost.js';
 
 /** Keeps the app in a phone-width column on a wide screen, with the toasts over it. */
 export default function AppFrame({ children }) {
+  const styles = useStyles();
   return (
     <View style={styles.backdrop}>
       <View role="main" style={styles.column}>
@@ -14,14 +16,16 @@ export default function AppFrame({ children }) {
   );
 }
 
-const styles = StyleSheet.create({
-  backdrop: { flex: 1, alignItems: 'center', backgroundColor: colors.backdrop },
-  column: {
-    flex: 1,
-    width: '100%',
-    maxWidth: sizes.column,
-    overflow: 'hidden',
-    backgroundColor: colors.page,
-    ...shadow.raised,
-  },
-});
+const useStyles = themed(({ colors, shadow }) =>
+  StyleSheet.create({
+    backdrop: { flex: 1, alignItems: 'center', backgroundColor: colors.backdrop },
+    column: {
+      flex: 1,
+      width: '100%',
+      maxWidth: sizes.column,
+      overflow: 'hidden',
+      backgroundColor: colors.page,
+      ...shadow.raised,
+    },
+  }),
+);

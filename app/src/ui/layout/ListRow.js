@@ -1,7 +1,8 @@
 import { StyleSheet, View } from 'react-native';
 import AppText from '../AppText.js';
 import { ChevronRightIcon } from '../icons.js';
-import { colors, sizes, spacing } from '../theme.js';
+import { sizes, spacing } from '../theme.js';
+import { themed, useTheme } from '../useTheme.js';
 import Touchable from '../Touchable.js';
 
 /**
@@ -22,6 +23,8 @@ export default function ListRow({
   children,
   ...touchableProps
 }) {
+  const { colors } = useTheme();
+  const styles = useStyles();
   const Container = touchableProps.onPress ? Touchable : View;
   return (
     <View style={[styles.row, divider && styles.divider, style]}>
@@ -43,18 +46,20 @@ export default function ListRow({
   );
 }
 
-const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center' },
-  divider: { borderTopWidth: StyleSheet.hairlineWidth, borderTopColor: colors.border },
-  main: {
-    flex: 1,
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: spacing.md,
-    minHeight: sizes.button,
-    paddingHorizontal: spacing.card,
-    paddingVertical: spacing.sm,
-  },
-  words: { flex: 1 },
-  action: { marginRight: spacing.sm },
-});
+const useStyles = themed(({ colors }) =>
+  StyleSheet.create({
+    row: { flexDirection: 'row', alignItems: 'center' },
+    divider: { borderTopWidth: StyleSheet.hairlineWidth, borderTopColor: colors.border },
+    main: {
+      flex: 1,
+      flexDirection: 'row',
+      alignItems: 'center',
+      gap: spacing.md,
+      minHeight: sizes.button,
+      paddingHorizontal: spacing.card,
+      paddingVertical: spacing.sm,
+    },
+    words: { flex: 1 },
+    action: { marginRight: spacing.sm },
+  }),
+);

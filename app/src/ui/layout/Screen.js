@@ -3,7 +3,8 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import AppText from '../AppText.js';
 import KeyboardSafeView from './KeyboardSafeView.js';
 import ScrollArea from './ScrollArea.js';
-import { colors, spacing } from '../theme.js';
+import { spacing } from '../theme.js';
+import { themed } from '../useTheme.js';
 
 /** `edges` names the sides that no header or tab bar already keeps clear of the system's bars. */
 export default function Screen({
@@ -15,6 +16,7 @@ export default function Screen({
   scrollRef,
   children,
 }) {
+  const styles = useStyles();
   const insets = useSafeAreaInsets();
   const inset = (edge) => (edges.includes(edge) ? insets[edge] : 0);
   const pageTitle = title ? (
@@ -43,18 +45,20 @@ export default function Screen({
   );
 }
 
-const styles = StyleSheet.create({
-  page: { flex: 1, backgroundColor: colors.page },
-  content: { flexGrow: 1, gap: spacing.md, padding: spacing.lg, paddingBottom: spacing.xl },
-  fixed: { flex: 1 },
-  title: { marginBottom: spacing.xs },
-  fixedTitle: { margin: spacing.lg, marginBottom: spacing.xs },
-  footer: {
-    gap: spacing.sm,
-    paddingHorizontal: spacing.lg,
-    paddingVertical: spacing.md,
-    borderTopWidth: StyleSheet.hairlineWidth,
-    borderTopColor: colors.border,
-    backgroundColor: colors.card,
-  },
-});
+const useStyles = themed(({ colors }) =>
+  StyleSheet.create({
+    page: { flex: 1, backgroundColor: colors.page },
+    content: { flexGrow: 1, gap: spacing.md, padding: spacing.lg, paddingBottom: spacing.xl },
+    fixed: { flex: 1 },
+    title: { marginBottom: spacing.xs },
+    fixedTitle: { margin: spacing.lg, marginBottom: spacing.xs },
+    footer: {
+      gap: spacing.sm,
+      paddingHorizontal: spacing.lg,
+      paddingVertical: spacing.md,
+      borderTopWidth: StyleSheet.hairlineWidth,
+      borderTopColor: colors.border,
+      backgroundColor: colors.card,
+    },
+  }),
+);

@@ -2,7 +2,8 @@ import { StyleSheet, View } from 'react-native';
 import AppText from '../AppText.js';
 import Button from '../Button.js';
 import ScrollArea from '../layout/ScrollArea.js';
-import { colors, radius, spacing } from '../theme.js';
+import { radius, spacing } from '../theme.js';
+import { themed } from '../useTheme.js';
 import { closeThen } from './modalTurns.js';
 import Overlay from './Overlay.js';
 import RiseView from './RiseView.js';
@@ -18,6 +19,7 @@ export default function ConfirmModal({
   onConfirm,
   onClose,
 }) {
+  const styles = useStyles();
   if (!visible) return null;
   return (
     <Overlay label={title} onClose={onClose} style={styles.overlay}>
@@ -49,11 +51,13 @@ export default function ConfirmModal({
   );
 }
 
-const styles = StyleSheet.create({
-  overlay: { justifyContent: 'center', paddingHorizontal: spacing.xl, paddingVertical: 64 },
-  dialog: { flexShrink: 1, borderRadius: radius.dialog, backgroundColor: colors.card },
-  body: { flexGrow: 0 },
-  words: { gap: spacing.sm, padding: spacing.xl, paddingBottom: spacing.sm },
-  answers: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.gap, padding: spacing.lg },
-  answer: { flexGrow: 1, minWidth: '45%' },
-});
+const useStyles = themed(({ colors }) =>
+  StyleSheet.create({
+    overlay: { justifyContent: 'center', paddingHorizontal: spacing.xl, paddingVertical: 64 },
+    dialog: { flexShrink: 1, borderRadius: radius.dialog, backgroundColor: colors.card },
+    body: { flexGrow: 0 },
+    words: { gap: spacing.sm, padding: spacing.xl, paddingBottom: spacing.sm },
+    answers: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.gap, padding: spacing.lg },
+    answer: { flexGrow: 1, minWidth: '45%' },
+  }),
+);

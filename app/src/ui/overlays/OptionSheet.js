@@ -1,7 +1,7 @@
 import { StyleSheet } from 'react-native';
 import { CheckIcon } from '../icons.js';
 import ListRow from '../layout/ListRow.js';
-import { colors } from '../theme.js';
+import { themed, useTheme } from '../useTheme.js';
 import { closeThen } from './modalTurns.js';
 import Sheet from './Sheet.js';
 
@@ -14,6 +14,8 @@ export default function OptionSheet({
   children,
   ...sheetProps
 }) {
+  const { colors } = useTheme();
+  const styles = useStyles();
   return (
     <Sheet flush onClose={onClose} {...sheetProps}>
       {options.map(({ value: optionValue, onPress, ...rowProps }) => {
@@ -34,6 +36,8 @@ export default function OptionSheet({
   );
 }
 
-const styles = StyleSheet.create({
-  selected: { backgroundColor: colors.tint },
-});
+const useStyles = themed(({ colors }) =>
+  StyleSheet.create({
+    selected: { backgroundColor: colors.tint },
+  }),
+);

@@ -6,7 +6,8 @@ import IconButton from '../IconButton.js';
 import { XIcon } from '../icons.js';
 import Row from '../layout/Row.js';
 import ScrollArea from '../layout/ScrollArea.js';
-import { colors, radius, spacing } from '../theme.js';
+import { radius, spacing } from '../theme.js';
+import { themed, useTheme } from '../useTheme.js';
 import ConfirmModal from './ConfirmModal.js';
 import Overlay from './Overlay.js';
 import RiseView from './RiseView.js';
@@ -22,6 +23,8 @@ export default function Sheet({
   onClose,
   children,
 }) {
+  const { colors } = useTheme();
+  const styles = useStyles();
   const insets = useSafeAreaInsets();
   const [asking, setAsking] = useState(false);
   if (!visible) return null;
@@ -70,26 +73,28 @@ export default function Sheet({
   );
 }
 
-const styles = StyleSheet.create({
-  overlay: { justifyContent: 'flex-end' },
-  sheet: {
-    flexShrink: 1,
-    borderTopLeftRadius: radius.sheet,
-    borderTopRightRadius: radius.sheet,
-    backgroundColor: colors.card,
-  },
-  header: {
-    alignItems: 'flex-start',
-    padding: spacing.sm,
-    paddingTop: spacing.md,
-    paddingLeft: spacing.lg,
-  },
-  tight: { paddingBottom: 0 },
-  title: { flex: 1, paddingTop: spacing.sm },
-  subtitle: { marginTop: -spacing.xs },
-  flushSubtitle: { paddingHorizontal: spacing.lg, paddingBottom: spacing.sm },
-  body: { flexGrow: 0 },
-  content: { gap: spacing.md, padding: spacing.lg, paddingTop: spacing.xs },
-  flush: { paddingBottom: spacing.md },
-  footer: { gap: spacing.sm, padding: spacing.lg, paddingTop: spacing.sm },
-});
+const useStyles = themed(({ colors }) =>
+  StyleSheet.create({
+    overlay: { justifyContent: 'flex-end' },
+    sheet: {
+      flexShrink: 1,
+      borderTopLeftRadius: radius.sheet,
+      borderTopRightRadius: radius.sheet,
+      backgroundColor: colors.card,
+    },
+    header: {
+      alignItems: 'flex-start',
+      padding: spacing.sm,
+      paddingTop: spacing.md,
+      paddingLeft: spacing.lg,
+    },
+    tight: { paddingBottom: 0 },
+    title: { flex: 1, paddingTop: spacing.sm },
+    subtitle: { marginTop: -spacing.xs },
+    flushSubtitle: { paddingHorizontal: spacing.lg, paddingBottom: spacing.sm },
+    body: { flexGrow: 0 },
+    content: { gap: spacing.md, padding: spacing.lg, paddingTop: spacing.xs },
+    flush: { paddingBottom: spacing.md },
+    footer: { gap: spacing.sm, padding: spacing.lg, paddingTop: spacing.sm },
+  }),
+);

@@ -1,10 +1,12 @@
 import { StyleSheet, View } from 'react-native';
 import { longDate, weekdayName } from '../../../../core/dates.js';
 import AppText from '../AppText.js';
-import { colors, radius, sizes } from '../theme.js';
+import { radius, sizes } from '../theme.js';
+import { themed } from '../useTheme.js';
 import Touchable from '../Touchable.js';
 
 export default function DayCell({ date, today, selected, mark, ...touchableProps }) {
+  const styles = useStyles();
   const isToday = date === today;
   const words = [`${weekdayName(date)} ${longDate(date, today)}`, isToday && 'today', mark];
   const restingTone = isToday ? 'brand' : 'default';
@@ -31,24 +33,26 @@ export default function DayCell({ date, today, selected, mark, ...touchableProps
   );
 }
 
-const styles = StyleSheet.create({
-  target: { height: sizes.target, alignItems: 'center', justifyContent: 'center' },
-  disc: {
-    width: 38,
-    height: 38,
-    alignItems: 'center',
-    justifyContent: 'center',
-    borderRadius: radius.round,
-  },
-  today: { backgroundColor: colors.tint },
-  selected: { backgroundColor: colors.brandDark },
-  dot: {
-    position: 'absolute',
-    bottom: 4,
-    width: 5,
-    height: 5,
-    borderRadius: radius.round,
-    backgroundColor: colors.brandDark,
-  },
-  selectedDot: { backgroundColor: colors.inverse },
-});
+const useStyles = themed(({ colors }) =>
+  StyleSheet.create({
+    target: { height: sizes.target, alignItems: 'center', justifyContent: 'center' },
+    disc: {
+      width: 38,
+      height: 38,
+      alignItems: 'center',
+      justifyContent: 'center',
+      borderRadius: radius.round,
+    },
+    today: { backgroundColor: colors.tint },
+    selected: { backgroundColor: colors.brandDark },
+    dot: {
+      position: 'absolute',
+      bottom: 4,
+      width: 5,
+      height: 5,
+      borderRadius: radius.round,
+      backgroundColor: colors.brandDark,
+    },
+    selectedDot: { backgroundColor: colors.inverse },
+  }),
+);

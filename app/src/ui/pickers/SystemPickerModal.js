@@ -1,10 +1,11 @@
 import { useEffect, useRef, useState } from 'react';
 import DateTimePickerModal from 'react-native-modal-datetime-picker';
 import { closeThen, useModalTurn } from '../overlays/modalTurns.js';
-import { colors } from '../theme.js';
+import { useTheme } from '../useTheme.js';
 
 /** The phone's own picker, shown while mounted. */
 export default function SystemPickerModal({ date, onPick, onClose, ...pickerProps }) {
+  const { colors } = useTheme();
   const hasTurn = useModalTurn();
   // Android turns its wheel back whenever `date` changes, and keeps the first callbacks it gets.
   const [openingDate] = useState(date);

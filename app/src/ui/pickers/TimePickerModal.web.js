@@ -5,11 +5,13 @@ import Button from '../Button.js';
 import { closeThen } from '../overlays/modalTurns.js';
 import Sheet from '../overlays/Sheet.js';
 import Row from '../layout/Row.js';
-import { colors, radius, sizes } from '../theme.js';
+import { radius, sizes } from '../theme.js';
+import { themed } from '../useTheme.js';
 import { joinTime, splitTime } from './clockTime.js';
 import NumberWheel from './NumberWheel.js';
 
 export default function TimePickerModal({ title, value, onPick, onClose }) {
+  const styles = useStyles();
   const [openingHour, openingMinute] = splitTime(value);
   const [hour, setHour] = useState(openingHour);
   const [minute, setMinute] = useState(openingMinute);
@@ -33,13 +35,15 @@ export default function TimePickerModal({ title, value, onPick, onClose }) {
   );
 }
 
-const styles = StyleSheet.create({
-  wheels: { justifyContent: 'center' },
-  band: {
-    position: 'absolute',
-    width: '100%',
-    height: sizes.target,
-    borderRadius: radius.field,
-    backgroundColor: colors.tint,
-  },
-});
+const useStyles = themed(({ colors }) =>
+  StyleSheet.create({
+    wheels: { justifyContent: 'center' },
+    band: {
+      position: 'absolute',
+      width: '100%',
+      height: sizes.target,
+      borderRadius: radius.field,
+      backgroundColor: colors.tint,
+    },
+  }),
+);

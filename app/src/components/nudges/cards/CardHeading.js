@@ -3,9 +3,11 @@ import AppText from '../../../ui/AppText.js';
 import IconButton from '../../../ui/IconButton.js';
 import { XIcon } from '../../../ui/icons.js';
 import Row from '../../../ui/layout/Row.js';
-import { colors, spacing } from '../../../ui/theme.js';
+import { spacing } from '../../../ui/theme.js';
+import { useTheme } from '../../../ui/useTheme.js';
 
 export default function CardHeading({ left, title, detail, dismissLabel, onDismiss }) {
+  const { colors } = useTheme();
   return (
     <Row gap={spacing.gap}>
       {left}

@@ -9,7 +9,8 @@ import { useSave } from '../../shared/useSave.js';
 import AppText from '../../../ui/AppText.js';
 import Button from '../../../ui/Button.js';
 import Card from '../../../ui/layout/Card.js';
-import { colors, spacing } from '../../../ui/theme.js';
+import { spacing } from '../../../ui/theme.js';
+import { themed } from '../../../ui/useTheme.js';
 import PersonAvatar from '../../shared/PersonAvatar.js';
 import CardHeading from './CardHeading.js';
 import ReplyButtons from './ReplyButtons.js';
@@ -25,6 +26,7 @@ function headline([first, ...others]) {
 
 /** All the nudges that wait in this room, newest first, as one card. */
 export default function ReceivedCard({ nudges, onChangeHelp }) {
+  const styles = useStyles();
   const save = useSave();
   const now = useSelector(selectNow);
   const room = useSelector((state) => selectRoomState(state));
@@ -64,7 +66,9 @@ export default function ReceivedCard({ nudges, onChangeHelp }) {
   );
 }
 
-const styles = StyleSheet.create({
-  card: { gap: spacing.md, borderLeftWidth: 4, borderLeftColor: colors.brand },
-  nudge: { gap: spacing.sm },
-});
+const useStyles = themed(({ colors }) =>
+  StyleSheet.create({
+    card: { gap: spacing.md, borderLeftWidth: 4, borderLeftColor: colors.brand },
+    nudge: { gap: spacing.sm },
+  }),
+);

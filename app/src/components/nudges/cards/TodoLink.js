@@ -7,9 +7,11 @@ import { selectToday } from '../../../store/deviceSlice.js';
 import { selectRecord } from '../../../store/roomSelectors.js';
 import { CircleCheckIcon, ListChecksIcon } from '../../../ui/icons.js';
 import ListRow from '../../../ui/layout/ListRow.js';
-import { colors, radius } from '../../../ui/theme.js';
+import { radius } from '../../../ui/theme.js';
+import { themed } from '../../../ui/useTheme.js';
 
 export default function TodoLink({ todoId }) {
+  const styles = useStyles();
   const navigation = useNavigation();
   const today = useSelector(selectToday);
   const todo = useSelector((state) => selectRecord(state, 'todos', todoId));
@@ -26,6 +28,8 @@ export default function TodoLink({ todoId }) {
   );
 }
 
-const styles = StyleSheet.create({
-  link: { borderWidth: 1, borderColor: colors.border, borderRadius: radius.field },
-});
+const useStyles = themed(({ colors }) =>
+  StyleSheet.create({
+    link: { borderWidth: 1, borderColor: colors.border, borderRadius: radius.field },
+  }),
+);

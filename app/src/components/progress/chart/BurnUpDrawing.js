@@ -3,11 +3,13 @@ import Svg, { Circle, Defs, Line, LinearGradient, Path, Stop, Text } from 'react
 import { shortDate } from '../../../../../core/dates.js';
 import { fonts } from '../../../ui/fonts';
 import { colors } from '../../../ui/theme.js';
+import { useTheme } from '../../../ui/useTheme.js';
 import { CHART_LINES } from './chartLines.js';
 
 const LABEL_WIDTH = 64;
 
 function Label({ bold, ...textProps }) {
+  const { colors } = useTheme();
   const look = bold
     ? { ...fonts.bold, fill: colors.brandInk }
     : { ...fonts.regular, fill: colors.muted };
@@ -19,6 +21,7 @@ const Dot = (place) => (
 );
 
 export default function BurnUpDrawing({ progress, days, geometry, pickedDay, width, height }) {
+  const { colors } = useTheme();
   const { period, team } = progress;
   const { x, y, top, floor, lastDay, scope, ideal, done, forecast } = geometry;
   const fadeId = `fade${useId().replace(/\W/g, '')}`;
@@ -77,6 +80,7 @@ export default function BurnUpDrawing({ progress, days, geometry, pickedDay, wid
 }
 
 function EndLabel({ period, place }) {
+  const { colors } = useTheme();
   const text = `End ${shortDate(period.endDate, period.today)}`;
   // SVG text cannot be measured before it is drawn; a letter is about 7 points wide.
   return (

@@ -5,7 +5,8 @@ import { percentLabel } from '../../../../../core/progress/percent.js';
 import { selectToday } from '../../../store/deviceSlice.js';
 import { selectMemberProgress } from '../../../store/progressSelectors.js';
 import AppText from '../../../ui/AppText.js';
-import { colors, radius, spacing, tones } from '../../../ui/theme.js';
+import { radius, spacing } from '../../../ui/theme.js';
+import { themed, useTheme } from '../../../ui/useTheme.js';
 import Touchable from '../../../ui/Touchable.js';
 import { presenceMarks, statusMark } from '../../shared/marks.js';
 import PersonRing from '../PersonRing.js';
@@ -14,6 +15,8 @@ export const RING_SIZE = 54;
 const NUDGE_ACTIONS = [{ name: 'longpress', label: 'Nudge' }];
 
 function CornerMark({ tone, icon: Icon, style }) {
+  const { colors, tones } = useTheme();
+  const styles = useStyles();
   return (
     <View style={[styles.mark, { backgroundColor: tones[tone].ink }, style]}>
       <Icon size={12} strokeWidth={2.5} color={colors.inverse} />
@@ -23,6 +26,7 @@ function CornerMark({ tone, icon: Icon, style }) {
 
 // Selects its own figures, so that one person's tick redraws one ring.
 function MemberChip({ userId, onPress, onNudge, style }) {
+  const styles = useStyles();
   const selectMember = (state) => selectMemberProgress(state, undefined, userId);
   const member = useSelector(selectMember, shallowEqual);
   const today = useSelector(selectToday);
@@ -61,20 +65,22 @@ function MemberChip({ userId, onPress, onNudge, style }) {
 
 export default memo(MemberChip);
 
-const styles = StyleSheet.create({
-  ring: { marginBottom: spacing.xs },
-  name: { maxWidth: 66 },
-  mark: {
-    position: 'absolute',
-    right: -5,
-    width: 22,
-    height: 22,
-    alignItems: 'center',
-    justifyContent: 'center',
-    borderWidth: 2,
-    borderColor: colors.card,
-    borderRadius: radius.round,
-  },
-  firstMark: { bottom: -2 },
-  secondMark: { top: -2 },
-});
+const useStyles = themed(({ colors }) =>
+  StyleSheet.create({
+    ring: { marginBottom: spacing.xs },
+    name: { maxWidth: 66 },
+    mark: {
+      position: 'absolute',
+      right: -5,
+      width: 22,
+      height: 22,
+      alignItems: 'center',
+      justifyContent: 'center',
+      borderWidth: 2,
+      borderColor: colors.card,
+      borderRadius: radius.round,
+    },
+    firstMark: { bottom: -2 },
+    secondMark: { top: -2 },
+  }),
+);

@@ -6,7 +6,8 @@ import { selectUserId } from '../../../store/sessionSlice.js';
 import AppText from '../../../ui/AppText.js';
 import Card from '../../../ui/layout/Card.js';
 import { UserPlusIcon } from '../../../ui/icons.js';
-import { colors, radius, sizes, spacing } from '../../../ui/theme.js';
+import { radius, sizes, spacing } from '../../../ui/theme.js';
+import { themed, useTheme } from '../../../ui/useTheme.js';
 import Touchable from '../../../ui/Touchable.js';
 import NudgeSheet from '../../nudges/send/NudgeSheet.js';
 import MemberChip, { RING_SIZE } from './MemberChip.js';
@@ -24,13 +25,15 @@ function placeWidth(rowWidth, members) {
 const selectMemberIds = (state) => selectMembers(state).map(({ id }) => id);
 
 export default function MemberRow({ onInvite }) {
+  const { colors } = useTheme();
+  const styles = useStyles();
   const memberIds = useSelector(selectMemberIds, shallowEqual);
   const myId = useSelector(selectUserId);
   const [nudgedId, setNudgedId] = useState(null);
   const { width } = useWindowDimensions();
   const rowWidth = Math.min(width, sizes.column) - 2 * (spacing.lg + spacing.xs);
   const minWidth = placeWidth(rowWidth, memberIds.length);
-  const place = useMemo(() => [styles.place, { minWidth }], [minWidth]);
+  const place = useMemo(() => [styles.place, { minWidth }], [styles, minWidth]);
 
   return (
     <Card flush testID="member-row">
@@ -62,16 +65,18 @@ export default function MemberRow({ onInvite }) {
   );
 }
 
-const styles = StyleSheet.create({
-  row: { paddingHorizontal: spacing.xs },
-  place: { alignItems: 'center', paddingVertical: spacing.sm },
-  disc: {
-    width: RING_SIZE,
-    height: RING_SIZE,
-    marginBottom: spacing.xs,
-    alignItems: 'center',
-    justifyContent: 'center',
-    borderRadius: radius.round,
-    backgroundColor: colors.tint,
-  },
-});
+const useStyles = themed(({ colors }) =>
+  StyleSheet.create({
+    row: { paddingHorizontal: spacing.xs },
+    place: { alignItems: 'center', paddingVertical: spacing.sm },
+    disc: {
+      width: RING_SIZE,
+      height: RING_SIZE,
+      marginBottom: spacing.xs,
+      alignItems: 'center',
+      justifyContent: 'center',
+      borderRadius: radius.round,
+      backgroundColor: colors.tint,
+    },
+  }),
+);

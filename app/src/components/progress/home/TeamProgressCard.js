@@ -7,7 +7,8 @@ import Badge from '../../../ui/feedback/Badge.js';
 import Card from '../../../ui/layout/Card.js';
 import { ChevronRightIcon } from '../../../ui/icons.js';
 import Row from '../../../ui/layout/Row.js';
-import { colors, spacing } from '../../../ui/theme.js';
+import { spacing } from '../../../ui/theme.js';
+import { useTheme } from '../../../ui/useTheme.js';
 import Touchable from '../../../ui/Touchable.js';
 import ForecastText from '../ForecastText.js';
 import { roomMark } from '../../shared/marks.js';
@@ -16,6 +17,7 @@ import WorkAgainstTime from '../WorkAgainstTime.js';
 import WrapUpButtons, { isWrappingUp } from '../wrapUp/WrapUpButtons.js';
 
 export default function TeamProgressCard() {
+  const { colors } = useTheme();
   const navigation = useNavigation();
   const progress = useSelector(selectProgress);
   if (!progress) return null;

@@ -3,7 +3,8 @@ import { shortDate, weekdayName } from '../../../../../core/dates.js';
 import AppText from '../../../ui/AppText.js';
 import Card from '../../../ui/layout/Card.js';
 import Row from '../../../ui/layout/Row.js';
-import { colors, spacing } from '../../../ui/theme.js';
+import { spacing } from '../../../ui/theme.js';
+import { themed } from '../../../ui/useTheme.js';
 
 const BAR_HEIGHT = 48;
 const LOWEST_SCALE = 3;
@@ -18,6 +19,7 @@ function inWords(days) {
 
 /** A bar for each day: what was done, with its figure. A dot marks a day on which work was added. */
 export default function ActivityCard({ days }) {
+  const styles = useStyles();
   const scale = Math.max(LOWEST_SCALE, ...days.map(({ done }) => done));
   const totalOf = (what) => days.reduce((sum, day) => sum + day[what], 0);
   return (
@@ -64,14 +66,16 @@ export default function ActivityCard({ days }) {
   );
 }
 
-const styles = StyleSheet.create({
-  days: { alignItems: 'flex-end' },
-  day: { flex: 1, alignItems: 'center', gap: 3 },
-  count: { width: 28, textAlign: 'center' },
-  bar: { alignSelf: 'stretch', minHeight: 4, borderRadius: 4, backgroundColor: colors.border },
-  done: { backgroundColor: colors.brand },
-  dot: { width: 6, height: 6, borderRadius: 3 },
-  added: { backgroundColor: colors.blue },
-  swatch: { width: 10, height: 10, borderRadius: 3 },
-  keyText: { marginRight: spacing.sm },
-});
+const useStyles = themed(({ colors }) =>
+  StyleSheet.create({
+    days: { alignItems: 'flex-end' },
+    day: { flex: 1, alignItems: 'center', gap: 3 },
+    count: { width: 28, textAlign: 'center' },
+    bar: { alignSelf: 'stretch', minHeight: 4, borderRadius: 4, backgroundColor: colors.border },
+    done: { backgroundColor: colors.brand },
+    dot: { width: 6, height: 6, borderRadius: 3 },
+    added: { backgroundColor: colors.blue },
+    swatch: { width: 10, height: 10, borderRadius: 3 },
+    keyText: { marginRight: spacing.sm },
+  }),
+);

@@ -11,7 +11,8 @@ import IconButton from '../../../ui/IconButton.js';
 import { CircleCheckIcon, EllipsisIcon } from '../../../ui/icons.js';
 import ListRow from '../../../ui/layout/ListRow.js';
 import Row from '../../../ui/layout/Row.js';
-import { colors, spacing } from '../../../ui/theme.js';
+import { spacing } from '../../../ui/theme.js';
+import { useTheme } from '../../../ui/useTheme.js';
 import NudgeButton from '../../nudges/send/NudgeButton.js';
 import { HELP_MARK } from '../../shared/marks.js';
 import TakeButton from '../../shared/TakeButton.js';
@@ -24,6 +25,7 @@ function whenAndWho(todo, tickerName, today) {
 }
 
 function WorkRow({ todo, today, divider, onMore }) {
+  const { colors } = useTheme();
   const navigation = useNavigation();
   const tickerName = useSelector((state) => selectName(state, todo.doneBy));
   const { id, title, assigneeId, needsHelp } = todo;

@@ -9,13 +9,15 @@ import Card from '../../../ui/layout/Card.js';
 import EmptyState from '../../../ui/feedback/EmptyState.js';
 import { ChartLineIcon, ListPlusIcon } from '../../../ui/icons.js';
 import Row from '../../../ui/layout/Row.js';
-import { colors, spacing } from '../../../ui/theme.js';
+import { spacing } from '../../../ui/theme.js';
+import { useTheme } from '../../../ui/useTheme.js';
 import BurnUpChart from '../chart/BurnUpChart.js';
 import OutcomeRow from '../wrapUp/OutcomeRow.js';
 import PaceFigures from './PaceFigures.js';
 import { useOpenTodos } from '../../shared/useOpenTodos.js';
 
 export default function ForecastCard({ progress }) {
+  const { colors } = useTheme();
   const openTodos = useOpenTodos();
   const { days, growth } = useSelector(selectBurnUp);
   const { team } = progress;

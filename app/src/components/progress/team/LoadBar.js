@@ -2,9 +2,10 @@ import { StyleSheet } from 'react-native';
 import AppText from '../../../ui/AppText.js';
 import ProgressBar from '../../../ui/feedback/ProgressBar.js';
 import Row from '../../../ui/layout/Row.js';
-import { colors } from '../../../ui/theme.js';
+import { themed } from '../../../ui/useTheme.js';
 
 export default function LoadBar({ name, open, most, tone }) {
+  const styles = useStyles();
   return (
     <Row accessible role="img" aria-label={`${name}: ${open} open`}>
       <AppText variant="label" numberOfLines={1} style={styles.name}>
@@ -18,9 +19,11 @@ export default function LoadBar({ name, open, most, tone }) {
   );
 }
 
-const styles = StyleSheet.create({
-  name: { width: '33%' },
-  // No track: a load is not a share of something to be filled.
-  bar: { flex: 1, backgroundColor: colors.transparent },
-  count: { minWidth: 32, textAlign: 'right' },
-});
+const useStyles = themed(({ colors }) =>
+  StyleSheet.create({
+    name: { width: '33%' },
+    // No track: a load is not a share of something to be filled.
+    bar: { flex: 1, backgroundColor: colors.transparent },
+    count: { minWidth: 32, textAlign: 'right' },
+  }),
+);

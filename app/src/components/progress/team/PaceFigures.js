@@ -2,9 +2,11 @@ import { StyleSheet, View } from 'react-native';
 import { paceLabels } from '../../../../../core/progress/paceWords.js';
 import AppText from '../../../ui/AppText.js';
 import Row from '../../../ui/layout/Row.js';
-import { colors, radius, spacing } from '../../../ui/theme.js';
+import { radius, spacing } from '../../../ui/theme.js';
+import { themed } from '../../../ui/useTheme.js';
 
 export default function PaceFigures({ progress: { forecast, period } }) {
+  const styles = useStyles();
   const { pace, paceNeeded } = paceLabels(forecast);
   const figures = [
     ['Time gone', `${period.percentGone}%`],
@@ -28,7 +30,9 @@ export default function PaceFigures({ progress: { forecast, period } }) {
   );
 }
 
-const styles = StyleSheet.create({
-  figures: { padding: spacing.sm, borderRadius: radius.field, backgroundColor: colors.tint },
-  figure: { flexGrow: 1, alignItems: 'center' },
-});
+const useStyles = themed(({ colors }) =>
+  StyleSheet.create({
+    figures: { padding: spacing.sm, borderRadius: radius.field, backgroundColor: colors.tint },
+    figure: { flexGrow: 1, alignItems: 'center' },
+  }),
+);

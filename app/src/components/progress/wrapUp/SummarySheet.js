@@ -8,11 +8,13 @@ import Button from '../../../ui/Button.js';
 import { ShareIcon } from '../../../ui/icons.js';
 import Sheet from '../../../ui/overlays/Sheet.js';
 import { shareText } from '../../../ui/sharing/shareText';
-import { colors, spacing } from '../../../ui/theme.js';
+import { spacing } from '../../../ui/theme.js';
+import { themed } from '../../../ui/useTheme.js';
 import OutcomeRow from './OutcomeRow.js';
 import TitleList from './TitleList.js';
 
 export default function SummarySheet({ onClose }) {
+  const styles = useStyles();
   const roomState = useSelector(selectRoomState);
   const progress = useSelector(selectProgress);
   if (!progress) return null;
@@ -37,10 +39,12 @@ export default function SummarySheet({ onClose }) {
   );
 }
 
-const styles = StyleSheet.create({
-  outcome: {
-    paddingBottom: spacing.md,
-    borderBottomWidth: StyleSheet.hairlineWidth,
-    borderBottomColor: colors.border,
-  },
-});
+const useStyles = themed(({ colors }) =>
+  StyleSheet.create({
+    outcome: {
+      paddingBottom: spacing.md,
+      borderBottomWidth: StyleSheet.hairlineWidth,
+      borderBottomColor: colors.border,
+    },
+  }),
+);

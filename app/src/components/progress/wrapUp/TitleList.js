@@ -3,7 +3,8 @@ import AppText from '../../../ui/AppText.js';
 import { CircleDashedIcon } from '../../../ui/icons.js';
 import Row from '../../../ui/layout/Row.js';
 import ShortList from '../../../ui/layout/ShortList.js';
-import { colors, spacing } from '../../../ui/theme.js';
+import { spacing } from '../../../ui/theme.js';
+import { useTheme } from '../../../ui/useTheme.js';
 import PersonAvatar from '../../shared/PersonAvatar.js';
 
 const AVATAR_SIZE = 32;
@@ -11,6 +12,7 @@ const FIRST_PAGE = 6;
 
 /** A name, usually a person's, over to-dos for reading only. `items` are { id, title, note }. */
 export default function TitleList({ userId, name, detail, items }) {
+  const { colors } = useTheme();
   return (
     <View style={styles.list}>
       <Row>

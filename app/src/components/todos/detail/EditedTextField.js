@@ -5,11 +5,13 @@ import TextField from '../../../ui/forms/TextField.js';
 import IconButton from '../../../ui/IconButton.js';
 import { CheckIcon } from '../../../ui/icons.js';
 import Row from '../../../ui/layout/Row.js';
-import { colors, radius, spacing } from '../../../ui/theme.js';
+import { radius, spacing } from '../../../ui/theme.js';
+import { themed } from '../../../ui/useTheme.js';
 import { GROWS } from '../growingInput.js';
 
 /** The field for a `useTextEdit`, which saves on leaving it, and the choice when two people edit. */
 export default function EditedTextField({ edit, label, joinable, inputStyle, ...fieldProps }) {
+  const styles = useStyles();
   const { text, error, theirs, isUnsaved, isStuck } = edit;
   const noun = label.toLowerCase();
 
@@ -66,12 +68,14 @@ export default function EditedTextField({ edit, label, joinable, inputStyle, ...
   );
 }
 
-const styles = StyleSheet.create({
-  save: { alignSelf: 'flex-end', marginBottom: 2 },
-  clash: {
-    gap: spacing.sm,
-    padding: spacing.md,
-    borderRadius: radius.field,
-    backgroundColor: colors.warningTint,
-  },
-});
+const useStyles = themed(({ colors }) =>
+  StyleSheet.create({
+    save: { alignSelf: 'flex-end', marginBottom: 2 },
+    clash: {
+      gap: spacing.sm,
+      padding: spacing.md,
+      borderRadius: radius.field,
+      backgroundColor: colors.warningTint,
+    },
+  }),
+);

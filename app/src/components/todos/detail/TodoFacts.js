@@ -6,7 +6,8 @@ import { selectCopies } from '../../../store/todoSelectors.js';
 import AppText from '../../../ui/AppText.js';
 import Badge from '../../../ui/feedback/Badge.js';
 import { StickyNoteIcon } from '../../../ui/icons.js';
-import { colors, spacing } from '../../../ui/theme.js';
+import { spacing } from '../../../ui/theme.js';
+import { useTheme } from '../../../ui/useTheme.js';
 import { HELP_MARK } from '../../shared/marks.js';
 import { selectEveryoneCount, selectTickNote } from '../../shared/assignees.js';
 
@@ -17,6 +18,7 @@ function dueTone(todo, today) {
 
 /** The small line under a row's title, if there is anything to say. */
 export default function TodoFacts({ todo, today }) {
+  const { colors } = useTheme();
   const { groupId, dueDate, memo } = todo;
   const tickNote = useSelector((state) => selectTickNote(state, todo));
   const count = useSelector((state) => groupId && selectEveryoneCount(state, groupId));

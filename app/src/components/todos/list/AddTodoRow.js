@@ -6,7 +6,8 @@ import { useSave } from '../../shared/useSave.js';
 import AppText from '../../../ui/AppText.js';
 import Button from '../../../ui/Button.js';
 import { PlusIcon } from '../../../ui/icons.js';
-import { colors, sizes, spacing, type } from '../../../ui/theme.js';
+import { sizes, spacing, type } from '../../../ui/theme.js';
+import { themed, useTheme } from '../../../ui/useTheme.js';
 import { showToast } from '../../../ui/feedback/toast.js';
 import { useDraft } from './DraftsProvider.js';
 import { groupCard } from './groupCard.js';
@@ -15,6 +16,8 @@ import { readTitles } from './typedTitles.js';
 
 /** `onTyping` gets this row's view while its field has the focus, and null afterwards. */
 function AddTodoRow({ categoryId, assigneeId, onTyping }) {
+  const { colors } = useTheme();
+  const styles = useStyles();
   const save = useSave();
   const name = useSelector((state) => selectRecord(state, 'categories', categoryId)?.name);
   const [text, setText] = useDraft(categoryId);
@@ -86,26 +89,28 @@ export default memo(AddTodoRow);
 
 const TEXT_INSET = 50;
 
-const styles = StyleSheet.create({
-  focused: { backgroundColor: colors.tint },
-  line: { flexDirection: 'row', alignItems: 'flex-end' },
-  plus: { position: 'absolute', top: spacing.lg, left: spacing.lg, pointerEvents: 'none' },
-  input: {
-    ...type.body,
-    flex: 1,
-    minWidth: 0,
-    minHeight: sizes.button,
-    maxHeight: 190,
-    paddingTop: spacing.card,
-    paddingBottom: spacing.card,
-    paddingLeft: TEXT_INSET,
-    paddingRight: spacing.sm,
-    color: colors.text,
-    // The row's tint shows the focus.
-    outlineStyle: 'solid',
-    outlineWidth: 0,
-    ...GROWS,
-  },
-  add: { margin: spacing.xs },
-  error: { paddingLeft: TEXT_INSET, paddingRight: spacing.sm, paddingBottom: spacing.sm },
-});
+const useStyles = themed(({ colors }) =>
+  StyleSheet.create({
+    focused: { backgroundColor: colors.tint },
+    line: { flexDirection: 'row', alignItems: 'flex-end' },
+    plus: { position: 'absolute', top: spacing.lg, left: spacing.lg, pointerEvents: 'none' },
+    input: {
+      ...type.body,
+      flex: 1,
+      minWidth: 0,
+      minHeight: sizes.button,
+      maxHeight: 190,
+      paddingTop: spacing.card,
+      paddingBottom: spacing.card,
+      paddingLeft: TEXT_INSET,
+      paddingRight: spacing.sm,
+      color: colors.text,
+      // The row's tint shows the focus.
+      outlineStyle: 'solid',
+      outlineWidth: 0,
+      ...GROWS,
+    },
+    add: { margin: spacing.xs },
+    error: { paddingLeft: TEXT_INSET, paddingRight: spacing.sm, paddingBottom: spacing.sm },
+  }),
+);

@@ -6,7 +6,8 @@ import { selectRecord } from '../../../store/roomSelectors.js';
 import AppText from '../../../ui/AppText.js';
 import IconButton from '../../../ui/IconButton.js';
 import { ChevronDownIcon, ChevronRightIcon, EllipsisIcon } from '../../../ui/icons.js';
-import { colors, sizes, spacing } from '../../../ui/theme.js';
+import { sizes, spacing } from '../../../ui/theme.js';
+import { useTheme } from '../../../ui/useTheme.js';
 import Touchable from '../../../ui/Touchable.js';
 import { groupCard } from './groupCard.js';
 
@@ -21,6 +22,7 @@ function DoneCount({ categoryId }) {
 }
 
 function CategoryHeader({ categoryId, folded, counted, onFold, onOptions }) {
+  const { colors } = useTheme();
   const category = useSelector((state) => selectRecord(state, 'categories', categoryId));
   if (!category) return null;
 

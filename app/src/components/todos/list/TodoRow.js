@@ -6,7 +6,8 @@ import { selectToday } from '../../../store/deviceSlice.js';
 import { selectRecord } from '../../../store/roomSelectors.js';
 import { selectUserId } from '../../../store/sessionSlice.js';
 import AppText from '../../../ui/AppText.js';
-import { colors, sizes, spacing } from '../../../ui/theme.js';
+import { sizes, spacing } from '../../../ui/theme.js';
+import { themed } from '../../../ui/useTheme.js';
 import Touchable from '../../../ui/Touchable.js';
 import PhotoThumbnail from '../../photos/PhotoThumbnail.js';
 import AssigneeAvatar from '../AssigneeAvatar.js';
@@ -17,6 +18,7 @@ import TodoCheckbox from '../TodoCheckbox.js';
 import TodoFacts from '../detail/TodoFacts.js';
 
 function TodoRow({ todoId, onOpen, onAssign }) {
+  const styles = useStyles();
   const todo = useSelector((state) => selectRecord(state, 'todos', todoId));
   const today = useSelector(selectToday);
   const myId = useSelector(selectUserId);
@@ -53,31 +55,33 @@ function TodoRow({ todoId, onOpen, onAssign }) {
 
 export default memo(TodoRow);
 
-const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center', paddingHorizontal: spacing.xs },
-  edge: {
-    position: 'absolute',
-    top: 0,
-    bottom: 0,
-    left: 0,
-    width: 4,
-    backgroundColor: colors.coral,
-  },
-  main: {
-    flex: 1,
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: spacing.sm,
-    minHeight: 58,
-    paddingVertical: spacing.sm,
-    paddingHorizontal: 2,
-  },
-  words: { flex: 1, gap: 2 },
-  done: { textDecorationLine: 'line-through' },
-  assignee: {
-    width: sizes.target,
-    height: sizes.target,
-    alignItems: 'center',
-    justifyContent: 'center',
-  },
-});
+const useStyles = themed(({ colors }) =>
+  StyleSheet.create({
+    row: { flexDirection: 'row', alignItems: 'center', paddingHorizontal: spacing.xs },
+    edge: {
+      position: 'absolute',
+      top: 0,
+      bottom: 0,
+      left: 0,
+      width: 4,
+      backgroundColor: colors.coral,
+    },
+    main: {
+      flex: 1,
+      flexDirection: 'row',
+      alignItems: 'center',
+      gap: spacing.sm,
+      minHeight: 58,
+      paddingVertical: spacing.sm,
+      paddingHorizontal: 2,
+    },
+    words: { flex: 1, gap: 2 },
+    done: { textDecorationLine: 'line-through' },
+    assignee: {
+      width: sizes.target,
+      height: sizes.target,
+      alignItems: 'center',
+      justifyContent: 'center',
+    },
+  }),
+);
