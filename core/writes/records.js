@@ -36,6 +36,7 @@ export function collectionWrites({
   return {
     [`${type}.create`]: {
       ...common,
+      summary: `Create one ${noun}`,
       method: 'POST',
       path: `/rooms/:roomId/${collection}`,
       schema: createSchema,
@@ -47,10 +48,16 @@ export function collectionWrites({
     },
     [`${type}.update`]: {
       ...common,
+      summary: `Change one ${noun}`,
       method: 'PATCH',
       schema: updateSchema,
       apply: withRecord(update),
     },
-    [`${type}.remove`]: { ...common, method: 'DELETE', apply: withRecord(remove) },
+    [`${type}.remove`]: {
+      ...common,
+      summary: `Delete one ${noun}`,
+      method: 'DELETE',
+      apply: withRecord(remove),
+    },
   };
 }

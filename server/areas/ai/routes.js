@@ -2,10 +2,41 @@ import { Refusal } from '../../../core/refusal.js';
 import { groupByCategory } from '../../../core/suggestions/groupByCategory.js';
 import { suggestionRequestSchema } from '../../../core/suggestions/requestSchema.js';
 import { openEventStream } from '../../platform/streams/eventStream.js';
+import {
+  date,
+  EVENT_STREAM,
+  flag,
+  listOf,
+  number,
+  object,
+  oneOf,
+  orNull,
+  text,
+} from '../../platform/http/jsonTypes.js';
 import { briefFor } from './plans/brief.js';
 
 // Two, because "Try again" can arrive before the request that it replaces has been dropped.
 const AT_ONCE_PER_USER = 2;
+
+const STATUS = {
+  summary: 'Whether the model is ready',
+  answer: object({
+    state: oneOf('off', 'downloading', 'ready', 'unavailable'),
+    model: text,
+    englishOnly: flag,
+    progress: number,
+  }),
+};
+const SUGGESTIONS = {
+  summary: 'Suggest to-dos for a goal',
+  body: suggestionRequestSchema,
+  answer: object({
+    categories: listOf(
+      object({ name: text, todos: listOf(object({ title: text, dueDate: orNull(date) })) }),
+    ),
+  }),
+  produces: [EVENT_STREAM],
+};
 
 export default async function aiRoutes(app) {
   const running = new Map();
@@ -23,9 +54,9 @@ export default async function aiRoutes(app) {
     });
   }
 
-  app.get('/ai/status', async () => app.ai.status());
+  app.get('/ai/status', { schema: STATUS }, async () => app.ai.status());
 
-  app.post('/ai/todos', { schema: { body: suggestionRequestSchema } }, async (request, reply) => {
+  app.post('/ai/todos', { schema: SUGGESTIONS }, async (request, reply) => {
     const { body, user, headers } = request;
     const state = body.roomId && (await app.rooms.read(body.roomId, user.id));
     // Without the device's date, the date in UTC is the best guess.

@@ -3,6 +3,7 @@ import { domainOf, pageKey } from '../../../core/links/address.js';
 import { Refusal } from '../../../core/refusal.js';
 import { addressSchema, summaryRequestSchema } from '../../../core/schemas/link.js';
 import { findRecord } from '../../../core/writes/records.js';
+import { listOf, object, orNull, text } from '../../platform/http/jsonTypes.js';
 import { roomIdOfRecord } from '../rooms/queries.js';
 import { addJob } from './jobs.js';
 import { linkLimits } from './limits.js';
@@ -11,6 +12,17 @@ import { createLinkWorker } from './worker.js';
 
 const NOUN = 'link';
 const CHECK_MS = 100;
+
+const PREVIEW = {
+  summary: 'Fetch the title and image of a page',
+  body: addressSchema,
+  answer: object({ title: text, imageUrl: orNull(text), domain: text }),
+};
+const SUMMARY = {
+  summary: 'Summarise a saved link',
+  body: summaryRequestSchema,
+  answer: object({ summary: text, tags: listOf(text) }),
+};
 
 const needsWork = ([stored, link]) =>
   link.aiState === 'pending' &&
@@ -47,7 +59,7 @@ export default async function linkRoutes(app) {
     return controller.signal;
   }
 
-  app.post('/links/preview', { schema: { body: addressSchema } }, async ({ body, user }, reply) => {
+  app.post('/links/preview', { schema: PREVIEW }, async ({ body, user }, reply) => {
     const page = await previewer.preview(body.url, { uploaderId: user.id }, signalFor(reply));
     const domain = domainOf(body.url);
     return { title: page.title || domain, imageUrl: page.imageUrl, domain };
@@ -63,23 +75,19 @@ export default async function linkRoutes(app) {
   };
 
   // Any server may be the one that does the work, so this waits for the stored result.
-  app.post(
-    '/ai/link-summary',
-    { schema: { body: summaryRequestSchema } },
-    async (request, reply) => {
-      const { body, user } = request;
-      const signal = signalFor(reply);
-      const roomId = await app.database.transact(retryIfFailed(body.resourceId, user.id));
-      for (let waited = 0; waited < limits.answerMs; waited += CHECK_MS) {
-        signal.throwIfAborted();
-        const { resources } = await app.rooms.read(roomId, user.id, NOUN);
-        const { aiState, summary, tags } = findRecord(resources, body.resourceId, NOUN);
-        if (aiState === 'done') return { summary, tags };
-        if (aiState === 'failed') throw noSummary('The page could not be read or summarised.');
-        if (app.ai.status().state === 'downloading') break;
-        await sleep(CHECK_MS);
-      }
-      throw noSummary('The link is waiting for the language model, and gets its summary later.');
-    },
-  );
+  app.post('/ai/link-summary', { schema: SUMMARY }, async (request, reply) => {
+    const { body, user } = request;
+    const signal = signalFor(reply);
+    const roomId = await app.database.transact(retryIfFailed(body.resourceId, user.id));
+    for (let waited = 0; waited < limits.answerMs; waited += CHECK_MS) {
+      signal.throwIfAborted();
+      const { resources } = await app.rooms.read(roomId, user.id, NOUN);
+      const { aiState, summary, tags } = findRecord(resources, body.resourceId, NOUN);
+      if (aiState === 'done') return { summary, tags };
+      if (aiState === 'failed') throw noSummary('The page could not be read or summarised.');
+      if (app.ai.status().state === 'downloading') break;
+      await sleep(CHECK_MS);
+    }
+    throw noSummary('The link is waiting for the language model, and gets its summary later.');
+  });
 }

@@ -3,6 +3,7 @@ import { readFile } from 'node:fs/promises';
 import multipart from '@fastify/multipart';
 import { notFound } from '../../../core/refusal.js';
 import { choice, isId, record } from '../../../core/schemas/fields.js';
+import { id, object } from '../../platform/http/jsonTypes.js';
 import { writeHandler } from '../rooms/writes/writeHandler.js';
 import { attachToRoom, findVisibleMedia } from './access.js';
 import { imagePath, SIZES } from './files.js';
@@ -10,7 +11,17 @@ import { insertMedia } from './queries.js';
 import { readUpload } from './readUpload.js';
 import { withImageFiles } from './storeImage.js';
 
-const sizeSchema = record({ size: choice(...SIZES) });
+const UPLOAD = {
+  summary: 'Upload an image',
+  form: { ...object({ file: { contentMediaType: 'image/*' }, id }), required: ['file'] },
+  status: 201,
+  answer: object({ key: id }),
+};
+const IMAGE = {
+  summary: 'An image that you may see',
+  querystring: record({ size: choice(...SIZES) }),
+  produces: ['image/jpeg'],
+};
 
 // A key's image never changes, and a device's cache gives it only to the session that fetched it.
 const IMAGE_HEADERS = {
@@ -23,7 +34,7 @@ export default async function mediaRoutes(app) {
   await app.register(multipart);
   app.rooms.onChange(attachToRoom);
 
-  app.post('/media', async (request, reply) => {
+  app.post('/media', { schema: UPLOAD }, async (request, reply) => {
     const { bytes, id: key = randomUUID() } = await readUpload(request);
     return withImageFiles(app, bytes, (fileName) => {
       const handle = writeHandler(app, async (tx) => {
@@ -34,7 +45,7 @@ export default async function mediaRoutes(app) {
     });
   });
 
-  app.get('/media/:key', { schema: { querystring: sizeSchema } }, async (request, reply) => {
+  app.get('/media/:key', { schema: IMAGE }, async (request, reply) => {
     const key = request.params.key.toLowerCase();
     const media = isId(key) && (await findVisibleMedia(app.database.db, key, request.user.id));
     if (!media) throw notFound('image');

@@ -2,6 +2,7 @@ import { ackSchema, pushTokenSchema } from '../../../core/nudges/schemas.js';
 import { conflict } from '../../../core/refusal.js';
 import { choice, record } from '../../../core/schemas/fields.js';
 import { userChannel } from '../../platform/streams/channels.js';
+import { EVENT_STREAM, listOf, ref } from '../../platform/http/jsonTypes.js';
 import { subscribe } from '../rooms/feed/subscribe.js';
 import { writeHandler } from '../rooms/writes/writeHandler.js';
 import { cardsChannel } from './channels.js';
@@ -10,7 +11,12 @@ import { notifyOfChange } from './roomNews.js';
 
 const TOKENS_PER_SESSION = 20;
 
-const feedSchema = record({ cards: choice('true') });
+const INBOX = { summary: 'Pushes not yet acknowledged', answer: listOf(ref('Push')) };
+const FEED = {
+  summary: 'Your pushes, as they happen',
+  querystring: record({ cards: choice('true') }),
+  produces: [EVENT_STREAM],
+};
 
 async function registerToken(tx, { sessionId, body: { token } }) {
   // A token names a device, which belongs to whoever signed in on it last.
@@ -32,18 +38,18 @@ async function acknowledge(tx, { user, body }) {
 export default async function notificationRoutes(app) {
   app.rooms.onChange(notifyOfChange);
 
-  const post = (path, body, work) => app.post(path, { schema: { body } }, writeHandler(app, work));
-  post('/me/push-tokens', pushTokenSchema, registerToken);
-  post('/me/notifications/ack', ackSchema, acknowledge);
-
-  app.get('/me/notifications', ({ user }) => readInbox(app, user.id));
-
-  app.get(
-    '/me/feed',
-    { exposeHeadRoute: false, schema: { querystring: feedSchema } },
-    async (request, reply) => {
-      const channelOf = request.query.cards ? cardsChannel : userChannel;
-      await subscribe(request, reply, channelOf(request.user.id));
-    },
+  const post = (path, schema, work) => app.post(path, { schema }, writeHandler(app, work));
+  post(
+    '/me/push-tokens',
+    { summary: 'Register a push token', body: pushTokenSchema },
+    registerToken,
   );
+  post('/me/notifications/ack', { summary: 'Acknowledge pushes', body: ackSchema }, acknowledge);
+
+  app.get('/me/notifications', { schema: INBOX }, ({ user }) => readInbox(app, user.id));
+
+  app.get('/me/feed', { exposeHeadRoute: false, schema: FEED }, async (request, reply) => {
+    const channelOf = request.query.cards ? cardsChannel : userChannel;
+    await subscribe(request, reply, channelOf(request.user.id));
+  });
 }

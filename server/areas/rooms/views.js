@@ -1,5 +1,6 @@
 import { memoizeByObject } from '../../../core/memoize.js';
 import { membersOf } from '../../../core/roomState.js';
+import { ref } from '../../platform/http/jsonTypes.js';
 
 /** The Room of the API. */
 export const roomView = memoizeByObject((state) => ({
@@ -10,3 +11,9 @@ export const roomView = memoizeByObject((state) => ({
   todoCount: state.todos.length,
   doneCount: state.todos.filter((todo) => todo.status === 'done').length,
 }));
+
+const IRREGULAR = { people: 'Person', categories: 'Category' };
+
+/** The shape of a collection's records in the API's description: `Todo` for `todos`. */
+export const recordShape = (name) =>
+  ref(IRREGULAR[name] ?? name[0].toUpperCase() + name.slice(1, -1));

@@ -1,6 +1,7 @@
 import { TEXT_LIMITS } from '../../../../core/limits.js';
 import { cleaned, line, record } from '../../../../core/schemas/fields.js';
 import { cleanLine, firstCharacters } from '../../../../core/text.js';
+import { ref } from '../../../platform/http/jsonTypes.js';
 import { signedIn } from '../auth/emailAccounts.js';
 import { createUser, findUserBySubject } from '../users/queries.js';
 import { keepGrant } from './grants.js';
@@ -25,7 +26,10 @@ export default async function appleRoutes(app) {
 
   app.post(
     '/auth/apple',
-    { config: { public: true }, schema: { body: appleSchema } },
+    {
+      config: { public: true },
+      schema: { summary: 'Sign in with Apple', body: appleSchema, answer: ref('Session') },
+    },
     async ({ body }) => {
       const { subject, bundleId } = await verify(body.identityToken, body.nonce, app.now());
       const authSubject = `apple:${subject}`;

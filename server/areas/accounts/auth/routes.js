@@ -1,5 +1,6 @@
 import { signInSchema, signUpSchema } from '../../../../core/schemas/account.js';
 import { flag } from '../../../../core/schemas/fields.js';
+import { ref } from '../../../platform/http/jsonTypes.js';
 import { signIn, signUp } from './emailAccounts.js';
 import { endSessions } from './sessions.js';
 
@@ -10,12 +11,23 @@ const emailSchema = signInSchema
 export default async function authRoutes(app) {
   app.post(
     '/auth/email',
-    { config: { public: true }, schema: { body: emailSchema } },
+    {
+      config: { public: true },
+      schema: {
+        summary: 'Sign in, or sign up with `create` and `displayName`',
+        body: emailSchema,
+        answer: ref('Session'),
+      },
+    },
     ({ body }) => (body.create ? signUp(app.database, body) : signIn(app.database, body)),
   );
 
-  app.post('/auth/sign-out', async ({ user, sessionId }, reply) => {
-    await app.database.transact((tx) => endSessions(tx, user.id, sessionId));
-    return reply.code(204).send();
-  });
+  app.post(
+    '/auth/sign-out',
+    { schema: { summary: 'End this session' } },
+    async ({ user, sessionId }, reply) => {
+      await app.database.transact((tx) => endSessions(tx, user.id, sessionId));
+      return reply.code(204).send();
+    },
+  );
 }

@@ -3,7 +3,12 @@ import { readInviteCode } from '../../../../core/inviteCode.js';
 import { findInvitedRoom } from '../../rooms/queries.js';
 import { ICON_PATH, invitePage, unknownCodePage } from './page.js';
 
-const PUBLIC = { config: { public: true } };
+const open = (schema) => ({ config: { public: true }, schema });
+const PAGE = open({ summary: 'The invite page', produces: ['text/html'] });
+const ICON = open({ summary: 'The icon in a preview of an invite', produces: ['image/png'] });
+const APPLE = open({ summary: 'Lets iOS open links in the app', answer: { type: 'object' } });
+const ANDROID = open({ summary: 'Lets Android open links in the app', answer: { type: 'array' } });
+
 const ICON_FILE = new URL('../../../../app/assets/icon.png', import.meta.url);
 const APP_LINK_PATHS = ['/join/*', '/app/*'];
 
@@ -44,16 +49,14 @@ export default async function invitePageRoutes(app) {
       .send(state ? invitePage(state.room, origin) : unknownCodePage(origin));
   }
 
-  app.get('/join/:code', PUBLIC, showInvite);
-  app.get('/join/:code/', PUBLIC, showInvite);
-  app.get(ICON_PATH, PUBLIC, async (_, reply) =>
+  app.get('/join/:code', PAGE, showInvite);
+  app.get('/join/:code/', PAGE, showInvite);
+  app.get(ICON_PATH, ICON, async (_, reply) =>
     reply
       .type('image/png')
       .headers({ 'cache-control': 'max-age=86400', 'cross-origin-resource-policy': 'cross-origin' })
       .send(await readFile(ICON_FILE)),
   );
-  app.get('/.well-known/apple-app-site-association', PUBLIC, async () =>
-    appleAssociation(settings),
-  );
-  app.get('/.well-known/assetlinks.json', PUBLIC, async () => androidStatements(settings));
+  app.get('/.well-known/apple-app-site-association', APPLE, async () => appleAssociation(settings));
+  app.get('/.well-known/assetlinks.json', ANDROID, async () => androidStatements(settings));
 }

@@ -3,14 +3,20 @@ import { memberVersion } from '../queries.js';
 import { answerIfUnchanged, markVersion } from '../revalidation.js';
 import { listActivities } from './queries.js';
 import { roomChannel } from '../../../platform/streams/channels.js';
+import { EVENT_STREAM, listOf, ref } from '../../../platform/http/jsonTypes.js';
 import { subscribe } from './subscribe.js';
 
-const pageSchema = record({ before: instant(), since: instant() });
+const PAGE = {
+  summary: 'A page of the feed',
+  querystring: record({ before: instant(), since: instant() }),
+  answer: listOf(ref('Activity')),
+};
+const STREAM = { summary: 'Each Change and Activity, as it happens', produces: [EVENT_STREAM] };
 
 export default async function feedRoutes(app) {
   app.get(
     '/rooms/:roomId/activity',
-    { schema: { querystring: pageSchema }, preHandler: answerIfUnchanged },
+    { schema: PAGE, preHandler: answerIfUnchanged },
     ({ params: { roomId }, user, query }, reply) =>
       app.database.snapshot(async (db) => {
         const version = await memberVersion(db, roomId, user.id);
@@ -20,14 +26,18 @@ export default async function feedRoutes(app) {
       }),
   );
 
-  app.get('/rooms/:roomId/feed', { exposeHeadRoute: false }, async (request, reply) => {
-    const { roomId } = request.params;
-    const readVersion = () => memberVersion(app.database.db, roomId, request.user.id);
-    await readVersion();
-    // Read again once the stream listens: a change, or leaving, may have come in between.
-    await subscribe(request, reply, roomChannel(roomId), async () => ({
-      roomId,
-      revision: (await readVersion()).revision,
-    }));
-  });
+  app.get(
+    '/rooms/:roomId/feed',
+    { exposeHeadRoute: false, schema: STREAM },
+    async (request, reply) => {
+      const { roomId } = request.params;
+      const readVersion = () => memberVersion(app.database.db, roomId, request.user.id);
+      await readVersion();
+      // Read again once the stream listens: a change, or leaving, may have come in between.
+      await subscribe(request, reply, roomChannel(roomId), async () => ({
+        roomId,
+        revision: (await readVersion()).revision,
+      }));
+    },
+  );
 }

@@ -3,26 +3,32 @@ import { isMember, membersOf } from '../../../../core/roomState.js';
 import { joinSchema } from '../../../../core/schemas/room.js';
 import { markActive } from '../../../../core/writes/catalog.js';
 import { joinRoom } from '../../../../core/writes/membership.js';
+import { id, integer, object, ref, text } from '../../../platform/http/jsonTypes.js';
 import { findInvitedRoom, requireRoomAllowance, unusedInviteCode } from '../queries.js';
 import { roomView } from '../views.js';
 import { lockUser } from '../../accounts/users/queries.js';
 import { writeHandler } from '../writes/writeHandler.js';
+
+const PREVIEW = {
+  summary: 'Preview a room; `roomId` is given to its members only',
+  answer: object({ name: text, goal: text, memberCount: integer, roomId: id }),
+};
 
 const roomOutcome = (state) => ({ roomId: state.room.id, body: roomView(state) });
 
 export default async function inviteRoutes(app) {
   const { rooms, database } = app;
 
-  app.get('/invites/:code', async ({ params, user }) => {
+  app.get('/invites/:code', { schema: PREVIEW }, async ({ params, user }) => {
     const state = await findInvitedRoom(database.db, readInviteCode(params.code), rooms.find);
-    const { id, name, goal } = state.room;
+    const { id: roomId, name, goal } = state.room;
     const preview = { name, goal, memberCount: membersOf(state).length };
-    return isMember(state, user.id) ? { ...preview, roomId: id } : preview;
+    return isMember(state, user.id) ? { ...preview, roomId } : preview;
   });
 
   app.post(
     '/rooms/join',
-    { schema: { body: joinSchema } },
+    { schema: { summary: 'Join a room by its code', body: joinSchema, answer: ref('Room') } },
     writeHandler(app, async (tx, { user, body }) => {
       const actor = await lockUser(tx, user.id);
       const before = await findInvitedRoom(tx.db, body.code, (roomId) => rooms.lock(tx, roomId));
@@ -35,6 +41,7 @@ export default async function inviteRoutes(app) {
 
   app.post(
     '/rooms/:roomId/invite-code',
+    { schema: { summary: 'Renew the invite code', answer: ref('Room') } },
     writeHandler(app, async (tx, { user, params }) => {
       const before = await rooms.enter(tx, params.roomId, user.id);
       const room = { ...before.room, inviteCode: await unusedInviteCode(tx.db) };

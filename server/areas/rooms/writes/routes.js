@@ -2,8 +2,9 @@
 import { randomUUID } from 'node:crypto';
 import { NO_ROOM } from '../../../../core/roomState.js';
 import { decideWrite, ROOM_WRITES } from '../../../../core/writes/catalog.js';
+import { listOf, ref } from '../../../platform/http/jsonTypes.js';
 import { requireRoomAllowance, roomIdOfRecord, unusedInviteCode } from '../queries.js';
-import { roomView } from '../views.js';
+import { recordShape, roomView } from '../views.js';
 import { lockUser } from '../../accounts/users/queries.js';
 import { writeHandler } from './writeHandler.js';
 
@@ -24,6 +25,13 @@ function answerTo({ method, collection, many }, { state, change }, id) {
   if (!collection) return roomView(state);
   const records = change.put[collection];
   return many ? records : records.find((record) => record.id === id);
+}
+
+function schemaOf({ summary, schema, method, collection, many, creates, leaves }) {
+  const request = { summary, ...(schema && { body: schema }) };
+  if (method === 'DELETE' || leaves) return request;
+  const one = collection ? recordShape(collection) : ref('Room');
+  return { ...request, status: creates ? 201 : 200, answer: many ? listOf(one) : one };
 }
 
 export default async function writeRoutes(app) {
@@ -53,7 +61,7 @@ export default async function writeRoutes(app) {
     app.route({
       method,
       url: path,
-      schema: schema && { body: schema },
+      schema: schemaOf(definition),
       handler: writeHandler(app, work),
     });
   }
