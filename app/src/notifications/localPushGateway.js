@@ -1,5 +1,6 @@
 // PushGateway without a vendor: our own stream and the background task feed it through `emit`.
 import { ACKS_PER_REQUEST } from '../../../core/nudges/schemas.js';
+import { createTurns } from '../services/turns.js';
 import { tabs as onlyTab } from './tabs.js';
 
 const SHOWN_KEY = 'goalrooms/v1/shownPushes';
@@ -10,14 +11,8 @@ export function createLocalPushGateway({ storage, tabs = onlyTab } = {}) {
   const handlers = new Set();
   const readyListeners = new Set();
   let shownIds = [];
-  let last = Promise.resolve();
-
-  /** One at a time, so that the stream, a catch-up and the background task never race. */
-  function inTurn(task) {
-    const result = last.then(task);
-    last = result.catch(() => {});
-    return result;
-  }
+  // So that the stream, a catch-up and the background task never race.
+  const inTurn = createTurns();
 
   /** A handler returns false when it had no way to show the push. */
   async function handOver(push) {

@@ -1,5 +1,7 @@
 // What a device keeps, on AsyncStorage. Each queued write has its own entry, so that two browser
 // tabs never overwrite each other's, and no entry nears Android's size limit.
+import { createTurns } from './turns.js';
+
 const ROOT = 'goalrooms/v1';
 const INVITE_KEY = `${ROOT}/invite`;
 
@@ -8,16 +10,11 @@ const outboxPrefix = (userId) => `${ROOT}/outbox/${userId}/`;
 const deletingKey = (userId) => `${ROOT}/deleting/${userId}`;
 
 export function createDeviceStorage(backend) {
-  let last = Promise.resolve();
-
-  /** Operations run one at a time, in the order asked. */
-  function inTurn(operation) {
-    return (...args) => {
-      const result = last.then(() => operation(...args));
-      last = result.catch(() => {});
-      return result;
-    };
-  }
+  const inTurn = createTurns();
+  const ordered =
+    (operation) =>
+    (...args) =>
+      inTurn(() => operation(...args));
 
   const keysUnder = async (prefix) =>
     (await backend.getAllKeys()).filter((key) => key.startsWith(prefix));
@@ -52,16 +49,16 @@ export function createDeviceStorage(backend) {
   const setOrRemove = (key, text) => (text ? backend.setItem(key, text) : backend.removeItem(key));
 
   return {
-    loadCache: inTurn(loadCache),
-    saveCache: inTurn(saveCache),
-    clearCache: inTurn((userId) => removeUnder(cachePrefix(userId))),
-    loadWrites: inTurn(loadWrites),
-    saveWrite: inTurn(saveWrite),
-    removeWrite: inTurn((userId, key) => backend.removeItem(outboxPrefix(userId) + key)),
-    clearWrites: inTurn((userId) => removeUnder(outboxPrefix(userId))),
-    loadInvite: inTurn(() => backend.getItem(INVITE_KEY)),
-    saveInvite: inTurn((code) => setOrRemove(INVITE_KEY, code)),
-    isDeleting: inTurn((userId) => read(deletingKey(userId))),
-    markDeleting: inTurn((userId, isAsked) => setOrRemove(deletingKey(userId), isAsked && 'true')),
+    loadCache: ordered(loadCache),
+    saveCache: ordered(saveCache),
+    clearCache: ordered((userId) => removeUnder(cachePrefix(userId))),
+    loadWrites: ordered(loadWrites),
+    saveWrite: ordered(saveWrite),
+    removeWrite: ordered((userId, key) => backend.removeItem(outboxPrefix(userId) + key)),
+    clearWrites: ordered((userId) => removeUnder(outboxPrefix(userId))),
+    loadInvite: ordered(() => backend.getItem(INVITE_KEY)),
+    saveInvite: ordered((code) => setOrRemove(INVITE_KEY, code)),
+    isDeleting: ordered((userId) => read(deletingKey(userId))),
+    markDeleting: ordered((userId, isAsked) => setOrRemove(deletingKey(userId), isAsked && 'true')),
   };
 }

@@ -1,5 +1,4 @@
 import { createSlice } from '@reduxjs/toolkit';
-import { nudgeWrites } from '../outbox/nudgeWrites.js';
 import { writeConfirmed } from '../outbox/outboxSlice.js';
 import { signedIn } from '../sessionEvents.js';
 
@@ -33,8 +32,8 @@ const slice = createSlice({
   extraReducers: (builder) =>
     builder
       .addCase(signedIn, (_, { payload: { cache } }) => cache.notifications ?? initialState)
-      .addCase(writeConfirmed, (state, { payload: { write, answer } }) => {
-        if (nudgeWrites[write.type]) store(state, answer);
+      .addCase(writeConfirmed, (state, { payload: { nudge } }) => {
+        if (nudge) store(state, nudge);
       }),
 });
 

@@ -10,7 +10,7 @@ import { selectUserId } from '../sessionSlice.js';
 
 function withAnswer(nudges, { type, id, body }) {
   if (!nudgeWrites[type]) return nudges;
-  const answer = body ? { reply: body.reply } : { dismissed: true };
+  const answer = nudgeWrites[type].preview(body);
   return nudges.map((nudge) => (nudge.id === id ? { ...nudge, ...answer } : nudge));
 }
 

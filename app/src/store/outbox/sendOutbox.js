@@ -1,7 +1,6 @@
 import { DAY_MS } from '../../../../core/dates.js';
 import { IDEMPOTENCY_KEY_DAYS } from '../../../../core/limits.js';
 import { conflict, Refusal } from '../../../../core/refusal.js';
-import { closeGapBefore } from '../roomActions.js';
 import { until } from '../sync/watch.js';
 import { storeWrite } from './outboxActions.js';
 import { selectPendingWrites, writeConfirmed, writeRefused } from './outboxSlice.js';
@@ -12,20 +11,18 @@ const MAX_SERVER_FAULTS = 5;
 const isPassing = ({ status }) => [0, 401, 408, 429].includes(status) || status >= 500;
 
 async function send(write, { store, services, signal }) {
-  const { method, path, prepare } = WRITE_TYPES[write.type];
+  const { method, path, headers, prepare, settle } = WRITE_TYPES[write.type];
   const answer = await services.api.request(
     method,
     path.replace(/:(\w+)/g, (_, name) => write[name]),
     {
       body: write.body ?? (method === 'POST' ? {} : undefined),
-      headers: { 'Idempotency-Key': write.key, Prefer: 'return=change' },
+      headers: { 'Idempotency-Key': write.key, ...headers },
       signal,
       ...(await prepare?.(write, services)),
     },
   );
-  const change = answer?.roomId && answer.revision ? answer : undefined;
-  if (change) await store.dispatch(closeGapBefore(change));
-  return { write, answer, change };
+  return { write, answer, ...(await settle?.(answer, store.dispatch)) };
 }
 
 /** Tries until the write is confirmed or the session ends; throws when it will never go through. */
@@ -41,8 +38,7 @@ async function deliver(write, session) {
     try {
       return await send(write, session);
     } catch (error) {
-      // Someone else deleted it first, which is what was wanted.
-      if (error.status === 404 && /\.(remove|leave)$/.test(write.type)) return { write };
+      if (error.status === 404 && WRITE_TYPES[write.type].wantsItGone) return { write };
       if (!isPassing(error)) throw error;
       if (error.status === 500 && (await isServerUp())) faults += 1;
       if (faults === MAX_SERVER_FAULTS) throw error;
