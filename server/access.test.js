@@ -139,7 +139,7 @@ test('no id from another room is accepted in a body', async () => {
     );
   }
   const assignments = [{ id: ours.ids.todos, from: ours.owner.id, to: theirs.mate.id }];
-  attempts.push([named('POST /rooms/:roomId/todos/assign'), { assignments }]);
+  attempts.unshift([named('POST /rooms/:roomId/todos/assign'), { assignments }]);
 
   for (const [route, overrides] of attempts) {
     const person = route.url.startsWith('/nudges') ? ours.mate : ours.owner;
@@ -147,6 +147,9 @@ test('no id from another room is accepted in a body', async () => {
     const attempt = `${route.name} ${JSON.stringify(overrides)} gave ${status} ${body.message}`;
     // A reply may have waited in an outbox, so an unknown to-do gives way to one of their own.
     if (route.url === '/nudges/:id/reply') assert.notEqual(body.helpTodoId, theirs.ids.todos);
+    // An unknown category may be one that has just gone, so Uncategorised stands in for it.
+    else if (/categoryId/.test(attempt))
+      assert.ok(!JSON.stringify(body).includes(references.categoryId), attempt);
     else assert.ok([400, 404].includes(status), attempt);
     assert.ok(!JSON.stringify(body).includes(SECRET), attempt);
   }

@@ -31,4 +31,4 @@ export const eventSchema = eventFields.shape({
 });
 
 export const newEventSchema = eventSchema.shape({ id: id() });
-export const eventEditSchema = eventFields.partial();
+export const eventEditSchema = eventFields.partial().shape({ baseNote: eventFields.fields.note });

@@ -1,6 +1,6 @@
 import { INVITE_CODE_LENGTH, readInviteCode } from '../inviteCode.js';
 import { TEXT_LIMITS } from '../limits.js';
-import { cleaned, date, id, line, paragraphs, record, rule } from './fields.js';
+import { cleaned, date, flag, id, line, paragraphs, record, rule } from './fields.js';
 import { newTodoList } from './todo.js';
 
 export const roomSchema = record({
@@ -23,5 +23,8 @@ export const joinSchema = record({
     (code) => readInviteCode(code) === code,
   ),
 });
+
+/** `unlessLast` comes from a member who was told that the room stays open behind them. */
+export const leaveSchema = record({ unlessLast: flag() });
 
 export const awaySchema = record({ awayUntil: date().nullable().defined('Choose a date.') });

@@ -1,6 +1,7 @@
 import { eventEditSchema, eventSchema, newEventSchema } from '../schemas/event.js';
 import { parse } from '../schemas/fields.js';
 import { collectionWrites } from './records.js';
+import { editedText } from './sharedText.js';
 
 const NO_TIMES = { startTime: null, endTime: null };
 
@@ -18,7 +19,8 @@ export const eventWrites = collectionWrites({
   update(event, { body }) {
     // Giving an all-day event a time says that it is one no longer.
     const allDay = event.allDay && !body.startTime && !body.endTime;
+    const note = editedText(event, 'note', body.note, body.baseNote);
     // One time may be sent alone, so their order is checked on the result.
-    return putEvent({ ...event, ...parse(eventSchema, { ...event, allDay, ...body }) });
+    return putEvent({ ...event, ...parse(eventSchema, { ...event, allDay, ...body, note }) });
   },
 });

@@ -35,11 +35,14 @@ function putLink(link, { folders, resources }) {
   return { put: { resources: [link] } };
 }
 
-function editLink(stored, { state, body: { url = stored.url, aiState, ...edits } }) {
+function editLink(stored, { state, body: { url = stored.url, aiState, title, ...edits } }) {
   const link = { ...stored, ...(pageKey(url) !== keyOf(stored) && unread(url)), url, ...edits };
   // A queued Retry can arrive after a teammate's has worked.
   if (aiState && link.aiState === 'failed') link.aiState = aiState;
-  return putLink({ ...link, title: link.title || link.domain }, state);
+  // A title that a member wrote outlives a change of address. An empty one goes back to the domain.
+  const ownTitle = title ?? (stored.keepsTitle ? stored.title : undefined);
+  if (ownTitle !== undefined) link.title = ownTitle || link.domain;
+  return putLink({ ...link, keepsTitle: Boolean(ownTitle) }, state);
 }
 
 export const linkWrites = {
@@ -62,7 +65,7 @@ export const linkWrites = {
     updateSchema: linkEditSchema,
     create({ state, id, roomId, body: { folderId, url }, actor, now }) {
       const link = { id, roomId, folderId, ...unread(url), addedBy: actor.id, createdAt: now };
-      return putLink(link, state);
+      return putLink({ ...link, keepsTitle: false }, state);
     },
     update: editLink,
   }),

@@ -1,7 +1,7 @@
 import { MEMBERS_PER_ROOM } from '../limits.js';
 import { conflict } from '../refusal.js';
 import { byId, membersOf } from '../roomState.js';
-import { awaySchema } from '../schemas/room.js';
+import { awaySchema, leaveSchema } from '../schemas/room.js';
 import { assign } from './todoRecord.js';
 
 export function joinRoom({ state, actor, now }) {
@@ -13,7 +13,12 @@ export function joinRoom({ state, actor, now }) {
 
 export function leaveRoom(context) {
   const { state, actor, now } = context;
-  const person = { ...byId(state.people).get(actor.id), leftAt: now, awayUntil: null };
+  const person = {
+    ...byId(state.people).get(actor.id),
+    leftAt: now,
+    awayUntil: null,
+    avatarUrl: null,
+  };
   const todos = state.todos
     .filter((todo) => todo.assigneeId === actor.id)
     .map((todo) => assign(todo, null, context));
@@ -21,8 +26,24 @@ export function leaveRoom(context) {
   return { room: { ...state.room, archived }, put: { people: [person], todos } };
 }
 
+function leaveAsTold(context) {
+  if (context.body?.unlessLast && membersOf(context.state).length === 1) {
+    throw conflict(
+      'last_member',
+      'You are now the last member, so leaving would archive the room.',
+    );
+  }
+  return leaveRoom(context);
+}
+
 export const membershipWrites = {
-  'room.leave': { method: 'POST', path: '/rooms/:roomId/leave', leaves: true, apply: leaveRoom },
+  'room.leave': {
+    method: 'POST',
+    path: '/rooms/:roomId/leave',
+    schema: leaveSchema,
+    leaves: true,
+    apply: leaveAsTold,
+  },
   'member.setAway': {
     method: 'PATCH',
     path: '/rooms/:roomId/me',

@@ -1,12 +1,11 @@
 // The rules that hold for one to-do, however it is made or changed.
 import { invalid } from '../refusal.js';
-import { isMember } from '../roomState.js';
+import { byId, isMember } from '../roomState.js';
 import { defaultCategoryOf } from './categories.js';
 
+/** A category may have gone while a write waited. Its to-dos go where the deletion put the rest. */
 export function checkedCategoryId(state, categoryId) {
-  if (!categoryId) return defaultCategoryOf(state).id;
-  if (state.categories.some((category) => category.id === categoryId)) return categoryId;
-  throw invalid({ categoryId: 'That category is no longer in this room.' });
+  return byId(state.categories).has(categoryId) ? categoryId : defaultCategoryOf(state).id;
 }
 
 export function assign(todo, assigneeId, { state, now }) {
@@ -47,5 +46,7 @@ export function newTodo(fields, context) {
     assignedAt: null,
     updatedAt: now,
   };
+  // One made for someone who has left meanwhile is unassigned, like the rest of theirs.
+  if (byId(state.people).get(fields.assigneeId)?.leftAt) return todo;
   return assign(todo, fields.assigneeId ?? null, context);
 }

@@ -40,3 +40,18 @@ test('deleting a folder deletes its links and no others', async (t) => {
     [kept.id],
   );
 });
+
+test('a member’s title outlives a change of address, and a page’s does not', async (t) => {
+  const { ana, site, save, settled } = await startWithSite(t);
+  const link = await settled(await save('/a'));
+  const edit = (body) => ana.patch(`/resources/${link.id}`, body);
+  assert.notEqual(link.title, link.domain);
+  assert.equal((await edit({ url: `${site.url}/b` })).title, link.domain);
+
+  await edit({ title: 'Week 1' });
+  assert.equal((await edit({ url: `${site.url}/c` })).title, 'Week 1');
+  assert.equal((await settled(link)).title, 'Week 1');
+
+  await edit({ title: '', url: `${site.url}/a` });
+  assert.equal((await settled(link)).title, link.title);
+});

@@ -21,7 +21,8 @@ export function findVisibleMedia(db, key, userId) {
     eb.exists(
       avatarOwner(eb)
         .innerJoin('people as teammate', 'teammate.id', 'users.id')
-        .where('teammate.roomId', 'in', ownRooms),
+        .where('teammate.roomId', 'in', ownRooms)
+        .where('teammate.leftAt', 'is', null),
     );
   return db
     .selectFrom('media')

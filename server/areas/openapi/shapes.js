@@ -116,6 +116,7 @@ export const SHAPES = {
     folderId: id,
     url: text,
     title: text,
+    keepsTitle: flag,
     imageUrl: orNull(text),
     domain: text,
     summary: orNull(text),

@@ -7,7 +7,11 @@ function selectCollection(db, name) {
   return db
     .selectFrom('people')
     .innerJoin('users', 'users.id', 'people.id')
-    .select(['people.id', 'displayName', 'avatarUrl'])
+    .select((eb) => [
+      'people.id',
+      eb.fn.coalesce('nameOnLeaving', 'displayName').as('displayName'),
+      eb.case().when('leftAt', 'is', null).then(eb.ref('avatarUrl')).end().as('avatarUrl'),
+    ])
     .select(['joinedAt', 'leftAt', 'lastActiveAt', 'awayUntil']);
 }
 

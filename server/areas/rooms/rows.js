@@ -4,9 +4,10 @@ const FLAGS = {
   categories: ['isDefault'],
   todos: ['needsHelp'],
   events: ['allDay'],
+  resources: ['keepsTitle'],
 };
 const LISTS = { todos: ['photoKeys'], resources: ['tags'] };
-// A person's profile is read from their account, so a deleted account leaves no name behind.
+// A member's profile is read from their account. Only a leaver's name is kept with the room.
 const FROM_ACCOUNT = new Set(['displayName', 'avatarUrl']);
 
 function toColumn(value) {
@@ -21,6 +22,7 @@ export function toRow(record, stored = {}) {
     if (record[name] !== stored[name] && !FROM_ACCOUNT.has(name))
       row[name] = toColumn(record[name]);
   }
+  if ('leftAt' in row) row.nameOnLeaving = record.leftAt && record.displayName;
   return row;
 }
 

@@ -32,7 +32,7 @@ export default function LeaveRoomRow() {
         }
         confirmTitle="Leave"
         danger
-        onConfirm={() => save('room.leave')}
+        onConfirm={() => save('room.leave', { body: { unlessLast: !isLast } })}
         onClose={() => setIsConfirming(false)}
       />
     </>

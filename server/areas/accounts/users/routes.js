@@ -1,5 +1,5 @@
 import { mediaUrl } from '../../../../core/media.js';
-import { byId } from '../../../../core/roomState.js';
+import { byId, isMember } from '../../../../core/roomState.js';
 import { profileSchema } from '../../../../core/schemas/account.js';
 import { requireOwnUpload } from '../../media/access.js';
 import { allRoomIds } from '../../rooms/queries.js';
@@ -11,6 +11,7 @@ export default async function userRoutes(app) {
   async function showProfileInRooms(tx, userId, profile) {
     for (const roomId of await allRoomIds(tx.db, userId)) {
       const state = await app.rooms.lock(tx, roomId);
+      if (!isMember(state, userId)) continue;
       const person = { ...byId(state.people).get(userId), ...profile };
       await app.rooms.commit(tx, state, { put: { people: [person] } });
     }
