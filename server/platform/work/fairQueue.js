@@ -105,14 +105,14 @@ export function createFairQueue({ running, waiting, backlog = waiting, jobMs, re
     if (isClosed) throw refuse('stopping');
     if (line.isFullFor(owner)) throw refuse('busy');
     if (signal?.aborted) return Promise.reject(signal.reason);
-    const { promise, resolve, reject } = Promise.withResolvers();
+    const entry = { owner, job, line };
+    const result = new Promise((resolve, reject) => Object.assign(entry, { resolve, reject }));
     let place = 0;
-    const entry = { owner, job, line, resolve, reject };
     entry.tellPlace = (ahead) => {
       if (ahead !== place) onWaiting?.((place = ahead));
     };
     entry.cancel = (reason) => {
-      reject(reason);
+      entry.reject(reason);
       unanswered.delete(entry);
       line.remove(entry);
       entry.turn?.abort(reason);
@@ -123,7 +123,7 @@ export function createFairQueue({ running, waiting, backlog = waiting, jobMs, re
     unanswered.add(entry);
     line.add(entry);
     advance();
-    return promise.finally(() => {
+    return result.finally(() => {
       unanswered.delete(entry);
       signal?.removeEventListener('abort', cancel);
     });

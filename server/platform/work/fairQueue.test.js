@@ -52,15 +52,16 @@ test('one owner fills neither all the slots nor the whole line', async () => {
 test('an aborted job never begins, or keeps its slot until it has stopped', async () => {
   const { queue, add, begun } = setUp();
   const leaving = new AbortController();
-  const stubborn = Promise.withResolvers();
-  const results = [queue.run('a', () => stubborn.promise, leaving), add('b1', leaving)];
+  let stop;
+  const stubborn = () => new Promise((resolve) => (stop = resolve));
+  const results = [queue.run('a', stubborn, leaving), add('b1', leaving)];
   add('c1');
   await settle();
   leaving.abort(new Error('left'));
   for (const result of results) await assert.rejects(result, /left/);
   await settle();
   assert.deepEqual(begun, []);
-  stubborn.resolve();
+  stop();
   await settle();
   assert.deepEqual(begun, ['c1']);
 });
