@@ -1,3 +1,4 @@
+import { readFileSync } from 'node:fs';
 import js from '@eslint/js';
 import expo from 'eslint-config-expo/flat.js';
 import { defineConfig, globalIgnores } from 'eslint/config';
@@ -40,9 +41,15 @@ const clock = syntax(
   'NewExpression[callee.name="Date"][arguments.length=0]',
 );
 const colours = syntax(
-  'Take colours from ui/theme.js.',
+  'Take colours from useTheme() or themed().',
   'Literal[value=/^(#[0-9a-f]{3,8}$|(rgb|hsl)a?\\()/i]',
   'Property[key.name=/color$/i] > Literal.value[value=/^(white|black|gr[ae]y|red|green|blue)$/]',
+);
+const palettes = JSON.parse(readFileSync(new URL('app/src/ui/palettes.json', import.meta.url)));
+const roles = Object.keys({ ...palettes.light, ...palettes.fixed }).join('|');
+const unknownRoles = syntax(
+  'ui/palettes.json has no such role.',
+  `MemberExpression[object.name="colors"][computed=false][property.name!=/^(${roles})$/]`,
 );
 const apostrophes = syntax(
   'Write apostrophes as ’.',
@@ -50,7 +57,7 @@ const apostrophes = syntax(
     (text) => `${text}=/[a-z]'[a-z]/i]`,
   ),
 );
-const looks = [...colours, ...apostrophes];
+const looks = [...colours, ...unknownRoles, ...apostrophes];
 
 /** For each file the last entry wins whole, so an entry lists all that its files may not do. */
 function restrict(files, bans, otherSyntax = []) {
@@ -106,7 +113,7 @@ export default defineConfig([
   restrict(['server/**'], serverBorder),
   restrict(['app/{App,index}.js', 'app/src/**'], appBorder, looks),
   restrict(['app/src/{components,ui}/**'], [...appBorder, network], looks),
-  restrict(['app/src/ui/theme.js'], appBorder),
+  restrict(['app/src/ui/themes.js'], appBorder),
   {
     files: ['app/src/{components,ui}/**'],
     ignores: TESTS,

@@ -1,8 +1,8 @@
-import { StatusBar } from 'expo-status-bar';
 import { useEffect, useState } from 'react';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { Provider } from 'react-redux';
 import Navigation from './src/components/navigation/Navigation.js';
+import ThemeProvider from './src/components/shared/ThemeProvider.js';
 import { startAppStore } from './src/store/appStore.js';
 import AppFrame from './src/ui/layout/AppFrame.js';
 import { useAppFonts } from './src/ui/fonts';
@@ -15,8 +15,9 @@ export default function App() {
   return (
     <Provider store={store}>
       <SafeAreaProvider>
-        <StatusBar style="dark" />
-        <AppFrame>{hasFonts && <Navigation />}</AppFrame>
+        <ThemeProvider>
+          <AppFrame>{hasFonts && <Navigation />}</AppFrame>
+        </ThemeProvider>
       </SafeAreaProvider>
     </Provider>
   );

@@ -6,8 +6,9 @@
       name="viewport"
       content="width=device-width, initial-scale=1, viewport-fit=cover, interactive-widget=resizes-content"
     />
+    <meta name="theme-color" content="#1a2224" media="(prefers-color-scheme: dark)" />
     <meta name="theme-color" content="#ffffff" />
-    <meta name="color-scheme" content="only light" />
+    <meta name="color-scheme" content="light dark" />
     <meta name="description" content="Set a goal, split the work and keep your team on track." />
     <title>Goal Rooms</title>
     <style>
@@ -19,7 +20,7 @@
       body {
         margin: 0;
         overflow: hidden;
-        background: #f7f7f7;
+        background: light-dark(#f7f7f7, #0f1516);
         word-break: keep-all;
       }
       #root {

@@ -2,9 +2,9 @@ import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
 import { Platform } from 'react-native';
 import { HEIC_UNREADABLE, IMAGE_LIMITS, NOT_AN_IMAGE } from '../../../core/media.js';
 import { invalid } from '../../../core/refusal.js';
-import { colors } from '../ui/theme.js';
 
 const QUALITY = 0.85;
+const PAPER = 'white';
 
 function unreadable({ mimeType, fileName }) {
   const isHeic = Platform.OS === 'web' && /[./]hei[cf]\b/i.test(`${mimeType} ${fileName}`);
@@ -21,7 +21,7 @@ async function saveShrunk(context) {
 
   if (scale < 1) context.resize(size);
   // A canvas would turn what is transparent black.
-  if (Platform.OS === 'web') context.extent({ ...size, backgroundColor: colors.card });
+  if (Platform.OS === 'web') context.extent({ ...size, backgroundColor: PAPER });
   const image = await context.renderAsync();
   const { uri } = await image.saveAsync({ format: SaveFormat.JPEG, compress: QUALITY });
   image.release();

@@ -1,13 +1,7 @@
 import { StyleSheet, Text } from 'react-native';
 import { fonts } from './fonts';
-import { colors, tones, type } from './theme.js';
-
-const INKS = {
-  default: colors.text,
-  muted: colors.muted,
-  inverse: colors.inverse,
-  ...Object.fromEntries(Object.entries(tones).map(([tone, { ink }]) => [tone, ink])),
-};
+import { type } from './theme.js';
+import { themed } from './useTheme.js';
 
 /** `heading` is the level (1 to 3) at which a screen reader lists the text. No text, no line. */
 export default function AppText({
@@ -19,6 +13,7 @@ export default function AppText({
   style,
   ...textProps
 }) {
+  const inks = useInks();
   if ((textProps.children ?? '') === '') return null;
   return (
     <Text
@@ -32,8 +27,14 @@ export default function AppText({
 }
 
 const variants = StyleSheet.create(type);
-const inks = StyleSheet.create(
-  Object.fromEntries(Object.entries(INKS).map(([tone, color]) => [tone, { color }])),
+const useInks = themed(({ colors, tones }) =>
+  StyleSheet.create({
+    default: { color: colors.text },
+    muted: { color: colors.muted },
+    inverse: { color: colors.inverse },
+    white: { color: colors.white },
+    ...Object.fromEntries(Object.entries(tones).map(([tone, { ink }]) => [tone, { color: ink }])),
+  }),
 );
 const styles = StyleSheet.create({
   bold: fonts.bold,

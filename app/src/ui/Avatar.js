@@ -2,22 +2,22 @@ import { Image, StyleSheet, View } from 'react-native';
 import { splitGraphemes } from 'unicode-segmenter/grapheme';
 import AppText from './AppText.js';
 import { UserIcon } from './icons.js';
-import { avatarColors, radius } from './theme.js';
+import { radius } from './theme.js';
 import { useTheme } from './useTheme.js';
 
-function colorOf(id) {
+function colorOf(id, avatarColors) {
   const hash = [...id].reduce((sum, letter) => (sum * 31 + letter.codePointAt(0)) % 9973, 0);
   return avatarColors[hash % avatarColors.length];
 }
 
 /** Silent to screen readers unless it has a `label`. With no name it stands for nobody. */
 export default function Avatar({ id, name, imageSource, size = 36, label, style }) {
-  const { colors } = useTheme();
+  const { avatarColors, colors } = useTheme();
   const [initial] = splitGraphemes(name ?? '');
   const access = label
     ? { accessible: true, role: 'img', 'aria-label': label }
     : { 'aria-hidden': true };
-  const backgroundColor = id && initial ? colorOf(id) : colors.field;
+  const backgroundColor = id && initial ? colorOf(id, avatarColors) : colors.field;
   return (
     <View {...access} style={[styles.disc, { width: size, height: size, backgroundColor }, style]}>
       {initial ? (

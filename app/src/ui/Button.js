@@ -1,15 +1,16 @@
 import { ActivityIndicator, StyleSheet } from 'react-native';
 import AppText from './AppText.js';
-import { colors, radius, sizes, spacing } from './theme.js';
+import { radius, sizes, spacing } from './theme.js';
 import Touchable from './Touchable.js';
+import { themed } from './useTheme.js';
 
-const LOOKS = {
-  primary: { ink: colors.inverse, ground: colors.brandDark },
+const useLooks = themed(({ colors }) => ({
+  primary: { ink: colors.inverse, ground: colors.accent },
   secondary: { ink: colors.brandInk, ground: colors.tint },
   plain: { ink: colors.brandInk, ground: colors.transparent },
   danger: { ink: colors.inverse, ground: colors.danger },
   dangerPlain: { ink: colors.danger, ground: colors.transparent },
-};
+}));
 
 export default function Button({
   title,
@@ -22,7 +23,7 @@ export default function Button({
   style,
   ...touchableProps
 }) {
-  const { ink, ground } = LOOKS[variant];
+  const { ink, ground } = useLooks()[variant];
   return (
     <Touchable
       disabled={disabled || busy}

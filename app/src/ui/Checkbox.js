@@ -32,10 +32,10 @@ const useStyles = themed(({ colors }) =>
       alignItems: 'center',
       justifyContent: 'center',
       borderWidth: 2,
-      borderColor: colors.brandDark,
+      borderColor: colors.accent,
       borderRadius: radius.card,
     },
-    checked: { backgroundColor: colors.brandDark },
+    checked: { backgroundColor: colors.accent },
     // Two borders of a turned box: far cheaper than an SVG in a long list.
     tick: {
       width: 7,

@@ -1,21 +1,22 @@
 import { StyleSheet } from 'react-native';
-import { colors, radius, sizes } from './theme.js';
-import { themed } from './useTheme.js';
+import { radius, sizes } from './theme.js';
+import { themed, useTheme } from './useTheme.js';
 import Touchable from './Touchable.js';
 
 export default function IconButton({
   icon: Icon,
-  color = colors.brandDark,
+  color,
   size = 22,
   tinted,
   style,
   children,
   ...touchableProps
 }) {
+  const { colors } = useTheme();
   const styles = useStyles();
   return (
     <Touchable style={[styles.button, tinted && styles.tinted, style]} {...touchableProps}>
-      <Icon size={size} color={color} />
+      <Icon size={size} color={color ?? colors.accent} />
       {children}
     </Touchable>
   );

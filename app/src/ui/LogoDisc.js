@@ -12,21 +12,21 @@ export default function LogoDisc({ size = 92 }) {
         cy={50}
         r={30}
         fill="none"
-        stroke={colors.inverse}
+        stroke={colors.white}
         strokeWidth={5.5}
         opacity={0.35}
       />
       <Path
         d="M50 20a30 30 0 1 1-28.5 20.7M42 65V36"
         fill="none"
-        stroke={colors.inverse}
+        stroke={colors.white}
         strokeWidth={5.5}
         strokeLinecap="round"
       />
       <Path
         d="M42 35l22 8.5L42 52z"
-        fill={colors.inverse}
-        stroke={colors.inverse}
+        fill={colors.white}
+        stroke={colors.white}
         strokeWidth={4}
         strokeLinejoin="round"
       />

@@ -24,7 +24,7 @@ export default function SwitchRow({ value, onChange, ...rowProps }) {
 const useStyles = themed(({ colors }) =>
   StyleSheet.create({
     track: { width: 48, padding: 3, borderRadius: radius.round, backgroundColor: colors.outline },
-    trackOn: { alignItems: 'flex-end', backgroundColor: colors.brandDark },
+    trackOn: { alignItems: 'flex-end', backgroundColor: colors.accent },
     thumb: { width: 22, height: 22, borderRadius: radius.round, backgroundColor: colors.card },
   }),
 );

@@ -42,7 +42,7 @@ export default function Touchable({
 
 const useStyles = themed(({ colors }) =>
   StyleSheet.create({
-    focusRing: { outlineColor: colors.brandDark },
+    focusRing: { outlineColor: colors.accent },
     pressed: { opacity: 0.6 },
     disabled: { opacity: 0.45 },
   }),

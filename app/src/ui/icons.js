@@ -56,6 +56,7 @@ export { default as SendIcon } from 'lucide-react-native/icons/send';
 export { default as ShareIcon } from 'lucide-react-native/icons/share-2';
 export { default as SparklesIcon } from 'lucide-react-native/icons/sparkles';
 export { default as StickyNoteIcon } from 'lucide-react-native/icons/sticky-note';
+export { default as SunMoonIcon } from 'lucide-react-native/icons/sun-moon';
 export { default as TargetIcon } from 'lucide-react-native/icons/target';
 export { default as ThumbsUpIcon } from 'lucide-react-native/icons/thumbs-up';
 export { default as TrashIcon } from 'lucide-react-native/icons/trash';

@@ -1,8 +1,8 @@
 import { createContext, useContext } from 'react';
 import { memoizeByObject } from '../../../core/memoize.js';
-import { colors, shadow, tones } from './theme.js';
+import { THEMES } from './themes.js';
 
-const ThemeContext = createContext({ colors, tones, shadow });
+export const ThemeContext = createContext(THEMES.light);
 
 /** The colours in force, by role. */
 export const useTheme = () => useContext(ThemeContext);

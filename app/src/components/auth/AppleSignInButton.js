@@ -15,9 +15,11 @@ import { newId } from '../../services/newId.js';
 import { signIn } from '../../store/sessionActions.js';
 import Button from '../../ui/Button.js';
 import { radius, sizes } from '../../ui/theme.js';
+import { useTheme } from '../../ui/useTheme.js';
 
 /** Draws nothing where Sign in with Apple is not available. */
 export default function AppleSignInButton({ onError }) {
+  const { scheme } = useTheme();
   const dispatch = useDispatch();
   const [isAvailable, setIsAvailable] = useState(false);
   const [isBusy, setIsBusy] = useState(false);
@@ -50,7 +52,7 @@ export default function AppleSignInButton({ onError }) {
   return (
     <AppleAuthenticationButton
       buttonType={AppleAuthenticationButtonType.SIGN_IN}
-      buttonStyle={AppleAuthenticationButtonStyle.BLACK}
+      buttonStyle={AppleAuthenticationButtonStyle[scheme === 'dark' ? 'WHITE' : 'BLACK']}
       cornerRadius={radius.button}
       onPress={handlePress}
       style={styles.button}

@@ -111,7 +111,7 @@ const useStyles = themed(({ colors }) =>
     day: { flex: 1, alignItems: 'center', paddingVertical: 6, borderRadius: radius.field },
     today: { backgroundColor: colors.tint },
     dot: { width: 5, height: 5, marginTop: 2, borderRadius: radius.round },
-    shownDot: { backgroundColor: colors.brandDark },
+    shownDot: { backgroundColor: colors.accent },
     events: {
       flexDirection: 'row',
       gap: spacing.sm,

@@ -13,6 +13,7 @@ import DeleteAccountCard from './DeleteAccountCard.js';
 import LeaveRoomRow from './LeaveRoomRow.js';
 import ProfileCard from './ProfileCard.js';
 import SignOutRow from './SignOutRow.js';
+import ThemeCard from './ThemeCard.js';
 
 /** A tab of the room, and also a screen of its own above the Room list. */
 export default function MyScreen({ navigation }) {
@@ -24,6 +25,7 @@ export default function MyScreen({ navigation }) {
     <Screen edges={isTab ? [] : ['bottom']}>
       <ProfileCard />
       <NotificationSettings />
+      <ThemeCard />
       <Card flush>
         <ListRow
           icon={MessageCircleIcon}

@@ -41,7 +41,7 @@ export default function RoomHeader({ navigation }) {
         <AppText variant="cardTitle" numberOfLines={1} style={styles.name}>
           {name}
         </AppText>
-        <ChevronDownIcon size={20} color={colors.brandDark} style={styles.chevron} />
+        <ChevronDownIcon size={20} color={colors.accent} style={styles.chevron} />
         <WaitingDot />
       </Touchable>
       {isSwitching && (

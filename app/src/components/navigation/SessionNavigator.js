@@ -8,7 +8,7 @@ import { useEffect, useMemo, useRef } from 'react';
 import { StyleSheet } from 'react-native';
 import { useSelector, useStore } from 'react-redux';
 import { selectUserId } from '../../store/sessionSlice.js';
-import { colors } from '../../ui/theme.js';
+import { themed } from '../../ui/useTheme.js';
 import NotificationHost from '../notifications/NotificationHost.js';
 import ShareHost from '../resources/share/ShareHost.js';
 import { createLinking, stackAt } from './linking.js';
@@ -19,15 +19,18 @@ import StackFrame from './StackFrame.js';
 import StackHeader from './StackHeader.js';
 
 const Stack = createStackNavigator();
-const THEME = {
+const useNavigationTheme = themed(({ colors, scheme }) => ({
   ...DefaultTheme,
+  dark: scheme === 'dark',
   colors: {
-    ...DefaultTheme.colors,
-    primary: colors.brandDark,
+    primary: colors.accent,
     background: colors.page,
+    card: colors.card,
+    text: colors.text,
     border: colors.border,
+    notification: colors.danger,
   },
-};
+}));
 const DOCUMENT_TITLE = {
   formatter: (options) => [options?.title, 'Goal Rooms'].filter(Boolean).join(' · '),
 };
@@ -43,6 +46,7 @@ const drawStackHeader = (props) => <StackHeader {...props} />;
 const drawRoomHeader = ({ navigation }) => <RoomHeader navigation={navigation} />;
 
 export default function SessionNavigator({ initialState }) {
+  const theme = useNavigationTheme();
   const store = useStore();
   const userId = useSelector(selectUserId);
   const container = useNavigationContainerRef();
@@ -67,7 +71,7 @@ export default function SessionNavigator({ initialState }) {
       ref={container}
       linking={linking}
       initialState={initialState}
-      theme={THEME}
+      theme={theme}
       documentTitle={DOCUMENT_TITLE}
       onReady={handleStateChange}
       onStateChange={handleStateChange}

@@ -29,7 +29,7 @@ export default function TabBar({ state, descriptors, navigation, insets }) {
             <Icon
               size={24}
               strokeWidth={isShown ? 2.25 : 1.75}
-              color={isShown ? colors.brandDark : colors.muted}
+              color={isShown ? colors.accent : colors.muted}
             />
             <AppText
               variant="meta"

@@ -64,7 +64,7 @@ const useStyles = themed(({ colors }) =>
       borderWidth: 5,
       borderColor: colors.brand,
       borderRadius: radius.round,
-      backgroundColor: colors.inverse,
+      backgroundColor: colors.white,
     },
   }),
 );

@@ -18,8 +18,8 @@ export default function FullScreenModal({ title, action, controls, onClose, chil
       <StatusBar style="light" />
       <View style={[styles.fill, { paddingTop: top, paddingBottom: bottom }]}>
         <Row style={styles.bar}>
-          <IconButton icon={XIcon} label="Close" color={colors.inverse} onPress={onClose} />
-          <AppText tone="inverse" center aria-live="polite" style={styles.fill}>
+          <IconButton icon={XIcon} label="Close" color={colors.white} onPress={onClose} />
+          <AppText tone="white" center aria-live="polite" style={styles.fill}>
             {title}
           </AppText>
           <View style={styles.action}>{action}</View>

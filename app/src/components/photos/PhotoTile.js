@@ -17,7 +17,7 @@ export default function PhotoTile({ photoKey, label, onPress }) {
       <PhotoThumbnail photoKey={photoKey} size="100%" />
       {isQueued && (
         <View style={styles.mark}>
-          <CloudUploadIcon size={14} color={colors.brandDark} />
+          <CloudUploadIcon size={14} color={colors.accent} />
         </View>
       )}
     </Touchable>

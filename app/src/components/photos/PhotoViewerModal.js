@@ -17,7 +17,7 @@ const MAX_ZOOM = 4;
 function Notice({ text, children }) {
   return (
     <View role="status" style={styles.notice}>
-      <AppText tone="inverse" center>
+      <AppText tone="white" center>
         {text}
       </AppText>
       {children}
@@ -33,7 +33,7 @@ export default function PhotoViewerModal({ photoKeys, photoKey, onShow, onRemove
   const index = photoKeys.indexOf(photoKey);
 
   const control = (icon, label, onPress) => (
-    <IconButton icon={icon} label={label} color={colors.inverse} onPress={onPress} />
+    <IconButton icon={icon} label={label} color={colors.white} onPress={onPress} />
   );
   const step = (by) => () => onShow(photoKeys.at((index + by) % photoKeys.length));
   const steps = (
@@ -43,7 +43,7 @@ export default function PhotoViewerModal({ photoKeys, photoKey, onShow, onRemove
     </>
   );
 
-  const spinner = <ActivityIndicator aria-label="Loading the photo" color={colors.inverse} />;
+  const spinner = <ActivityIndicator aria-label="Loading the photo" color={colors.white} />;
   const offlineNotice = <Notice text="This photo shows once you are online." />;
   const failedNotice = (
     <Notice text="Couldn’t load this photo.">

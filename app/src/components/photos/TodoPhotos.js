@@ -52,9 +52,9 @@ export default function TodoPhotos({ todoId }) {
     return (
       <Touchable label="Add photo" disabled={isBusy} onPress={openMenu} style={styles.add}>
         {isBusy ? (
-          <ActivityIndicator aria-hidden color={colors.brandDark} />
+          <ActivityIndicator aria-hidden color={colors.accent} />
         ) : (
-          <ImagePlusIcon size={24} color={colors.brandDark} />
+          <ImagePlusIcon size={24} color={colors.accent} />
         )}
       </Touchable>
     );

@@ -15,7 +15,7 @@ export default function FolderTile({ folder, style, onPress }) {
   return (
     <Card label={`${folder.name}, ${count}`} style={style} onPress={onPress}>
       <View style={styles.disc}>
-        <FolderIcon size={26} strokeWidth={1.75} color={colors.brandDark} />
+        <FolderIcon size={26} strokeWidth={1.75} color={colors.accent} />
       </View>
       <AppText variant="label" center numberOfLines={2} style={styles.name}>
         {folder.name}

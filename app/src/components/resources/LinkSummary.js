@@ -17,7 +17,7 @@ function Waiting() {
   if (!isOnline) return <IconText icon={CloudOffIcon}>Summary waits for a connection</IconText>;
   return (
     <Row>
-      <ActivityIndicator aria-hidden size="small" color={colors.brandDark} />
+      <ActivityIndicator aria-hidden size="small" color={colors.accent} />
       <AppText variant="meta" tone="muted">
         Summarising…
       </AppText>

@@ -38,7 +38,7 @@ export default function ResourcesScreen({ navigation }) {
         ))}
         <View style={cell}>
           <Card style={[styles.tile, styles.newTile]} onPress={() => setIsAdding(true)}>
-            <PlusIcon size={32} color={colors.brandDark} />
+            <PlusIcon size={32} color={colors.accent} />
             <AppText variant="label" tone="brand" center>
               New folder
             </AppText>

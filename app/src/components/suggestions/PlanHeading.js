@@ -11,7 +11,7 @@ export default function PlanHeading({ icon: Icon = SparklesIcon, title, text }) 
   return (
     <Row gap={spacing.md} style={styles.heading}>
       <View style={styles.disc}>
-        <Icon size={20} color={colors.brandDark} />
+        <Icon size={20} color={colors.accent} />
       </View>
       <View style={styles.words}>
         <AppText variant="heading" heading={2} numberOfLines={3}>

@@ -49,7 +49,7 @@ export default function PlanStatus({ status, onStop }) {
   if (phase === 'asking' || phase === 'writing') {
     return (
       <Row gap={spacing.gap} style={styles.working}>
-        <ActivityIndicator aria-hidden color={colors.brandDark} />
+        <ActivityIndicator aria-hidden color={colors.accent} />
         <AppText role="status" aria-live="polite" variant="label" tone="brand" style={styles.words}>
           {phase === 'asking' ? 'Thinking about your goal…' : 'Writing suggestions…'}
         </AppText>

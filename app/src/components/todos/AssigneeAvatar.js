@@ -12,7 +12,7 @@ export default function AssigneeAvatar({ assigneeId, size = 36 }) {
   if (assigneeId !== EVERYONE) return <PersonAvatar userId={assigneeId} size={size} />;
   return (
     <View aria-hidden style={[styles.disc, { width: size, height: size }]}>
-      <UsersIcon size={size * 0.55} color={colors.brandDark} />
+      <UsersIcon size={size * 0.55} color={colors.accent} />
     </View>
   );
 }

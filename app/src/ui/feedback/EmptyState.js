@@ -11,7 +11,7 @@ export default function EmptyState({ icon: Icon, title, text, style, children })
     <View style={[styles.state, style]}>
       {Icon && (
         <View style={styles.disc}>
-          <Icon size={32} strokeWidth={1.75} color={colors.brandDark} />
+          <Icon size={32} strokeWidth={1.75} color={colors.accent} />
         </View>
       )}
       <AppText variant="heading" center>

@@ -6,9 +6,10 @@ import { radius, sizes, spacing } from '../theme.js';
 import { themed, useTheme } from '../useTheme.js';
 import Touchable from '../Touchable.js';
 
-export default function ToastCard({ title, text, action, edgeColor, dark, onPress, onDismiss }) {
-  const { colors } = useTheme();
+export default function ToastCard({ title, text, action, tone, onPress, onDismiss }) {
+  const { colors, tones } = useTheme();
   const styles = useStyles();
+  const isError = tone === 'danger';
   const interactive = Boolean(action || onPress);
   const Words = onPress ? Touchable : View;
   const dismissThen = (callback) => () => {
@@ -21,22 +22,22 @@ export default function ToastCard({ title, text, action, edgeColor, dark, onPres
       role="alert"
       style={[
         styles.card,
-        dark && styles.dark,
+        isError && styles.error,
         !interactive && styles.passive,
-        { borderLeftColor: edgeColor },
+        { borderLeftColor: tones[tone].fill },
       ]}
     >
       <Words style={styles.words} {...(onPress && { onPress: dismissThen(onPress) })}>
-        <AppText variant="label" tone={dark ? 'inverse' : 'default'} bold>
+        <AppText variant="label" tone={isError ? 'white' : 'default'} bold>
           {title}
         </AppText>
-        <AppText variant="label" tone={dark ? 'inverse' : 'muted'}>
+        <AppText variant="label" tone={isError ? 'white' : 'muted'}>
           {text}
         </AppText>
       </Words>
       {action && (
         <Touchable onPress={dismissThen(action.onPress)} style={styles.action}>
-          <AppText variant="label" tone={dark ? 'inverse' : 'brand'} bold center>
+          <AppText variant="label" tone={isError ? 'white' : 'brand'} bold center>
             {action.label}
           </AppText>
         </Touchable>
@@ -46,7 +47,7 @@ export default function ToastCard({ title, text, action, edgeColor, dark, onPres
           icon={XIcon}
           label="Dismiss message"
           size={18}
-          color={dark ? colors.inverse : colors.muted}
+          color={isError ? colors.white : colors.muted}
           onPress={() => onDismiss()}
         />
       )}
@@ -62,10 +63,10 @@ const useStyles = themed(({ colors, shadow }) =>
       width: '92%',
       borderLeftWidth: 5,
       borderRadius: radius.card,
-      backgroundColor: colors.card,
+      backgroundColor: colors.toast,
       ...shadow.raised,
     },
-    dark: { backgroundColor: colors.text },
+    error: { backgroundColor: colors.errorToast },
     // A toast with nothing to press must not block what lies under it.
     passive: { pointerEvents: 'none' },
     words: { flex: 1, gap: 2, padding: spacing.card },

@@ -46,7 +46,7 @@ const useStyles = themed(({ colors }) =>
       backgroundColor: colors.field,
     },
     focused: {
-      borderColor: colors.brandDark,
+      borderColor: colors.accent,
       backgroundColor: colors.card,
       boxShadow: `0 0 0 3px ${colors.tint}`,
     },

@@ -38,7 +38,7 @@ export default function SelectField({
         onPress={handlePress}
         style={styles.choice}
       >
-        {Icon && <Icon size={20} color={colors.brandDark} />}
+        {Icon && <Icon size={20} color={colors.accent} />}
         {left}
         <AppText tone={text ? 'default' : 'muted'} style={styles.text}>
           {text || placeholder}

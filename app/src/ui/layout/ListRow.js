@@ -29,7 +29,7 @@ export default function ListRow({
   return (
     <View style={[styles.row, divider && styles.divider, style]}>
       <Container style={styles.main} {...touchableProps}>
-        {Icon && <Icon size={22} color={danger ? colors.danger : colors.brandDark} />}
+        {Icon && <Icon size={22} color={danger ? colors.danger : colors.accent} />}
         {left}
         <View style={styles.words}>
           <AppText tone={danger ? 'danger' : 'default'}>{title}</AppText>

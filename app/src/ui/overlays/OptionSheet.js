@@ -24,7 +24,7 @@ export default function OptionSheet({
           <ListRow
             key={optionValue ?? rowProps.title}
             selected={selected}
-            right={selected && <CheckIcon size={20} color={colors.brandDark} />}
+            right={selected && <CheckIcon size={20} color={colors.accent} />}
             style={selected && styles.selected}
             onPress={() => closeThen(onClose, onPress ?? (() => onSelect(optionValue)))}
             {...rowProps}

@@ -1,12 +1,14 @@
 import { useState } from 'react';
 import { Modal, Platform, Pressable, StyleSheet, View } from 'react-native';
 import KeyboardSafeView from '../layout/KeyboardSafeView.js';
-import { colors, sizes } from '../theme.js';
+import { sizes } from '../theme.js';
+import { useTheme } from '../useTheme.js';
 import ToastHost from '../feedback/ToastHost.js';
 import { createModalQueue, ModalQueueContext, useModalTurn } from './modalTurns.js';
 
 /** The one Modal of the app, shown while mounted. The scrim, Escape and Android's back close it. */
-export default function Overlay({ label, onClose, scrimColor = colors.scrim, style, children }) {
+export default function Overlay({ label, onClose, scrimColor, style, children }) {
+  const { colors } = useTheme();
   const hasTurn = useModalTurn();
   const [covered, setCovered] = useState(false);
   const [innerQueue] = useState(() => createModalQueue(setCovered));
@@ -23,7 +25,7 @@ export default function Overlay({ label, onClose, scrimColor = colors.scrim, sty
       onRequestClose={() => onClose()}
     >
       <ModalQueueContext value={innerQueue}>
-        <KeyboardSafeView style={{ backgroundColor: scrimColor }}>
+        <KeyboardSafeView style={{ backgroundColor: scrimColor ?? colors.scrim }}>
           <View style={[styles.column, style]} onAccessibilityEscape={() => onClose()}>
             {children}
             <ToastHost />

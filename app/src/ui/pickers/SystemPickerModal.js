@@ -5,7 +5,7 @@ import { useTheme } from '../useTheme.js';
 
 /** The phone's own picker, shown while mounted. */
 export default function SystemPickerModal({ date, onPick, onClose, ...pickerProps }) {
-  const { colors } = useTheme();
+  const { colors, scheme } = useTheme();
   const hasTurn = useModalTurn();
   // Android turns its wheel back whenever `date` changes, and keeps the first callbacks it gets.
   const [openingDate] = useState(date);
@@ -19,10 +19,10 @@ export default function SystemPickerModal({ date, onPick, onClose, ...pickerProp
     <DateTimePickerModal
       isVisible
       date={openingDate}
-      isDarkModeEnabled={false}
-      themeVariant="light"
-      accentColor={colors.brandDark}
-      buttonTextColorIOS={colors.brandDark}
+      isDarkModeEnabled={scheme === 'dark'}
+      themeVariant={scheme}
+      accentColor={colors.accent}
+      buttonTextColorIOS={colors.accent}
       onConfirm={(picked) => closeThen(latest.current.onClose, () => latest.current.onPick(picked))}
       onCancel={() => latest.current.onClose()}
       {...pickerProps}

@@ -7,7 +7,7 @@ import Row from '../../../ui/layout/Row.js';
 import { sizes, spacing } from '../../../ui/theme.js';
 import BurnUpDrawing from './BurnUpDrawing.js';
 import { chartGeometry } from './chartGeometry.js';
-import { CHART_LINES } from './chartLines.js';
+import { useChartLines } from './chartLines.js';
 
 const HEIGHT = 164;
 const STEPS = { increment: 1, decrement: -1, ArrowRight: 1, ArrowLeft: -1 };
@@ -15,6 +15,7 @@ const SCREEN_READER_ACTIONS = [{ name: 'increment' }, { name: 'decrement' }];
 
 /** A slider over the days: a finger, the arrow keys and a screen reader all read the same figures. */
 function BurnUpChart({ progress, days }) {
+  const lines = useChartLines();
   // Starting from the width that it will have saves waiting a frame to be measured.
   const pageWidth = Math.min(useWindowDimensions().width, sizes.column);
   const [width, setWidth] = useState(pageWidth - 2 * (spacing.lg + spacing.card));
@@ -26,9 +27,7 @@ function BurnUpChart({ progress, days }) {
   const onChart = (day) => Math.min(geometry.lastDay, Math.max(0, day));
   const day = onChart(touchedDay ?? progress.period.todayIndex);
   const { title, figures } = dayInWords(day, days, progress);
-  const lineNames = Object.keys(CHART_LINES).filter(
-    (name) => name !== 'Forecast' || geometry.forecast,
-  );
+  const lineNames = Object.keys(lines).filter((name) => name !== 'Forecast' || geometry.forecast);
 
   const handleTouch = ({ nativeEvent }) => setTouchedDay(geometry.dayAt(nativeEvent.locationX));
   const handleStep = (name) => name in STEPS && setTouchedDay(onChart(day + STEPS[name]));
@@ -70,7 +69,7 @@ function BurnUpChart({ progress, days }) {
         {lineNames.map((name) => (
           <Row key={name} gap={spacing.xs}>
             <Svg width={16} height={6}>
-              <Path d="M1.5,3H14.5" {...CHART_LINES[name]} />
+              <Path d="M1.5,3H14.5" {...lines[name]} />
             </Svg>
             <AppText variant="meta" tone="muted">
               {name}

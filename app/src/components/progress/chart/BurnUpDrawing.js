@@ -2,9 +2,8 @@ import { useId } from 'react';
 import Svg, { Circle, Defs, Line, LinearGradient, Path, Stop, Text } from 'react-native-svg';
 import { shortDate } from '../../../../../core/dates.js';
 import { fonts } from '../../../ui/fonts';
-import { colors } from '../../../ui/theme.js';
 import { useTheme } from '../../../ui/useTheme.js';
-import { CHART_LINES } from './chartLines.js';
+import { useChartLines } from './chartLines.js';
 
 const LABEL_WIDTH = 64;
 
@@ -16,12 +15,14 @@ function Label({ bold, ...textProps }) {
   return <Text fontSize={12} {...look} {...textProps} />;
 }
 
-const Dot = (place) => (
-  <Circle r={5} fill={colors.brandDark} stroke={colors.card} strokeWidth={2} {...place} />
-);
+function Dot(place) {
+  const { colors } = useTheme();
+  return <Circle r={5} fill={colors.accent} stroke={colors.card} strokeWidth={2} {...place} />;
+}
 
 export default function BurnUpDrawing({ progress, days, geometry, pickedDay, width, height }) {
   const { colors } = useTheme();
+  const lines = useChartLines();
   const { period, team } = progress;
   const { x, y, top, floor, lastDay, scope, ideal, done, forecast } = geometry;
   const fadeId = `fade${useId().replace(/\W/g, '')}`;
@@ -46,16 +47,16 @@ export default function BurnUpDrawing({ progress, days, geometry, pickedDay, wid
       {showsToday && (
         <Line x1={todayX} x2={todayX} y1={y(team.done)} y2={floor} stroke={colors.brand} />
       )}
-      <Path d={ideal} {...CHART_LINES.Ideal} />
-      <Path d={scope} {...CHART_LINES.Total} />
-      {forecast && <Path d={forecast.line} {...CHART_LINES.Forecast} />}
-      {done && <Path d={done.line} {...CHART_LINES.Done} />}
+      <Path d={ideal} {...lines.Ideal} />
+      <Path d={scope} {...lines.Total} />
+      {forecast && <Path d={forecast.line} {...lines.Forecast} />}
+      {done && <Path d={done.line} {...lines.Done} />}
       {forecast && (
         <Dot cx={x(progress.forecast.finish.day)} cy={y(team.total)} fill={colors.blue} />
       )}
       {showsToday && <Dot cx={todayX} cy={y(team.done)} r={6} />}
       {pickedDay !== null && (
-        <Line x1={x(pickedDay)} x2={x(pickedDay)} y1={top} y2={floor} stroke={colors.brandDark} />
+        <Line x1={x(pickedDay)} x2={x(pickedDay)} y1={top} y2={floor} stroke={colors.accent} />
       )}
       {done && days[pickedDay] && <Dot cx={x(pickedDay)} cy={y(days[pickedDay].done)} />}
 

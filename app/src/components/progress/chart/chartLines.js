@@ -1,11 +1,11 @@
-import { colors } from '../../../ui/theme.js';
+import { themed } from '../../../ui/useTheme.js';
 
 const line = { fill: 'none', strokeLinecap: 'round', strokeLinejoin: 'round' };
 
 /** Each line differs in pattern or weight as well as in colour. Shared by the chart and its key. */
-export const CHART_LINES = {
-  Done: { ...line, stroke: colors.brandDark, strokeWidth: 3 },
+export const useChartLines = themed(({ colors }) => ({
+  Done: { ...line, stroke: colors.accent, strokeWidth: 3 },
   Forecast: { ...line, stroke: colors.blue, strokeWidth: 2, strokeDasharray: '5 5' },
   Ideal: { ...line, stroke: colors.outline, strokeWidth: 1.5, strokeDasharray: '1 4' },
   Total: { ...line, stroke: colors.outline, strokeWidth: 1.5 },
-};
+}));

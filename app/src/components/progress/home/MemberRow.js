@@ -53,7 +53,7 @@ export default function MemberRow({ onInvite }) {
         ))}
         <Touchable label="Invite a teammate" onPress={onInvite} style={place}>
           <View style={styles.disc}>
-            <UserPlusIcon size={22} color={colors.brandDark} />
+            <UserPlusIcon size={22} color={colors.accent} />
           </View>
           <AppText variant="meta" tone="brand" bold>
             Invite

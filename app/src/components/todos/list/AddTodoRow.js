@@ -10,12 +10,13 @@ import { sizes, spacing, type } from '../../../ui/theme.js';
 import { themed, useTheme } from '../../../ui/useTheme.js';
 import { showToast } from '../../../ui/feedback/toast.js';
 import { useDraft } from './DraftsProvider.js';
-import { groupCard } from './groupCard.js';
+import { useGroupCard } from './groupCard.js';
 import { GROWS, returnKeyProps } from '../growingInput.js';
 import { readTitles } from './typedTitles.js';
 
 /** `onTyping` gets this row's view while its field has the focus, and null afterwards. */
 function AddTodoRow({ categoryId, assigneeId, onTyping }) {
+  const groupCard = useGroupCard();
   const { colors } = useTheme();
   const styles = useStyles();
   const save = useSave();
@@ -66,7 +67,7 @@ function AddTodoRow({ categoryId, assigneeId, onTyping }) {
           {...returnKeyProps(handleAdd)}
         />
         <View style={styles.plus}>
-          <PlusIcon size={20} color={colors.brandDark} />
+          <PlusIcon size={20} color={colors.accent} />
         </View>
         {titles.length > 0 && (
           <Button

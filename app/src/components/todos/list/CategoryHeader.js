@@ -9,7 +9,7 @@ import { ChevronDownIcon, ChevronRightIcon, EllipsisIcon } from '../../../ui/ico
 import { sizes, spacing } from '../../../ui/theme.js';
 import { useTheme } from '../../../ui/useTheme.js';
 import Touchable from '../../../ui/Touchable.js';
-import { groupCard } from './groupCard.js';
+import { useGroupCard } from './groupCard.js';
 
 // Apart from the header, so that a tick redraws only these words.
 function DoneCount({ categoryId }) {
@@ -22,6 +22,7 @@ function DoneCount({ categoryId }) {
 }
 
 function CategoryHeader({ categoryId, folded, counted, onFold, onOptions }) {
+  const groupCard = useGroupCard();
   const { colors } = useTheme();
   const category = useSelector((state) => selectRecord(state, 'categories', categoryId));
   if (!category) return null;

@@ -6,7 +6,7 @@ import { FOOT, HEAD, selectListKeys } from '../../../store/todoSelectors.js';
 import { spacing } from '../../../ui/theme.js';
 import AddTodoRow from './AddTodoRow.js';
 import CategoryHeader from './CategoryHeader.js';
-import { groupCard } from './groupCard.js';
+import { useGroupCard } from './groupCard.js';
 import TodoRow from './TodoRow.js';
 import { useKeepInView } from './useKeepInView.js';
 
@@ -18,6 +18,7 @@ const MARGIN = 'margin:';
 const MARGIN_KEYS = Array.from({ length: spacing.xl }, (_, index) => MARGIN + index);
 
 export default function TodoList({ filter, onOpen, onAssign, onCategoryOptions, ...listProps }) {
+  const groupCard = useGroupCard();
   const myId = useSelector(selectUserId);
   const [foldedIds, setFoldedIds] = useState([]);
   const keys = useSelector((state) => selectListKeys(state, filter, foldedIds), shallowEqual);
@@ -56,7 +57,7 @@ export default function TodoList({ filter, onOpen, onAssign, onCategoryOptions, 
         />
       );
     },
-    [filter, foldedIds, myId, handleFold, onAssign, onCategoryOptions, onOpen, onTyping],
+    [filter, foldedIds, groupCard, myId, handleFold, onAssign, onCategoryOptions, onOpen, onTyping],
   );
 
   return (

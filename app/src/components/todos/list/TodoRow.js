@@ -12,12 +12,13 @@ import Touchable from '../../../ui/Touchable.js';
 import PhotoThumbnail from '../../photos/PhotoThumbnail.js';
 import AssigneeAvatar from '../AssigneeAvatar.js';
 import { assigneeOf, selectAssigneeName } from '../../shared/assignees.js';
-import { groupCard } from './groupCard.js';
+import { useGroupCard } from './groupCard.js';
 import TakeCopyButton from '../TakeCopyButton.js';
 import TodoCheckbox from '../TodoCheckbox.js';
 import TodoFacts from '../detail/TodoFacts.js';
 
 function TodoRow({ todoId, onOpen, onAssign }) {
+  const groupCard = useGroupCard();
   const styles = useStyles();
   const todo = useSelector((state) => selectRecord(state, 'todos', todoId));
   const today = useSelector(selectToday);
