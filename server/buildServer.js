@@ -4,6 +4,8 @@ import compress from '@fastify/compress';
 import Fastify from 'fastify';
 import { createAi } from './areas/ai/createAi.js';
 import { requireSignIn } from './areas/accounts/auth/requireSignIn.js';
+import { describeApi } from './areas/openapi/describeApi.js';
+import { createRoomStore } from './areas/rooms/roomStore.js';
 import { openDatabase } from './platform/db/openDatabase.js';
 import { createStreams } from './platform/streams/channels.js';
 import { closeConnectionsOnStop } from './platform/http/closeConnections.js';
@@ -11,7 +13,6 @@ import { answerErrors } from './platform/http/errors.js';
 import { limitRates } from './platform/http/rateLimits.js';
 import { readRequests } from './platform/http/requests.js';
 import { sendSecurityHeaders } from './platform/http/securityHeaders.js';
-import { createRoomStore } from './areas/rooms/roomStore.js';
 
 // For receiving a request, a photo on a slow connection included. Streams are not cut by it.
 const REQUEST_TIMEOUT_MS = 120_000;
@@ -47,7 +48,7 @@ export async function buildServer(settings, { clock = { now: () => Date.now() } 
   app.addHook('onClose', () => database.close());
 
   closeConnectionsOnStop(app);
-  sendSecurityHeaders(app);
+  await sendSecurityHeaders(app);
   answerErrors(app);
   readRequests(app);
   requireSignIn(app);
@@ -57,6 +58,7 @@ export async function buildServer(settings, { clock = { now: () => Date.now() } 
     encodings: ['gzip'],
     syncThreshold: COMPRESS_AT_ONCE_BYTES,
   });
+  await describeApi(app);
   await app.register(autoload, {
     dir: fileURLToPath(new URL('.', import.meta.url)),
     matchFilter: (path) => /[\\/]routes\.js$/.test(path),

@@ -38,6 +38,7 @@ function leaveAsTold(context) {
 
 export const membershipWrites = {
   'room.leave': {
+    summary: 'Leave the room',
     method: 'POST',
     path: '/rooms/:roomId/leave',
     schema: leaveSchema,
@@ -45,6 +46,7 @@ export const membershipWrites = {
     apply: leaveAsTold,
   },
   'member.setAway': {
+    summary: 'Set or clear your last day away',
     method: 'PATCH',
     path: '/rooms/:roomId/me',
     schema: awaySchema,

@@ -41,6 +41,7 @@ function createRoom(context) {
 
 export const roomWrites = {
   'room.create': {
+    summary: 'Create a room',
     method: 'POST',
     path: '/rooms',
     schema: newRoomSchema,
@@ -48,6 +49,7 @@ export const roomWrites = {
     apply: createRoom,
   },
   'room.update': {
+    summary: 'Change the name, goal or dates of a room',
     method: 'PATCH',
     path: '/rooms/:roomId',
     schema: roomSchema.partial(),

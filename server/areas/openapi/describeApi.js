@@ -1,80 +1,64 @@
+import swagger from '@fastify/swagger';
+import { object, ref, text } from '../../platform/http/jsonTypes.js';
 import manifest from '../../platform/manifest.js';
 import { answerIfUnchanged } from '../rooms/revalidation.js';
 import { fromYup } from './fromYup.js';
-import { NOTES } from './notes.js';
-import { id, ref, SHAPES, text } from './shapes.js';
+import { SHAPES } from './shapes.js';
 
-const IDEMPOTENCY_KEY = { name: 'Idempotency-Key', in: 'header', schema: text };
-const IF_NONE_MATCH = { name: 'If-None-Match', in: 'header', schema: text };
 // These change nothing that a repeat could double, or are not repeated.
 const WITHOUT_KEY = /^\/(auth|ai|links)\//;
 
-const json = (schema) => ({ 'application/json': { schema } });
+const empty = (description) => ({ description, type: 'null' });
 
-const isConditional = (route) => route.preHandler === answerIfUnchanged;
-
-function parametersOf(route, path) {
-  const { method, url, schema } = route;
-  const inPath = [...path.matchAll(/{(\w+)}/g)].map(([, name]) => ({
-    name,
-    in: 'path',
-    required: true,
-    schema: /id$|^key$/i.test(name) ? id : text,
-  }));
-  const query = schema?.querystring ? fromYup(schema.querystring) : { properties: {} };
-  const inQuery = Object.entries(query.properties).map(([name, field]) => ({
-    name,
-    in: 'query',
-    required: query.required.includes(name),
-    schema: field,
-  }));
-  const takesKey = method !== 'GET' && !WITHOUT_KEY.test(url);
-  const inHeaders = [takesKey && IDEMPOTENCY_KEY, isConditional(route) && IF_NONE_MATCH];
-  return [...inPath, ...inQuery, ...inHeaders.filter(Boolean)];
-}
-
-function requestBodyOf({ schema }, { form }) {
-  if (form) return { required: true, content: { 'multipart/form-data': { schema: form } } };
-  return schema?.body && { required: true, content: json(fromYup(schema.body)) };
-}
-
-function responsesOf(route, { status = 200, answer, type = answer ? undefined : '*/*' }) {
-  const content = { ...(answer && json(answer)), ...(type && { [type]: {} }) };
+function withContent(description, { answer, produces = [] }) {
+  const others = Object.fromEntries(produces.map((type) => [type, { schema: {} }]));
   return {
-    [status]: { description: 'Success', ...(status !== 204 && { content }) },
-    ...(isConditional(route) && { 304: { description: 'The room has not changed' } }),
-    default: { description: 'Refused or failed', content: json(ref('Error')) },
+    description,
+    content: { ...(answer && { 'application/json': { schema: answer } }), ...others },
   };
 }
 
-function operationOf(route, path) {
-  const note = NOTES[`${route.method} ${route.url}`] ?? {};
-  return {
-    summary: note.summary,
-    security: route.config?.public ? [] : undefined,
-    parameters: parametersOf(route, path),
-    requestBody: requestBodyOf(route, note),
-    responses: responsesOf(route, note),
+/**
+ * A route's schema has a `summary` and may have: `body` and `querystring` in Yup; `answer` and a
+ * multipart `form` in JSON Schema; `produces`, its media types other than JSON; and a `status`.
+ */
+function transform({ schema = {}, url, route }) {
+  const { summary, body, querystring, form, answer, produces } = schema;
+  const { status = answer || produces ? 200 : 204 } = schema;
+  const isConditional = route.preHandler === answerIfUnchanged;
+  const takesKey = route.method !== 'GET' && !WITHOUT_KEY.test(url);
+  const described = {
+    summary,
+    security: route.config?.public && [],
+    querystring: querystring && fromYup(querystring),
+    headers: object({
+      ...(takesKey && { 'Idempotency-Key': text }),
+      ...(isConditional && { 'If-None-Match': text }),
+    }),
+    consumes: form && ['multipart/form-data'],
+    body: body ? fromYup(body) : form,
+    response: {
+      [status]: status === 204 ? empty('Success') : withContent('Success', schema),
+      ...(isConditional && { 304: empty('The room has not changed') }),
+      default: withContent('Refused or failed', { answer: ref('Error') }),
+    },
   };
+  // Fastify lists a plugin's root with a second slash.
+  return { url: url.replace('//', '/').replace('*', ':path'), schema: described };
 }
 
-/** An OpenAPI 3.1 document for the routes that the server has. */
-export function describeApi({ routeTable, settings }) {
-  const paths = {};
-  for (const route of routeTable.filter(({ method }) => method !== 'HEAD')) {
-    const path = route.url.replace(/:(\w+)/g, '{$1}').replace('*', '{path}');
-    paths[path] = { ...paths[path], [route.method.toLowerCase()]: operationOf(route, path) };
-  }
+/** Gives `app.swagger()`, an OpenAPI 3.1 document of the routes that are added after this. */
+export function describeApi(app) {
   const { version, description } = manifest;
-  return {
+  const openapi = {
     openapi: '3.1.0',
     info: { title: 'Goal Rooms', version, description },
-    servers: [{ url: settings.publicUrl ?? '/' }],
+    servers: [{ url: app.settings.publicUrl ?? '/' }],
     security: [{ session: [] }],
-    paths,
     components: {
       securitySchemes: { session: { type: 'http', scheme: 'bearer' } },
       schemas: SHAPES,
     },
   };
+  return app.register(swagger, { openapi, transform, stripBasePath: false });
 }

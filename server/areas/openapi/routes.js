@@ -1,7 +1,5 @@
-export default async function openApiRoutes(app) {
-  let document;
-  // Made at the first request, which keeps it out of the server's start.
-  const describe = async () => (await import('./describeApi.js')).describeApi(app);
+const schema = { summary: 'This description', answer: { type: 'object' } };
 
-  app.get('/openapi.json', { config: { public: true } }, () => (document ??= describe()));
+export default async function openApiRoutes(app) {
+  app.get('/openapi.json', { config: { public: true }, schema }, async () => app.swagger());
 }

@@ -1,31 +1,22 @@
-// What the API answers with. Requests are described by the schemas that check them.
-export const text = { type: 'string' };
-export const id = { type: 'string', format: 'uuid' };
-export const integer = { type: 'integer' };
-export const flag = { type: 'boolean' };
-export const date = { type: 'string', format: 'date' };
-const instant = { type: 'string', format: 'date-time' };
-
-export const ref = (name) => ({ $ref: `#/components/schemas/${name}` });
-export const listOf = (items) => ({ type: 'array', items });
-export const object = (properties) => ({ type: 'object', properties });
-export const oneOf = (...values) => ({ type: 'string', enum: values });
-export const orNull = (schema) => ({ ...schema, type: [schema.type, 'null'] });
-
-/** The shape of each collection's records. */
-export const RECORD_OF = {
-  people: 'Person',
-  categories: 'Category',
-  todos: 'Todo',
-  events: 'Event',
-  folders: 'Folder',
-  resources: 'Resource',
-};
+// The answers that routes share, named as `ref` names them.
+import { COLLECTIONS } from '../../../core/roomState.js';
+import {
+  date,
+  flag,
+  id,
+  instant,
+  integer,
+  listOf,
+  object,
+  oneOf,
+  orNull,
+  ref,
+  text,
+} from '../../platform/http/jsonTypes.js';
+import { recordShape } from '../rooms/views.js';
 
 const byCollection = (itemOf) =>
-  Object.fromEntries(
-    Object.entries(RECORD_OF).map(([name, shape]) => [name, listOf(itemOf(shape))]),
-  );
+  Object.fromEntries(COLLECTIONS.map((name) => [name, listOf(itemOf(name))]));
 const inRoom = (fields) => object({ id, roomId: id, ...fields });
 
 const room = {
@@ -66,12 +57,12 @@ export const SHAPES = {
     todoCount: integer,
     doneCount: integer,
   }),
-  Snapshot: object({ room: object(room), ...byCollection(ref) }),
+  Snapshot: object({ room: object(room), ...byCollection(recordShape) }),
   Change: object({
     roomId: id,
     revision: integer,
     room: object(room),
-    put: object(byCollection(ref)),
+    put: object(byCollection(recordShape)),
     remove: object(byCollection(() => id)),
   }),
   Person: object({

@@ -1,8 +1,7 @@
-import { OutgoingMessage } from 'node:http';
-import helmet from 'helmet';
+import helmet from '@fastify/helmet';
 
-export function sendSecurityHeaders(app) {
-  const setHeaders = helmet({
+export async function sendSecurityHeaders(app) {
+  await app.register(helmet, {
     // Promising HTTPS would lock browsers out of a server that has none.
     strictTransportSecurity: Boolean(app.settings.publicUrl?.startsWith('https:')) && {
       includeSubDomains: false,
@@ -22,14 +21,9 @@ export function sendSecurityHeaders(app) {
       },
     },
   });
-  // No header depends on the request, so helmet runs once. An open stream is 1.7 kB lighter for it.
-  const sample = new OutgoingMessage();
-  setHeaders({}, sample, () => {});
   // An answer left in a browser's or a phone's cache would outlast signing out.
-  const headers = { ...sample.getHeaders(), 'cache-control': 'no-store' };
-
   app.addHook('onRequest', (_, reply, done) => {
-    reply.headers(headers);
+    reply.header('cache-control', 'no-store');
     done();
   });
 }

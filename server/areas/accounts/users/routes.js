@@ -1,6 +1,7 @@
 import { mediaUrl } from '../../../../core/media.js';
 import { byId, isMember } from '../../../../core/roomState.js';
 import { profileSchema } from '../../../../core/schemas/account.js';
+import { ref } from '../../../platform/http/jsonTypes.js';
 import { requireOwnUpload } from '../../media/access.js';
 import { allRoomIds } from '../../rooms/queries.js';
 import { writeHandler } from '../../rooms/writes/writeHandler.js';
@@ -17,11 +18,19 @@ export default async function userRoutes(app) {
     }
   }
 
-  app.get('/me', ({ user }) => userView(app.database.db, user.id));
+  app.get('/me', { schema: { summary: 'Your account', answer: ref('User') } }, ({ user }) =>
+    userView(app.database.db, user.id),
+  );
 
   app.patch(
     '/me',
-    { schema: { body: profileSchema.partial() } },
+    {
+      schema: {
+        summary: 'Change your profile or notification toggles',
+        body: profileSchema.partial(),
+        answer: ref('User'),
+      },
+    },
     writeHandler(app, async (tx, { user: { id }, body }) => {
       const user = await lockUser(tx, id);
       const { displayName = user.displayName, avatarKey } = body;
@@ -40,6 +49,7 @@ export default async function userRoutes(app) {
 
   app.delete(
     '/me',
+    { schema: { summary: 'Delete your account' } },
     writeHandler(app, async (tx, { user }) => {
       await deleteUser(app, tx, user.id);
       return { status: 204 };
