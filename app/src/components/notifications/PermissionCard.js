@@ -4,7 +4,7 @@ import { selectMembers } from '../../store/roomSelectors.js';
 import Button from '../../ui/Button.js';
 import Card from '../../ui/layout/Card.js';
 import { BellIcon } from '../../ui/icons.js';
-import CardHeading from '../nudges/cards/CardHeading.js';
+import CardHeading from '../../ui/layout/CardHeading.js';
 import { usePermission } from './usePermission.js';
 
 /** Offered once, when there first is a teammate to hear from. */

@@ -12,7 +12,7 @@ import Card from '../../../ui/layout/Card.js';
 import { spacing } from '../../../ui/theme.js';
 import { themed } from '../../../ui/useTheme.js';
 import PersonAvatar from '../../shared/PersonAvatar.js';
-import CardHeading from './CardHeading.js';
+import CardHeading from '../../../ui/layout/CardHeading.js';
 import ReplyButtons from './ReplyButtons.js';
 import TodoLink from './TodoLink.js';
 import WordsBubble from './WordsBubble.js';

@@ -11,7 +11,7 @@ import { ShareIcon } from '../../../ui/icons.js';
 import { shareText } from '../../../ui/sharing/shareText';
 import TakeButton from '../../shared/TakeButton.js';
 import PersonAvatar from '../../shared/PersonAvatar.js';
-import CardHeading from './CardHeading.js';
+import CardHeading from '../../../ui/layout/CardHeading.js';
 import TodoLink from './TodoLink.js';
 
 export default function SentCard({ nudge }) {

@@ -6,7 +6,7 @@ import Button from '../../../ui/Button.js';
 import Card from '../../../ui/layout/Card.js';
 import { HandIcon } from '../../../ui/icons.js';
 import PersonAvatar from '../../shared/PersonAvatar.js';
-import CardHeading from './CardHeading.js';
+import CardHeading from '../../../ui/layout/CardHeading.js';
 
 export default function SuggestionCard({ member, onNudge }) {
   const dispatch = useDispatch();

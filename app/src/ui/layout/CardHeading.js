@@ -1,10 +1,10 @@
 import { StyleSheet, View } from 'react-native';
-import AppText from '../../../ui/AppText.js';
-import IconButton from '../../../ui/IconButton.js';
-import { XIcon } from '../../../ui/icons.js';
-import Row from '../../../ui/layout/Row.js';
-import { spacing } from '../../../ui/theme.js';
-import { useTheme } from '../../../ui/useTheme.js';
+import AppText from '../AppText.js';
+import IconButton from '../IconButton.js';
+import { XIcon } from '../icons.js';
+import Row from './Row.js';
+import { spacing } from '../theme.js';
+import { useTheme } from '../useTheme.js';
 
 export default function CardHeading({ left, title, detail, dismissLabel, onDismiss }) {
   const { colors } = useTheme();
