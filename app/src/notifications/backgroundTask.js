@@ -2,6 +2,7 @@ import { BackgroundTaskResult, registerTaskAsync, unregisterTaskAsync } from 'ex
 import { defineTask } from 'expo-task-manager';
 import { createDeviceServices } from '../services/deviceServices.js';
 import { deliverInbox } from './deliverPushes.js';
+import { pushGateway } from './pushGateway.js';
 import { raise } from './systemTray';
 
 const TASK = 'collect-notifications';
@@ -21,7 +22,7 @@ async function collect(services) {
 
 // At module scope, because the system starts the task without rendering the app.
 defineTask(TASK, () =>
-  collect(createDeviceServices()).then(
+  collect(createDeviceServices({ pushGateway })).then(
     () => BackgroundTaskResult.Success,
     () => BackgroundTaskResult.Failed,
   ),

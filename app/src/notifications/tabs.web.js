@@ -1,5 +1,3 @@
-import { onAbort } from '../store/sync/watch.js';
-
 // Absent on plain http away from localhost.
 const { locks } = navigator;
 const channel = new BroadcastChannel('goalrooms/nudges');
@@ -12,7 +10,7 @@ async function takeTurns(isVisible, signal, task) {
   if (!locks) return task(signal);
   for (let steal = isVisible; !signal.aborted; steal = false) {
     const turn = new AbortController();
-    onAbort(signal, () => turn.abort());
+    signal.addEventListener('abort', () => turn.abort());
     try {
       await locks.request('goalrooms/feed', steal ? { steal } : { signal }, () =>
         task(turn.signal),

@@ -1,7 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { fetch } from 'expo/fetch';
 import { API_URL } from '../config/environment';
-import { pushGateway } from '../notifications/pushGateway.js';
 import { createApiClient } from './apiClient.js';
 import { reportError } from './crashReports';
 import { listenToDevice } from './deviceEvents.js';
@@ -11,7 +10,7 @@ import { queuedFiles } from './queuedFiles';
 import { savedSession } from './savedSession';
 
 /** Everything outside the store that the store uses. */
-export function createDeviceServices() {
+export function createDeviceServices({ pushGateway }) {
   return {
     api: createApiClient({ baseUrl: API_URL, fetch, reportError }),
     storage: createDeviceStorage(AsyncStorage),
