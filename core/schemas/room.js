@@ -1,7 +1,7 @@
 import { INVITE_CODE_LENGTH, readInviteCode } from '../inviteCode.js';
 import { TEXT_LIMITS } from '../limits.js';
 import { cleaned, date, flag, id, line, paragraphs, record, rule } from './fields.js';
-import { newTodoList } from './todo.js';
+import { deadlineList, newTodoList } from './todo.js';
 
 export const roomSchema = record({
   name: line(TEXT_LIMITS.roomName).required('Enter a name.'),
@@ -14,7 +14,11 @@ export const roomSchema = record({
   ),
 });
 
-export const newRoomSchema = roomSchema.shape({ id: id(), todos: newTodoList });
+export const newRoomSchema = roomSchema.shape({
+  id: id(),
+  todos: newTodoList,
+  categories: deadlineList,
+});
 
 export const joinSchema = record({
   code: rule(

@@ -14,6 +14,7 @@ import {
 
 /** As an assigneeId, gives each member a linked copy. */
 export const EVERYONE = 'everyone';
+export const SIZES = ['small', 'medium', 'large'];
 export const TOO_MANY_PHOTOS = `A to-do holds up to ${PHOTOS_PER_TODO} photos.`;
 
 const categoryName = line(TEXT_LIMITS.categoryName);
@@ -22,6 +23,7 @@ const photoKeys = list(id(), PHOTOS_PER_TODO, TOO_MANY_PHOTOS);
 export const categorySchema = record({
   name: categoryName.required('Enter a name.'),
   order: wholeNumber(0, 1_000_000),
+  dueDate: date().nullable(),
 });
 
 export const todoSchema = record({
@@ -29,6 +31,7 @@ export const todoSchema = record({
   categoryId: id().nullable(),
   assigneeId: id(EVERYONE).nullable(),
   dueDate: date().nullable(),
+  size: choice(...SIZES).nullable(),
   memo: paragraphs(TEXT_LIMITS.memo),
   photoKeys,
 });
@@ -41,9 +44,16 @@ export const newTodoList = list(
   TODOS_PER_REQUEST,
 );
 
+/** Sent beside such a list, to give its categories their deadlines. */
+export const deadlineList = list(
+  categorySchema.pick(['name', 'dueDate']),
+  RECORDS_PER_ROOM.categories,
+);
+
 export const todoEditSchema = todoSchema.partial().shape({
   status: choice('open', 'done'),
   doneAt: instant().nullable(),
+  started: flag(),
   needsHelp: flag(),
   baseMemo: paragraphs(TEXT_LIMITS.memo),
   addPhotoKeys: photoKeys,

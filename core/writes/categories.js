@@ -9,7 +9,7 @@ export function defaultCategoryOf(state) {
 
 export function newCategory(categories, fields) {
   const order = Math.max(-1, ...categories.map((category) => category.order)) + 1;
-  return { order, isDefault: false, ...fields };
+  return { order, isDefault: false, dueDate: null, ...fields };
 }
 
 function requireEditable(category) {

@@ -20,8 +20,15 @@ function withNamedCategories(items, { state, roomId, deriveId }) {
   return { placed, categories };
 }
 
+// A deadline that the team has set already is not moved by adding to-dos.
+function withDeadline(category, deadlines) {
+  if (category.isDefault || category.dueDate) return category;
+  const wanted = deadlines.find(({ name }) => comparable(name) === comparable(category.name));
+  return wanted?.dueDate ? { ...category, dueDate: wanted.dueDate } : category;
+}
+
 export function createTodos(items, context) {
-  const { state, deriveId } = context;
+  const { state, body, deriveId } = context;
   const { placed, categories } = withNamedCategories(items, context);
   const inRoom = { ...context, state: { ...state, categories } };
   const todos = placed.flatMap((item, index) => {
@@ -33,5 +40,8 @@ export function createTodos(items, context) {
   const existing = byId(state.todos);
   const ids = new Set(todos.map(({ id }) => id));
   if (ids.size < todos.length || todos.some(({ id }) => existing.has(id))) throw idTaken();
-  return { put: { categories: categories.slice(state.categories.length), todos } };
+  const touched = categories
+    .map((category) => withDeadline(category, body.categories ?? []))
+    .filter((category, index) => category !== state.categories[index]);
+  return { put: { categories: touched, todos } };
 }

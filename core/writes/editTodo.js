@@ -1,7 +1,8 @@
 import { PHOTOS_PER_TODO } from '../limits.js';
-import { conflict, invalid } from '../refusal.js';
+import { invalid } from '../refusal.js';
 import { EVERYONE, TOO_MANY_PHOTOS } from '../schemas/todo.js';
 import { holdsOwnWork, otherCopiesOf, shareWithEveryone } from './everyone.js';
+import { editedText } from './sharedText.js';
 import { assign, checkedCategoryId } from './todoRecord.js';
 
 /** The edits that reach every copy of an Everyone to-do. */
@@ -9,16 +10,9 @@ function sharedEdits({ state, body }) {
   const edits = {};
   if ('title' in body) edits.title = body.title;
   if ('dueDate' in body) edits.dueDate = body.dueDate;
+  if ('size' in body) edits.size = body.size;
   if ('categoryId' in body) edits.categoryId = checkedCategoryId(state, body.categoryId);
   return edits;
-}
-
-// baseMemo is the text that the writer started from. Overwriting anything else would lose words.
-function editedMemo(todo, { memo = todo.memo, baseMemo = todo.memo }) {
-  if (todo.memo !== baseMemo && todo.memo !== memo) {
-    throw conflict('memo_changed', 'A teammate changed this memo while you were writing.');
-  }
-  return memo;
 }
 
 function editedPhotoKeys(todo, { photoKeys, addPhotoKeys, removePhotoKeys }) {
@@ -33,22 +27,31 @@ function withStatus(todo, context) {
   const { body, actor, now } = context;
   const { status = todo.status } = body;
   if (status === todo.status) return todo;
-  if (status === 'open') return { ...todo, status, doneAt: null, doneBy: null };
+  if (status === 'open') return { ...todo, status, doneAt: null, doneBy: null, creditedTo: null };
   return {
     ...assign(todo, todo.assigneeId ?? actor.id, context),
     status,
     doneAt: body.doneAt && body.doneAt < now ? body.doneAt : now,
     doneBy: actor.id,
+    creditedTo: todo.assigneeId ?? actor.id,
   };
+}
+
+function withStart(todo, context) {
+  const { body, actor, now } = context;
+  if (body.started === false) return { ...todo, startedAt: null };
+  if (!body.started || todo.startedAt || todo.status === 'done') return todo;
+  return { ...assign(todo, todo.assigneeId ?? actor.id, context), startedAt: now };
 }
 
 function withOwnEdits(todo, context) {
   const { body } = context;
   const changesHands = 'assigneeId' in body && body.assigneeId !== EVERYONE;
-  const edited = withStatus(changesHands ? assign(todo, body.assigneeId, context) : todo, context);
+  const held = changesHands ? assign(todo, body.assigneeId, context) : todo;
+  const edited = withStart(withStatus(held, context), context);
   return {
     ...edited,
-    memo: editedMemo(todo, body),
+    memo: editedText(todo, 'memo', body.memo, body.baseMemo),
     photoKeys: editedPhotoKeys(todo, body),
     needsHelp: edited.status === 'open' && (body.needsHelp ?? edited.needsHelp),
   };

@@ -19,6 +19,7 @@ export function assign(todo, assigneeId, { state, now }) {
     assignedAt: assigneeId ? now : null,
     // A copy that changes hands is no longer that member's share of an Everyone to-do.
     groupId: null,
+    startedAt: null,
     needsHelp: false,
     updatedAt: now,
   };
@@ -34,9 +35,12 @@ export function newTodo(fields, context) {
     memo: fields.memo ?? '',
     assigneeId: null,
     dueDate: fields.dueDate ?? null,
+    size: fields.size ?? null,
     status: 'open',
+    startedAt: null,
     doneAt: null,
     doneBy: null,
+    creditedTo: null,
     photoKeys: [...new Set(fields.photoKeys)],
     source: fields.source ?? 'manual',
     groupId: null,

@@ -1,7 +1,13 @@
 import { conflict } from '../refusal.js';
 import { byId } from '../roomState.js';
 import { id, record } from '../schemas/fields.js';
-import { assignmentsSchema, newTodoList, newTodoSchema, todoEditSchema } from '../schemas/todo.js';
+import {
+  assignmentsSchema,
+  deadlineList,
+  newTodoList,
+  newTodoSchema,
+  todoEditSchema,
+} from '../schemas/todo.js';
 import { createTodos } from './createTodos.js';
 import { editTodo } from './editTodo.js';
 import { copyFor, otherCopiesOf } from './everyone.js';
@@ -48,8 +54,9 @@ export const todoWrites = {
   'todo.createMany': {
     method: 'POST',
     path: '/rooms/:roomId/todos/batch',
+    summary: 'Add many to-dos, with their categories and deadlines',
     collection: 'todos',
-    schema: record({ todos: newTodoList.required() }),
+    schema: record({ todos: newTodoList.required(), categories: deadlineList }),
     creates: true,
     many: true,
     apply: (context) => createTodos(context.body.todos, context),
@@ -57,6 +64,7 @@ export const todoWrites = {
   'todo.assignMany': {
     method: 'POST',
     path: '/rooms/:roomId/todos/assign',
+    summary: 'Hand over to-dos that have not changed hands meanwhile',
     collection: 'todos',
     schema: assignmentsSchema,
     many: true,
@@ -65,6 +73,7 @@ export const todoWrites = {
   'todo.takeCopy': {
     method: 'POST',
     path: '/rooms/:roomId/todos/copies',
+    summary: 'Take an empty copy of an Everyone to-do',
     collection: 'todos',
     schema: record({ id: id(), todoId: id().required() }),
     creates: true,
