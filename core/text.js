@@ -1,7 +1,8 @@
 import { countGraphemes, splitGraphemes } from 'unicode-segmenter/grapheme';
 
-// A family emoji takes 11 code units. Far more than that in one character is not typing.
-const CODE_UNITS_PER_CHARACTER = 32;
+// In UTF-8. The longest emoji takes 35, so a text made of nothing else still fits.
+export const BYTES_PER_CHARACTER = 36;
+const QUICK_TO_NORMALISE = 256;
 
 const LINE_BREAKS = /\r\n?|[\v\f\u0085\u2028\u2029]/g;
 // Databases refuse or mangle control codes and half surrogate pairs. Terminal colours go whole.
@@ -11,18 +12,21 @@ const UNSTORABLE = /\u001b\[[\d;]*m|[\u0000-\u0008\u000e-\u001f\u007f-\u009f\ud8
 const STRAY_MARKS = /[\u200b\u2060\ufeff\u202a-\u202e]/g;
 // These shape the text around them, as in an emoji or Persian, but draw nothing of their own.
 const UNDRAWN = /[\p{Cf}\u115f\u1160\u2800\u3164\uffa0]|\u034f|[\ufe00-\ufe0f]/gu;
+const DRAWN = /[^\s\p{Cf}\p{Default_Ignorable_Code_Point}\u2800\u{1d159}]/u;
+// No language puts over 30 marks on a letter (UAX #15), and sorting them takes quadratic time.
+const PILED_MARKS = /(?:^|[^\p{M}\uff9e\uff9f])[\p{M}\uff9e\uff9f]{31}/u;
+
+/** `normalize`, in a time that is safe on any text. */
+export function normalised(text, form) {
+  return text.length > QUICK_TO_NORMALISE && PILED_MARKS.test(text) ? text : text.normalize(form);
+}
 
 /** For a code or an address, where a mark that nobody can see is never meant. */
 export const withoutUndrawn = (text) => text.replace(UNDRAWN, '');
 
 export function cleanParagraphs(text) {
-  const cleaned = text
-    .replace(LINE_BREAKS, '\n')
-    .replace(UNSTORABLE, '')
-    .replace(STRAY_MARKS, '')
-    .normalize('NFC')
-    .trim();
-  return withoutUndrawn(cleaned).trim() ? cleaned : '';
+  const storable = text.replace(LINE_BREAKS, '\n').replace(UNSTORABLE, '').replace(STRAY_MARKS, '');
+  return DRAWN.test(storable) ? normalised(storable, 'NFC').trim() : '';
 }
 
 export function cleanLine(text) {
@@ -33,18 +37,30 @@ export function cleanLine(text) {
     .join(' ');
 }
 
-export function fitsIn(text, maxCharacters) {
-  if (text.length <= maxCharacters) return true;
-  if (text.length > maxCharacters * CODE_UNITS_PER_CHARACTER) return false;
-  return countGraphemes(text) <= maxCharacters;
+/** What a text has too many of for its field: 'characters', 'marks' or null. */
+export function excessOf(text, maxCharacters) {
+  if (text.length <= maxCharacters) return null;
+  const maxBytes = maxCharacters * BYTES_PER_CHARACTER;
+  if (text.length > maxBytes || countGraphemes(text) > maxCharacters) return 'characters';
+  const isTooLarge = new TextEncoder().encode(text).length > maxBytes;
+  return isTooLarge || PILED_MARKS.test(text) ? 'marks' : null;
 }
 
+export const fitsIn = (text, maxCharacters) => !excessOf(text, maxCharacters);
+
 /** Never cuts through what a person sees as one character. */
-export const firstCharacters = (text, count) => [...splitGraphemes(text)].slice(0, count).join('');
+export function firstCharacters(text, count) {
+  const kept = [];
+  for (const character of splitGraphemes(text)) {
+    if (kept.length >= count) break;
+    kept.push(character);
+  }
+  return kept.join('');
+}
 
 /** Equal for two names that a person would call the same. */
 export function comparable(text) {
-  return text.normalize('NFKC').toLowerCase().replace(/\s+/g, ' ').trim();
+  return normalised(text, 'NFKC').toLowerCase().replace(/\s+/g, ' ').trim();
 }
 
 export function plural(count, word) {

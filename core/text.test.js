@@ -3,7 +3,7 @@ import { test } from 'node:test';
 import fc from 'fast-check';
 import { readInviteCode } from './inviteCode.js';
 import { displayName } from './schemas/account.js';
-import { cleanLine, cleanParagraphs, fitsIn } from './text.js';
+import { cleanLine, cleanParagraphs, comparable, fitsIn } from './text.js';
 
 test('a character is what a person sees as one', () => {
   for (const name of [`${'a'.repeat(19)}👨‍👩‍👧‍👦`, `${'가'.repeat(19)}풋`]) {
@@ -17,6 +17,15 @@ test('one character cannot carry unlimited marks', () => {
   assert.equal(fitsIn(`a${'\u0301'.repeat(5000)}`, 20), false);
 });
 
+test('a pile of marks is left unsorted, as sorting it would take seconds', () => {
+  for (const [high, low] of ['\u0301\u0316', '\u0301\uff9e']) {
+    const pile = `a${high.repeat(500)}${low.repeat(500)}`;
+    assert.equal(cleanLine(pile), pile);
+    assert.equal(comparable(pile), pile);
+  }
+  assert.equal(cleanLine('e\u0302\u0323'.repeat(500)), 'ệ'.repeat(500));
+});
+
 test('pasted text is cleaned', () => {
   assert.equal(cleanLine('\ufeff Read\r\n\tchapter\u200b 3\u00a0'), 'Read chapter 3');
   assert.equal(cleanParagraphs(' one\r\n\r\ntwo\u0000 '), 'one\n\ntwo');
@@ -25,7 +34,7 @@ test('pasted text is cleaned', () => {
 });
 
 test('text that draws nothing is empty, while the same marks stay within a word or emoji', () => {
-  for (const blank of ['\u3164\u200d ', '\ufe0f', '\u034f', '\u2063', '\u061c', '\u{e0020}']) {
+  for (const blank of ['\u3164\u200d ', ...'\ufe0f\u034f\u2063\u061c\u17b4\u{e0020}\u{e0100}']) {
     assert.equal(cleanLine(blank), '');
   }
   for (const text of ['❤️', '1️⃣', '🏴󠁧󠁢󠁳󠁣󠁴󠁿', 'می\u200cخواهم']) assert.equal(cleanLine(text), text);

@@ -3,6 +3,8 @@ import { cleanLine } from '../text.js';
 import { LINK_LIMITS } from './limits.js';
 
 const WEB_SCHEME = /^https?:\/\//i;
+// No host is this long, and turning one into punycode takes quadratic time.
+const ENDLESS_HOST = /^https?:[/\\]+[^/\\?#]{500}/i;
 // "example.com:8080" and "Source:https://…" have a colon, but no scheme before it.
 const OTHER_SCHEME = /^(?!https?:)[a-z][a-z\d+.-]*:(?!\d|https?:\/\/)\S+$/i;
 // Linkify knows only ASCII sentence marks, and would take these as part of the address.
@@ -12,6 +14,7 @@ const DIRECTION_MARKS = /[\u061c\u200e\u200f\u2066-\u2069]/g;
 const TRACKING = /^(utm_\w+|fbclid|gclid|dclid|gbraid|wbraid|msclkid|igshid|igsh|mc_[ce]id)(=|$)/i;
 
 export function isWebAddress(text) {
+  if (text.length > LINK_LIMITS.searchedText || ENDLESS_HOST.test(text)) return false;
   try {
     return WEB_SCHEME.test(text) && !/\s/.test(text) && Boolean(new URL(text).hostname);
   } catch {

@@ -1,6 +1,7 @@
+import { countGraphemes } from 'unicode-segmenter/grapheme';
 import { PASSWORD_LENGTH, TEXT_LIMITS } from '../limits.js';
-import { cleanLine, withoutUndrawn } from '../text.js';
-import { cleaned, flag, id, line, paragraphs, record, rule } from './fields.js';
+import { cleanLine, normalised, withoutUndrawn } from '../text.js';
+import { cleaned, flag, id, limitedText, line, paragraphs, record, rule } from './fields.js';
 
 const MAX_ADDRESS_LENGTH = 254;
 const NOT_AN_ADDRESS = 'Enter an address such as name@example.com.';
@@ -9,8 +10,7 @@ export const displayName = line(TEXT_LIMITS.displayName).required('Enter your na
 
 // "Copy link" on an address brings "mailto:" along.
 const cleanAddress = (text) =>
-  cleanLine(withoutUndrawn(text))
-    .normalize('NFKC')
+  normalised(cleanLine(withoutUndrawn(text)), 'NFKC')
     .toLowerCase()
     .replace(/^mailto:/, '');
 
@@ -24,13 +24,14 @@ export const email = rule(
 const newEmail = email.test('slip', NOT_AN_ADDRESS, (text) => !/["();:[\]]|[.@]\./.test(text));
 
 // Keyboards differ in how they compose the same letters; spaces stay as typed.
-const password = cleaned((text) => text.normalize('NFKC'))
-  .max(PASSWORD_LENGTH.max, `Use ${PASSWORD_LENGTH.max} characters or fewer.`)
-  .required('Enter a password.');
+const password = limitedText((text) => normalised(text, 'NFKC'), PASSWORD_LENGTH.max).required(
+  'Enter a password.',
+);
 
-export const newPassword = password.min(
-  PASSWORD_LENGTH.min,
+export const newPassword = rule(
+  password,
   `Use ${PASSWORD_LENGTH.min} characters or more.`,
+  (text) => countGraphemes(text) >= PASSWORD_LENGTH.min,
 );
 
 export const signInSchema = record({ email, password });

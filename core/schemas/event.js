@@ -1,5 +1,15 @@
 import { TEXT_LIMITS } from '../limits.js';
-import { cleaned, date, flag, id, line, paragraphs, record, rule } from './fields.js';
+import {
+  cleaned,
+  date,
+  earlierParagraphs,
+  flag,
+  id,
+  line,
+  paragraphs,
+  record,
+  rule,
+} from './fields.js';
 
 const time = rule(
   cleaned((text) => text.trim().padStart(5, '0')),
@@ -31,4 +41,6 @@ export const eventSchema = eventFields.shape({
 });
 
 export const newEventSchema = eventSchema.shape({ id: id() });
-export const eventEditSchema = eventFields.partial().shape({ baseNote: eventFields.fields.note });
+export const eventEditSchema = eventFields
+  .partial()
+  .shape({ baseNote: earlierParagraphs(TEXT_LIMITS.eventNote) });

@@ -1,51 +1,85 @@
 // Building blocks for the rules that forms and the server share.
-import { array, boolean, number, object, string } from 'yup';
+import { array, boolean, number, object, setLocale, string } from 'yup';
 import { isDate } from '../dates.js';
 import { YEARS } from '../limits.js';
 import { invalid } from '../refusal.js';
-import { cleanLine, cleanParagraphs, fitsIn } from '../text.js';
+import { BYTES_PER_CHARACTER, cleanLine, cleanParagraphs, excessOf } from '../text.js';
 
 const ID = /^[0-9a-f]{8}(-[0-9a-f]{4}){3}-[0-9a-f]{12}$/;
 const INSTANT = /^\d{4}-\d{2}-\d{2}T\d{2}:\d{2}:\d{2}(\.\d+)?(Z|[+-]\d{2}:\d{2})$/;
+const LONGEST_TEXT = 5000;
+const FIELDS_NAMED = 20;
+const TYPES = { string: 'text', boolean: 'true or false', number: 'a number', array: 'a list' };
+
+// Yup's own message prints the value, which can take far more memory than the request did.
+const wrongType = ({ path, type }) => `${path} must be ${TYPES[type] ?? 'of another type'}.`;
+setLocale({ mixed: { notType: wrongType } });
 
 export const isId = (text) => ID.test(text);
 
-/** A string passed through `clean`. Yup's own cast would let 123 through as "123". */
-export function cleaned(clean) {
-  return string()
-    .transform((_, given) => (typeof given === 'string' ? clean(given) : given))
-    .typeError(({ path }) => `${path} must be text.`);
+const useFewer = (max) => `Use ${max} characters or fewer.`;
+
+/** A string passed through `clean`, which never sees one of over `longest` code units. */
+export function cleaned(clean, longest = LONGEST_TEXT, tooLong = 'This is too long.') {
+  const schema = string();
+  // Yup would let 123 through as "123", and call whatever an object has as `toString`.
+  schema.spec.coerce = false;
+  return (
+    schema
+      // NaN fails the check of type, after which Yup runs no other.
+      .transform((given) => {
+        if (given === null) return null;
+        return typeof given === 'string' && given.length <= longest ? clean(given) : NaN;
+      })
+      .typeError((fault) => (typeof fault.originalValue === 'string' ? tooLong : wrongType(fault)))
+  );
 }
 
 export function rule(schema, message, holds) {
   return schema.test({ name: message, message, skipAbsent: true, test: holds });
 }
 
-function limitedText(clean, max) {
-  const schema = cleaned(clean).meta({ maxCharacters: max });
-  return rule(schema, `Use ${max} characters or fewer.`, (text) => fitsIn(text, max));
+const cleanedUpTo = (clean, max) =>
+  cleaned(clean, max * BYTES_PER_CHARACTER, useFewer(max)).meta({ maxCharacters: max });
+
+export function limitedText(clean, max) {
+  const messages = { characters: useFewer(max), marks: 'Use fewer accents and other marks.' };
+  return cleanedUpTo(clean, max).test('size', (text, { createError }) => {
+    const excess = text && excessOf(text, max);
+    return !excess || createError({ message: messages[excess] });
+  });
 }
 
 export const line = (max) => limitedText(cleanLine, max);
 export const paragraphs = (max) => limitedText(cleanParagraphs, max);
 
+/** The text that an edit began from. It is only compared, and may be over the limit in bytes. */
+export const earlierParagraphs = (max) => cleanedUpTo(cleanParagraphs, max);
+
+const inYears = (text) => text >= `${YEARS.first}` && text < `${YEARS.last + 1}`;
+
 export function date() {
-  const { first, last } = YEARS;
   return rule(
     cleaned((text) => text.trim()),
-    `Use a real date from ${first} to ${last}, as YYYY-MM-DD.`,
-    (text) => isDate(text) && text >= `${first}` && text < `${last + 1}`,
+    `Use a real date from ${YEARS.first} to ${YEARS.last}, as YYYY-MM-DD.`,
+    (text) => isDate(text) && inYears(text),
   );
 }
 
-export function instant() {
-  const isInstant = (text) => INSTANT.test(text) && !isNaN(Date.parse(text));
+const isInstant = (text) =>
+  INSTANT.test(text) && isDate(text.slice(0, 10)) && !isNaN(Date.parse(text));
+
+/** For the bound of a search, which may lie in any year. */
+export function anyInstant() {
   return rule(
     cleaned((text) => (isInstant(text) ? new Date(text).toISOString() : text)),
     'Use a time such as 2027-04-09T12:00:00Z.',
     isInstant,
   );
 }
+
+export const instant = () =>
+  rule(anyInstant(), `Use a time from ${YEARS.first} to ${YEARS.last}.`, inYears);
 
 /** A UUID, or one of the `words` that stand in for one. */
 export function id(...words) {
@@ -59,18 +93,11 @@ export function id(...words) {
 export const choice = (...values) => string().strict().oneOf(values);
 
 export function flag() {
-  return boolean()
-    .strict()
-    .typeError(({ path }) => `${path} must be true or false.`);
+  return boolean().strict();
 }
 
 export function wholeNumber(min, max) {
-  return number()
-    .strict()
-    .integer()
-    .min(min)
-    .max(max)
-    .typeError(({ path }) => `${path} must be a number.`);
+  return number().strict().integer().min(min).max(max);
 }
 
 export function list(item, max, tooMany = `Send at most ${max} at once.`) {
@@ -79,7 +106,6 @@ export function list(item, max, tooMany = `Send at most ${max} at once.`) {
       // One past the limit is enough to refuse, without checking every item of a huge list.
       .transform((items) => (Array.isArray(items) ? items.slice(0, max + 1) : items))
       .max(max, tooMany)
-      .typeError(({ path }) => `${path} must be a list.`)
   );
 }
 
@@ -99,14 +125,17 @@ export function record(fields) {
     .typeError(message);
 }
 
-/** The cleaned value, or a thrown Refusal that names each wrong field. */
+/** The cleaned value, or a thrown Refusal that names the first wrong fields. */
 export function parse(schema, value = {}) {
   try {
     return schema.validateSync(value, { abortEarly: false, disableStackTrace: true });
   } catch (error) {
     if (error.name !== 'ValidationError') throw error;
     const fields = {};
-    for (const { path, message } of error.inner) fields[path || 'body'] ??= message;
+    for (const { path, message } of error.inner) {
+      fields[path || 'body'] ??= message;
+      if (Object.keys(fields).length === FIELDS_NAMED) break;
+    }
     throw invalid(fields);
   }
 }

@@ -4,14 +4,15 @@ import { TEXT_LIMITS } from '../limits.js';
 import { choice, cleaned, id, line, record } from './fields.js';
 
 export const NO_LINK_FOUND = 'No link found';
+const TOO_LONG = `Use ${LINK_LIMITS.address} characters or fewer.`;
 
 function faultOf(text) {
   if (hasOtherScheme(text)) return 'Use a link that starts with http:// or https://.';
-  if (text.length > LINK_LIMITS.address) return `Use ${LINK_LIMITS.address} characters or fewer.`;
+  if (text.length > LINK_LIMITS.address) return TOO_LONG;
   return findLink(text) === text ? null : NO_LINK_FOUND;
 }
 
-const url = cleaned((text) => findLink(text) ?? text.trim())
+const url = cleaned((text) => findLink(text) ?? text.trim(), LINK_LIMITS.sentText, TOO_LONG)
   .required('Paste or type a link.')
   .test('link', (text, { createError }) => {
     const message = text && faultOf(text);

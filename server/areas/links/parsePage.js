@@ -48,10 +48,11 @@ async function parsePage(page) {
   const { result } = await scrapeOpenGraph({ html, onlyGetOpenGraphInfo: ['image'] });
   const title = tidy(result.ogTitle) || tidy(result.twitterTitle);
   const parts = [tidy(result.ogDescription), mainText(html)].filter((part) => part !== title);
+  const image = (result.ogImage ?? result.twitterImage)?.[0]?.url;
   return {
     title: shorten(title),
     text: tidy(parts.join(' ')),
-    image: (result.ogImage ?? result.twitterImage)?.[0]?.url,
+    image: image?.length <= LINK_LIMITS.address ? image : undefined,
   };
 }
 

@@ -1,9 +1,18 @@
 import { Refusal } from '../../../core/refusal.js';
 import { idTaken } from '../../../core/writes/records.js';
 
-const CODES = { 404: 'not_found', 413: 'too_large', 429: 'too_often' };
+// For what Fastify and its plugins refuse. Their own messages can repeat the request.
+const BY_STATUS = {
+  400: ['invalid', 'This request could not be read. Check its address and its JSON.'],
+  404: ['not_found', 'There is nothing at this address.'],
+  413: ['too_large', 'This request is too large.'],
+  414: ['too_large', 'This address is too long.'],
+  415: ['invalid', 'Send the body as application/json.'],
+};
 // As the file system, SQLite and PostgreSQL say it.
 const DISK_FULL = new Set(['ENOSPC', 'EDQUOT', 'SQLITE_FULL', '53100']);
+
+const refusalFor = (status) => new Refusal(status, ...(BY_STATUS[status] ?? BY_STATUS[400]));
 
 function asRefusal(error, { database }) {
   if (error instanceof Refusal) return error;
@@ -14,9 +23,12 @@ function asRefusal(error, { database }) {
     return new Refusal(507, 'server_full', 'The server is out of disk space. Tell its operator.');
   }
   const status = error.statusCode;
-  if (!(status >= 400 && status < 500)) return null;
-  return new Refusal(status, CODES[status] ?? 'invalid', error.message);
+  return status >= 400 && status < 500 ? refusalFor(status) : null;
 }
+
+/** Fastify's `frameworkErrors`: an address that the router cannot read never reaches a route. */
+export const refuseAddress = ({ statusCode }, _, reply) =>
+  reply.code(statusCode).send(refusalFor(statusCode).toJSON());
 
 /** Every error leaves as { code, message, fields? }. */
 export function answerErrors(app) {
@@ -29,7 +41,5 @@ export function answerErrors(app) {
     if (refusal) return reply.code(refusal.status).send(refusal.toJSON());
     return reply.code(500).send({ code: 'server_error', message: 'Something went wrong.' });
   });
-  app.setNotFoundHandler((_, reply) =>
-    reply.code(404).send({ code: 'not_found', message: 'There is nothing at this address.' }),
-  );
+  app.setNotFoundHandler((_, reply) => reply.code(404).send(refusalFor(404).toJSON()));
 }

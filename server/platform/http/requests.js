@@ -1,7 +1,17 @@
-import { notFound } from '../../../core/refusal.js';
+import { invalid, notFound } from '../../../core/refusal.js';
 import { isId, parse } from '../../../core/schemas/fields.js';
+import { DEEPEST_NESTING, nestsTooDeeply } from './nesting.js';
 
-const ID_PARAMS = { roomId: 'room', id: 'item' };
+const tooDeep = () => invalid({ body: `JSON can be nested up to ${DEEPEST_NESTING} levels deep.` });
+
+/** In a path, `:id` and any name such as `:thingId` take a UUID. */
+function readIds(params) {
+  for (const name of Object.keys(params)) {
+    if (name !== 'id' && !name.endsWith('Id')) continue;
+    params[name] = params[name].toLowerCase();
+    if (!isId(params[name])) throw notFound(name.slice(0, -2) || 'item');
+  }
+}
 
 /** Routes give Yup schemas as `schema.body` and `schema.querystring`, and receive clean values. */
 export function readRequests(app) {
@@ -13,17 +23,12 @@ export function readRequests(app) {
     }
   });
 
-  // Many clients label a request as JSON even when it has no body.
   const parseJson = app.getDefaultJsonParser('error', 'error');
-  app.addContentTypeParser('application/json', { parseAs: 'string' }, (request, text, done) =>
-    text === '' ? done(null, undefined) : parseJson(request, text, done),
-  );
-
-  app.addHook('preValidation', async ({ params }) => {
-    for (const [name, noun] of Object.entries(ID_PARAMS)) {
-      if (params[name] === undefined) continue;
-      params[name] = params[name].toLowerCase();
-      if (!isId(params[name])) throw notFound(noun);
-    }
+  app.addContentTypeParser('application/json', { parseAs: 'string' }, (request, text, done) => {
+    // Many clients label a request as JSON even when it has no body.
+    if (text === '') return done(null, undefined);
+    return nestsTooDeeply(text) ? done(tooDeep()) : parseJson(request, text, done);
   });
+
+  app.addHook('preValidation', async ({ params }) => readIds(params));
 }

@@ -7,7 +7,7 @@ import { createUser, findUserBySubject } from '../users/queries.js';
 import { keepGrant } from './grants.js';
 import { createIdentityCheck } from './identity.js';
 
-const credential = cleaned((text) => text).max(10_000);
+const credential = cleaned((text) => text, 10_000);
 
 const appleSchema = record({
   identityToken: credential.required(),

@@ -1,4 +1,4 @@
-import { instant, record } from '../../../../core/schemas/fields.js';
+import { anyInstant, record } from '../../../../core/schemas/fields.js';
 import { memberVersion } from '../queries.js';
 import { answerIfUnchanged, markVersion } from '../revalidation.js';
 import { listActivities } from './queries.js';
@@ -8,7 +8,7 @@ import { subscribe } from './subscribe.js';
 
 const PAGE = {
   summary: 'A page of the feed',
-  querystring: record({ before: instant(), since: instant() }),
+  querystring: record({ before: anyInstant(), since: anyInstant() }),
   answer: listOf(ref('Activity')),
 };
 const STREAM = { summary: 'Each Change and Activity, as it happens', produces: [EVENT_STREAM] };
