@@ -1,5 +1,5 @@
 import { Camera } from 'expo-camera';
-import { launchImageLibraryAsync, requestMediaLibraryPermissionsAsync } from 'expo-image-picker';
+import { getMediaLibraryPermissionsAsync, launchImageLibraryAsync } from 'expo-image-picker';
 import { useState } from 'react';
 import { NOT_AN_IMAGE } from '../../../../core/media.js';
 import { shrinkImage } from '../../services/shrinkImage.js';
@@ -32,14 +32,20 @@ export default function PhotoPicker({ title, limit = 1, moreOptions = [], onPick
     setIsBusy(false);
   }
 
+  async function explainLibraryFailure() {
+    const { status } = await getMediaLibraryPermissionsAsync();
+    if (status === 'denied') setOpen('photosDenied');
+    else complain(NOT_AN_IMAGE);
+  }
+
+  // The system's picker hands over only what is chosen, so it needs no access to the library.
   async function openLibrary() {
-    if (!(await requestMediaLibraryPermissionsAsync()).granted) return setOpen('photosDenied');
     const options = {
       mediaTypes: ['images'],
       allowsMultipleSelection: limit > 1,
       selectionLimit: limit,
     };
-    const result = await launchImageLibraryAsync(options).catch(() => complain(NOT_AN_IMAGE));
+    const result = await launchImageLibraryAsync(options).catch(explainLibraryFailure);
     if (result?.assets) await handleAssets(result.assets);
   }
 

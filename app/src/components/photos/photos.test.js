@@ -93,22 +93,29 @@ test('a photo from the camera is attached, and opens full screen', async () => {
   expect((await screen.findByTestId('photo-full')).props.source[0].uri).toContain(key);
 });
 
-test.each([
-  ['photos', 'Choose from library', ImagePicker.requestMediaLibraryPermissionsAsync],
-  ['camera', 'Take a photo', Camera.requestCameraPermissionsAsync],
-])(
-  'denied access to the %s is explained, with a link to Settings',
-  async (subject, option, ask) => {
-    await openTodo();
-    ask.mockResolvedValueOnce(DENIED);
-    await press('Add photo');
-    await press(option);
-    await screen.findByText(`No access to your ${subject}`);
-    await press('Open Settings');
-    await waitFor(() => expect(Linking.openSettings).toHaveBeenCalled());
-    expect(ImagePicker.launchImageLibraryAsync).not.toHaveBeenCalled();
-  },
-);
+async function expectLinkToSettings(option, subject) {
+  await press('Add photo');
+  await press(option);
+  await screen.findByText(`No access to your ${subject}`);
+  await press('Open Settings');
+  await waitFor(() => expect(Linking.openSettings).toHaveBeenCalled());
+}
+
+test('denied access to the camera is explained, with a link to Settings', async () => {
+  await openTodo();
+  Camera.requestCameraPermissionsAsync.mockResolvedValueOnce(DENIED);
+  await expectLinkToSettings('Take a photo', 'camera');
+});
+
+test('the picker works without access to the library, which is explained only if it fails', async () => {
+  const { storedKey } = await openTodo();
+  ImagePicker.getMediaLibraryPermissionsAsync.mockResolvedValueOnce(DENIED);
+  await pickFromLibrary();
+  await storedKey();
+
+  ImagePicker.launchImageLibraryAsync.mockRejectedValueOnce(new Error('Not permitted'));
+  await expectLinkToSettings('Choose from library', 'photos');
+});
 
 test('a full device is named, and nothing is attached', async () => {
   await openTodo();
