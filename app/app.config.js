@@ -1,12 +1,13 @@
 const firebase = require('./firebase.config.js');
 const { version } = require('./package.json');
+const palettes = require('./src/ui/palettes.json');
 
 const VARIANTS = {
   development: { name: 'Goal Rooms Dev', idSuffix: '.dev', isRelease: false },
   preview: { name: 'Goal Rooms Preview', idSuffix: '.preview', isRelease: true },
   production: { name: 'Goal Rooms', idSuffix: '', isRelease: true },
 };
-const BRAND_COLOR = '#4FB6B8';
+const BRAND_COLOR = palettes.light.brand;
 const LINK_PATHS = ['/join/', '/app/'];
 const CAMERA_TEXT = 'Goal Rooms uses the camera to take photos that you attach to to-dos.';
 const PHOTOS_TEXT =
@@ -56,6 +57,17 @@ const listPlugins = (bundleId, { isRelease }) => [
     { photosPermission: PHOTOS_TEXT, cameraPermission: CAMERA_TEXT, microphonePermission: false },
   ],
   [
+    'expo-splash-screen',
+    {
+      image: './assets/adaptive-icon.png',
+      imageWidth: 240,
+      // Not white: it shows before the app can know that its user chose the dark theme.
+      backgroundColor: palettes.light.accent,
+      dark: { image: './assets/adaptive-icon.png', backgroundColor: palettes.dark.page },
+    },
+  ],
+  './plugins/withSharePrivacyManifest.js',
+  [
     'expo-sharing',
     {
       ios: {
@@ -71,9 +83,14 @@ const listPlugins = (bundleId, { isRelease }) => [
     {
       // Android's debug manifest lifts the cleartext ban, for Metro and a local server.
       android: { usesCleartextTraffic: false, enableMinifyInReleaseBuilds: true },
-      ios: firebase.enabled
-        ? { useFrameworks: 'static', forceStaticLinking: ['RNFBApp', 'RNFBCrashlytics'] }
-        : {},
+      ios: {
+        // Built with Xcode 27, an app without scenes is stopped at launch.
+        enableSceneSupport: true,
+        ...(firebase.enabled && {
+          useFrameworks: 'static',
+          forceStaticLinking: ['RNFBApp', 'RNFBCrashlytics'],
+        }),
+      },
     },
   ],
   ...(firebase.enabled
@@ -99,7 +116,7 @@ module.exports = () => {
     version,
     platforms: ['ios', 'android', 'web'],
     orientation: 'portrait',
-    userInterfaceStyle: 'light',
+    userInterfaceStyle: 'automatic',
     icon: './assets/icon.png',
     ios: {
       bundleIdentifier: bundleId,
@@ -108,6 +125,15 @@ module.exports = () => {
       googleServicesFile: firebase.iosFile,
       usesAppleSignIn: true,
       associatedDomains: linkHosts.map((host) => `applinks:${host}`),
+      // The app reads shares from the app group. `pod install` adds its libraries' reasons.
+      privacyManifests: {
+        NSPrivacyAccessedAPITypes: [
+          {
+            NSPrivacyAccessedAPIType: 'NSPrivacyAccessedAPICategoryUserDefaults',
+            NSPrivacyAccessedAPITypeReasons: ['1C8F.1'],
+          },
+        ],
+      },
       infoPlist: {
         ITSAppUsesNonExemptEncryption: false,
         NSAppTransportSecurity: {

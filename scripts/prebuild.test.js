@@ -16,14 +16,25 @@ const FILES = {
   xcodeProject: 'ios/GoalRooms.xcodeproj/project.pbxproj',
   infoPlist: 'ios/GoalRooms/Info.plist',
   entitlements: 'ios/GoalRooms/GoalRooms.entitlements',
+  appDelegate: 'ios/GoalRooms/AppDelegate.swift',
+  privacy: 'ios/GoalRooms/PrivacyInfo.xcprivacy',
   extensionPlist: 'ios/expo-sharing-extension/Info.plist',
+  extensionPrivacy: 'ios/expo-sharing-extension/PrivacyInfo.xcprivacy',
+  launchColors: 'ios/GoalRooms/Images.xcassets/SplashScreenBackground.colorset/Contents.json',
+  nightColors: 'android/app/src/main/res/values-night/colors.xml',
 };
+const SOURCES = [
+  ...readdirSync(fromRoot('app')).filter((name) => name.endsWith('.config.js')),
+  'package.json',
+  'assets',
+  'plugins',
+  'src/ui/palettes.json',
+];
 
 /** Generates both native projects from a copy of the app's settings, and reads the files above. */
 const prebuild = (extraFiles = {}) =>
   withTemporaryFolder(async (folder) => {
-    for (const name of readdirSync(fromRoot('app'))) {
-      if (!/\.config\.js$|^package\.json$|^assets$/.test(name)) continue;
+    for (const name of SOURCES) {
       cpSync(fromRoot('app', name), path.join(folder, name), { recursive: true });
     }
     for (const [name, text] of Object.entries(extraFiles)) {
@@ -49,7 +60,22 @@ function configWith(settings) {
   }
 }
 
-const native = await prebuild();
+const [native, withFirebase] = await Promise.all([
+  prebuild(),
+  prebuild({
+    'google-services.json': '{}',
+    'GoogleService-Info.plist': '<plist version="1.0"><dict/></plist>',
+  }),
+]);
+
+/** The text of the build phases of one of the Xcode project's targets. */
+function buildPhasesOf(productType) {
+  const objects = native.xcodeProject.match(/^\t\t\w{24} .*= \{\n[^]*?^\t\t\};/gm);
+  const target = objects.find((text) => text.includes(`"com.apple.product-type.${productType}"`));
+  return objects
+    .filter((text) => /isa = \w+BuildPhase/.test(text) && target.includes(text.match(/\w{24}/)[0]))
+    .join();
+}
 
 describe('the native projects of a release', () => {
   const filterFor = (text) =>
@@ -61,6 +87,36 @@ describe('the native projects of a release', () => {
     assert.match(native.extensionPlist, /SupportsWebURLWithMaxCount<\/key><integer>1</);
     assert.match(native.extensionPlist, /SupportsText<\/key><true\/>/);
     assert.match(native.entitlements, /<string>group\.app\.goalrooms</);
+  });
+
+  test('the share extension and the app each bundle a privacy manifest of their own', () => {
+    const declares = (api, reason) =>
+      new RegExp(`Category${api}</string><key>\\w+Reasons</key><array><string>${reason}<`);
+    assert.match(native.extensionPrivacy, declares('UserDefaults', '1C8F.1'));
+    assert.match(native.extensionPrivacy, declares('FileTimestamp', 'C617.1'));
+    assert.match(native.privacy, declares('UserDefaults', '1C8F.1'));
+    for (const productType of ['application', 'app-extension']) {
+      assert.equal(
+        buildPhasesOf(productType).match(/PrivacyInfo\.xcprivacy/g)?.length,
+        1,
+        productType,
+      );
+    }
+  });
+
+  test('iOS starts the app from a scene, with and without Firebase', () => {
+    for (const { infoPlist, appDelegate } of [native, withFirebase]) {
+      assert.match(infoPlist, /UISceneDelegateClassName<\/key><string>EXExpoAppSceneDelegate</);
+      assert.match(appDelegate, /class AppDelegate: .*ExpoReactNativeFactoryProvider/);
+      assert.doesNotMatch(appDelegate, /startReactNative|UIWindow\(frame/);
+    }
+  });
+
+  test('both systems follow dark mode, from the launch screen on', () => {
+    assert.match(native.infoPlist, /UIUserInterfaceStyle<\/key><string>Automatic</);
+    assert.match(native.launchColors, /"value": "dark"/);
+    assert.match(native.nightColors, /name="splashscreen_background">#0F1516</i);
+    assert.match(native.manifest, /configChanges="[^"]*uiMode/);
   });
 
   test('Android takes shared text', () => {
@@ -94,14 +150,9 @@ describe('the native projects of a release', () => {
     assert.match(native.infoPlist, /NSAllowsLocalNetworking<\/key><false\/>/);
   });
 
-  test('Crashlytics is built in only when its files are there', async () => {
-    assert.doesNotMatch(native.gradle + native.podfile, /firebase/i);
-
-    const withFirebase = await prebuild({
-      'google-services.json': '{}',
-      'GoogleService-Info.plist': '<plist version="1.0"><dict/></plist>',
-    });
-
+  test('Crashlytics is built in only when its files are there', () => {
+    assert.doesNotMatch(native.gradle + native.podfile + native.appDelegate, /firebase/i);
+    assert.match(withFirebase.appDelegate, /^\s*FirebaseApp\.configure\(\)/m);
     assert.match(withFirebase.gradle, /com\.google\.firebase\.crashlytics/);
     assert.match(withFirebase.podfile, /RNFirebaseDisableSPM = true/);
     assert.match(withFirebase.xcodeProject, /GoogleService-Info\.plist/);
