@@ -75,7 +75,7 @@ function call(person, route, place, overrides) {
   const body = Object.fromEntries(fieldsOf(route).map((field) => [field, all[field]]));
   return person.request(
     route.method,
-    path,
+    path.replace(/changes$/, '$&?since=0'),
     route.method === 'GET' ? undefined : { ...body, ...overrides },
   );
 }

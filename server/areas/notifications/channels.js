@@ -1,6 +1,6 @@
 import { userChannel } from '../../platform/streams/channels.js';
 
-/** A user's pushes, and also a `card` for each nudge that is new or changed, toggles or not. */
+/** A user's pushes, a `card` for each new or changed nudge, and a `room` for each changed room. */
 export const cardsChannel = (userId) => `${userChannel(userId)}/cards`;
 
 export function publishPush(tx, userId, push) {
@@ -11,4 +11,8 @@ export function publishPush(tx, userId, push) {
 
 export function publishCard(tx, userId, nudge) {
   tx.publish({ channel: cardsChannel(userId), events: [['card', nudge]] });
+}
+
+export function publishRevision(tx, userId, signal) {
+  tx.publish({ channel: cardsChannel(userId), events: [['room', signal]] });
 }

@@ -4,10 +4,12 @@ import { choice, record } from '../../../core/schemas/fields.js';
 import { userChannel } from '../../platform/streams/channels.js';
 import { EVENT_STREAM, listOf, ref } from '../../platform/http/jsonTypes.js';
 import { subscribe } from '../rooms/feed/subscribe.js';
+import { currentRevisions } from '../rooms/queries.js';
 import { writeHandler } from '../rooms/writes/writeHandler.js';
 import { cardsChannel } from './channels.js';
 import { readInbox, removeFromInbox } from './inbox.js';
 import { notifyOfChange } from './roomNews.js';
+import { signalRoomChanges } from './roomSignals.js';
 
 const TOKENS_PER_SESSION = 20;
 
@@ -37,6 +39,7 @@ async function acknowledge(tx, { user, body }) {
 
 export default async function notificationRoutes(app) {
   app.rooms.onChange(notifyOfChange);
+  signalRoomChanges(app);
 
   const post = (path, schema, work) => app.post(path, { schema }, writeHandler(app, work));
   post(
@@ -49,7 +52,10 @@ export default async function notificationRoutes(app) {
   app.get('/me/notifications', { schema: INBOX }, ({ user }) => readInbox(app, user.id));
 
   app.get('/me/feed', { exposeHeadRoute: false, schema: FEED }, async (request, reply) => {
-    const channelOf = request.query.cards ? cardsChannel : userChannel;
-    await subscribe(request, reply, channelOf(request.user.id));
+    const { id } = request.user;
+    if (!request.query.cards) return subscribe(request, reply, userChannel(id));
+    await subscribe(request, reply, cardsChannel(id), async () => ({
+      rooms: await currentRevisions(app.database.db, id),
+    }));
   });
 }

@@ -58,7 +58,7 @@ test('real answers have the described status and fields', async () => {
   const [ana, ben] = people;
   async function call(method, path, body, id, person = ana) {
     const address = path.replace('{roomId}', room.id).replace(/{\w+}/, id);
-    const answer = await person.request(method, address, body);
+    const answer = await person.request(method, address.replace(/changes$/, '$&?since=0'), body);
     const described = paths[path][method.toLowerCase()].responses[answer.status];
     assert.ok(described, `${method} ${path} gave ${answer.status}`);
     const schema = described.content?.['application/json'].schema;

@@ -1,5 +1,6 @@
 import { COLLECTIONS } from '../../../core/roomState.js';
 import { compileOnce } from '../../platform/db/compileOnce.js';
+import { noteChanged } from './changes/trace.js';
 import { toRecord } from './rows.js';
 
 function selectCollection(db, name) {
@@ -12,7 +13,7 @@ function selectCollection(db, name) {
       eb.fn.coalesce('nameOnLeaving', 'displayName').as('displayName'),
       eb.case().when('leftAt', 'is', null).then(eb.ref('avatarUrl')).end().as('avatarUrl'),
     ])
-    .select(['joinedAt', 'leftAt', 'lastActiveAt', 'awayUntil']);
+    .select(['joinedAt', 'leftAt', 'lastActiveAt', 'awayUntil', 'changedIn']);
 }
 
 const readRoom = compileOnce((db, { roomId }) =>
@@ -28,7 +29,7 @@ export async function loadRoom(db, roomId) {
   const state = { room: toRecord('rooms', row) };
   for (const name of COLLECTIONS) {
     const rows = await readCollection(db, { roomId }, name);
-    state[name] = rows.map((record) => toRecord(name, record));
+    state[name] = rows.map((each) => noteChanged(toRecord(name, each), each.changedIn));
   }
   return { stamp: row.stamp, state };
 }

@@ -12,6 +12,11 @@ export function currentRoomIds(db, userId) {
   return roomIds(selectRoomIds(db, userId).where('leftAt', 'is', null).orderBy('joinedAt'));
 }
 
+export function currentRevisions(db, userId) {
+  const theirs = selectRoomIds(db, userId).where('leftAt', 'is', null);
+  return db.selectFrom('rooms').select(['id', 'revision']).where('id', 'in', theirs).execute();
+}
+
 /** Rooms that were left too, in the one order in which transactions lock several rooms. */
 export function allRoomIds(db, userId) {
   return roomIds(selectRoomIds(db, userId).orderBy('roomId'));

@@ -26,7 +26,8 @@ export function toRow(record, stored = {}) {
   return row;
 }
 
-export function toRecord(table, { position: _position, stamp: _stamp, ...record }) {
+export function toRecord(table, row) {
+  const { position, changedIn, stamp, tracedFrom, ...record } = row;
   for (const name of FLAGS[table] ?? []) record[name] = Boolean(record[name]);
   for (const name of LISTS[table] ?? []) record[name] = JSON.parse(record[name]);
   return record;

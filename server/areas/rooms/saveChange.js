@@ -1,6 +1,7 @@
 import { COLLECTIONS } from '../../../core/roomState.js';
 import { compileOnce } from '../../platform/db/compileOnce.js';
 import { insertRows } from '../../platform/db/insertRows.js';
+import { noteChanged, noteRemoved } from './changes/trace.js';
 import { toRow } from './rows.js';
 
 // More than one change can add to a collection, so positions of later revisions are always higher.
@@ -16,11 +17,12 @@ const updateRecord = compileOnce((db, { id, roomId, ...row }, table) =>
 async function saveCollection(db, table, room, { replaced, removedIds }) {
   const added = [];
   for (const [stored, record] of replaced) {
-    const row = toRow(record, stored);
+    const row = toRow(noteChanged(record, room.revision), stored);
+    row.changedIn = room.revision;
     if (!stored) {
       const position = room.revision * POSITIONS_PER_REVISION + added.length;
       added.push({ ...row, roomId: room.id, position });
-    } else if (Object.keys(row).length > 0) {
+    } else {
       await updateRecord(db, { ...row, id: record.id, roomId: room.id }, table);
     }
   }
@@ -28,6 +30,7 @@ async function saveCollection(db, table, room, { replaced, removedIds }) {
   if (removedIds.length > 0) {
     const removal = db.deleteFrom(table).where('roomId', '=', room.id);
     await removal.where('id', 'in', removedIds).execute();
+    await noteRemoved(db, room, table, removedIds);
   }
 }
 

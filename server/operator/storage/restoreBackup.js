@@ -18,7 +18,10 @@ function leapRevisions(db) {
   const leap = randomInt(1_000_000, 2_000_000);
   return db
     .updateTable('rooms')
-    .set((row) => ({ revision: row('revision', '+', leap) }))
+    .set((row) => ({
+      revision: row('revision', '+', leap),
+      tracedFrom: row('revision', '+', leap),
+    }))
     .execute();
 }
 
