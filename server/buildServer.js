@@ -1,6 +1,5 @@
 import { fileURLToPath } from 'node:url';
 import autoload from '@fastify/autoload';
-import compress from '@fastify/compress';
 import Fastify from 'fastify';
 import { createAi } from './areas/ai/createAi.js';
 import { requireSignIn } from './areas/accounts/auth/requireSignIn.js';
@@ -10,14 +9,13 @@ import { openDatabase } from './platform/db/openDatabase.js';
 import { createStreams } from './platform/streams/channels.js';
 import { closeConnectionsOnStop } from './platform/http/closeConnections.js';
 import { answerErrors } from './platform/http/errors.js';
+import { guardLargeAnswers } from './platform/http/largeAnswers.js';
 import { limitRates } from './platform/http/rateLimits.js';
 import { readRequests } from './platform/http/requests.js';
 import { sendSecurityHeaders } from './platform/http/securityHeaders.js';
 
 // For receiving a request, a photo on a slow connection included. Streams are not cut by it.
 const REQUEST_TIMEOUT_MS = 120_000;
-// Up to this size, setting up a compression stream takes longer than compressing.
-const COMPRESS_AT_ONCE_BYTES = 32_768;
 
 /** The whole server, not yet listening. Each area's routes.js is found by its name. */
 export async function buildServer(settings, { clock = { now: () => Date.now() } } = {}) {
@@ -53,11 +51,7 @@ export async function buildServer(settings, { clock = { now: () => Date.now() } 
   readRequests(app);
   requireSignIn(app);
   if (settings.rateLimits) limitRates(app);
-  await app.register(compress, {
-    globalDecompression: false,
-    encodings: ['gzip'],
-    syncThreshold: COMPRESS_AT_ONCE_BYTES,
-  });
+  await guardLargeAnswers(app);
   await describeApi(app);
   await app.register(autoload, {
     dir: fileURLToPath(new URL('.', import.meta.url)),
