@@ -11,23 +11,21 @@ const schema = {
   answer: ref('Inquiry'),
 };
 
+async function sendInquiry(tx, { user, body }) {
+  const { id = randomUUID(), message, screenshotKey = null, appVersion } = body;
+  if (screenshotKey) await requireOwnUpload(tx, screenshotKey, user.id, 'screenshotKey');
+  const inquiry = { id, userId: user.id, message, screenshotKey, appVersion, createdAt: tx.now };
+  await tx.db.insertInto('inquiries').values(inquiry).execute();
+  return { status: 201, body: inquiry };
+}
+
 export default async function inquiryRoutes(app) {
-  app.post(
-    '/inquiries',
-    { schema },
-    writeHandler(app, async (tx, { user, body }) => {
-      const { id = randomUUID(), message, screenshotKey = null, appVersion } = body;
-      if (screenshotKey) await requireOwnUpload(tx, screenshotKey, user.id, 'screenshotKey');
-      const inquiry = {
-        id,
-        userId: user.id,
-        message,
-        screenshotKey,
-        appVersion,
-        createdAt: tx.now,
-      };
-      await tx.db.insertInto('inquiries').values(inquiry).execute();
-      return { status: 201, body: inquiry };
-    }),
-  );
+  const recall = ({ ids: [id], request: { user } }) =>
+    app.database.db
+      .selectFrom('inquiries')
+      .selectAll()
+      .where((eb) => eb.and({ id, userId: user.id }))
+      .executeTakeFirst();
+
+  app.post('/inquiries', { schema }, writeHandler(app, sendInquiry, { recall }));
 }

@@ -34,16 +34,22 @@ export default async function mediaRoutes(app) {
   await app.register(multipart);
   app.rooms.onChange(attachToRoom);
 
-  app.post('/media', { schema: UPLOAD }, async (request, reply) => {
+  async function receive(request, _, store) {
     const { bytes, id: key = randomUUID() } = await readUpload(request);
-    return withImageFiles(app, bytes, (fileName) => {
-      const handle = writeHandler(app, async (tx) => {
-        await insertMedia(tx, { key, fileName, uploaderId: request.user.id });
-        return { status: 201, body: { key } };
-      });
-      return handle(request, reply);
-    });
-  });
+    return withImageFiles(app, bytes, (fileName) => store({ key, fileName }));
+  }
+
+  async function recordUpload(tx, { user }, image) {
+    await insertMedia(tx, { ...image, uploaderId: user.id });
+    return { status: 201, body: { key: image.key } };
+  }
+
+  const recall = ({ ids: [key] }) => ({ key });
+  app.post(
+    '/media',
+    { schema: UPLOAD },
+    writeHandler(app, recordUpload, { around: receive, recall }),
+  );
 
   app.get('/media/:key', { schema: IMAGE }, async (request, reply) => {
     const key = request.params.key.toLowerCase();

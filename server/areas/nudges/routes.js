@@ -3,12 +3,17 @@ import { listOf, ref } from '../../platform/http/jsonTypes.js';
 import { currentRoomIds } from '../rooms/queries.js';
 import { writeHandler } from '../rooms/writes/writeHandler.js';
 import { dismissNudge, replyToNudge } from './answerNudge.js';
-import { listNudges, nudgeView } from './queries.js';
+import { findNudge, listNudges, nudgeView } from './queries.js';
 import { sendNudge } from './sendNudge.js';
 
 export default async function nudgeRoutes(app) {
+  async function recall({ ids, state, request }) {
+    const nudge = await findNudge(app.database.db, ids[0]);
+    return nudge?.roomId === state.room.id ? nudgeView(nudge, request.user.id) : undefined;
+  }
+
   function post(path, work, schema) {
-    const handler = writeHandler(app, (tx, request) => work(app.rooms, tx, request));
+    const handler = writeHandler(app, (tx, request) => work(app.rooms, tx, request), { recall });
     app.post(path, { schema: { answer: ref('Nudge'), ...schema } }, handler);
   }
 

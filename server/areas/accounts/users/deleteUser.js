@@ -15,34 +15,12 @@ async function vanishFromRoom(app, tx, roomId, actor) {
   await app.rooms.commit(tx, state, change, { actorId: actor.id });
 }
 
-/** The answers kept for teammates' repeated writes list a room's people, with their names. */
-async function dropFromStoredAnswers(tx, userId, roomIds) {
-  if (roomIds.length === 0) return;
-  const teammates = tx.db.selectFrom('people').select('id').where('roomId', 'in', roomIds);
-  const answers = await tx.db
-    .selectFrom('idempotencyKeys')
-    .select(['userId', 'key', 'route', 'outcome'])
-    .where('userId', 'in', teammates)
-    .where('outcome', 'like', `%"id":"${userId}"%`)
-    .execute();
-  const withoutUser = (_, value) =>
-    Array.isArray(value) ? value.filter((item) => (item?.id ?? item) !== userId) : value;
-  for (const { outcome, ...key } of answers) {
-    await tx.db
-      .updateTable('idempotencyKeys')
-      .set({ outcome: JSON.stringify(JSON.parse(outcome), withoutUser) })
-      .where((eb) => eb.and(key))
-      .execute();
-  }
-}
-
 /** What the user wrote stays in their rooms, under an id that no longer has a name. */
 export async function deleteUser(app, tx, userId) {
   const user = await lockUser(tx, userId);
   await endSessions(tx, userId);
   const roomIds = await allRoomIds(tx.db, userId);
   for (const roomId of roomIds) await vanishFromRoom(app, tx, roomId, user);
-  await dropFromStoredAnswers(tx, userId, roomIds);
   await revokeGrantsAfterCommit(app, tx, userId);
   for (const fileName of await deletePersonalMedia(tx, userId)) {
     // A file that stays has no row, so nobody can fetch it and the clean-up will find it.

@@ -18,9 +18,24 @@ export default async function userRoutes(app) {
     }
   }
 
-  app.get('/me', { schema: { summary: 'Your account', answer: ref('User') } }, ({ user }) =>
-    userView(app.database.db, user.id),
-  );
+  async function changeProfile(tx, { user: { id }, body }) {
+    const user = await lockUser(tx, id);
+    const { displayName = user.displayName, avatarKey } = body;
+    const avatarUrl = avatarKey === undefined ? user.avatarUrl : mediaUrl(avatarKey);
+    const notifyPrefs = JSON.stringify({ ...user.notifyPrefs, ...body.notifyPrefs });
+    const update = tx.db.updateTable('users').set({ displayName, avatarUrl, notifyPrefs });
+    await update.where('id', '=', id).execute();
+    if (displayName !== user.displayName || avatarUrl !== user.avatarUrl) {
+      await showProfileInRooms(tx, id, { displayName, avatarUrl });
+    }
+    // Last, because every transaction locks rooms before images.
+    if (avatarKey) await requireOwnUpload(tx, avatarKey, id, 'avatarKey');
+    return { body: await userView(tx.db, id) };
+  }
+
+  const showUser = ({ user }) => userView(app.database.db, user.id);
+
+  app.get('/me', { schema: { summary: 'Your account', answer: ref('User') } }, showUser);
 
   app.patch(
     '/me',
@@ -31,28 +46,12 @@ export default async function userRoutes(app) {
         answer: ref('User'),
       },
     },
-    writeHandler(app, async (tx, { user: { id }, body }) => {
-      const user = await lockUser(tx, id);
-      const { displayName = user.displayName, avatarKey } = body;
-      const avatarUrl = avatarKey === undefined ? user.avatarUrl : mediaUrl(avatarKey);
-      const notifyPrefs = JSON.stringify({ ...user.notifyPrefs, ...body.notifyPrefs });
-      const update = tx.db.updateTable('users').set({ displayName, avatarUrl, notifyPrefs });
-      await update.where('id', '=', id).execute();
-      if (displayName !== user.displayName || avatarUrl !== user.avatarUrl) {
-        await showProfileInRooms(tx, id, { displayName, avatarUrl });
-      }
-      // Last, because every transaction locks rooms before images.
-      if (avatarKey) await requireOwnUpload(tx, avatarKey, id, 'avatarKey');
-      return { body: await userView(tx.db, id) };
-    }),
+    writeHandler(app, changeProfile, { recall: ({ request }) => showUser(request) }),
   );
 
-  app.delete(
-    '/me',
-    { schema: { summary: 'Delete your account' } },
-    writeHandler(app, async (tx, { user }) => {
-      await deleteUser(app, tx, user.id);
-      return { status: 204 };
-    }),
-  );
+  // No key is kept: it would go with the account, and a repeat has no session.
+  app.delete('/me', { schema: { summary: 'Delete your account' } }, async ({ user }, reply) => {
+    await app.database.transact((tx) => deleteUser(app, tx, user.id));
+    return reply.code(204).send();
+  });
 }

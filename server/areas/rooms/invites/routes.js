@@ -15,9 +15,11 @@ const PREVIEW = {
 };
 
 const roomOutcome = (state) => ({ roomId: state.room.id, body: roomView(state) });
+const recall = ({ state }) => roomView(state);
 
 export default async function inviteRoutes(app) {
   const { rooms, database } = app;
+  const handle = (work) => writeHandler(app, work, { recall });
 
   app.get('/invites/:code', { schema: PREVIEW }, async ({ params, user }) => {
     const state = await findInvitedRoom(database.db, readInviteCode(params.code), rooms.find);
@@ -29,7 +31,7 @@ export default async function inviteRoutes(app) {
   app.post(
     '/rooms/join',
     { schema: { summary: 'Join a room by its code', body: joinSchema, answer: ref('Room') } },
-    writeHandler(app, async (tx, { user, body }) => {
+    handle(async (tx, { user, body }) => {
       const actor = await lockUser(tx, user.id);
       const before = await findInvitedRoom(tx.db, body.code, (roomId) => rooms.lock(tx, roomId));
       if (isMember(before, actor.id)) return roomOutcome(before);
@@ -42,7 +44,7 @@ export default async function inviteRoutes(app) {
   app.post(
     '/rooms/:roomId/invite-code',
     { schema: { summary: 'Renew the invite code', answer: ref('Room') } },
-    writeHandler(app, async (tx, { user, params }) => {
+    handle(async (tx, { user, params }) => {
       const before = await rooms.enter(tx, params.roomId, user.id);
       const room = { ...before.room, inviteCode: await unusedInviteCode(tx.db) };
       const change = markActive({ room }, before, user.id, tx.now);

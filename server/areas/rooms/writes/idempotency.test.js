@@ -1,7 +1,9 @@
 import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
 import { test } from 'node:test';
+import { up as stripKeys } from '../../../migrations/009-keys-without-content.js';
 import { serverForTests } from '../../../testing/serverForTests.js';
+import { tablesHolding } from '../../../testing/tablesHolding.js';
 
 const server = await serverForTests();
 const KEY = { 'Idempotency-Key': 'one' };
@@ -57,4 +59,66 @@ test('an id in use elsewhere is refused, and harms no write that shares its comm
   const titles = async ({ path, people }) =>
     (await people[0].get(`${path}/todos`)).map(({ title }) => title);
   assert.deepEqual([await titles(ours), await titles(theirs)], [['Ours'], ['Theirs']]);
+});
+
+const keysOf = ({ id }) =>
+  server.app.database.db.selectFrom('idempotencyKeys').selectAll().where('userId', '=', id);
+
+test('a repeat gets the first status, with the records as they now stand', async () => {
+  const { path, people } = await server.team('Ana', 'Ben');
+  const [ana, ben] = people;
+  const add = () => ana.request('POST', `${path}/todos`, { title: 'Map', memo: 'Gate 4711' }, KEY);
+  const batch = { todos: [{ title: 'Kept' }, { title: 'Dropped' }] };
+  const addMany = () => ana.post(`${path}/todos/batch`, batch, KEY);
+  const nudge = () => ana.post(`${path}/nudges`, { toId: ben.id, message: 'Psst' }, KEY);
+  const rename = () => ana.patch('/me', { displayName: 'Anna' }, KEY);
+  const inquire = () => ana.post('/inquiries', { message: 'Whisper', appVersion: '1' }, KEY);
+  const [{ body: todo }, [kept, dropped], sent, , inquiry] = await Promise.all(
+    [add, addMany, nudge, rename, inquire].map((write) => write()),
+  );
+
+  const ticked = await ben.patch(`/todos/${todo.id}`, { status: 'done' });
+  assert.deepEqual((await add()).body, ticked);
+  for (const { id } of [todo, dropped]) await ben.delete(`/todos/${id}`);
+  await ben.post(`/nudges/${sent.id}/reply`, { reply: 'on_it' });
+  await ana.patch('/me', { displayName: 'Annie' });
+
+  const { status, body } = await add();
+  assert.deepEqual([status, body], [201, { id: todo.id }]);
+  assert.deepEqual([await addMany(), await ana.get(`${path}/todos`)], [[kept], [kept]]);
+  assert.deepEqual([(await nudge()).reply, (await rename()).displayName], ['on_it', 'Annie']);
+  assert.deepEqual(await inquire(), inquiry);
+  assert.deepEqual(await tablesHolding(server, 'Gate 4711'), []);
+  assert.doesNotMatch(JSON.stringify(await keysOf(ana).execute()), /Map|Kept|Psst|Ann|Whisper/);
+});
+
+test('a key costs little, however much its write changed', async () => {
+  const { path, people } = await server.team('Ana');
+  const [ana] = people;
+  const batch = { todos: Array(100).fill({ title: 'Read', memo: '📚'.repeat(2000) }) };
+  const todos = await ana.post(`${path}/todos/batch`, batch);
+  const assignments = todos.map(({ id }) => ({ id, from: null, to: ana.id }));
+  const assign = () => ana.post(`${path}/todos/assign`, { assignments }, KEY);
+  const first = await assign();
+  assert.deepEqual([first.length, await assign()], [100, first]);
+  assert.ok(JSON.stringify(await keysOf(ana).execute()).length < 400);
+});
+
+test('keys stored with their answers lose them, and still stop a repeat', async () => {
+  const { db } = server.app.database;
+  const { path, room, people } = await server.team('Ana');
+  const [ana] = people;
+  const fields = { title: 'Map', memo: 'Locker 0815' };
+  const body = await ana.post(`${path}/todos`, fields, KEY);
+  const stored = await keysOf(ana).executeTakeFirst();
+  const outcome = JSON.stringify({ status: 201, body, roomId: room.id, revision: 2 });
+  const old = Array.from({ length: 501 }, (_, at) => ({ ...stored, key: `old ${at}`, outcome }));
+  await db.insertInto('idempotencyKeys').values(old).execute();
+
+  await db.transaction().execute(stripKeys);
+
+  assert.deepEqual(await tablesHolding(server, fields.memo), ['todos']);
+  const repeat = await ana.request('POST', `${path}/todos`, fields, { 'idempotency-key': 'old 9' });
+  assert.deepEqual([repeat.status, repeat.body], [201, body]);
+  assert.deepEqual(await ana.get(`${path}/todos`), [body]);
 });

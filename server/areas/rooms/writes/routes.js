@@ -1,6 +1,6 @@
 // One route for each write in core's catalog.
 import { randomUUID } from 'node:crypto';
-import { NO_ROOM } from '../../../../core/roomState.js';
+import { byId, NO_ROOM } from '../../../../core/roomState.js';
 import { decideWrite, ROOM_WRITES } from '../../../../core/writes/catalog.js';
 import { listOf, ref } from '../../../platform/http/jsonTypes.js';
 import { requireRoomAllowance, roomIdOfRecord, unusedInviteCode } from '../queries.js';
@@ -25,6 +25,16 @@ function answerTo({ method, collection, many }, { state, change }, id) {
   if (!collection) return roomView(state);
   const records = change.put[collection];
   return many ? records : records.find((record) => record.id === id);
+}
+
+// A request can name every to-do of a room. Its repeat names them too, so its key need not.
+const idsNamedBy = (body) => body?.assignments?.map(({ id }) => id);
+
+function answerAgain({ collection, many }, { ids, state, request }) {
+  if (!collection) return roomView(state);
+  const wanted = new Set(ids.length > 0 ? ids : idsNamedBy(request.body));
+  const records = [...wanted].map(byId(state[collection]).get).filter(Boolean);
+  return many ? records : records[0];
 }
 
 function schemaOf({ summary, schema, method, collection, many, creates, leaves }) {
@@ -53,6 +63,7 @@ export default async function writeRoutes(app) {
       return {
         status: creates ? 201 : undefined,
         body: answerTo(definition, committed, id),
+        ids: idsNamedBy(body) && [],
         roomId,
         change: committed.change,
       };
@@ -62,7 +73,10 @@ export default async function writeRoutes(app) {
       method,
       url: path,
       schema: schemaOf(definition),
-      handler: writeHandler(app, work),
+      handler: writeHandler(app, work, {
+        recall: (first) => answerAgain(definition, first),
+        inOneRoom: type !== 'room.create',
+      }),
     });
   }
 }

@@ -1,68 +1,63 @@
-import { invalid } from '../../../../core/refusal.js';
-import { compileOnce } from '../../../platform/db/compileOnce.js';
+import { sendJson } from '../../../platform/http/sendJson.js';
+import { notSignedIn } from '../../accounts/auth/requireSignIn.js';
+import { lockUser } from '../../accounts/users/queries.js';
+import { findOutcome, readKey, spendKey } from './idempotencyKeys.js';
 
-const MAX_KEY_LENGTH = 200;
+const KEY_SPENT = new Error('This key was used before');
 
-function readKey({ headers, user, method, routeOptions, params }) {
-  const key = headers['idempotency-key'];
-  if (!key) return null;
-  if (key.length > MAX_KEY_LENGTH) {
-    throw invalid({ 'Idempotency-Key': `Use a key of ${MAX_KEY_LENGTH} characters or fewer.` });
-  }
-  const route = [method, routeOptions.url, ...Object.values(params)].join(' ');
-  return { userId: user.id, key, route };
-}
-
-const claimKey = compileOnce((db, row) =>
-  db
-    .insertInto('idempotencyKeys')
-    .values(row)
-    .onConflict((clash) => clash.doNothing())
-    .returning('key'),
-);
-const readOutcome = compileOnce((db, key) =>
-  db
-    .selectFrom('idempotencyKeys')
-    .select('outcome')
-    .where((eb) => eb.and(key)),
-);
-const storeOutcome = compileOnce((db, { outcome, ...key }) =>
-  db
-    .updateTable('idempotencyKeys')
-    .set({ outcome })
-    .where((eb) => eb.and(key)),
-);
-
-async function runOnce(app, tx, key, work) {
-  // Claiming first makes a simultaneous repeat wait here for the first one's outcome.
-  const [claimed] = await claimKey(tx.db, { ...key, createdAt: tx.now });
-  if (!claimed) {
-    const [stored] = await readOutcome(tx.db, key);
-    const first = JSON.parse(stored.outcome);
-    if (first.roomId) await app.rooms.enter(tx, first.roomId, key.userId);
-    return first;
-  }
-
-  const { change, ...outcome } = await work();
-  const stored = JSON.stringify({ ...outcome, revision: change?.revision });
-  await storeOutcome(tx.db, { ...key, outcome: stored });
-  return { ...outcome, change };
+async function requireSession(db, { sessionId }) {
+  const session = db.selectFrom('sessions').select('id').where('id', '=', sessionId);
+  if (!(await session.executeTakeFirst())) throw notSignedIn();
 }
 
 /**
- * A route handler that runs work(tx, request) in one transaction, once for each Idempotency-Key.
- * `work` returns { status?, body?, roomId?, change? }; with roomId, a repeat needs membership.
+ * A route handler that runs work(tx, request, prepared) in one transaction, once for each
+ * Idempotency-Key. `work` returns { status?, body?, roomId?, change?, ids? }, where `ids` are by
+ * default those of the body's records.
+ *
+ * - `recall({ ids, state, request })` gives a repeat the body as it now stands, or nothing for a
+ *   record that has gone. With a roomId, a repeat needs membership, and `state` is that room.
+ * - `around(request, reply, store)` does slow work outside the transaction, and returns
+ *   `store(prepared)`.
+ * - Locks go in one order: the account, rooms by id, images by key. `inOneRoom` skips the first for
+ *   work that begins by entering a room, because deleting an account waits for its rooms too.
  */
-export function writeHandler(app, work) {
+export function writeHandler(app, work, { recall, around, inOneRoom = false } = {}) {
+  const { db, transact } = app.database;
+
+  // The key comes last, as one statement. A repeat is rare, so it does the work and is rolled back.
+  const store = (request, key, prepared) =>
+    transact(async (tx) => {
+      if (!inOneRoom) await lockUser(tx, request.user.id);
+      const outcome = await work(tx, request, prepared);
+      outcome.status ??= outcome.body === undefined ? 204 : 200;
+      if (key && !(await spendKey(tx, key, outcome))) throw KEY_SPENT;
+      return outcome;
+    });
+
+  async function repeatOrFail(request, key, error) {
+    await requireSession(db, request);
+    const first = key && (await findOutcome(db, key));
+    if (!first) throw error;
+    const { status, roomId, ids } = first;
+    const state = roomId && (await app.rooms.read(roomId, request.user.id));
+    if (status === 204) return first;
+    return { ...first, body: (await recall?.({ ids, state, request })) ?? { id: ids[0] } };
+  }
+
   return async (request, reply) => {
     const key = readKey(request);
-    const { status, body, roomId, change, revision } = await app.database.transact((tx) =>
-      key ? runOnce(app, tx, key, () => work(tx, request)) : work(tx, request),
+    const attempt = around
+      ? around(request, reply, (prepared) => store(request, key, prepared))
+      : store(request, key);
+    const { status, body, roomId, change, revision } = await attempt.catch((error) =>
+      repeatOrFail(request, key, error),
     );
     // The app asks for the change itself. A repeat gives only its revision, to be fetched.
     if (request.headers.prefer === 'return=change' && (change || revision)) {
-      return change ?? { roomId, revision };
+      return sendJson(reply, change ?? { roomId, revision });
     }
-    return reply.code(status ?? (body === undefined ? 204 : 200)).send(body);
+    reply.code(status);
+    return body === undefined ? reply.send() : sendJson(reply, body);
   };
 }
