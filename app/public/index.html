@@ -27,6 +27,10 @@
         display: flex;
       }
     </style>
+    <!-- The chosen theme, before the first paint. securityHeaders.js allows it by its hash. -->
+    <script>
+      document.documentElement.style.colorScheme = localStorage.getItem('goalrooms/v1/theme');
+    </script>
   </head>
   <body>
     <noscript>Goal Rooms needs JavaScript. Turn it on and reload this page.</noscript>

@@ -2,7 +2,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { reportError } from './crashReports';
 
-// public/theme.js reads it too.
+// public/index.html reads it too.
 const KEY = 'goalrooms/v1/theme';
 
 export async function loadThemeChoice() {

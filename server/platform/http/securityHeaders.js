@@ -1,5 +1,8 @@
 import helmet from '@fastify/helmet';
 
+// The one inline script, in app/public/index.html. As a file it would delay every start.
+const THEME_SCRIPT = "'sha256-zr9cjSxs5E505ldwwPi0pkZg5iG5covRzn77LWE4KYU='";
+
 export async function sendSecurityHeaders(app) {
   await app.register(helmet, {
     // Promising HTTPS would lock browsers out of a server that has none.
@@ -10,6 +13,7 @@ export async function sendSecurityHeaders(app) {
       useDefaults: false,
       directives: {
         defaultSrc: ["'self'"],
+        scriptSrc: ["'self'", THEME_SCRIPT],
         // react-native-web writes its styles at run time.
         styleSrc: ["'self'", "'unsafe-inline'"],
         imgSrc: ["'self'", 'blob:', 'data:'],
