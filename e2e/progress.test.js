@@ -73,7 +73,7 @@ test('deleting the last open to-do shows 100% on both devices without a refresh'
   await ana.delete(`/todos/${second.id}`);
   for (const text of ['100%', 'All done']) await seeText(lineOf(anas, ben), text);
   await button(bens, 'Ben, 100%').waitFor();
-  await seeText(bens, 'You finished today, 20 days early');
+  await seeText(bens, 'Everything is done');
   await button(bens, 'Summary').click();
   for (const text of ['1 of 1 done (100%)', 'Task 1'])
     await seeText(bens.getByRole('dialog'), text);
@@ -92,13 +92,14 @@ test('when someone leaves, their work stays theirs and the chart does not move',
   const chart = page.getByRole('slider', { name: /3 of 5 done, with 21 of 42 days gone/ });
   await chart.click({ position: { x: 5, y: 80 } });
   for (let day = 0; day < 9; day += 1) await chart.press('ArrowRight');
-  await seeText(page, 'Wed 10 Mar · 2 of 5 done · ideal 1');
+  await seeText(page, 'Wed 10 Mar · 2 of 5 done · plan 1');
   const drawing = await chart.innerHTML();
 
   await ben.post(`/rooms/${room.id}/leave`);
-  await seeText(lineOf(page, null), '60%');
+  for (const text of ['100%', 'Left the room']) await seeText(lineOf(page, ben), text);
+  await seeText(lineOf(page, null), '0 of 2');
   assert.equal(await chart.innerHTML(), drawing);
-  await openPageOf(page, null);
+  await openPageOf(page, ben);
   for (const day of [5, 10, 15]) await seeText(page, `Done ${day} Mar by Ben`);
 });
 
@@ -185,7 +186,7 @@ test('a room that ended across a clock change offers to extend', async (t) => {
   await add(4, { dueDate: '2027-03-13' });
   const page = await openHome(ana, { now: '2027-03-15T04:30Z', timezoneId: 'America/New_York' });
   await seeText(page, 'Nobody has this yet · 2 days overdue');
-  await seeText(page, '4 still open');
+  await seeText(page, '4 overdue · unassigned work');
   await button(page, 'Extend').click();
   await assertAccessible(page);
   await button(page, 'One more week').click();
@@ -213,9 +214,9 @@ test('the room list shows the same standing as home', async (t) => {
     await setStatus(ben, todos[day], 'done');
   }
   const page = await openHome(ana, { now: '2027-03-15T12:00Z' });
-  await seeText(page, 'At this pace you finish on 25 March, 17 days early');
+  await seeText(page, 'At this pace, probably all 24 by 11 April');
   await page.goto('/app/rooms');
-  for (const text of ['58%', '14 of 24 done', '17 days ahead']) await seeText(page, text);
+  for (const text of ['58%', '14 of 24 done', 'On track']) await seeText(page, text);
 });
 
 test('the To-dos tab and the team view count the copies of an Everyone to-do alike', async (t) => {

@@ -1,6 +1,5 @@
 import { addDays, longDate, shortDate, weekdayName } from '../dates.js';
 import { plural } from '../text.js';
-import { idealOn } from './burnUp.js';
 import { forecastSentence, rangeSentence } from './forecastWords.js';
 import { doneLabel } from './standingWords.js';
 
@@ -18,25 +17,27 @@ export function chartInWords(progress) {
     .join('. ');
 }
 
-function figuresOf(day, days, { period, team, forecast }) {
-  const ideal = `ideal ${Math.round(idealOn(day, team.total, period))}`;
+function figuresOf(day, { days, plan }, { period, team, forecast }) {
+  const planned = `plan ${Math.round(plan[day] ?? team.total)}`;
   if (days[day] && period.phase !== 'before') {
     const { done, scope, added } = days[day];
     const growth = day > 0 && added > 0 ? [`${added} added`] : [];
-    return [doneLabel({ done, total: scope }), ideal, ...growth];
+    return [doneLabel({ done, total: scope }), planned, ...growth];
   }
-  if (forecast.kind !== 'dated') return [`${ideal} of ${team.total}`];
-  const share = Math.min(1, (day - period.todayIndex) / (forecast.finish.day - period.todayIndex));
-  return [`forecast ${Math.round(team.done + team.open * share)} of ${team.total}`, ideal];
+  if (!forecast) return [`${planned} of ${team.total}`];
+  const share = (day - period.todayIndex) / (period.daysLeft - 1);
+  const done = Math.round(team.done + (forecast.likely - team.done) * share);
+  return [`forecast ${done} of ${team.total}`, planned];
 }
 
 /** One day of the chart, past or to come. */
-export function dayInWords(day, days, progress) {
+export function dayInWords(day, chart, progress) {
   const { startDate, today } = progress.period;
   const date = addDays(startDate, day);
+  const due = progress.deadlines.filter(({ dueDate }) => dueDate === date);
   return {
     title: date === today ? 'Today' : `${weekdayName(date)} ${shortDate(date, today)}`,
-    figures: figuresOf(day, days, progress),
+    figures: [...figuresOf(day, chart, progress), ...due.map(({ name }) => `${name} due`)],
   };
 }
 

@@ -1,59 +1,67 @@
-import { addDays } from '../dates.js';
-import { estimateFinish } from './finishEstimate.js';
-
 export const DAYS_NEEDED = 3;
 export const DONE_NEEDED = 3;
-// Older days weigh nothing, and a date further past the end than this says nothing.
+
+/** The only two constants. `bench/forecast.js` tests them on real teams. */
+export const FORECAST_SETTINGS = { halfLifeDays: 28, spread: 0.45 };
+
+// Older days weigh nothing.
 const HORIZON_DAYS = 365;
-const STALL = { idleDays: 21, missedTodos: 5 };
 
-/** Three idle weeks are a stall only for a team whose pace should have filled them. */
-function hasStalled(counts, pace) {
-  const idleDays = counts.length - 1 - counts.findLastIndex((count) => count > 0);
-  return idleDays >= STALL.idleDays && idleDays * pace >= STALL.missedTodos;
+/** To-dos a day. Recent days weigh more, and a pace that rests on a few bursts is trusted less. */
+function paceOf(counts, halfLifeDays) {
+  const weights = counts.map((_, day) => 0.5 ** ((counts.length - day) / halfLifeDays));
+  const sumOf = (term) => counts.reduce((sum, count, day) => sum + term(count, weights[day]), 0);
+  const done = sumOf((count, weight) => weight * count);
+  if (done === 0) return 0;
+  const mean = done / sumOf((_, weight) => weight);
+  const relativeVariance = sumOf((count, weight) => (weight * (count - mean)) ** 2) / done ** 2;
+  return mean / (1 + relativeVariance);
 }
 
-function countsByDay(doneDays, todayIndex) {
-  const firstWorked = doneDays.reduce((first, day) => Math.min(first, day), 0);
-  const firstDay = Math.max(firstWorked, todayIndex - HORIZON_DAYS);
+/** How many more get done by the end at the pace of `done`, which is measured from `firstDay`. */
+function moreAtPace(done, firstDay, { todayIndex, daysLeft }, { halfLifeDays }) {
   const counts = new Array(todayIndex - firstDay + 1).fill(0);
-  for (const day of doneDays) if (day >= firstDay) counts[day - firstDay] += 1;
-  return counts;
+  for (const { doneDay } of done) if (doneDay >= firstDay) counts[doneDay - firstDay] += 1;
+  // Today is not over, so it counts only once it helps: a morning never looks like a bad day.
+  return Math.max(
+    paceOf(counts.slice(0, -1), halfLifeDays) * daysLeft - counts.at(-1),
+    paceOf(counts, halfLifeDays) * (daysLeft - 1),
+  );
 }
+
+/** Work that is not yet due is no sign of slowness: it gets done as dated work has so far. */
+function moreByPlan(dated, { todayIndex }) {
+  const done = dated.filter(({ doneDay }) => doneDay !== null).length;
+  const ahead = dated.filter(({ doneDay, dueDay }) => doneDay === null && dueDay >= todayIndex);
+  const settled = dated.length - ahead.length;
+  return ahead.length * (settled > 0 ? done / settled : 1);
+}
+
+const earliest = (work, field) => work.reduce((day, item) => Math.min(day, item[field]), Infinity);
 
 /**
- * When the room will finish. `kind` is one of:
- * empty, finished (on `finish`), tooEarly (to say), stalled (no date worth giving), or dated
- * (`finish` between `earliest` and `latest`; `latest` is null when it is out of sight).
+ * How many to-dos will be done by the end date: { low, likely, high }. Null until there is enough to
+ * go on, and after the end. `work` is [{ todo, addedDay, dueDay, doneDay }].
  */
-export function forecastOf({ doneDays, open }, period, settings) {
-  const { days, daysLeft, startDate, todayIndex } = period;
-  const pointAt = (day) => ({ day, date: addDays(startDate, day), daysLate: day - (days - 1) });
+export function forecastOf(work, period, settings = FORECAST_SETTINGS) {
+  const done = work.filter(({ doneDay }) => doneDay !== null);
+  if (period.phase !== 'running' || done.length < DONE_NEEDED) return null;
+  // Days before there was anything to do say nothing about the pace.
+  const began = Math.min(Math.max(0, earliest(work, 'addedDay')), earliest(done, 'doneDay'));
+  if (period.todayIndex - began < DAYS_NEEDED) return null;
 
-  if (open === 0 && doneDays.length === 0) return { kind: 'empty', paceNeeded: null };
-  if (open === 0) {
-    const lastDay = doneDays.reduce((last, day) => Math.max(last, day));
-    return { kind: 'finished', paceNeeded: null, finish: pointAt(lastDay) };
-  }
+  const firstDay = Math.max(began, period.todayIndex - HORIZON_DAYS);
+  const atPaceOf = (some) => moreAtPace(some, firstDay, period, settings);
+  const dated = work.filter(({ todo }) => todo.dueDate);
+  const byPlan = moreByPlan(dated, period) + atPaceOf(done.filter(({ todo }) => !todo.dueDate));
+  const more = Math.min(work.length - done.length, Math.max(atPaceOf(done), byPlan));
 
-  const paceNeeded = daysLeft > 0 ? open / daysLeft : null;
-  if (todayIndex < DAYS_NEEDED || doneDays.length < DONE_NEEDED) {
-    return { kind: 'tooEarly', paceNeeded };
-  }
-
-  const counts = countsByDay(doneDays, todayIndex);
-  const { pace, likely, earliest, latest } = estimateFinish(
-    { counts, open, daysToEnd: daysLeft - 1, shareLeft: daysLeft / days },
-    settings,
-  );
-  const inSight = (daysAhead) => daysAhead <= daysLeft + HORIZON_DAYS;
-  if (!inSight(likely) || hasStalled(counts, pace)) return { kind: 'stalled', paceNeeded };
+  const likely = done.length + more;
+  // Even a team that has stopped may start again.
+  const doubt = settings.spread * Math.sqrt(Math.max(1, more) * work.length);
   return {
-    kind: 'dated',
-    paceNeeded,
-    pace,
-    finish: pointAt(todayIndex + Math.round(likely)),
-    earliest: pointAt(todayIndex + Math.floor(earliest)),
-    latest: inSight(latest) ? pointAt(todayIndex + Math.ceil(latest)) : null,
+    low: Math.max(done.length, Math.floor(likely - doubt)),
+    likely: Math.round(likely),
+    high: Math.min(work.length, Math.ceil(likely + doubt)),
   };
 }

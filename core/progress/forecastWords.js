@@ -1,58 +1,37 @@
-import { longDate, shortDate } from '../dates.js';
+import { longDate } from '../dates.js';
 import { plural } from '../text.js';
 import { DAYS_NEEDED, DONE_NEEDED } from './forecast.js';
 import { targetPace } from './paceWords.js';
 
-function timingLabel({ daysLate }) {
-  if (daysLate === 0) return 'right on time';
-  return `${plural(Math.abs(daysLate), 'day')} ${daysLate < 0 ? 'early' : 'late'}`;
-}
-
-/** The same for a badge, where "late" alone would read as if the end had passed. */
-export function leadLabel({ daysLate }) {
-  if (daysLate === 0) return 'On time';
-  return `${plural(Math.abs(daysLate), 'day')} ${daysLate < 0 ? 'ahead' : 'behind'}`;
-}
-
-/** The one sentence that answers "will we finish in time?", as [lead-in, answer]. */
-export function forecastParts({ forecast, period, team }) {
-  const { kind, finish } = forecast;
-  const finishing = (lead) =>
-    finish.date === period.today
-      ? [lead, `today, ${timingLabel(finish)}`]
-      : [`${lead} on`, `${longDate(finish.date, period.today)}, ${timingLabel(finish)}`];
-  if (kind === 'empty') return ['Add to-dos to see whether you will finish in time'];
-  if (kind === 'finished') return finishing('You finished');
-
+function paceNeeded({ period, team }) {
   const open = plural(team.open, 'to-do');
-  if (period.phase === 'ended') return ['The end date has passed', `with ${open} open`];
-  if (kind === 'dated') return finishing('At this pace you finish');
-  const [count, often] = targetPace(forecast.paceNeeded);
-  const pace = `${plural(count, 'to-do')} ${often}`;
-  if (period.phase === 'before') {
-    return [`You start on ${longDate(period.startDate, period.today)}.`, `Aim for ${pace}`];
-  }
-  const lead = kind === 'stalled' ? 'Work has slowed. To finish on time,' : 'To finish on time,';
-  if (period.daysLeft === 1) return [lead, `do ${open} today`];
-  return [
-    lead,
-    `do ${team.open === 1 ? `${open} by ${longDate(period.endDate, period.today)}` : pace}`,
-  ];
+  if (period.today === period.endDate) return `${open} today`;
+  if (team.open === 1) return `${open} by ${longDate(period.endDate, period.today)}`;
+  const [count, often] = targetPace(team.open / period.daysLeft);
+  return `${plural(count, 'to-do')} ${often}`;
 }
 
-export const forecastSentence = (progress) => forecastParts(progress).join(' ');
-
-/** The forecast's range, or why there is no forecast yet. Null when there is nothing to add. */
-export function rangeSentence({ forecast, period }) {
-  const { kind, finish, earliest, latest } = forecast;
-  if (kind === 'tooEarly' && period.phase !== 'ended' && period.days > DAYS_NEEDED) {
-    return `A forecast appears once ${DAYS_NEEDED} days have gone and ${DONE_NEEDED} to-dos are done`;
-  }
-  if (kind !== 'dated') return null;
+/** How much will be done by the end, or until that can be said, the pace that it all needs. */
+export function forecastSentence(progress) {
+  const { forecast, period, team } = progress;
+  const on = (date) => longDate(date, period.today);
+  if (team.total === 0) return 'Add to-dos to see how the team stands';
+  if (team.open === 0) return 'Everything is done';
   if (period.phase === 'ended') {
-    return `At this pace the rest takes until ${shortDate(finish.date, period.today)}`;
+    return `The end date has passed with ${plural(team.open, 'to-do')} open`;
   }
-  const from = shortDate(earliest.date, period.today);
-  if (!latest) return `Likely ${from} or later`;
-  return `Likely between ${from} and ${shortDate(latest.date, period.today)}`;
+  if (period.phase === 'before') {
+    return `You start on ${on(period.startDate)}. Aim for ${paceNeeded(progress)}`;
+  }
+  if (!forecast) return `To finish on time, do ${paceNeeded(progress)}`;
+  const share = forecast.likely === team.total ? 'probably all' : `about ${forecast.likely} of`;
+  return `At this pace, ${share} ${team.total} by ${on(period.endDate)}`;
+}
+
+/** The forecast's band, or why there is no forecast yet. Null when there is nothing to add. */
+export function rangeSentence({ forecast, period, team }) {
+  if (team.open === 0 || period.phase === 'ended') return null;
+  if (forecast) return `It could be anywhere from ${forecast.low} to ${forecast.high}`;
+  if (period.days <= DAYS_NEEDED) return null;
+  return `A forecast appears after ${DAYS_NEEDED} days of work and ${DONE_NEEDED} to-dos done`;
 }

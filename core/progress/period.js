@@ -1,20 +1,28 @@
-import { dateOf, DAY_MS, daysBetween, weekOf } from '../dates.js';
+import { tzOffset } from '@date-fns/tz/tzOffset';
+import { addDays, DAY_MS, daysBetween, weekOf } from '../dates.js';
 import { percentOf } from './percent.js';
+
+const MINUTE_MS = 60 * 1000;
+// Every zone's midnight falls on a quarter of an hour.
+const QUARTER_MS = 15 * MINUTE_MS;
 
 const clamp = (value, low, high) => Math.min(high, Math.max(low, value));
 
 /**
  * Where `now` falls in a room's period. Days are numbered from the start date (day 0), so that the
- * rules compare integers instead of doing calendar arithmetic for each to-do.
+ * rules compare integers instead of doing calendar arithmetic for each to-do. The calendar is this
+ * device's; the server passes the `timeZone`, and perhaps the `today`, of whoever asks.
  */
-export function periodOf({ startDate, endDate }, now) {
-  const today = dateOf(now);
+export function periodOf({ startDate, endDate }, now, calendar = {}) {
+  const { timeZone } = calendar;
+  const today = calendar.today ?? addDays(startDate, dayNumbering({ startDate, timeZone })(now));
   const days = daysBetween(startDate, endDate) + 1;
   const todayIndex = daysBetween(startDate, today);
   const daysGone = clamp(todayIndex, 0, days);
   return {
     startDate,
     endDate,
+    timeZone,
     today,
     days,
     todayIndex,
@@ -26,17 +34,33 @@ export function periodOf({ startDate, endDate }, now) {
   };
 }
 
-/** From an instant to its day number on this device, without spelling out a date for each to-do. */
-export function dayNumbering({ startDate }) {
+function numberingIn(timeZone, start) {
+  // Asking for a zone's offset is slow, and to-dos are mostly made together.
+  const known = new Map();
+  return (instant) => {
+    const moment = new Date(instant);
+    const quarter = Math.floor(moment / QUARTER_MS);
+    if (!known.has(quarter)) {
+      const sinceStart = moment - start + tzOffset(timeZone, moment) * MINUTE_MS;
+      known.set(quarter, Math.floor(sinceStart / DAY_MS));
+    }
+    return known.get(quarter);
+  };
+}
+
+/** From an instant to its day number, without spelling out a date for each to-do. */
+export function dayNumbering({ startDate, timeZone }) {
   const start = Date.parse(startDate);
+  if (timeZone) return numberingIn(timeZone, start);
   return (instant) => {
     const moment = new Date(instant);
     return (Date.UTC(moment.getFullYear(), moment.getMonth(), moment.getDate()) - start) / DAY_MS;
   };
 }
 
-/** The share, from 0 to 1, of the days from `firstDay` to the end that are wholly past. */
-export function shareGoneSince(firstDay, { days, todayIndex }) {
+/** The share, from 0 to 1, of the days from `firstDay` to `lastDay` that are wholly past. */
+export function shareGone(firstDay, lastDay, { todayIndex }) {
+  if (todayIndex > lastDay) return 1;
   const from = Math.max(0, firstDay);
-  return clamp((todayIndex - from) / Math.max(1, days - from), 0, 1);
+  return Math.max(0, todayIndex - from) / Math.max(1, lastDay + 1 - from);
 }

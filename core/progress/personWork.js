@@ -1,16 +1,20 @@
 import { addDays } from '../dates.js';
+import { dueDayOf, soonestFirst } from './dueDay.js';
 import { dayNumbering } from './period.js';
-import { byDueDate, creditedTo, isDone, isOverdue } from './todoFacts.js';
+import { creditedTo, isDone, ownerOf } from './todoFacts.js';
 
 const ACTIVITY_DAYS = 14;
 
 /** One person's to-dos (or with null, the unassigned ones): open by due date, done newest first. */
-export function workOf(todos, userId, today) {
-  const theirs = todos.filter(({ assigneeId }) => assigneeId === userId);
-  const open = theirs.filter((todo) => !isDone(todo)).sort(byDueDate);
+export function workOf(state, userId, today) {
+  const theirs = state.todos.filter((todo) => ownerOf(todo) === userId);
+  const open = soonestFirst(
+    state,
+    theirs.filter((todo) => !isDone(todo)),
+  );
   return {
-    overdue: open.filter((todo) => isOverdue(todo, today)),
-    upcoming: open.filter((todo) => !isOverdue(todo, today)),
+    overdue: open.filter((todo) => dueDayOf(state, todo) < today),
+    upcoming: open.filter((todo) => dueDayOf(state, todo) >= today),
     done: theirs.filter(isDone).sort((a, b) => Date.parse(b.doneAt) - Date.parse(a.doneAt)),
   };
 }

@@ -1,4 +1,4 @@
-import { addDays, HOUR_MS, startOfDate } from '../dates.js';
+import { addDays, daysBetween, HOUR_MS, startOfDate } from '../dates.js';
 
 const QUIET_HOURS = 72;
 const QUIET_HOURS_WHEN_SHORT_OF_TIME = 48;
@@ -9,13 +9,19 @@ const timeOf = (instant) => new Date(instant).getTime();
 
 export const isAwayOn = ({ awayUntil }, date) => Boolean(awayUntil) && awayUntil >= date;
 
+/** How many of the days from `from` to `to`, both included, a member is not away. */
+export function daysThere(member, from, to) {
+  const first = isAwayOn(member, from) ? addDays(member.awayUntil, 1) : from;
+  return Math.max(0, daysBetween(first, to) + 1);
+}
+
 function quietAfterHours({ days, daysLeft }) {
   const shortOfTime = days <= SHORT_ROOM_DAYS || daysLeft <= LAST_WEEK_DAYS;
   return shortOfTime ? QUIET_HOURS_WHEN_SHORT_OF_TIME : QUIET_HOURS;
 }
 
 /** Whether a member is away or quiet, and for how many whole days they have been quiet. */
-export function presenceOf(member, openCount, period, now) {
+export function presenceOf(member, isAwaited, period, now) {
   const silentSince = Math.max(
     timeOf(member.joinedAt),
     timeOf(member.lastActiveAt ?? member.joinedAt),
@@ -23,7 +29,7 @@ export function presenceOf(member, openCount, period, now) {
     member.awayUntil ? timeOf(startOfDate(addDays(member.awayUntil, 1))) : 0,
   );
   const silentHours = (timeOf(now) - silentSince) / HOUR_MS;
-  const quiet = openCount > 0 && silentHours >= quietAfterHours(period);
+  const quiet = isAwaited && silentHours >= quietAfterHours(period);
   return {
     away: isAwayOn(member, period.today),
     quiet,

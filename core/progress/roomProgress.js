@@ -1,57 +1,90 @@
-import { membersOf, sortCategories } from '../roomState.js';
+import { daysBetween } from '../dates.js';
+import { isMember, membersOf, nameOf, sortCategories } from '../roomState.js';
+import { dueDayOf } from './dueDay.js';
 import { forecastOf } from './forecast.js';
-import { dayNumbering, periodOf, shareGoneSince } from './period.js';
+import { gather } from './gather.js';
+import { dayNumbering, periodOf } from './period.js';
 import { presenceOf } from './presence.js';
-import { addToTally, emptyTally, standingOf } from './tally.js';
-import { isDone, isOverdue } from './todoFacts.js';
+import { memberStanding, standingOf, teamStanding, unassignedStanding } from './standing.js';
+import { addToTally, emptyTally } from './tally.js';
+import { byDueDate, isDone, ownerOf } from './todoFacts.js';
 
-const talliesFor = (records) => new Map(records.map(({ id }) => [id, emptyTally()]));
-
-function expectedOf(todo, period, dayOf) {
-  if (todo.dueDate) return Number(todo.dueDate < period.today);
-  return shareGoneSince(dayOf(todo.assignedAt ?? todo.createdAt), period);
+/** Each to-do with its day numbers, worked out once for all the lines that it counts in. */
+function workIn(state, period) {
+  const { startDate, timeZone, todayIndex } = period;
+  const dayOf = dayNumbering(period);
+  return state.todos.map((todo) => {
+    const addedDay = dayOf(todo.createdAt);
+    return {
+      todo,
+      addedDay,
+      firstDay: todo.assignedAt > todo.createdAt ? dayOf(todo.assignedAt) : addedDay,
+      dueDay: daysBetween(startDate, dueDayOf(state, todo, timeZone)),
+      // A teammate's clock may run ahead of this device's.
+      doneDay: isDone(todo) ? Math.min(dayOf(todo.doneAt), todayIndex) : null,
+    };
+  });
 }
 
-/** Every figure of a room at `now`, from one pass over its to-dos. */
-export function roomProgress(state, now) {
-  const period = periodOf(state.room, now);
-  const dayOf = dayNumbering(period);
-  const members = membersOf(state);
-  const byMember = talliesFor(members);
-  const byCategory = talliesFor(state.categories);
-  const unassigned = emptyTally();
-  const whole = emptyTally();
-  const doneDays = [];
+function tallyOf(work, period) {
+  const tally = emptyTally();
+  for (const item of work) addToTally(tally, item, period);
+  return tally;
+}
 
-  for (const todo of state.todos) {
-    const done = isDone(todo);
-    // A teammate's clock may run ahead of this device's.
-    if (done) doneDays.push(Math.min(dayOf(todo.doneAt), period.todayIndex));
-    const part = {
-      total: 1,
-      done: Number(done),
-      overdue: Number(isOverdue(todo, period.today)),
-      doneThisWeek: Number(done && doneDays.at(-1) >= period.mondayIndex),
-      needsHelp: Number(!done && Boolean(todo.needsHelp)),
-      expected: expectedOf(todo, period, dayOf),
+// The room expected a to-do from when it was made, even if nobody had it until the tick.
+const asTheRoomSawIt = (item) =>
+  item.doneDay !== null && item.todo.assignedAt >= item.todo.doneAt
+    ? { ...item, firstDay: item.addedDay }
+    : item;
+
+function categoryLines(state, work, period) {
+  const byCategory = gather(work, ({ todo }) => todo.categoryId);
+  const lineIds = [...membersOf(state).map(({ id }) => id), null];
+  return sortCategories(state.categories).map((category) => {
+    const own = byCategory.get(category.id) ?? [];
+    const open = own.filter(({ doneDay }) => doneDay === null);
+    const holders = new Set(open.map(({ todo }) => todo.assigneeId));
+    return {
+      ...category,
+      ...standingOf(tallyOf(own, period), period),
+      holderIds: lineIds.filter((id) => holders.has(id)),
     };
-    addToTally(whole, part);
-    addToTally(byMember.get(todo.assigneeId) ?? unassigned, part);
-    if (byCategory.has(todo.categoryId)) addToTally(byCategory.get(todo.categoryId), part);
-  }
+  });
+}
 
-  const team = standingOf(whole, period);
+/** Every figure of a room at `now`. For `calendar`, see periodOf. */
+export function roomProgress(state, now, calendar) {
+  const period = periodOf(state.room, now, calendar);
+  const work = workIn(state, period);
+  const byOwner = gather(work, ({ todo }) => ownerOf(todo));
+  const whole = tallyOf(work.map(asTheRoomSawIt), period);
+
+  const members = membersOf(state).map((member) => {
+    const own = byOwner.get(member.id) ?? [];
+    const standing = memberStanding(member, tallyOf(own, period), own, period);
+    return { ...member, ...standing, ...presenceOf(member, standing.awaited > 0, period, now) };
+  });
+  const leavers = [...byOwner]
+    .filter(([id]) => id && !isMember(state, id))
+    .map(([id, own]) => ({
+      id,
+      displayName: nameOf(state, id),
+      left: true,
+      ...standingOf(tallyOf(own, period), period),
+    }));
+  const unassigned = unassignedStanding(tallyOf(byOwner.get(null) ?? [], period), whole, period);
+  const categories = categoryLines(state, work, period);
+
   return {
     period,
-    team,
-    members: members.map((member) => {
-      const standing = standingOf(byMember.get(member.id), period);
-      return { ...member, ...standing, ...presenceOf(member, standing.open, period, now) };
-    }),
-    unassigned: standingOf(unassigned, period),
-    categories: sortCategories(state.categories)
-      .map((category) => ({ ...category, ...standingOf(byCategory.get(category.id), period) }))
-      .filter(({ total }) => total > 0),
-    forecast: forecastOf({ doneDays, open: team.open }, period),
+    team: teamStanding(whole, [...members, unassigned]),
+    members,
+    leavers,
+    unassigned,
+    categories: categories.filter(({ total }) => total > 0),
+    deadlines: categories.filter(({ dueDate }) => dueDate).sort(byDueDate),
+    usesSizes: state.todos.some(({ size }) => size),
+    forecast: forecastOf(work, period),
   };
 }

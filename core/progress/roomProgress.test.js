@@ -142,7 +142,7 @@ test('leaving moves neither the percentage nor past days of the chart', () => {
   const room = sixWeeks();
   const ids = room.add(5, { assigneeId: 'Ben' });
   [2, 3, 5].forEach((day, n) => room.at(`2027-03-0${day}T12:00`).tick('Ben', ids[n]));
-  const chart = () => burnUp(room.state.todos, room.progress().period);
+  const chart = () => burnUp(room.state, room.progress().period);
   room.at('2027-03-08T12:00');
   const before = chart();
   room.write('Ben', 'room.leave');
@@ -152,7 +152,7 @@ test('leaving moves neither the percentage nor past days of the chart', () => {
     [0, 1, 2, 2, 3, 3, 3, 3],
   );
   const { team, unassigned, members } = room.progress();
-  assert.deepEqual([team.percent, unassigned.total, members.length], [60, 5, 1]);
+  assert.deepEqual([team.percent, unassigned.total, members.length], [60, 2, 1]);
 });
 
 test("a teammate's tick credits the assignee, and unticking takes it out of everything", () => {
@@ -160,9 +160,9 @@ test("a teammate's tick credits the assignee, and unticking takes it out of ever
   const [id] = room.add(4, { assigneeId: 'Ben' });
   room.tick('Ann', ...room.add(2));
   room.at('2027-03-10T12:00').tick('Ann', id);
-  assert.deepEqual([room.line('Ben').percent, room.progress().forecast.kind], [25, 'dated']);
+  assert.deepEqual([room.line('Ben').percent, Boolean(room.progress().forecast)], [25, true]);
   room.edit('Ann', id, { status: 'open' });
-  assert.deepEqual([room.line('Ben').percent, room.progress().forecast.kind], [0, 'tooEarly']);
+  assert.deepEqual([room.line('Ben').percent, room.progress().forecast], [0, null]);
 });
 
 test("today is the device's date", () => {

@@ -1,15 +1,28 @@
 import { timeAgo } from '../dateLabels.js';
 import { shortDate } from '../dates.js';
 import { plural } from '../text.js';
+import { HOURS_A_DAY, hoursLabel } from './sizes.js';
 
-const STATUS_LABELS = { nothing: 'Nothing assigned', done: 'All done', onTrack: 'On track' };
+export const STATUS_NAMES = {
+  nothing: 'Nothing assigned',
+  onTrack: 'On track',
+  atRisk: 'At risk',
+  behind: 'Behind',
+  done: 'All done',
+};
 
 export const statusLabel = ({ status, behindBy }) =>
-  status === 'behind' ? `Behind by ${behindBy}` : STATUS_LABELS[status];
+  status === 'behind' ? `Behind by ${behindBy}` : STATUS_NAMES[status];
 
 export const countLabel = ({ done, total }) => `${done} of ${total}`;
 
 export const doneLabel = (line) => `${countLabel(line)} done`;
+
+export const hoursDoneLabel = ({ hoursDone, hours }) => `${hoursDone} of ${hoursLabel(hours)}`;
+
+/** Open work: in hours where the room uses sizes, and otherwise a count. */
+export const loadLabel = ({ open, hoursOpen }, { usesSizes }) =>
+  usesSizes ? hoursLabel(hoursOpen) : String(open);
 
 export const awayLabel = ({ awayUntil }, today) => `Away until ${shortDate(awayUntil, today)}`;
 
@@ -18,40 +31,88 @@ const silenceLabel = ({ quietDays }) => `No activity for ${plural(quietDays, 'da
 export const activeLabel = (member, now) =>
   member.quiet ? silenceLabel(member) : `Active ${timeAgo(member.lastActiveAt, now)}`;
 
-/** How many could use a hand: "2 behind · 1 quiet". Empty when nobody could. */
-export function attentionLabel(members) {
-  const counts = {
-    behind: members.filter(({ status }) => status === 'behind').length,
+const peopleLabel = (count) => (count === 1 ? '1 person' : `${count} people`);
+
+const listed = (counts) =>
+  Object.entries(counts)
+    .filter(([, count]) => count > 0)
+    .map(([what, count]) => `${count} ${what}`);
+
+/** What the room's standing leaves unsaid: "1 quiet · 1 asking for help". May be empty. */
+export const attentionLabel = (members) =>
+  listed({
     quiet: members.filter(({ quiet }) => quiet).length,
     'asking for help': members.filter(({ needsHelp }) => needsHelp > 0).length,
-  };
-  return Object.entries(counts)
-    .filter(([, count]) => count > 0)
-    .map(([what, count]) => `${count} ${what}`)
+  }).join(' · ');
+
+function behindFacts({ team, members, unassigned }) {
+  const people = members.filter(({ status }) => status === 'behind').length;
+  const who = [people > 0 && peopleLabel(people), unassigned.behindBy > 0 && 'unassigned work'];
+  return [
+    ...listed({ overdue: team.overdue, 'short of the plan': team.behindBy - team.overdue }),
+    who.filter(Boolean).join(' and '),
+  ].join(' · ');
+}
+
+function riskFacts({ members }) {
+  return Object.entries({ notStarted: 'yet to start', overloaded: 'with too much due' })
+    .map(([kind, words]) => [members.filter(({ risk }) => risk === kind).length, words])
+    .filter(([count]) => count > 0)
+    .map(([count, words]) => `${peopleLabel(count)} ${words}`)
     .join(' · ');
+}
+
+/** The room's standing, wherever it shows: { title: 'Behind', facts: '3 overdue · 2 people' }. */
+export function roomStanding(progress) {
+  const { period, team } = progress;
+  if (team.status === 'nothing') return { title: 'No to-dos', facts: '' };
+  if (team.status === 'done') return { title: STATUS_NAMES.done, facts: 'Nothing is open' };
+  if (period.phase === 'before') {
+    return { title: 'Not started', facts: `Starts ${shortDate(period.startDate, period.today)}` };
+  }
+  const factsOf = { behind: behindFacts, atRisk: riskFacts, onTrack: () => 'Nothing overdue' };
+  return { title: STATUS_NAMES[team.status], facts: factsOf[team.status](progress) };
 }
 
 /** Why a quiet member might welcome a nudge: "No activity for 4 days, 2 overdue". */
 export const quietReason = (member) =>
   silenceLabel(member) + (member.overdue > 0 ? `, ${member.overdue} overdue` : '');
 
-/** One sentence on how a line came by its status. */
-export function statusReason(line, period) {
-  const { status, total, done, overdue, behindBy, aheadBy } = line;
-  if (status === 'nothing') return 'There is nothing to measure until a to-do is assigned.';
-  if (status === 'done') return total === 1 ? 'The one to-do is done.' : `All ${total} are done.`;
-  if (!line.id && status === 'onTrack') return 'Open work that nobody has taken yet.';
-  if (period.phase === 'before') return 'Nothing is expected before the start date.';
-  if (status === 'onTrack') {
-    return aheadBy > 0
-      ? `Nothing is overdue, and ${plural(aheadBy, 'to-do')} got done ahead of time.`
-      : 'Nothing is overdue, and the work is keeping up with the time gone.';
+function riskReason({ risk, riskHours, riskDate, runningOut, away }, { today }) {
+  if (risk === 'notStarted') {
+    return `Nothing is done or started, and time is running out on ${plural(runningOut, 'to-do')}.`;
   }
+  const when = riskDate === today ? 'today' : `by ${shortDate(riskDate, today)}`;
+  const why = away ? 'with days away before then' : `which is over ${HOURS_A_DAY} hours a day`;
+  return `About ${plural(riskHours, 'hour')} of work is due ${when}, ${why}.`;
+}
+
+function behindReason({ id, done, overdue, behindBy }) {
   if (behindBy === overdue) {
     return overdue === 1
       ? '1 to-do is past its due date.'
       : `${overdue} to-dos are past their due dates.`;
   }
-  const shortfall = `An even pace would have ${done + behindBy} done by now, and the count is ${done}.`;
+  const shortfall = id
+    ? `An even pace would have ${done + behindBy} done by now, and the count is ${done}.`
+    : `At an even pace, the team would have done ${behindBy} of these by now.`;
   return overdue > 0 ? `${shortfall} ${overdue} overdue.` : shortfall;
+}
+
+/** One sentence on how a line came by its status. */
+export function statusReason(line, period) {
+  const { status, total, aheadBy } = line;
+  if (line.left) return 'What they finished stays theirs.';
+  if (status === 'nothing') return 'There is nothing to measure until a to-do is assigned.';
+  if (status === 'done') return total === 1 ? 'The one to-do is done.' : `All ${total} are done.`;
+  if (status === 'behind') return behindReason(line);
+  if (status === 'atRisk') return riskReason(line, period);
+  if (!line.id) return 'Open work that nobody has taken yet.';
+  if (period.phase === 'before') return 'Nothing is expected before the start date.';
+  if (aheadBy > 0) {
+    return `Nothing is overdue, and ${plural(aheadBy, 'to-do')} got done ahead of time.`;
+  }
+  return period.daysLeft > 1
+    ? 'Nothing is overdue, and there is still time for the rest.'
+    : 'Nothing is overdue, and the rest is due today.';
 }

@@ -1,6 +1,7 @@
 import { dateOf, longDate, shortDate } from '../dates.js';
 import { nameOf } from '../roomState.js';
 import { forecastSentence } from './forecastWords.js';
+import { gather } from './gather.js';
 import { percentLabel } from './percent.js';
 import { doneLabel } from './standingWords.js';
 import { byDueDate, creditedTo, isDone } from './todoFacts.js';
@@ -10,16 +11,7 @@ const TITLES_PER_LIST = 30;
 
 const rateOf = (line) => `${doneLabel(line)} (${percentLabel(line.percent)})`;
 
-/** Adds each to-do to the list of its key. */
-function gather(todos, keyOf, lists = new Map()) {
-  for (const todo of todos) {
-    if (!lists.has(keyOf(todo))) lists.set(keyOf(todo), []);
-    lists.get(keyOf(todo)).push(todo);
-  }
-  return lists;
-}
-
-function doneLists(state, { members, period }) {
+function doneLists(state, { members, leavers, period }) {
   const byDoneAt = (a, b) => Date.parse(a.doneAt) - Date.parse(b.doneAt);
   const done = state.todos.filter(isDone).sort(byDoneAt);
   const lists = gather(done, creditedTo, new Map(members.map(({ id }) => [id, []])));
@@ -31,9 +23,8 @@ function doneLists(state, { members, period }) {
     return { id: todo.id, title: todo.title, note };
   }
   return [...lists].map(([userId, todos]) => {
-    const line = members.find(({ id }) => id === userId);
-    const count = todos.length > 0 ? `${todos.length} done` : 'nothing assigned';
-    const detail = line?.total > 0 ? rateOf(line) : count;
+    const line = [...members, ...leavers].find(({ id }) => id === userId);
+    const detail = line?.total > 0 ? rateOf(line) : 'nothing assigned';
     return { userId, name: nameOf(state, userId), detail, items: todos.map(asItem) };
   });
 }

@@ -1,43 +1,57 @@
 import { percentOf } from './percent.js';
+import { shareGone } from './period.js';
+import { hoursOf } from './sizes.js';
+import { isDone } from './todoFacts.js';
 
-// Shares such as 3 × ⅓ add up to just under a whole number.
-const ROUNDING_SLACK = 1e-9;
-const wholePart = (value) => Math.max(0, Math.floor(value + ROUNDING_SLACK));
+export const SOON_DAYS = 3;
+const MOST_TIME_GONE = 0.75;
 
 export const emptyTally = () => ({
   total: 0,
   done: 0,
-  overdue: 0,
+  hours: 0,
+  hoursDone: 0,
   doneThisWeek: 0,
-  needsHelp: 0,
   expected: 0,
+  // The rest count open to-dos only.
+  overdue: 0,
+  hoursOverdue: 0,
+  started: 0,
+  needsHelp: 0,
+  // Overdue, undated or due within three days: what makes a silence matter.
+  awaited: 0,
+  // With three quarters of the time from assignment to due day gone.
+  runningOut: 0,
 });
 
-export function addToTally(tally, part) {
-  tally.total += part.total;
-  tally.done += part.done;
-  tally.overdue += part.overdue;
-  tally.doneThisWeek += part.doneThisWeek;
-  tally.needsHelp += part.needsHelp;
-  tally.expected += part.expected;
+/** `firstDay` (of its assignment), `dueDay` and `doneDay` are the to-do's day numbers. */
+export function addToTally(tally, { todo, firstDay, dueDay, doneDay }, period) {
+  const hours = hoursOf(todo);
+  const isPast = dueDay < period.todayIndex;
+  const gone = shareGone(firstDay, dueDay, period);
+  tally.total += 1;
+  tally.hours += hours;
+  tally.expected += todo.dueDate ? Number(isPast) : gone;
+  if (isDone(todo)) {
+    tally.done += 1;
+    tally.hoursDone += hours;
+    if (doneDay >= period.mondayIndex) tally.doneThisWeek += 1;
+    return;
+  }
+  if (isPast) {
+    tally.overdue += 1;
+    tally.hoursOverdue += hours;
+  }
+  if (todo.startedAt) tally.started += 1;
+  if (todo.needsHelp) tally.needsHelp += 1;
+  if (!todo.dueDate || dueDay <= period.todayIndex + SOON_DAYS) tally.awaited += 1;
+  if (gone >= MOST_TIME_GONE) tally.runningOut += 1;
 }
 
-function statusOf({ total, done }, behindBy) {
-  if (total === 0) return 'nothing';
-  if (done === total) return 'done';
-  return behindBy > 0 ? 'behind' : 'onTrack';
-}
-
-/** A finished tally with what follows from it. Before the start nobody is behind. */
-export function standingOf(tally, { phase }) {
-  const { total, done, overdue, expected } = tally;
-  const behindBy = phase === 'before' ? 0 : Math.max(overdue, wholePart(expected - done));
-  return {
-    ...tally,
-    open: total - done,
-    percent: percentOf(done, total),
-    behindBy,
-    aheadBy: behindBy > 0 ? 0 : wholePart(done - expected),
-    status: statusOf(tally, behindBy),
-  };
-}
+/** A finished tally with the figures that follow from it. */
+export const figuresOf = (tally) => ({
+  ...tally,
+  open: tally.total - tally.done,
+  hoursOpen: tally.hours - tally.hoursDone,
+  percent: percentOf(tally.done, tally.total),
+});

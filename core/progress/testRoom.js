@@ -33,6 +33,10 @@ export function testRoom({ startDate, endDate, members = ['Ann', 'Ben'], created
         room.write(members[0], 'todo.create', id, { title, ...fields });
         return id;
       }),
+    addCategory(name, dueDate) {
+      room.write(members[0], 'category.create', name, { name, dueDate });
+      return name;
+    },
     edit: (name, id, body) => room.write(name, 'todo.update', id, body),
     tick: (name, ...ids) => ids.forEach((id) => room.edit(name, id, { status: 'done' })),
     progress: () => roomProgress(room.state, now),

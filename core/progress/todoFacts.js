@@ -1,10 +1,16 @@
 export const isDone = (todo) => todo.status === 'done';
 
-export const isOverdue = (todo, today) =>
-  !isDone(todo) && Boolean(todo.dueDate) && todo.dueDate < today;
+export const isStarted = (todo) => !isDone(todo) && Boolean(todo.startedAt);
 
-/** Who gets the credit for a done to-do: its assignee, or after they left, whoever ticked it. */
-export const creditedTo = (todo) => todo.assigneeId ?? todo.doneBy;
+/** `dueDay` comes from dueDayOf. */
+export const isOverdue = (todo, today, dueDay = todo.dueDate) =>
+  !isDone(todo) && Boolean(dueDay) && dueDay < today;
+
+/** Whose finished work a done to-do is. A room cached before credit was stored lacks the field. */
+export const creditedTo = (todo) => todo.creditedTo ?? todo.assigneeId ?? todo.doneBy;
+
+/** Whose line a to-do counts in: who did it, or who holds it. Null is Unassigned. */
+export const ownerOf = (todo) => (isDone(todo) ? creditedTo(todo) : todo.assigneeId);
 
 /** Soonest first, undated last. */
 export function byDueDate(a, b) {

@@ -9,7 +9,7 @@ import { summaryOf, summaryText } from './summary.js';
 import { testRoom } from './testRoom.js';
 
 const march = (members) => testRoom({ startDate: '2027-03-01', endDate: '2027-03-31', members });
-const chartOf = (room) => burnUp(room.state.todos, room.progress().period);
+const chartOf = (room) => burnUp(room.state, room.progress().period);
 
 test('added work explains a falling percentage for a week, and the first plan does not', () => {
   const room = march();
@@ -42,7 +42,7 @@ test('next comes my most pressing to-do, then a call for help, then one that nob
   const [dated] = room.add(1, { assigneeId: 'Ann', dueDate: '2027-03-20' });
   room.edit('Ben', stuck, { needsHelp: true });
   const steps = [];
-  for (let step; (step = nextStep(room.state.todos, 'Ann')); room.tick('Ann', step.todo.id)) {
+  for (let step; (step = nextStep(room.state, 'Ann')); room.tick('Ann', step.todo.id)) {
     steps.push(`${step.kind} ${step.todo.id}`);
   }
   assert.deepEqual(steps, [`mine ${dated}`, `mine ${undated}`, `help ${stuck}`, `take ${free}`]);
@@ -59,7 +59,7 @@ test("a person's work is sorted into overdue, upcoming and done, and counted by 
   ].flatMap((dueDate) => room.add(1, { assigneeId: 'Ben', dueDate }));
   room.at('2027-03-08T12:00').tick('Ben', first);
   room.at('2027-03-10T12:00').tick('Ann', second);
-  const ids = Object.values(workOf(room.state.todos, 'Ben', '2027-03-10')).map((todos) =>
+  const ids = Object.values(workOf(room.state, 'Ben', '2027-03-10')).map((todos) =>
     todos.map(({ id }) => id),
   );
   assert.deepEqual(ids, [[late], [later, undated], [second, first]]);
@@ -90,7 +90,7 @@ Ben: 1 of 2 done (50%)
 민지: 1 of 1 done (100%)
 ✓ Task 5 (2 Mar)
 
-Cy: 1 done
+Cy: 1 of 1 done (100%)
 ✓ Task 3 (2 Mar)
 
 Still open: 2
@@ -114,8 +114,23 @@ test('a day of the chart is read out with its figures, past or to come', () => {
   [1, 2, 3, 4].forEach((day) => room.at(`2027-03-0${day}T12:00`).tick('Ann', ids[day]));
   room.add(3);
   const progress = room.at('2027-03-05T12:00').progress();
-  const read = (day) => Object.values(dayInWords(day, chartOf(room).days, progress)).flat();
-  assert.deepEqual(read(1), ['Tue 2 Mar', '2 of 28 done', 'ideal 2']);
-  assert.deepEqual(read(3), ['Thu 4 Mar', '4 of 31 done', 'ideal 4', '3 added']);
-  assert.deepEqual(read(9), ['Wed 10 Mar', 'forecast 9 of 31', 'ideal 10']);
+  const read = (day) => Object.values(dayInWords(day, chartOf(room), progress)).flat();
+  assert.deepEqual(read(1), ['Tue 2 Mar', '2 of 28 done', 'plan 2']);
+  assert.deepEqual(read(3), ['Thu 4 Mar', '4 of 31 done', 'plan 4', '3 added']);
+  assert.deepEqual(read(9), ['Wed 10 Mar', 'forecast 9 of 31', 'plan 10']);
+});
+
+test("the chart's plan steps up on due dates, and rises evenly to a deadline", () => {
+  const room = march();
+  room.add(10, { categoryId: room.addCategory('Proposal', '2027-03-10') });
+  room.add(4, { dueDate: '2027-03-20' });
+  const chart = chartOf(room);
+  assert.deepEqual(
+    [4, 9, 18, 19, 30].map((day) => Math.round(chart.plan[day])),
+    [5, 10, 10, 14, 14],
+  );
+  assert.deepEqual(dayInWords(9, chart, room.progress()).figures, [
+    'plan 10 of 14',
+    'Proposal due',
+  ]);
 });

@@ -17,7 +17,7 @@ test('the demo has someone ahead, someone behind and someone quiet, three weeks 
     await app.rooms.read(room.id, me.id),
     Date.now(),
   );
-  assert.deepEqual([period.daysGone, forecast.kind], [21, 'dated']);
+  assert.deepEqual([period.daysGone, forecast.high], [21, 35]);
   assert.deepEqual(
     members.map(({ displayName, aheadBy, behindBy, quiet }) => [
       displayName,

@@ -1,11 +1,12 @@
 import { createSelector } from '@reduxjs/toolkit';
 import { memoizeByObject } from '../../../core/memoize.js';
 import { burnUp } from '../../../core/progress/burnUp.js';
+import { namedDueDay } from '../../../core/progress/dueDay.js';
 import { nextStep } from '../../../core/progress/nextStep.js';
 import { roomProgress } from '../../../core/progress/roomProgress.js';
 import { doneLabel } from '../../../core/progress/standingWords.js';
 import { isDone } from '../../../core/progress/todoFacts.js';
-import { selectNow } from './deviceSlice.js';
+import { selectNow, selectToday } from './deviceSlice.js';
 import { selectRoomState } from './roomSelectors.js';
 import { selectUserId } from './sessionSlice.js';
 
@@ -34,11 +35,17 @@ export const selectQuietMembers = createSelector([selectProgress], (progress) =>
 export const selectRoomTodos = (state) => selectRoomState(state).todos;
 
 export const selectBurnUp = createSelector(
-  [selectRoomTodos, (state) => selectProgress(state)?.period],
-  (todos, period) => period && burnUp(todos, period),
+  [selectRoomState, (state) => selectProgress(state)?.period],
+  (roomState, period) => period && burnUp(roomState, period),
 );
 
-export const selectNextStep = createSelector([selectRoomTodos, selectUserId], nextStep);
+export const selectNextStep = createSelector([selectRoomState, selectUserId], nextStep);
+
+/** The due day to show for a to-do, or null. */
+export function selectDueDay(state, todo) {
+  const roomState = selectRoomState(state, todo.roomId);
+  return roomState.room && namedDueDay(roomState, todo, selectToday(state));
+}
 
 const countsByCategory = memoizeByObject((todos) => {
   const counts = new Map();

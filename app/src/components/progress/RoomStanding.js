@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 import { useSelector } from 'react-redux';
-import { doneLabel } from '../../../../core/progress/standingWords.js';
+import { doneLabel, roomStanding } from '../../../../core/progress/standingWords.js';
 import { selectProgress } from '../../store/progressSelectors.js';
 import AppText from '../../ui/AppText.js';
 import Badge from '../../ui/feedback/Badge.js';
@@ -13,6 +13,7 @@ export default function RoomStanding({ roomId }) {
   const progress = useSelector((state) => selectProgress(state, roomId));
   if (!progress) return null;
   const { team } = progress;
+  const isSlipping = team.status === 'behind' || team.status === 'atRisk';
 
   return (
     <View style={styles.standing}>
@@ -24,6 +25,7 @@ export default function RoomStanding({ roomId }) {
         <Badge {...roomMark(progress)} />
       </Row>
       <ProgressBar percent={team.percent} tone={barTone(team)} />
+      {isSlipping && <AppText variant="meta">{roomStanding(progress).facts}</AppText>}
     </View>
   );
 }

@@ -69,7 +69,7 @@ test('a finger and a screen reader both step through the days of the chart', asy
   const chart = await screen.findByLabelText(
     /^Burn-up chart.*3 of 6 done, with 10 of 20 days gone/,
   );
-  expect(chart).toHaveAccessibilityValue({ text: 'Today: 3 of 6 done, ideal 3, 6 added' });
+  expect(chart).toHaveAccessibilityValue({ text: 'Today: 3 of 6 done, plan 4, 6 added' });
   fireEvent(chart, 'accessibilityAction', { nativeEvent: { actionName: 'increment' } });
   expect(chart).toHaveAccessibilityValue({ now: 11 });
   fireEvent(chart, 'responderGrant', { nativeEvent: { locationX: 0 } });

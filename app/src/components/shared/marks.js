@@ -1,10 +1,16 @@
-import { leadLabel } from '../../../../core/progress/forecastWords.js';
-import { awayLabel, statusLabel } from '../../../../core/progress/standingWords.js';
+import {
+  awayLabel,
+  roomStanding,
+  STATUS_NAMES,
+  statusLabel,
+} from '../../../../core/progress/standingWords.js';
 import {
   CheckCheckIcon,
   CheckIcon,
   CircleDashedIcon,
   ClockIcon,
+  DoorOpenIcon,
+  HourglassIcon,
   LifeBuoyIcon,
   MoonIcon,
   PlaneIcon,
@@ -12,14 +18,16 @@ import {
 } from '../../ui/icons.js';
 
 // A mark is a Badge's props. Each has words and an icon of its own, so none rests on colour.
+// Those with a `word` also show on a member's avatar.
 const STATUS_LOOKS = {
   nothing: { tone: 'neutral', icon: CircleDashedIcon },
   done: { tone: 'success', icon: CheckCheckIcon },
   onTrack: { tone: 'brand', icon: CheckIcon },
-  behind: { tone: 'warning', icon: ClockIcon },
+  atRisk: { tone: 'warning', icon: HourglassIcon, word: STATUS_NAMES.atRisk },
+  behind: { tone: 'danger', icon: ClockIcon, word: STATUS_NAMES.behind },
 };
 
-export const HELP_MARK = { title: 'Needs help', tone: 'danger', icon: LifeBuoyIcon };
+export const HELP_MARK = { title: 'Needs help', word: 'Help', tone: 'danger', icon: LifeBuoyIcon };
 
 export const statusMark = (line) => ({ title: statusLabel(line), ...STATUS_LOOKS[line.status] });
 
@@ -31,12 +39,13 @@ export const barTone = ({ status }) => (status === 'done' ? 'success' : 'brand')
 export function presenceMarks(line, today) {
   return [
     line.needsHelp > 0 && HELP_MARK,
-    line.quiet && { title: 'Quiet', tone: 'info', icon: MoonIcon },
-    line.away && { title: awayLabel(line, today), tone: 'neutral', icon: PlaneIcon },
+    line.quiet && { title: 'Quiet', word: 'Quiet', tone: 'info', icon: MoonIcon },
+    line.away && { title: awayLabel(line, today), word: 'Away', tone: 'neutral', icon: PlaneIcon },
   ].filter(Boolean);
 }
 
 export function marksOf(line, today) {
+  if (line.left) return [{ title: 'Left the room', tone: 'neutral', icon: DoorOpenIcon }];
   // Work that nobody has is not "on track".
   if (!line.id && line.status === 'onTrack') {
     return [{ ...STATUS_LOOKS.nothing, title: `${line.open} to share out` }];
@@ -49,15 +58,9 @@ export function marksOf(line, today) {
   ];
 }
 
-/** The room's standing: by its forecast once it has one, and until then by what was expected. */
-export function roomMark({ forecast, period, team }) {
-  if (forecast.kind === 'empty') return { ...STATUS_LOOKS.nothing, title: 'No to-dos' };
-  if (period.phase === 'before') return { ...STATUS_LOOKS.nothing, title: 'Not started' };
-  if (period.phase === 'ended' && team.open > 0) {
-    return { ...STATUS_LOOKS.behind, title: `${team.open} still open` };
-  }
-  if (forecast.kind === 'stalled') return { ...STATUS_LOOKS.behind, title: 'Slowed down' };
-  if (forecast.kind !== 'dated') return statusMark(team);
-  const isLate = forecast.finish.daysLate > 0;
-  return { ...STATUS_LOOKS[isLate ? 'behind' : 'onTrack'], title: leadLabel(forecast.finish) };
+export function roomMark(progress) {
+  const { period, team } = progress;
+  const isWaiting = period.phase === 'before' && team.open > 0;
+  const { title } = roomStanding(progress);
+  return { ...STATUS_LOOKS[isWaiting ? 'nothing' : team.status], title };
 }

@@ -4,6 +4,7 @@ import { useSelector } from 'react-redux';
 import { splitEvenly } from '../../../../core/progress/splitEvenly.js';
 import { byId, membersOf } from '../../../../core/roomState.js';
 import { plural } from '../../../../core/text.js';
+import { selectToday } from '../../store/deviceSlice.js';
 import { selectCategories, selectRoomState } from '../../store/roomSelectors.js';
 import { isChosen } from '../../store/suggestionPlan.js';
 import { useSave } from '../shared/useSave.js';
@@ -28,6 +29,7 @@ export default function SuggestScreen({ route }) {
   const openTodos = useEffectEvent(useOpenTodos());
   const save = useSave();
   const roomState = useSelector(selectRoomState);
+  const today = useSelector(selectToday);
   const categories = useSelector(selectCategories);
   const todo = useLastSeen(byId(roomState.todos).get(todoId));
   const { id: roomId, goal, startDate, endDate } = roomState.room ?? {};
@@ -46,7 +48,7 @@ export default function SuggestScreen({ route }) {
   }, [isAdded]);
 
   const ticked = plan.items.filter((item) => item.ticked);
-  const dealt = share === SPLIT ? splitEvenly(roomState, ticked) : null;
+  const dealt = share === SPLIT ? splitEvenly(roomState, ticked, today) : null;
   const takers = dealt && new Map(ticked.map(({ key }, index) => [key, dealt[index]]));
   const usual = byId(categories).get(todo?.categoryId) ?? categories.at(-1);
   const categoryNames = [usual, ...categories].map((category) => category?.name);

@@ -10,24 +10,27 @@ import { chartGeometry } from './chartGeometry.js';
 import { useChartLines } from './chartLines.js';
 
 const HEIGHT = 164;
+const KEY_LINE = 'M1.5,6H14.5';
+const KEY_FLAG = 'M5,12V1h9l-3,3.5l3,3.5h-9Z';
 const STEPS = { increment: 1, decrement: -1, ArrowRight: 1, ArrowLeft: -1 };
 const SCREEN_READER_ACTIONS = [{ name: 'increment' }, { name: 'decrement' }];
 
 /** A slider over the days: a finger, the arrow keys and a screen reader all read the same figures. */
-function BurnUpChart({ progress, days }) {
+function BurnUpChart({ progress, chart }) {
   const lines = useChartLines();
   // Starting from the width that it will have saves waiting a frame to be measured.
   const pageWidth = Math.min(useWindowDimensions().width, sizes.column);
   const [width, setWidth] = useState(pageWidth - 2 * (spacing.lg + spacing.card));
   const [touchedDay, setTouchedDay] = useState(null);
   const geometry = useMemo(
-    () => chartGeometry(progress, days, width, HEIGHT),
-    [progress, days, width],
+    () => chartGeometry(progress, chart, width, HEIGHT),
+    [progress, chart, width],
   );
   const onChart = (day) => Math.min(geometry.lastDay, Math.max(0, day));
   const day = onChart(touchedDay ?? progress.period.todayIndex);
-  const { title, figures } = dayInWords(day, days, progress);
-  const lineNames = Object.keys(lines).filter((name) => name !== 'Forecast' || geometry.forecast);
+  const { title, figures } = dayInWords(day, chart, progress);
+  const isAbsent = { Forecast: !geometry.forecast, Deadline: geometry.flags.length === 0 };
+  const lineNames = Object.keys(lines).filter((name) => !isAbsent[name]);
 
   const handleTouch = ({ nativeEvent }) => setTouchedDay(geometry.dayAt(nativeEvent.locationX));
   const handleStep = (name) => name in STEPS && setTouchedDay(onChart(day + STEPS[name]));
@@ -56,7 +59,7 @@ function BurnUpChart({ progress, days }) {
           {width > 0 && (
             <BurnUpDrawing
               progress={progress}
-              days={days}
+              days={chart.days}
               geometry={geometry}
               pickedDay={touchedDay === null ? null : day}
               width={width}
@@ -68,8 +71,8 @@ function BurnUpChart({ progress, days }) {
       <Row aria-hidden wrap gap={2} style={styles.key}>
         {lineNames.map((name) => (
           <Row key={name} gap={spacing.xs}>
-            <Svg width={16} height={6}>
-              <Path d="M1.5,3H14.5" {...lines[name]} />
+            <Svg width={16} height={12}>
+              <Path d={name === 'Deadline' ? KEY_FLAG : KEY_LINE} {...lines[name]} />
             </Svg>
             <AppText variant="meta" tone="muted">
               {name}

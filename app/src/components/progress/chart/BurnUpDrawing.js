@@ -1,5 +1,5 @@
 import { useId } from 'react';
-import Svg, { Circle, Defs, Line, LinearGradient, Path, Stop, Text } from 'react-native-svg';
+import Svg, { Circle, Defs, G, Line, LinearGradient, Path, Stop, Text } from 'react-native-svg';
 import { shortDate } from '../../../../../core/dates.js';
 import { fonts } from '../../../ui/fonts';
 import { useTheme } from '../../../ui/useTheme.js';
@@ -24,7 +24,7 @@ export default function BurnUpDrawing({ progress, days, geometry, pickedDay, wid
   const { colors } = useTheme();
   const lines = useChartLines();
   const { period, team } = progress;
-  const { x, y, top, floor, lastDay, scope, ideal, done, forecast } = geometry;
+  const { x, y, top, floor, lastDay, scope, plan, flags, done, forecast } = geometry;
   const fadeId = `fade${useId().replace(/\W/g, '')}`;
   const endX = x(period.days - 1);
   const todayX = x(period.todayIndex);
@@ -47,13 +47,21 @@ export default function BurnUpDrawing({ progress, days, geometry, pickedDay, wid
       {showsToday && (
         <Line x1={todayX} x2={todayX} y1={y(team.done)} y2={floor} stroke={colors.brand} />
       )}
-      <Path d={ideal} {...lines.Ideal} />
+      <Path d={plan} {...lines.Plan} />
       <Path d={scope} {...lines.Total} />
+      {flags.map(({ id, pole, cloth, missed }) => (
+        <G
+          key={id}
+          {...lines.Deadline}
+          {...(missed && { stroke: colors.danger, fill: colors.danger })}
+        >
+          <Path d={pole} strokeOpacity={0.4} />
+          <Path d={cloth} />
+        </G>
+      ))}
       {forecast && <Path d={forecast.line} {...lines.Forecast} />}
       {done && <Path d={done.line} {...lines.Done} />}
-      {forecast && (
-        <Dot cx={x(progress.forecast.finish.day)} cy={y(team.total)} fill={colors.blue} />
-      )}
+      {forecast && <Dot cx={endX} cy={y(progress.forecast.likely)} fill={colors.blue} />}
       {showsToday && <Dot cx={todayX} cy={y(team.done)} r={6} />}
       {pickedDay !== null && (
         <Line x1={x(pickedDay)} x2={x(pickedDay)} y1={top} y2={floor} stroke={colors.accent} />

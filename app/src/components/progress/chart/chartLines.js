@@ -6,6 +6,7 @@ const line = { fill: 'none', strokeLinecap: 'round', strokeLinejoin: 'round' };
 export const useChartLines = themed(({ colors }) => ({
   Done: { ...line, stroke: colors.accent, strokeWidth: 3 },
   Forecast: { ...line, stroke: colors.blue, strokeWidth: 2, strokeDasharray: '5 5' },
-  Ideal: { ...line, stroke: colors.outline, strokeWidth: 1.5, strokeDasharray: '1 4' },
+  Plan: { ...line, stroke: colors.outline, strokeWidth: 1.5, strokeDasharray: '1 4' },
   Total: { ...line, stroke: colors.outline, strokeWidth: 1.5 },
+  Deadline: { ...line, stroke: colors.muted, fill: colors.muted },
 }));

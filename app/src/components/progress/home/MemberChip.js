@@ -14,12 +14,14 @@ import PersonRing from '../PersonRing.js';
 export const RING_SIZE = 54;
 const NUDGE_ACTIONS = [{ name: 'longpress', label: 'Nudge' }];
 
-function CornerMark({ tone, icon: Icon, style }) {
-  const { colors, tones } = useTheme();
+function WordMark({ tone, word, style }) {
+  const { tones } = useTheme();
   const styles = useStyles();
   return (
-    <View style={[styles.mark, { backgroundColor: tones[tone].ink }, style]}>
-      <Icon size={12} strokeWidth={2.5} color={colors.inverse} />
+    <View style={[styles.mark, { backgroundColor: tones[tone].ground }, style]}>
+      <AppText variant="badge" tone={tone} numberOfLines={1} maxFontSizeMultiplier={1.2}>
+        {word}
+      </AppText>
     </View>
   );
 }
@@ -33,8 +35,7 @@ function MemberChip({ userId, onPress, onNudge, style }) {
   if (!member) return null;
 
   const handleNudge = onNudge && (() => onNudge(userId));
-  const behind = member.status === 'behind' ? [statusMark(member)] : [];
-  const marks = [...behind, ...presenceMarks(member, today)];
+  const marks = [statusMark(member), ...presenceMarks(member, today)].filter(({ word }) => word);
   const rate = percentLabel(member.percent);
   const spokenRate = member.percent === null ? statusMark(member).title : rate;
 
@@ -50,8 +51,8 @@ function MemberChip({ userId, onPress, onNudge, style }) {
     >
       <View style={styles.ring}>
         <PersonRing line={member} size={RING_SIZE} />
-        {marks[0] && <CornerMark {...marks[0]} style={styles.firstMark} />}
-        {marks[1] && <CornerMark {...marks[1]} style={styles.secondMark} />}
+        {marks[0] && <WordMark {...marks[0]} style={styles.firstMark} />}
+        {marks[1] && <WordMark {...marks[1]} style={styles.secondMark} />}
       </View>
       <AppText variant="meta" numberOfLines={1} style={styles.name}>
         {member.displayName}
@@ -67,20 +68,16 @@ export default memo(MemberChip);
 
 const useStyles = themed(({ colors }) =>
   StyleSheet.create({
-    ring: { marginBottom: spacing.xs },
+    ring: { width: 66, alignItems: 'center', marginBottom: spacing.xs },
     name: { maxWidth: 66 },
     mark: {
       position: 'absolute',
-      right: -5,
-      width: 22,
-      height: 22,
-      alignItems: 'center',
-      justifyContent: 'center',
-      borderWidth: 2,
+      paddingHorizontal: 6,
+      borderWidth: 1.5,
       borderColor: colors.card,
       borderRadius: radius.round,
     },
-    firstMark: { bottom: -2 },
-    secondMark: { top: -2 },
+    firstMark: { bottom: -5 },
+    secondMark: { top: -6 },
   }),
 );

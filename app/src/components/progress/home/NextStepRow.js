@@ -3,7 +3,7 @@ import { useState } from 'react';
 import { useSelector } from 'react-redux';
 import { dueLabel } from '../../../../../core/dateLabels.js';
 import { isWorthSplitting } from '../../../../../core/progress/splitEvenly.js';
-import { selectNextStep } from '../../../store/progressSelectors.js';
+import { selectDueDay, selectNextStep } from '../../../store/progressSelectors.js';
 import { selectName } from '../../../store/roomSelectors.js';
 import {
   HandHelpingIcon,
@@ -44,6 +44,7 @@ export default function NextStepRow({ progress }) {
   const openTodos = useOpenTodos();
   const step = useSelector(selectNextStep);
   const assigneeName = useSelector((state) => selectName(state, step?.todo.assigneeId));
+  const dueDay = useSelector((state) => step && selectDueDay(state, step.todo));
   const { period, team, unassigned } = progress;
 
   if (team.total === 0) {
@@ -55,7 +56,7 @@ export default function NextStepRow({ progress }) {
   if (step.kind === 'take' && isWorthSplitting(progress))
     return <ShareOutRow count={unassigned.open} />;
 
-  const { id, title, dueDate } = step.todo;
+  const { id, title } = step.todo;
   const { icon, why } = STEP_LOOKS[step.kind];
   return (
     <ListRow
@@ -63,7 +64,7 @@ export default function NextStepRow({ progress }) {
       chevron
       icon={icon}
       title={title}
-      subtitle={why(assigneeName) + (dueDate ? ` · ${dueLabel(dueDate, period.today)}` : '')}
+      subtitle={why(assigneeName) + (dueDay ? ` · ${dueLabel(dueDay, period.today)}` : '')}
       onPress={() => navigation.navigate('TodoDetail', { todoId: id })}
     />
   );

@@ -1,6 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 import { StyleSheet } from 'react-native';
 import { useSelector } from 'react-redux';
+import { nextDeadline } from '../../../../../core/progress/deadlines.js';
+import { forecastSentence } from '../../../../../core/progress/forecastWords.js';
+import { roomStanding } from '../../../../../core/progress/standingWords.js';
 import { selectProgress } from '../../../store/progressSelectors.js';
 import AppText from '../../../ui/AppText.js';
 import Badge from '../../../ui/feedback/Badge.js';
@@ -10,7 +13,7 @@ import Row from '../../../ui/layout/Row.js';
 import { spacing } from '../../../ui/theme.js';
 import { useTheme } from '../../../ui/useTheme.js';
 import Touchable from '../../../ui/Touchable.js';
-import ForecastText from '../ForecastText.js';
+import DeadlineRow from '../../shared/DeadlineRow.js';
 import { roomMark } from '../../shared/marks.js';
 import NextStepRow from './NextStepRow.js';
 import WorkAgainstTime from '../WorkAgainstTime.js';
@@ -21,6 +24,7 @@ export default function TeamProgressCard() {
   const navigation = useNavigation();
   const progress = useSelector(selectProgress);
   if (!progress) return null;
+  const deadline = nextDeadline(progress);
 
   return (
     <Card flush>
@@ -32,17 +36,21 @@ export default function TeamProgressCard() {
           </Row>
           <ChevronRightIcon size={20} color={colors.outline} />
         </Row>
+        <AppText variant="label">{roomStanding(progress).facts}</AppText>
         <WorkAgainstTime progress={progress} />
-        <ForecastText progress={progress} />
+        <AppText variant="meta" tone="muted">
+          {forecastSentence(progress)}
+        </AppText>
       </Touchable>
       {isWrappingUp(progress) && <WrapUpButtons progress={progress} style={styles.wrapUp} />}
+      {deadline && <DeadlineRow divider deadline={deadline} />}
       <NextStepRow progress={progress} />
     </Card>
   );
 }
 
 const styles = StyleSheet.create({
-  standing: { gap: spacing.gap, paddingHorizontal: spacing.card, paddingVertical: spacing.md },
+  standing: { gap: spacing.xs, paddingHorizontal: spacing.card, paddingVertical: spacing.md },
   title: { flex: 1 },
   wrapUp: { paddingHorizontal: spacing.card, paddingBottom: spacing.md },
 });

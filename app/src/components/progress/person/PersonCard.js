@@ -17,15 +17,17 @@ import Row from '../../../ui/layout/Row.js';
 import { spacing } from '../../../ui/theme.js';
 import AwayControl from '../../nudges/AwayControl.js';
 import NudgeButton from '../../nudges/send/NudgeButton.js';
+import HoursBar from '../HoursBar.js';
 import MarkBadges from '../MarkBadges.js';
 import PersonRing from '../PersonRing.js';
 import SplitButton from '../team/SplitButton.js';
 import { UNASSIGNED, UNASSIGNED_NAME } from '../../shared/unassigned.js';
 
-export default function PersonCard({ line, progress: { period, unassigned } }) {
+export default function PersonCard({ line, progress: { period, unassigned, usesSizes } }) {
   const navigation = useNavigation();
   const now = useSelector(selectNow);
   const isMe = useSelector((state) => selectUserId(state) === line.id);
+  const isHere = Boolean(line.id) && !line.left;
 
   return (
     <Card style={styles.card}>
@@ -43,13 +45,14 @@ export default function PersonCard({ line, progress: { period, unassigned } }) {
               </AppText>
             )}
           </Row>
-          {line.id && (
+          {isHere && (
             <AppText variant="meta" tone="muted">
               {activeLabel(line, now)}
             </AppText>
           )}
         </View>
       </Row>
+      {usesSizes && <HoursBar line={line} />}
       <MarkBadges line={line} today={period.today} />
       <AppText variant="label">{statusReason(line, period)}</AppText>
       {!line.id && line.open > 0 && <SplitButton />}
@@ -61,7 +64,7 @@ export default function PersonCard({ line, progress: { period, unassigned } }) {
           onPress={() => navigation.push('Person', { userId: UNASSIGNED })}
         />
       )}
-      {line.id && (isMe ? <AwayControl /> : <NudgeButton toId={line.id} />)}
+      {isHere && (isMe ? <AwayControl /> : <NudgeButton toId={line.id} />)}
     </Card>
   );
 }

@@ -1,7 +1,8 @@
 import { useDeferredValue, useMemo, useState } from 'react';
 import { useSelector } from 'react-redux';
 import { activityByDay, workOf } from '../../../../../core/progress/personWork.js';
-import { selectProgress, selectRoomTodos } from '../../../store/progressSelectors.js';
+import { selectProgress } from '../../../store/progressSelectors.js';
+import { selectRoomState } from '../../../store/roomSelectors.js';
 import EmptyState from '../../../ui/feedback/EmptyState.js';
 import { DoorOpenIcon } from '../../../ui/icons.js';
 import Screen from '../../../ui/layout/Screen.js';
@@ -14,11 +15,12 @@ import WorkList from './WorkList.js';
 const ROWS_THAT_FILL_A_PHONE = 8;
 
 function PersonPage({ line, progress }) {
-  const todos = useSelector(selectRoomTodos);
+  const roomState = useSelector(selectRoomState);
+  const { todos } = roomState;
   const [chosenId, setChosenId] = useState(null);
   const { id = null } = line;
   const { today } = progress.period;
-  const work = useMemo(() => workOf(todos, id, today), [todos, id, today]);
+  const work = useMemo(() => workOf(roomState, id, today), [roomState, id, today]);
   const activity = useMemo(() => id && activityByDay(todos, id, today), [todos, id, today]);
   // The first frame leaves out what the lists above push off the screen.
   const whole = useDeferredValue(true, false);
@@ -50,14 +52,16 @@ export default function PersonScreen({ route }) {
   if (!progress) return null;
   const { userId } = route.params;
   const line =
-    userId === UNASSIGNED ? progress.unassigned : progress.members.find(({ id }) => id === userId);
+    userId === UNASSIGNED
+      ? progress.unassigned
+      : [...progress.members, ...progress.leavers].find(({ id }) => id === userId);
   if (line) return <PersonPage line={line} progress={progress} />;
   return (
     <Screen>
       <EmptyState
         icon={DoorOpenIcon}
         title="Not in this room"
-        text="When someone leaves, their to-dos move to Unassigned in Team progress."
+        text="When someone leaves, their open to-dos move to Unassigned in Team progress."
       />
     </Screen>
   );

@@ -4,16 +4,16 @@ import ProgressBar from '../../../ui/feedback/ProgressBar.js';
 import Row from '../../../ui/layout/Row.js';
 import { themed } from '../../../ui/useTheme.js';
 
-export default function LoadBar({ name, open, most, tone }) {
+export default function LoadBar({ name, load, percent, tone }) {
   const styles = useStyles();
   return (
-    <Row accessible role="img" aria-label={`${name}: ${open} open`}>
+    <Row accessible role="img" aria-label={`${name}: ${load} open`}>
       <AppText variant="label" numberOfLines={1} style={styles.name}>
         {name}
       </AppText>
-      <ProgressBar percent={(open / most) * 100} tone={tone} height={12} style={styles.bar} />
+      <ProgressBar percent={percent} tone={tone} height={12} style={styles.bar} />
       <AppText variant="label" bold style={styles.count}>
-        {open}
+        {load}
       </AppText>
     </Row>
   );
@@ -24,6 +24,6 @@ const useStyles = themed(({ colors }) =>
     name: { width: '33%' },
     // No track: a load is not a share of something to be filled.
     bar: { flex: 1, backgroundColor: colors.transparent },
-    count: { minWidth: 32, textAlign: 'right' },
+    count: { minWidth: 44, textAlign: 'right' },
   }),
 );

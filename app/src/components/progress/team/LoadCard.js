@@ -1,21 +1,27 @@
 import { StyleSheet } from 'react-native';
+import { loadLabel } from '../../../../../core/progress/standingWords.js';
 import Card from '../../../ui/layout/Card.js';
 import { spacing } from '../../../ui/theme.js';
 import LoadBar from './LoadBar.js';
 import SplitButton from './SplitButton.js';
 import { UNASSIGNED_NAME } from '../../shared/unassigned.js';
 
-export default function LoadCard({ progress: { members, unassigned } }) {
-  const most = Math.max(unassigned.open, ...members.map(({ open }) => open));
+export default function LoadCard({ progress }) {
+  const { members, unassigned } = progress;
+  const most = Math.max(unassigned.hoursOpen, ...members.map(({ hoursOpen }) => hoursOpen));
+  const barOf = (line) => ({
+    load: loadLabel(line, progress),
+    percent: (line.hoursOpen / most) * 100,
+  });
 
   return (
     <Card>
-      {members.map(({ id, displayName, open }) => (
-        <LoadBar key={id} name={displayName} open={open} most={most} />
+      {members.map((member) => (
+        <LoadBar key={member.id} name={member.displayName} {...barOf(member)} />
       ))}
       {unassigned.open > 0 && (
         <>
-          <LoadBar name={UNASSIGNED_NAME} open={unassigned.open} most={most} tone="neutral" />
+          <LoadBar name={UNASSIGNED_NAME} {...barOf(unassigned)} tone="neutral" />
           <SplitButton style={styles.button} />
         </>
       )}

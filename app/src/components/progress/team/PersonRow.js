@@ -8,8 +8,10 @@ import { selectNow } from '../../../store/deviceSlice.js';
 import { selectUserId } from '../../../store/sessionSlice.js';
 import AppText from '../../../ui/AppText.js';
 import ListRow from '../../../ui/layout/ListRow.js';
+import { sizes } from '../../../ui/theme.js';
 import NudgeButton from '../../nudges/send/NudgeButton.js';
 import CountsText from '../CountsText.js';
+import HoursBar from '../HoursBar.js';
 import MarkBadges from '../MarkBadges.js';
 import PersonRing from '../PersonRing.js';
 import { UNASSIGNED, UNASSIGNED_NAME } from '../../shared/unassigned.js';
@@ -17,12 +19,13 @@ import { UNASSIGNED, UNASSIGNED_NAME } from '../../shared/unassigned.js';
 // Wide enough for "100%", so that the names line up at any text size.
 const RATE_WIDTH = 44;
 
-function PersonRow({ line, today, divider }) {
+function PersonRow({ line, mostHours, today, divider }) {
   const navigation = useNavigation();
   const now = useSelector(selectNow);
   const isMe = useSelector((state) => selectUserId(state) === line.id);
   const { fontScale } = useWindowDimensions();
   const { id, displayName = UNASSIGNED_NAME, doneThisWeek } = line;
+  const isHere = Boolean(id) && !line.left;
 
   const rate = (
     <View style={[styles.rate, { minWidth: RATE_WIDTH * fontScale }]}>
@@ -44,12 +47,15 @@ function PersonRow({ line, today, divider }) {
         divider={divider}
         left={rate}
         title={name}
-        subtitle={id && activeLabel(line, now)}
-        action={id && !isMe && <NudgeButton compact toId={id} />}
+        subtitle={isHere ? activeLabel(line, now) : null}
+        action={
+          <View style={styles.action}>{isHere && !isMe && <NudgeButton compact toId={id} />}</View>
+        }
         onPress={() => navigation.navigate('Person', { userId: id ?? UNASSIGNED })}
       >
         <MarkBadges line={line} today={today} style={styles.marks} />
         <CountsText line={line}>{doneThisWeek > 0 && ` · ${doneThisWeek} this week`}</CountsText>
+        {mostHours && <HoursBar line={line} mostHours={mostHours} />}
       </ListRow>
     </View>
   );
@@ -59,5 +65,7 @@ export default memo(PersonRow);
 
 const styles = StyleSheet.create({
   rate: { alignItems: 'center', gap: 2 },
+  // Kept even when empty, so that every line's bar has the same room.
+  action: { width: sizes.target, alignItems: 'center' },
   marks: { marginVertical: 3 },
 });

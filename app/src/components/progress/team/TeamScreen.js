@@ -1,9 +1,16 @@
 import { useDeferredValue } from 'react';
 import { useSelector } from 'react-redux';
-import { attentionLabel } from '../../../../../core/progress/standingWords.js';
+import { forecastSentence } from '../../../../../core/progress/forecastWords.js';
+import { attentionLabel, loadLabel } from '../../../../../core/progress/standingWords.js';
 import { selectProgress } from '../../../store/progressSelectors.js';
+import Button from '../../../ui/Button.js';
+import EmptyState from '../../../ui/feedback/EmptyState.js';
+import { ChartLineIcon } from '../../../ui/icons.js';
+import Card from '../../../ui/layout/Card.js';
 import Screen from '../../../ui/layout/Screen.js';
 import Section from '../../../ui/layout/Section.js';
+import { useOpenTodos } from '../../shared/useOpenTodos.js';
+import Headline from '../Headline.js';
 import CategoriesCard from './CategoriesCard.js';
 import ForecastCard from './ForecastCard.js';
 import LoadCard from './LoadCard.js';
@@ -13,6 +20,7 @@ import WrapUpButtons, { isWrappingUp } from '../wrapUp/WrapUpButtons.js';
 const PEOPLE_IN_FIRST_FRAME = 5;
 
 export default function TeamScreen() {
+  const openTodos = useOpenTodos();
   const progress = useSelector(selectProgress);
   // The first frame holds only what a phone can show without scrolling.
   const whole = useDeferredValue(true, false);
@@ -22,18 +30,31 @@ export default function TeamScreen() {
 
   return (
     <Screen>
-      <ForecastCard progress={progress} />
+      <Card>
+        {team.total > 0 ? (
+          <Headline progress={progress} />
+        ) : (
+          <EmptyState icon={ChartLineIcon} title="No to-dos yet" text={forecastSentence(progress)}>
+            <Button title="Plan the work" onPress={openTodos} />
+          </EmptyState>
+        )}
+      </Card>
       {isOver && <WrapUpButtons progress={progress} />}
       <Section title="People" detail={attentionLabel(members)}>
         <PeopleCard progress={progress} limit={whole ? Infinity : PEOPLE_IN_FIRST_FRAME} />
       </Section>
+      {whole && team.total > 0 && (
+        <Section title={isOver ? 'Over time' : 'Forecast'}>
+          <ForecastCard progress={progress} />
+        </Section>
+      )}
       {whole && categories.length > 0 && (
         <Section title="Categories">
           <CategoriesCard categories={categories} />
         </Section>
       )}
       {whole && team.open > 0 && (
-        <Section title="Workload" detail={`${team.open} open`}>
+        <Section title="Workload" detail={`${loadLabel(team, progress)} open`}>
           <LoadCard progress={progress} />
         </Section>
       )}

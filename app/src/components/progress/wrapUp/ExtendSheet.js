@@ -3,7 +3,7 @@ import { useSelector } from 'react-redux';
 import { addDays, longDate } from '../../../../../core/dates.js';
 import { selectProgress } from '../../../store/progressSelectors.js';
 import { useSave } from '../../shared/useSave.js';
-import { CalendarDaysIcon, CalendarPlusIcon, TrendingUpIcon } from '../../../ui/icons.js';
+import { CalendarDaysIcon, CalendarPlusIcon } from '../../../ui/icons.js';
 import OptionSheet from '../../../ui/overlays/OptionSheet.js';
 import { showToast } from '../../../ui/feedback/toast.js';
 
@@ -12,18 +12,16 @@ export default function ExtendSheet({ onClose }) {
   const save = useSave();
   const progress = useSelector(selectProgress);
   if (!progress) return null;
-  const { forecast, period } = progress;
+  const { period } = progress;
 
-  function extendTo(endDate, title, icon = CalendarPlusIcon) {
+  function extendTo(endDate, title) {
     const date = longDate(endDate, period.today);
     const onPress = () =>
       save('room.update', { body: { endDate } }) && showToast({ title: `Extended to ${date}` });
-    return { title, icon, subtitle: `Ends on ${date}`, onPress };
+    return { title, icon: CalendarPlusIcon, subtitle: `Ends on ${date}`, onPress };
   }
 
   const options = [
-    forecast.kind === 'dated' &&
-      extendTo(forecast.finish.date, 'As long as your pace needs', TrendingUpIcon),
     extendTo(addDays(period.today, 7), 'One more week'),
     extendTo(addDays(period.today, 14), 'Two more weeks'),
     {
@@ -32,7 +30,5 @@ export default function ExtendSheet({ onClose }) {
       onPress: () => navigation.navigate('EditRoom'),
     },
   ];
-  return (
-    <OptionSheet title="Extend the end date" options={options.filter(Boolean)} onClose={onClose} />
-  );
+  return <OptionSheet title="Extend the end date" options={options} onClose={onClose} />;
 }

@@ -1,6 +1,5 @@
 import { StyleSheet, View } from 'react-native';
 import { useSelector } from 'react-redux';
-import { doneLabel } from '../../../../../core/progress/standingWords.js';
 import { summaryOf, summaryText } from '../../../../../core/progress/summary.js';
 import { selectProgress } from '../../../store/progressSelectors.js';
 import { selectRoomState } from '../../../store/roomSelectors.js';
@@ -10,7 +9,7 @@ import Sheet from '../../../ui/overlays/Sheet.js';
 import { shareText } from '../../../ui/sharing/shareText';
 import { spacing } from '../../../ui/theme.js';
 import { themed } from '../../../ui/useTheme.js';
-import OutcomeRow from './OutcomeRow.js';
+import Headline from '../Headline.js';
 import TitleList from './TitleList.js';
 
 export default function SummarySheet({ onClose }) {
@@ -29,7 +28,7 @@ export default function SummarySheet({ onClose }) {
       footer={<Button icon={ShareIcon} title="Share" onPress={handleShare} />}
     >
       <View style={styles.outcome}>
-        <OutcomeRow progress={progress} detail={doneLabel(progress.team)} />
+        <Headline progress={progress} />
       </View>
       {summary.people.map((list) => (
         <TitleList key={list.userId} {...list} />

@@ -1,0 +1,37 @@
+import { StyleSheet, View } from 'react-native';
+import { percentLabel } from '../../../../core/progress/percent.js';
+import { doneLabel, roomStanding } from '../../../../core/progress/standingWords.js';
+import AppText from '../../ui/AppText.js';
+import ProgressRing from '../../ui/feedback/ProgressRing.js';
+import Row from '../../ui/layout/Row.js';
+import { spacing } from '../../ui/theme.js';
+import { roomMark } from '../shared/marks.js';
+
+/** The room's percentage in a ring, beside its standing. */
+export default function Headline({ progress }) {
+  const { team, period } = progress;
+  const { title, facts } = roomStanding(progress);
+  const { tone } = roomMark(progress);
+  return (
+    <Row gap={spacing.card}>
+      <ProgressRing percent={team.percent} size={68} thickness={6} tone={tone} label="Work done">
+        <AppText variant="label" bold maxFontSizeMultiplier={1.1}>
+          {percentLabel(team.percent)}
+        </AppText>
+      </ProgressRing>
+      <View style={styles.words}>
+        <AppText variant="cardTitle" bold heading={2} tone={tone}>
+          {title}
+        </AppText>
+        <AppText variant="label">{facts}</AppText>
+        <AppText variant="meta" tone="muted">
+          {`${doneLabel(team)} · ${period.percentGone}% of time gone`}
+        </AppText>
+      </View>
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  words: { flex: 1, gap: 2 },
+});

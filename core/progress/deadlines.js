@@ -1,0 +1,44 @@
+// A deadline is a category's line in roomProgress: { name, dueDate, done, total, open, holderIds }.
+import { dDayLabel, dueLabel } from '../dateLabels.js';
+import { shortDate } from '../dates.js';
+import { nameOf } from '../roomState.js';
+import { countLabel } from './standingWords.js';
+
+const NAMES_SHOWN = 3;
+
+export const isMissed = ({ dueDate, open }, today) => dueDate < today && open > 0;
+
+/** The soonest deadline that is still to be met; with none ahead, the latest that was missed. */
+export function nextDeadline({ deadlines, period: { today } }) {
+  return (
+    deadlines.find(({ dueDate, status }) => dueDate >= today && status !== 'done') ??
+    deadlines.findLast((deadline) => isMissed(deadline, today)) ??
+    null
+  );
+}
+
+/** "D-5", "2 days overdue", or its date once there is nothing to count down to. */
+export function countdownLabel(deadline, today) {
+  const { dueDate, open, total } = deadline;
+  if (isMissed(deadline, today)) return dueLabel(dueDate, today);
+  const isSettled = dueDate < today || (total > 0 && open === 0);
+  return isSettled ? shortDate(dueDate, today) : dDayLabel(dueDate, today);
+}
+
+/** "Proposal · D-5 · 3 of 7". */
+export const deadlineLabel = (deadline, today) =>
+  [deadline.name, countdownLabel(deadline, today), deadline.total > 0 && countLabel(deadline)]
+    .filter(Boolean)
+    .join(' · ');
+
+/** Who still has work in it: "Open: you, Ben, 2 others, unassigned". */
+export function holdersLabel(state, { total, holderIds }, myId) {
+  if (holderIds.length === 0) return total > 0 ? 'All done' : 'No to-dos yet';
+  const names = [
+    ...(holderIds.includes(myId) ? ['you'] : []),
+    ...holderIds.filter((id) => id && id !== myId).map((id) => nameOf(state, id)),
+  ];
+  const others = names.length - NAMES_SHOWN;
+  const shown = others > 1 ? [...names.slice(0, NAMES_SHOWN), `${others} others`] : names;
+  return `Open: ${[...shown, ...(holderIds.includes(null) ? ['unassigned'] : [])].join(', ')}`;
+}
