@@ -26,6 +26,7 @@ export const joinSchema = record({
     `An invite code has ${INVITE_CODE_LENGTH} letters and digits.`,
     (code) => readInviteCode(code) === code,
   ),
+  today: date(),
 });
 
 /** `unlessLast` comes from a member who was told that the room stays open behind them. */

@@ -1,17 +1,15 @@
 // Every write to a room: its route, its schema and what it does. The app replays these over its
 // cache while they wait; the server makes its routes from them.
-import { v5 as hashedId } from 'uuid';
 import { RECORDS_PER_ROOM } from '../limits.js';
 import { conflict, notFound } from '../refusal.js';
 import { byId, isMember } from '../roomState.js';
 import { categoryWrites } from './categories.js';
+import { derivedId } from './derivedId.js';
 import { eventWrites } from './events.js';
 import { linkWrites } from './links.js';
 import { membershipWrites } from './membership.js';
 import { roomWrites } from './rooms.js';
 import { todoWrites } from './todos.js';
-
-const ID_NAMESPACE = 'c1f0b7de-5a43-4e0c-9d27-3b8a6e41f592';
 
 export const ROOM_WRITES = {
   ...roomWrites,
@@ -52,8 +50,7 @@ export function decideWrite(state, write, situation) {
   const { type, key, roomId, id, body } = write;
   const { actor, now } = situation;
   if (type !== 'room.create' && !isMember(state, actor.id)) throw notFound('room');
-  // Both sides derive the same ids, so a queued write can name a record that an earlier one made.
-  const deriveId = (name) => hashedId([actor.id, key, type, roomId, name].join('/'), ID_NAMESPACE);
+  const deriveId = (name) => derivedId(actor.id, key, type, roomId, name);
   const change = ROOM_WRITES[type].apply({ ...situation, state, roomId, id, body, deriveId });
   requireSpace(state, change);
   return markActive(change, state, actor.id, now);

@@ -1,16 +1,25 @@
+import { copiesIn, copyOf, SHARED_FIELDS } from '../copies.js';
 import { PHOTOS_PER_TODO } from '../limits.js';
 import { invalid } from '../refusal.js';
 import { EVERYONE, TOO_MANY_PHOTOS } from '../schemas/todo.js';
-import { holdsOwnWork, otherCopiesOf, shareWithEveryone } from './everyone.js';
+import { emptyCopyFor, shareWithEveryone, stopSharing } from './everyone.js';
 import { editedText } from './sharedText.js';
 import { assign, checkedCategoryId } from './todoRecord.js';
+
+const OWN_EDITS = [
+  'status',
+  'started',
+  'needsHelp',
+  'memo',
+  'photoKeys',
+  'addPhotoKeys',
+  'removePhotoKeys',
+];
 
 /** The edits that reach every copy of an Everyone to-do. */
 function sharedEdits({ state, body }) {
   const edits = {};
-  if ('title' in body) edits.title = body.title;
-  if ('dueDate' in body) edits.dueDate = body.dueDate;
-  if ('size' in body) edits.size = body.size;
+  for (const field of SHARED_FIELDS) if (field in body) edits[field] = body[field];
   if ('categoryId' in body) edits.categoryId = checkedCategoryId(state, body.categoryId);
   return edits;
 }
@@ -23,17 +32,24 @@ function editedPhotoKeys(todo, { photoKeys, addPhotoKeys, removePhotoKeys }) {
   return [...keys];
 }
 
-function withStatus(todo, context) {
-  const { body, actor, now } = context;
+// A tick that takes a to-do leaves assignedAt empty, which tells the untick to give it back.
+function withStatus(todo, { body, actor, now }) {
   const { status = todo.status } = body;
   if (status === todo.status) return todo;
-  if (status === 'open') return { ...todo, status, doneAt: null, doneBy: null, creditedTo: null };
+  if (status === 'open') {
+    const open = { ...todo, status, doneAt: null, doneBy: null, creditedTo: null };
+    return todo.assigneeId && todo.assignedAt
+      ? open
+      : { ...open, assigneeId: null, assignedAt: null, startedAt: null };
+  }
+  const holderId = todo.assigneeId ?? actor.id;
   return {
-    ...assign(todo, todo.assigneeId ?? actor.id, context),
+    ...todo,
+    assigneeId: holderId,
     status,
     doneAt: body.doneAt && body.doneAt < now ? body.doneAt : now,
     doneBy: actor.id,
-    creditedTo: todo.assigneeId ?? actor.id,
+    creditedTo: holderId,
   };
 }
 
@@ -44,9 +60,11 @@ function withStart(todo, context) {
   return { ...assign(todo, todo.assigneeId ?? actor.id, context), startedAt: now };
 }
 
+const namesOnePerson = (body) => 'assigneeId' in body && body.assigneeId !== EVERYONE;
+
 function withOwnEdits(todo, context) {
   const { body } = context;
-  const changesHands = 'assigneeId' in body && body.assigneeId !== EVERYONE;
+  const changesHands = namesOnePerson(body) && !todo.groupId;
   const held = changesHands ? assign(todo, body.assigneeId, context) : todo;
   const edited = withStart(withStatus(held, context), context);
   return {
@@ -57,22 +75,28 @@ function withOwnEdits(todo, context) {
   };
 }
 
-export function editTodo(todo, context) {
-  const { state, body, now } = context;
-  const shared = sharedEdits(context);
-  const withShared = (copy) => ({ ...copy, ...shared, updatedAt: now });
-  const edited = withShared(withOwnEdits(todo, context));
-  const copies = otherCopiesOf(todo, state);
+/** Whichever copy a write names, a tick, a memo or a photo goes on the writer's own. */
+function targetOf(named, copies, context) {
+  const { body, actor, deriveId } = context;
+  if (!named.groupId || !OWN_EDITS.some((field) => field in body)) return named;
+  return copyOf(actor.id, copies) ?? emptyCopyFor(actor.id, named, deriveId('own'), context);
+}
 
-  if (body.ungroup) {
-    const kept = copies.filter((copy) => holdsOwnWork(copy, edited));
-    const dropped = copies.filter((copy) => !kept.includes(copy));
-    return {
-      put: { todos: [edited, ...kept].map((copy) => ({ ...withShared(copy), groupId: null })) },
-      remove: { todos: dropped.map((copy) => copy.id) },
-    };
+/** The first record of the change is the one that the write turned out to be about. */
+export function editTodo(named, context) {
+  const { state, body, now } = context;
+  const copies = copiesIn(state.todos, named.groupId);
+  const edited = withOwnEdits(targetOf(named, copies, context), context);
+  const others = copies.filter(({ id }) => id !== edited.id);
+  const shared = sharedEdits(context);
+  const withShared = (todos) => todos.map((todo) => ({ ...todo, ...shared, updatedAt: now }));
+
+  const assigneeId = namesOnePerson(body) ? body.assigneeId : named.assigneeId;
+  if (named.groupId && (body.ungroup || assigneeId !== named.assigneeId)) {
+    const left = stopSharing([edited, ...others], assigneeId, context);
+    const dropped = copies.filter(({ id }) => !left.some((todo) => todo.id === id));
+    return { put: { todos: withShared(left) }, remove: { todos: dropped.map(({ id }) => id) } };
   }
   const own = body.assigneeId === EVERYONE ? shareWithEveryone(edited, context) : [edited];
-  const others = Object.keys(shared).length > 0 ? copies.map(withShared) : [];
-  return { put: { todos: [...own, ...others] } };
+  return { put: { todos: withShared(Object.keys(shared).length > 0 ? [...own, ...others] : own) } };
 }

@@ -1,14 +1,48 @@
-import { MEMBERS_PER_ROOM } from '../limits.js';
+import { copiesByGroup, copiesIn, copyOf, holdsOwnWork } from '../copies.js';
+import { MEMBERS_PER_ROOM, RECORDS_PER_ROOM } from '../limits.js';
+import { isDone } from '../progress/todoFacts.js';
 import { conflict } from '../refusal.js';
 import { byId, membersOf } from '../roomState.js';
 import { awaySchema, leaveSchema } from '../schemas/room.js';
+import { derivedId } from './derivedId.js';
+import { emptyCopyFor } from './everyone.js';
 import { assign } from './todoRecord.js';
 
-export function joinRoom({ state, actor, now }) {
+function isStillToCome(copies, { room, categories }, today) {
+  const [{ dueDate, categoryId }] = copies;
+  const limits = [dueDate, byId(categories).get(categoryId).dueDate, room.endDate];
+  if (limits.some((date) => date && date < today)) return false;
+  return Boolean(dueDate) || !copies.every(isDone);
+}
+
+/** Nobody is behind on the day they join: the other Everyone to-dos are only offered. */
+function copiesForJoiner({ state, actor, now, today = now.slice(0, 10) }) {
+  return [...copiesByGroup(state.todos).values()]
+    .filter((copies) => !copyOf(actor.id, copies) && isStillToCome(copies, state, today))
+    .slice(0, RECORDS_PER_ROOM.todos - state.todos.length)
+    .map(([todo]) => {
+      const id = derivedId(actor.id, todo.groupId, now);
+      return emptyCopyFor(actor.id, todo, id, { state, roomId: todo.roomId, actor, now });
+    });
+}
+
+/** `today` is the joiner's date; without it, UTC's. */
+export function joinRoom({ state, actor, now, today }) {
   if (membersOf(state).length >= MEMBERS_PER_ROOM) throw conflict('room_full', 'Room is full.');
   const { id, displayName, avatarUrl } = actor;
   const stay = { joinedAt: now, leftAt: null, lastActiveAt: now, awayUntil: null };
-  return { put: { people: [{ id, displayName, avatarUrl, ...stay }] } };
+  const people = [{ id, displayName, avatarUrl, ...stay }];
+  const finishedBefore = state.todos
+    .filter((todo) => todo.creditedTo === id && !todo.assigneeId)
+    .map((todo) => ({ ...todo, assigneeId: id, updatedAt: now }));
+  const copies = copiesForJoiner({ state: { ...state, people }, actor, now, today });
+  return { cause: 'join', put: { people, todos: [...finishedBefore, ...copies] } };
+}
+
+/** An open copy goes with its holder, unless something would be lost with it. */
+function goesWithLeaver(todo, state) {
+  const others = copiesIn(state.todos, todo.groupId).filter((copy) => copy !== todo);
+  return others.some((other) => !holdsOwnWork(todo, other));
 }
 
 export function leaveRoom(context) {
@@ -19,11 +53,19 @@ export function leaveRoom(context) {
     awayUntil: null,
     avatarUrl: null,
   };
-  const todos = state.todos
-    .filter((todo) => todo.assigneeId === actor.id)
-    .map((todo) => assign(todo, null, context));
-  const archived = membersOf(state).length === 1;
-  return { room: { ...state.room, archived }, put: { people: [person], todos } };
+  const todos = [];
+  const droppedIds = [];
+  for (const todo of state.todos.filter(({ assigneeId }) => assigneeId === actor.id)) {
+    if (isDone(todo)) todos.push({ ...todo, assigneeId: null, updatedAt: now });
+    else if (goesWithLeaver(todo, state)) droppedIds.push(todo.id);
+    else todos.push(assign(todo, null, context));
+  }
+  return {
+    cause: 'leave',
+    room: { ...state.room, archived: membersOf(state).length === 1 },
+    put: { people: [person], todos },
+    remove: { todos: droppedIds },
+  };
 }
 
 function leaveAsTold(context) {

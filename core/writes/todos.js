@@ -1,3 +1,4 @@
+import { assigneeOf, copiesIn, copyOf } from '../copies.js';
 import { conflict } from '../refusal.js';
 import { byId } from '../roomState.js';
 import { id, record } from '../schemas/fields.js';
@@ -10,19 +11,19 @@ import {
 } from '../schemas/todo.js';
 import { createTodos } from './createTodos.js';
 import { editTodo } from './editTodo.js';
-import { copyFor, otherCopiesOf } from './everyone.js';
+import { emptyCopyFor } from './everyone.js';
 import { collectionWrites, findRecord, requireUnusedId } from './records.js';
 import { assign } from './todoRecord.js';
 
 const NOUN = 'to-do';
 
-// A to-do that was finished, deleted or handed to someone else in the meantime is left alone.
+// A to-do that was finished, deleted, handed on or given to everyone meanwhile is left alone.
 function assignMany(context) {
   const current = byId(context.state.todos);
   const lastOfEach = new Map(context.body.assignments.map((move) => [move.id, move]));
   const todos = [...lastOfEach.values()].flatMap(({ id, from, to }) => {
     const todo = current.get(id);
-    return todo?.status === 'open' && todo.assigneeId === from ? assign(todo, to, context) : [];
+    return todo?.status === 'open' && assigneeOf(todo) === from ? assign(todo, to, context) : [];
   });
   return { put: { todos } };
 }
@@ -32,10 +33,10 @@ function takeCopy(context) {
   requireUnusedId(state.todos, id);
   const todo = findRecord(state.todos, body.todoId, NOUN);
   if (!todo.groupId) throw conflict('not_for_everyone', 'This to-do is no longer for everyone.');
-  if ([todo, ...otherCopiesOf(todo, state)].some((copy) => copy.assigneeId === actor.id)) {
+  if (copyOf(actor.id, copiesIn(state.todos, todo.groupId))) {
     throw conflict('has_copy', 'You already have your copy of this to-do.');
   }
-  return { put: { todos: [copyFor(actor.id, todo, id, context)] } };
+  return { put: { todos: [emptyCopyFor(actor.id, todo, id, context)] } };
 }
 
 export const todoWrites = {
@@ -48,7 +49,9 @@ export const todoWrites = {
     create: (context) => createTodos([{ ...context.body, id: context.id }], context),
     update: editTodo,
     remove: (todo, { state }) => ({
-      remove: { todos: [todo, ...otherCopiesOf(todo, state)].map((copy) => copy.id) },
+      remove: {
+        todos: (todo.groupId ? copiesIn(state.todos, todo.groupId) : [todo]).map(({ id }) => id),
+      },
     }),
   }),
   'todo.createMany': {

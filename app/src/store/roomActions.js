@@ -1,4 +1,5 @@
 // What a room needs a connection for. Each rejects with a Refusal.
+import { dateOf } from '../../../core/dates.js';
 import {
   isNextChange,
   revisionIn,
@@ -51,8 +52,8 @@ export const previewInvite =
 
 export const joinWithCode =
   (code) =>
-  async (dispatch, _, { api }) => {
-    const { id } = await api.post('/rooms/join', { code });
+  async (dispatch, _, { api, now }) => {
+    const { id } = await api.post('/rooms/join', { code, today: dateOf(now()) });
     await dispatch(refreshRoom(id));
     dispatch(roomOpened(id));
   };

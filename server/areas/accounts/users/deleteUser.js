@@ -10,8 +10,12 @@ import { lockUser } from './queries.js';
 /** Rooms that were left get a new revision too, so that devices drop the name they cached. */
 async function vanishFromRoom(app, tx, roomId, actor) {
   const state = await app.rooms.lock(tx, roomId);
-  const { room, put } = isMember(state, actor.id) ? leaveRoom({ state, actor, now: tx.now }) : {};
-  const change = { room, put: { ...put, people: [] }, remove: { people: [actor.id] } };
+  const left = isMember(state, actor.id) ? leaveRoom({ state, actor, now: tx.now }) : {};
+  const change = {
+    ...left,
+    put: { ...left.put, people: [] },
+    remove: { ...left.remove, people: [actor.id] },
+  };
   await app.rooms.commit(tx, state, change, { actorId: actor.id });
 }
 

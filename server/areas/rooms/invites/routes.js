@@ -36,7 +36,7 @@ export default async function inviteRoutes(app) {
       const before = await findInvitedRoom(tx.db, body.code, (roomId) => rooms.lock(tx, roomId));
       if (isMember(before, actor.id)) return roomOutcome(before);
       await requireRoomAllowance(tx.db, actor.id);
-      const change = joinRoom({ state: before, actor, now: tx.now });
+      const change = joinRoom({ state: before, actor, now: tx.now, today: body.today });
       return roomOutcome((await rooms.commit(tx, before, change, { actorId: actor.id })).state);
     }),
   );

@@ -20,11 +20,11 @@ async function inExistingRoom(app, tx, { params, user }, { collection, noun }) {
   return { roomId, state, actor: user };
 }
 
-function answerTo({ method, collection, many }, { state, change }, id) {
+function answerTo({ method, collection, many }, { state, change }) {
   if (method === 'DELETE') return undefined;
   if (!collection) return roomView(state);
   const records = change.put[collection];
-  return many ? records : records.find((record) => record.id === id);
+  return many ? records : records[0];
 }
 
 // A request can name every to-do of a room. Its repeat names them too, so its key need not.
@@ -62,7 +62,7 @@ export default async function writeRoutes(app) {
       if (leaves) return {};
       return {
         status: creates ? 201 : undefined,
-        body: answerTo(definition, committed, id),
+        body: answerTo(definition, committed),
         ids: idsNamedBy(body) && [],
         roomId,
         change: committed.change,
