@@ -1,6 +1,6 @@
 import { francAll } from 'franc-min';
 import { TEXT_LIMITS } from '../core/limits.js';
-import { saysTheSame } from '../core/suggestions/words.js';
+import { saysTheSame } from '../core/suggestions/terms.js';
 import { fitsIn } from '../core/text.js';
 import { closestPlan } from '../server/areas/ai/plans/workedPlans.js';
 

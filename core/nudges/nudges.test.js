@@ -3,7 +3,7 @@ import { test } from 'node:test';
 import { inTimeZone } from '../progress/testRoom.js';
 import { nextTryAt, outcomeOf, waitingFor } from './cards.js';
 import { outcomeWords } from './outcomeWords.js';
-import { pushWords, retrySentence } from './words.js';
+import { pushWords, retrySentence } from './nudgeWords.js';
 
 const SENT_AT = '2027-04-09T12:00:00.000Z';
 const LATER = '2027-04-09T13:00:00.000Z';

@@ -2,7 +2,7 @@ import { timeAgo } from '../dateLabels.js';
 import { dateOf } from '../dates.js';
 import { nameOf } from '../roomState.js';
 import { plural } from '../text.js';
-import { replyHeadline } from './words.js';
+import { replyHeadline } from './nudgeWords.js';
 
 /** What the sender reads. It claims nothing about delivery or reading, which nobody knows. */
 export function outcomeWords(nudge, { stage, todo, doneSince }, state, now) {

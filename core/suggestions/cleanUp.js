@@ -1,7 +1,7 @@
 // What a model writes is never trusted: these turn it into a title, a category, or nothing.
 import { TEXT_LIMITS } from '../limits.js';
 import { cleanLine, comparable, fitsIn } from '../text.js';
-import { termsOf } from './words.js';
+import { termsOf } from './terms.js';
 
 const LIST_MARK = /^(?:[-*•#]+\s*|\d+[.)]\s+|\[[ x]?\]\s*|finally,\s*)+/i;
 const NOT_PROSE = /https?:|www\.|<\/?[a-z|]|[{}\ufffd]|\[.*\]/i;

@@ -1,5 +1,5 @@
 import { addDays, daysBetween } from '../dates.js';
-import { wordSet, wordsOf } from './words.js';
+import { wordSet, wordsOf } from './terms.js';
 
 const QUICK = 1;
 const USUAL = 2;

@@ -7,7 +7,7 @@ import { cleanCategory, cleanTitle } from './cleanUp.js';
 import { createScheduler, daysLeft } from './dueDates.js';
 import { suggestionRequestSchema } from './requestSchema.js';
 import { isTooVague } from './vagueGoal.js';
-import { saysTheSame } from './words.js';
+import { saysTheSame } from './terms.js';
 
 describe('a vague goal', () => {
   test('is one in which no word names a subject', () => {

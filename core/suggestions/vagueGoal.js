@@ -1,5 +1,5 @@
 import { Refusal } from '../refusal.js';
-import { FUNCTION_WORDS, wordSet, wordsOf } from './words.js';
+import { FUNCTION_WORDS, wordSet, wordsOf } from './terms.js';
 
 const HINT =
   'Add what you want to have finished by the end date, such as "Pass the JLPT N2" or "Launch our recipe app".';

@@ -2,7 +2,7 @@
 import * as Notifications from 'expo-notifications';
 import { Linking, Platform } from 'react-native';
 import { dateOf } from '../../../core/dates.js';
-import { pushWords } from '../../../core/nudges/words.js';
+import { pushWords } from '../../../core/nudges/nudgeWords.js';
 
 const CHANNEL = 'team';
 const hasChannels = Platform.OS === 'android';

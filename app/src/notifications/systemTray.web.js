@@ -1,5 +1,5 @@
 import { dateOf } from '../../../core/dates.js';
-import { pushWords } from '../../../core/nudges/words.js';
+import { pushWords } from '../../../core/nudges/nudgeWords.js';
 
 const raised = new Map();
 const tapListeners = new Set();

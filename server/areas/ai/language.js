@@ -1,5 +1,5 @@
 import { franc } from 'franc-min';
-import { stemOf, termsOf, wordSet, wordsOf } from '../../../core/suggestions/words.js';
+import { stemOf, termsOf, wordSet, wordsOf } from '../../../core/suggestions/terms.js';
 import { LIBRARY_TERMS, WORKED_PLANS } from './plans/workedPlans.js';
 
 export const ENGLISH = { name: 'English' };

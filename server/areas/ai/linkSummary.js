@@ -1,4 +1,4 @@
-import { termsOf } from '../../../core/suggestions/words.js';
+import { termsOf } from '../../../core/suggestions/terms.js';
 import { cleanLine, comparable, fitsIn } from '../../../core/text.js';
 import { AiUnavailableError } from './AiUnavailableError.js';
 import { listOf, objectOf } from './jsonSchema.js';

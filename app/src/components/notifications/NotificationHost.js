@@ -1,6 +1,6 @@
 import { useEffect, useEffectEvent, useRef, useState } from 'react';
 import { useStore } from 'react-redux';
-import { pushWords } from '../../../../core/nudges/words.js';
+import { pushWords } from '../../../../core/nudges/nudgeWords.js';
 import { pushGateway } from '../../notifications/pushGateway.js';
 import { onTap, raise } from '../../notifications/systemTray';
 import { selectIsVisible, selectToday } from '../../store/deviceSlice.js';

@@ -1,4 +1,4 @@
-import { chatMessage } from '../../../../core/nudges/words.js';
+import { chatMessage } from '../../../../core/nudges/nudgeWords.js';
 import { Refusal } from '../../../../core/refusal.js';
 import { byId } from '../../../../core/roomState.js';
 import { refreshRoom } from '../roomActions.js';

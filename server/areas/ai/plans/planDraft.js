@@ -1,7 +1,7 @@
 import { cleanCategory, cleanTitle } from '../../../../core/suggestions/cleanUp.js';
 import { createScheduler } from '../../../../core/suggestions/dueDates.js';
 import { MOST_SUGGESTIONS } from '../../../../core/suggestions/requestSchema.js';
-import { saysTheSame, termsOf } from '../../../../core/suggestions/words.js';
+import { saysTheSame, termsOf } from '../../../../core/suggestions/terms.js';
 import { ENGLISH, isWrittenIn } from '../language.js';
 import { countIn } from './prompts.js';
 import { peculiarTerms } from './workedPlans.js';

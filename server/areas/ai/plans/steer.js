@@ -1,5 +1,5 @@
 import { cleanCategory } from '../../../../core/suggestions/cleanUp.js';
-import { termsOf, wordsOf } from '../../../../core/suggestions/words.js';
+import { termsOf, wordsOf } from '../../../../core/suggestions/terms.js';
 
 const ASKS_FOR_TOPIC =
   /^(?:please )?(?:(?:add|include|focus|more)\b ?)+(?:(?:to-?dos|tasks|steps|detail) )?(?:(?:on|about|for) )?(?:(?:the|our|some|a) )?(.+)/i;

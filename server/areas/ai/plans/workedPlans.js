@@ -7,7 +7,7 @@
 // "board+game" names a kind only when a goal has both words. Hints merely settle ties.
 import { readdirSync, readFileSync } from 'node:fs';
 import MiniSearch from 'minisearch';
-import { termsOf } from '../../../../core/suggestions/words.js';
+import { termsOf } from '../../../../core/suggestions/terms.js';
 
 const LIBRARY = new URL('./library/', import.meta.url);
 

@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { useSelector } from 'react-redux';
 import { shortDate } from '../../../../../core/dates.js';
-import { quoted } from '../../../../../core/nudges/words.js';
+import { quoted } from '../../../../../core/nudges/nudgeWords.js';
 import { selectToday } from '../../../store/deviceSlice.js';
 import { selectOpenTodosOf } from '../../../store/notifications/nudgeSelectors.js';
 import Button from '../../../ui/Button.js';

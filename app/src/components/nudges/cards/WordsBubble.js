@@ -1,5 +1,5 @@
 import { StyleSheet, View } from 'react-native';
-import { WITHOUT_WORDS } from '../../../../../core/nudges/words.js';
+import { WITHOUT_WORDS } from '../../../../../core/nudges/nudgeWords.js';
 import AppText from '../../../ui/AppText.js';
 import { radius, spacing } from '../../../ui/theme.js';
 import { themed } from '../../../ui/useTheme.js';

@@ -1,6 +1,6 @@
 import { useSelector } from 'react-redux';
 import { timeAgo } from '../../../../../core/dateLabels.js';
-import { replyHeadline, retrySentence } from '../../../../../core/nudges/words.js';
+import { replyHeadline, retrySentence } from '../../../../../core/nudges/nudgeWords.js';
 import { isAwayOn } from '../../../../../core/progress/presence.js';
 import { selectIsOnline, selectNow, selectToday } from '../../../store/deviceSlice.js';
 import { selectNextTryAt, selectOthersNudge } from '../../../store/notifications/nudgeSelectors.js';

@@ -3,7 +3,7 @@ import { Keyboard } from 'react-native';
 import { useDispatch, useSelector } from 'react-redux';
 import { isOpenFor } from '../../../../../core/nudges/rules.js';
 import { nudgeSchema } from '../../../../../core/nudges/schemas.js';
-import { PRESETS } from '../../../../../core/nudges/words.js';
+import { PRESETS } from '../../../../../core/nudges/nudgeWords.js';
 import { Refusal } from '../../../../../core/refusal.js';
 import { record } from '../../../../../core/schemas/fields.js';
 import { chatMessageFor, sendNudge } from '../../../store/notifications/nudgeActions.js';

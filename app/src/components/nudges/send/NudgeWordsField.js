@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 import { TEXT_LIMITS } from '../../../../../core/limits.js';
-import { PRESETS } from '../../../../../core/nudges/words.js';
+import { PRESETS } from '../../../../../core/nudges/nudgeWords.js';
 import Chip from '../../../ui/Chip.js';
 import FormTextField from '../../../ui/forms/FormTextField.js';
 import { useChoiceField } from '../../../ui/forms/useChoiceField.js';

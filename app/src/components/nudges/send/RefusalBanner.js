@@ -1,5 +1,5 @@
 import { useSelector } from 'react-redux';
-import { retrySentence } from '../../../../../core/nudges/words.js';
+import { retrySentence } from '../../../../../core/nudges/nudgeWords.js';
 import { selectToday } from '../../../store/deviceSlice.js';
 import Banner from '../../../ui/feedback/Banner.js';
 import { HourglassIcon } from '../../../ui/icons.js';
