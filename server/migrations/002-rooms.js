@@ -5,7 +5,7 @@ import {
   ownedBy,
   primaryKey,
   required,
-} from '../platform/db/columns.js';
+} from './columns.js';
 
 const text = ['text', required];
 const integer = ['integer', required];

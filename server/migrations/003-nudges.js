@@ -1,4 +1,4 @@
-import { createIndex, createTable, ownedBy, primaryKey, required } from '../platform/db/columns.js';
+import { createIndex, createTable, ownedBy, primaryKey, required } from './columns.js';
 
 export async function up(db) {
   await createTable(db, 'nudges', {

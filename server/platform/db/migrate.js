@@ -8,9 +8,11 @@ function atomically(up) {
   return (db) => (db.isTransaction ? up(db) : db.transaction().execute(up));
 }
 
+const isNumbered = (file) => /^\d+-/.test(file);
+
 async function getMigrations() {
   const migrations = {};
-  for (const file of await readdir(FOLDER)) {
+  for (const file of (await readdir(FOLDER)).filter(isNumbered)) {
     const { up } = await import(new URL(file, FOLDER));
     migrations[file.replace(/\.js$/, '')] = { up: atomically(up) };
   }

@@ -1,5 +1,5 @@
-// Shorthands for migrations. Ids, dates and instants are text and flags are 0 or 1, so that SQLite
-// and PostgreSQL return the same values.
+// Released migrations use these shorthands, so what they do must never change.
+// Ids, dates and instants are text and flags are 0 or 1, so that both databases give the same values.
 export const primaryKey = (column) => column.notNull().primaryKey();
 export const required = (column) => column.notNull();
 export const ownedBy = (target) => (column) =>
