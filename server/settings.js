@@ -36,6 +36,12 @@ function readNetworks(name, text) {
   throw new Error(`${name} takes IP addresses or ranges such as 10.0.0.0/8, not "${wrong}".`);
 }
 
+// Only a program on this machine can reach such a server, so whatever forwards to it is ours.
+function defaultProxies(host) {
+  const isLoopback = /^(localhost|127(\.\d+){3}|::1)$/i.test(host);
+  return isLoopback ? '127.0.0.0/8 ::1' : '';
+}
+
 function readSwitch(name, text = 'on') {
   if (/^(on|off)$/i.test(text)) return text.toLowerCase() === 'on';
   throw new Error(`${name} must be on or off, not "${text}".`);
@@ -44,9 +50,10 @@ function readSwitch(name, text = 'on') {
 /** Checks the environment once, at start. An empty variable counts as unset. */
 export function readSettings(environment) {
   const get = (name) => environment[name]?.trim() || undefined;
+  const host = get('HOST') ?? '127.0.0.1';
   return {
     port: readPort(get('PORT')),
-    host: get('HOST') ?? '127.0.0.1',
+    host,
     publicUrl: readAddress('PUBLIC_URL', get('PUBLIC_URL')),
     dataDir: resolve(get('DATA_DIR') ?? userFolders.data),
     databaseUrl: readDatabaseUrl(get('DATABASE_URL')),
@@ -55,7 +62,7 @@ export function readSettings(environment) {
     modelsDir: resolve(get('MODELS_DIR') ?? join(userFolders.cache, 'models')),
     linkPreviewAllow: readNetworks('LINK_PREVIEW_ALLOW', get('LINK_PREVIEW_ALLOW')),
     rateLimits: readSwitch('RATE_LIMITS', get('RATE_LIMITS')),
-    trustedProxies: readNetworks('TRUSTED_PROXIES', get('TRUSTED_PROXIES')),
+    trustedProxies: readNetworks('TRUSTED_PROXIES', get('TRUSTED_PROXIES') ?? defaultProxies(host)),
     appleBundleIds: readList(
       get('APPLE_BUNDLE_IDS') ?? 'app.goalrooms app.goalrooms.preview app.goalrooms.dev',
     ),

@@ -1,9 +1,9 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { PASSWORD } from '../../testing/people.js';
-import { serverForTests } from '../../testing/serverForTests.js';
+import { PASSWORD } from './testing/people.js';
+import { serverForTests } from './testing/serverForTests.js';
 
-const server = await serverForTests({ RATE_LIMITS: 'on', TRUSTED_PROXIES: '127.0.0.1' });
+const server = await serverForTests({ RATE_LIMITS: 'on' });
 const times = (count, task) =>
   Promise.all(Array.from({ length: count }, (_, index) => task(index)));
 const countOf = (answers, wanted) => answers.filter(({ status }) => status === wanted).length;
@@ -38,13 +38,35 @@ test('guessing a password is slowed, without locking its owner out elsewhere', a
   assert.equal((await signInFrom(server, '127.0.0.8', email, PASSWORD)).status, 200);
 });
 
-test('without a configured proxy, a forwarded address is not believed', async () => {
-  const direct = await serverForTests({ RATE_LIMITS: 'on' });
-  const guesses = await times(12, (index) =>
-    signInFrom(direct, `127.0.1.${index}`, 'a@example.com', 'a wrong guess'),
-  );
-  assert.equal(countOf(guesses, 429), 2);
+test('by default, failures behind a proxy on this machine lock nobody else out', async () => {
+  const { email } = await server.signUp('Ana');
+  // Apple's route spends the same allowance of an address, and hashes no password.
+  const guess = () =>
+    server.guest.request(
+      'POST',
+      '/auth/apple',
+      { identityToken: 'x', nonce: 'x' },
+      { 'X-Forwarded-For': '127.0.2.1' },
+    );
+  assert.equal(countOf(await times(301, guess), 429), 1);
+  assert.equal((await signInFrom(server, '127.0.2.1', email, PASSWORD)).status, 429);
+  assert.equal((await signInFrom(server, '127.0.2.2', email, PASSWORD)).status, 200);
 });
+
+// A test server listens on loopback, whatever its HOST.
+for (const [environment, isBelieved] of [
+  [{ HOST: '0.0.0.0' }, false],
+  [{ HOST: '0.0.0.0', TRUSTED_PROXIES: '127.0.0.1' }, true],
+  [{ TRUSTED_PROXIES: '127.0.0.9' }, false],
+]) {
+  test(`with ${JSON.stringify(environment)}, a forwarded address is ${isBelieved ? '' : 'not '}believed`, async () => {
+    const other = await serverForTests({ RATE_LIMITS: 'on', ...environment });
+    const guesses = await times(12, (index) =>
+      signInFrom(other, `127.0.1.${index}`, 'a@example.com', 'a wrong guess'),
+    );
+    assert.equal(countOf(guesses, 429), isBelieved ? 0 : 2);
+  });
+}
 
 test('guessing invite codes is slowed', async () => {
   const ana = await server.signUp('Ana');
