@@ -1,14 +1,16 @@
 import { fileURLToPath } from 'node:url';
 import autoload from '@fastify/autoload';
 import Fastify from 'fastify';
+import { ALLOWANCES } from './allowances.js';
 import { createAi } from './areas/ai/createAi.js';
 import { requireSignIn } from './areas/accounts/auth/requireSignIn.js';
 import { describeApi } from './areas/openapi/describeApi.js';
 import { createRoomStore } from './areas/rooms/roomStore.js';
+import { scheduleUpkeep } from './areas/upkeep/scheduleUpkeep.js';
 import { openDatabase } from './platform/db/openDatabase.js';
 import { createStreams } from './platform/streams/channels.js';
 import { closeConnectionsOnStop } from './platform/http/closeConnections.js';
-import { answerErrors } from './platform/http/errors.js';
+import { answerErrors, refuseAddress } from './platform/http/errors.js';
 import { guardLargeAnswers } from './platform/http/largeAnswers.js';
 import { limitRates } from './platform/http/rateLimits.js';
 import { readRequests } from './platform/http/requests.js';
@@ -25,6 +27,7 @@ export async function buildServer(settings, { clock = { now: () => Date.now() } 
     childLoggerFactory: (logger) => logger,
     forceCloseConnections: 'idle',
     trustProxy: settings.trustedProxies.length > 0 && settings.trustedProxies,
+    frameworkErrors: refuseAddress,
     requestTimeout: REQUEST_TIMEOUT_MS,
   });
   const now = () => new Date(clock.now()).toISOString();
@@ -50,7 +53,7 @@ export async function buildServer(settings, { clock = { now: () => Date.now() } 
   answerErrors(app);
   readRequests(app);
   requireSignIn(app);
-  if (settings.rateLimits) limitRates(app);
+  if (settings.rateLimits) limitRates(app, ALLOWANCES);
   await guardLargeAnswers(app);
   await describeApi(app);
   await app.register(autoload, {
@@ -59,6 +62,7 @@ export async function buildServer(settings, { clock = { now: () => Date.now() } 
     dirNameRoutePrefix: false,
     forceESM: true,
   });
+  await app.register(scheduleUpkeep);
   // Last, so that work which uses the model has stopped by then.
   await app.register(async (last) => last.addHook('preClose', async () => app.ai.close()));
   return app;

@@ -1,4 +1,4 @@
-import { userChannel } from '../../platform/streams/channels.js';
+export const userChannel = (userId) => `user/${userId}`;
 
 /** A user's pushes, a `card` for each new or changed nudge, and a `room` for each changed room. */
 export const cardsChannel = (userId) => `${userChannel(userId)}/cards`;

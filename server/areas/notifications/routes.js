@@ -1,12 +1,11 @@
 import { ackSchema, pushTokenSchema } from '../../../core/nudges/schemas.js';
 import { conflict } from '../../../core/refusal.js';
 import { choice, record } from '../../../core/schemas/fields.js';
-import { userChannel } from '../../platform/streams/channels.js';
 import { EVENT_STREAM, listOf, ref } from '../../platform/http/jsonTypes.js';
-import { subscribe } from '../rooms/feed/subscribe.js';
+import { subscribe } from '../accounts/auth/subscribe.js';
 import { currentRevisions } from '../rooms/queries.js';
 import { writeHandler } from '../rooms/writes/writeHandler.js';
-import { cardsChannel } from './channels.js';
+import { cardsChannel, userChannel } from './channels.js';
 import { readInbox, removeFromInbox } from './inbox.js';
 import { notifyOfChange } from './roomNews.js';
 import { signalRoomChanges } from './roomSignals.js';

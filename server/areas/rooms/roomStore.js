@@ -5,7 +5,7 @@ import { applyChange, byId, COLLECTIONS, isMember } from '../../../core/roomStat
 import { compileOnce } from '../../platform/db/compileOnce.js';
 import { insertRows } from '../../platform/db/insertRows.js';
 import { describeChange, stampEntries } from './feed/entries.js';
-import { roomChannel } from '../../platform/streams/channels.js';
+import { roomChannel } from './feed/channel.js';
 import { loadRoom } from './loadRoom.js';
 import { saveChange } from './saveChange.js';
 
@@ -87,7 +87,7 @@ export function createRoomStore(database) {
 
     const channel = roomChannel(room.id);
     const goneIds = (put.people ?? []).filter(({ leftAt }) => leftAt).map(({ id }) => id);
-    for (const userId of goneIds) tx.publish({ close: { userId, channel } });
+    for (const owner of goneIds) tx.publish({ close: { owner, channel } });
     const events = [['change', change], ...activities.map((entry) => ['activity', entry])];
     tx.publish({ channel, events });
 

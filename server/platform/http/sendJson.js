@@ -5,7 +5,7 @@ import { createFairQueue } from '../work/fairQueue.js';
 
 const PART_LENGTH = 128 * 1024;
 const RECORDS_AT_ONCE = 16;
-export const LARGE_ANSWERS_PER_USER = 64;
+export const LARGE_ANSWERS_PER_CALLER = 64;
 
 // Like the event loop that they share out, these belong to the process.
 const turns = createFairQueue({ running: { most: 4, mostEach: 1 }, waiting: { most: 10_000 } });
@@ -45,22 +45,22 @@ function takePart(fragments) {
   return part;
 }
 
-async function* partsInTurn(first, fragments, userId) {
+async function* partsInTurn(first, fragments, caller) {
   const next = () => nextTurn().then(() => takePart(fragments));
-  for (let part = first; part; part = await turns.run(userId, next)) yield part;
+  for (let part = first; part; part = await turns.run(caller, next)) yield part;
 }
 
-function countUntilClosed(stream, userId) {
-  underWay.set(userId, (underWay.get(userId) ?? 0) + 1);
+function countUntilClosed(stream, caller) {
+  underWay.set(caller, (underWay.get(caller) ?? 0) + 1);
   return stream.once('close', () => {
-    underWay.set(userId, underWay.get(userId) - 1);
-    if (underWay.get(userId) === 0) underWay.delete(userId);
+    underWay.set(caller, underWay.get(caller) - 1);
+    if (underWay.get(caller) === 0) underWay.delete(caller);
   });
 }
 
 /**
  * Sends an answer that may hold long lists. A large one is encoded a part at a time, as fast as its
- * reader takes it and in turn with other users' answers. A handler returns what this returns.
+ * reader takes it and in turn with other callers' answers. A handler returns what this returns.
  */
 export function sendJson(reply, value) {
   const fragments = fragmentsOf(value);
@@ -68,10 +68,10 @@ export function sendJson(reply, value) {
   reply.type('application/json; charset=utf-8');
   if (first.length < PART_LENGTH) return reply.send(first);
 
-  const userId = reply.request.user?.id ?? reply.request.ip;
-  if (underWay.get(userId) >= LARGE_ANSWERS_PER_USER) {
+  const caller = reply.request.callerId ?? reply.request.ip;
+  if (underWay.get(caller) >= LARGE_ANSWERS_PER_CALLER) {
     throw new Refusal(429, 'too_often', 'This account is loading too much at once.');
   }
-  const stream = Readable.from(partsInTurn(first, fragments, userId), { objectMode: false });
-  return reply.send(countUntilClosed(stream, userId));
+  const stream = Readable.from(partsInTurn(first, fragments, caller), { objectMode: false });
+  return reply.send(countUntilClosed(stream, caller));
 }

@@ -6,14 +6,14 @@ import { test } from 'node:test';
 import fc from 'fast-check';
 import Fastify from 'fastify';
 import { guardLargeAnswers } from './largeAnswers.js';
-import { LARGE_ANSWERS_PER_USER, sendJson } from './sendJson.js';
+import { LARGE_ANSWERS_PER_CALLER, sendJson } from './sendJson.js';
 
 /** Answers `GET /<user>` with what `valueOf` gives. */
 async function serve(t, valueOf, settings = {}) {
   const app = Fastify({ forceCloseConnections: true }).decorate('settings', settings);
   await guardLargeAnswers(app);
   app.get('/:id', (request, reply) => {
-    request.user = request.params;
+    request.callerId = request.params.id;
     return sendJson(reply, valueOf());
   });
   t.after(() => app.close());
@@ -66,7 +66,9 @@ for (const encoding of ['gzip', 'identity']) {
 test('a user has only so many large answers under way, which stops nobody else', async (t) => {
   const { list } = hugeList();
   const { open } = await serve(t, () => list);
-  const held = await Promise.all(Array.from({ length: LARGE_ANSWERS_PER_USER }, () => open('eve')));
+  const held = await Promise.all(
+    Array.from({ length: LARGE_ANSWERS_PER_CALLER }, () => open('eve')),
+  );
   assert.equal((await open('eve')).statusCode, 429);
   assert.equal((await open('ben')).statusCode, 200);
   held[0].destroy();

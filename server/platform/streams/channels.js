@@ -1,10 +1,4 @@
-import { Refusal } from '../../../core/refusal.js';
 import { eventFrame, openEventStream } from './eventStream.js';
-
-export const STREAMS_PER_USER = 40;
-
-export const roomChannel = (roomId) => `room/${roomId}`;
-export const userChannel = (userId) => `user/${userId}`;
 
 function addTo(index, key, listener) {
   if (!index.has(key)) index.set(key, new Set());
@@ -19,32 +13,29 @@ function removeFrom(index, key, listener) {
 /** This server's open streams. Transactions reach them through tx.publish. */
 export function createStreams() {
   const byChannel = new Map();
-  const byUser = new Map();
+  const byOwner = new Map();
 
-  function open(channel, request, reply) {
-    const { user, sessionId } = request;
-    if (byUser.get(user.id)?.size >= STREAMS_PER_USER) {
-      throw new Refusal(429, 'too_often', 'This account is open in too many places at once.');
-    }
-    const listener = { channel, sessionId };
+  /** `owner` and `pass` say whose stream it is and what let them in, so that it can be closed. */
+  function open(reply, { channel, owner, pass }) {
+    const listener = { channel, pass };
     listener.stream = openEventStream(reply, () => {
       removeFrom(byChannel, channel, listener);
-      removeFrom(byUser, user.id, listener);
+      removeFrom(byOwner, owner, listener);
     });
     addTo(byChannel, channel, listener);
-    addTo(byUser, user.id, listener);
+    addTo(byOwner, owner, listener);
     return listener.stream;
   }
 
-  function close({ userId, channel, sessionId }) {
-    for (const listener of byUser.get(userId) ?? []) {
+  function close({ owner, channel, pass }) {
+    for (const listener of byOwner.get(owner) ?? []) {
       if (channel && listener.channel !== channel) continue;
-      if (sessionId && listener.sessionId !== sessionId) continue;
+      if (pass && listener.pass !== pass) continue;
       listener.stream.close();
     }
   }
 
-  /** A message is { channel, events: [[name, data]] } or { close: { userId, channel?, sessionId? } }. */
+  /** A message is { channel, events: [[name, data]] } or { close: { owner, channel?, pass? } }. */
   function deliver(message) {
     if (message.close) return close(message.close);
     const listeners = byChannel.get(message.channel);
@@ -56,7 +47,7 @@ export function createStreams() {
   return {
     open,
     deliver,
-    countFor: (userId) => byUser.get(userId)?.size ?? 0,
-    closeAll: () => [...byUser.keys()].forEach((userId) => close({ userId })),
+    countFor: (owner) => byOwner.get(owner)?.size ?? 0,
+    closeAll: () => [...byOwner.keys()].forEach((owner) => close({ owner })),
   };
 }

@@ -8,6 +8,8 @@ export const notSignedIn = () => new Refusal(401, 'not_signed_in', 'Sign in to c
 export function requireSignIn(app) {
   app.decorateRequest('user', null);
   app.decorateRequest('sessionId', null);
+  // By this the platform takes callers in turn, knowing nothing else of them.
+  app.decorateRequest('callerId', null);
 
   app.addHook('onRequest', async (request) => {
     if (request.is404 || request.routeOptions.config.public) return;
@@ -16,6 +18,7 @@ export function requireSignIn(app) {
     if (!session) throw notSignedIn();
     request.user = { id: session.userId };
     request.sessionId = session.id;
+    request.callerId = session.userId;
     if (Date.parse(app.now()) - Date.parse(session.lastUsedAt) > DAY_MS) {
       // Reading must go on working on a full disk.
       await app.database.transact((tx) => markSessionUsed(tx, session.id)).catch(() => {});

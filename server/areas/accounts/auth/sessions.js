@@ -28,5 +28,5 @@ export function markSessionUsed(tx, sessionId) {
 export async function endSessions(tx, userId, sessionId) {
   const removal = tx.db.deleteFrom('sessions').where('userId', '=', userId);
   await (sessionId ? removal.where('id', '=', sessionId) : removal).execute();
-  tx.publish({ close: { userId, sessionId } });
+  tx.publish({ close: { owner: userId, pass: sessionId } });
 }

@@ -3,7 +3,7 @@ import { test } from 'node:test';
 import { DAY_MS } from '../../../../core/dates.js';
 import { endSessions } from '../../accounts/auth/sessions.js';
 import { serverForTests } from '../../../testing/serverForTests.js';
-import { STREAMS_PER_USER } from '../../../platform/streams/channels.js';
+import { STREAMS_PER_USER } from '../../accounts/auth/subscribe.js';
 
 const server = await serverForTests();
 

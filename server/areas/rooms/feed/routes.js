@@ -2,9 +2,9 @@ import { anyInstant, record } from '../../../../core/schemas/fields.js';
 import { memberVersion } from '../queries.js';
 import { answerIfUnchanged, markVersion } from '../revalidation.js';
 import { listActivities } from './queries.js';
-import { roomChannel } from '../../../platform/streams/channels.js';
+import { roomChannel } from './channel.js';
 import { EVENT_STREAM, listOf, ref } from '../../../platform/http/jsonTypes.js';
-import { subscribe } from './subscribe.js';
+import { subscribe } from '../../accounts/auth/subscribe.js';
 
 const PAGE = {
   summary: 'A page of the feed',

@@ -1,4 +1,3 @@
-// No routes: this is the work that the server does on a timer.
 import { setTimeout as sleep } from 'node:timers/promises';
 import { DAY_MS } from '../../../core/dates.js';
 import { clearOldRecords } from './clearOldRecords.js';
@@ -7,7 +6,8 @@ import { noticeOutsideWrites } from './noticeOutsideWrites.js';
 const FIRST_CLEARING_MS = 600_000;
 const OUTSIDE_WRITES_MS = 1000;
 
-export default async function upkeep(app) {
+/** The work that the server does on a timer. */
+export async function scheduleUpkeep(app) {
   const stopping = new AbortController();
   const { signal } = stopping;
   const pause = (ms) => sleep(ms, true, { signal, ref: false }).catch(() => false);
