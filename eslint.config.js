@@ -3,6 +3,9 @@ import js from '@eslint/js';
 import expo from 'eslint-config-expo/flat.js';
 import { defineConfig, globalIgnores } from 'eslint/config';
 import globals from 'globals';
+import { ROOT } from './scripts/lib/files.js';
+import { appZones } from './scripts/lint/appLayers.js';
+import { missingInHermes } from './scripts/lint/hermes.js';
 
 const TESTS = ['**/*.test.js', '**/test[A-Z]*.js', '**/testing/**', 'app/test/**'];
 const NETWORK_MESSAGE = 'Components read selectors and dispatch; the store calls the network.';
@@ -57,7 +60,7 @@ const apostrophes = syntax(
     (text) => `${text}=/[a-z]'[a-z]/i]`,
   ),
 );
-const looks = [...colours, ...unknownRoles, ...apostrophes];
+const appSyntax = [...colours, ...unknownRoles, ...apostrophes, ...missingInHermes];
 
 /** For each file the last entry wins whole, so an entry lists all that its files may not do. */
 function restrict(files, bans, otherSyntax = []) {
@@ -95,6 +98,7 @@ export default defineConfig([
       'import/namespace': 'off',
       'import/no-named-as-default': 'off',
       'import/no-named-as-default-member': 'off',
+      'react/jsx-no-undef': 'error',
     },
   },
   {
@@ -109,11 +113,16 @@ export default defineConfig([
     },
   },
 
-  restrict(['core/**'], coreBorder, clock),
+  restrict(['core/**'], coreBorder, [...clock, ...missingInHermes]),
   restrict(['server/**'], serverBorder),
-  restrict(['app/{App,index}.js', 'app/src/**'], appBorder, looks),
-  restrict(['app/src/{components,ui}/**'], [...appBorder, network], looks),
-  restrict(['app/src/ui/themes.js'], appBorder),
+  restrict(['app/{App,index}.js', 'app/src/**'], appBorder, appSyntax),
+  restrict(['app/src/{components,ui}/**'], [...appBorder, network], appSyntax),
+  restrict(['app/src/ui/themes.js'], appBorder, missingInHermes),
+  {
+    files: ['app/src/**/*.js'],
+    ignores: TESTS,
+    rules: { 'import/no-restricted-paths': ['error', { basePath: ROOT, zones: appZones }] },
+  },
   {
     files: ['app/src/{components,ui}/**'],
     ignores: TESTS,

@@ -14,6 +14,10 @@ const CROSSINGS = {
     "await import('node:fs');",
     'Date.now();',
     'new Date();',
+    '[].toSorted();',
+    'Object.groupBy([], String);',
+    'new Map().values().map(String);',
+    'new Intl.Segmenter();',
   ],
   'server/example.js': [
     "export * from '../app/App.js';",
@@ -25,7 +29,20 @@ const CROSSINGS = {
     "require('../../../server/settings.js');",
     "import 'node:crypto';",
     "import 'date-fns';",
+    "import '../components/navigation/Navigation.js';",
+    "import '../ui/themes.js';",
+    'await Array.fromAsync([]);',
   ],
+  'app/src/services/example.js': [
+    "import '../store/appStore.js';",
+    "import '../notifications/systemTray';",
+  ],
+  'app/src/ui/Example.js': [
+    "import '../store/sessionSlice.js';",
+    "await import('../components/navigation/Navigation.js');",
+    "''.matchAll(/a/g).toArray();",
+  ],
+  'app/src/components/shared/Example.js': ["import '../navigation/Navigation.js';"],
   'app/src/components/Example.js': [
     "import 'axios';",
     "import '../services/deviceServices.js';",
@@ -38,7 +55,7 @@ for (const [filePath, lines] of Object.entries(CROSSINGS)) {
   test(`the linter keeps ${filePath} within its borders`, async () => {
     for (const line of lines) {
       const [{ messages }] = await eslint.lintText(line, { filePath });
-      const refusals = messages.filter(({ ruleId }) => ruleId?.startsWith('no-restricted-'));
+      const refusals = messages.filter(({ ruleId }) => ruleId?.includes('no-restricted-'));
       assert.equal(refusals.length, 1, line);
     }
   });

@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { useSelector } from 'react-redux';
 import { selectSessionStatus } from '../../store/sessionSlice.js';
-import ErrorBoundary from '../ErrorBoundary.js';
+import ErrorBoundary from './ErrorBoundary.js';
 import SessionNavigator from './SessionNavigator.js';
 
 // After a crash, the screen that failed must not be the one that opens.

@@ -1,9 +1,9 @@
 import { fireEvent, render, screen } from '@testing-library/react-native';
 import { Text } from 'react-native';
-import { reportError } from '../services/crashReports';
+import { reportError } from '../../services/crashReports';
 import ErrorBoundary from './ErrorBoundary.js';
 
-jest.mock('../services/crashReports', () => ({ reportError: jest.fn() }));
+jest.mock('../../services/crashReports', () => ({ reportError: jest.fn() }));
 
 test('a screen that throws is reported, and the way back restores the app', () => {
   jest.spyOn(console, 'error').mockImplementation(() => {});

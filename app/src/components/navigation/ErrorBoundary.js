@@ -1,11 +1,11 @@
 import { Component } from 'react';
 import { StyleSheet } from 'react-native';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
-import { reportError } from '../services/crashReports';
-import Button from '../ui/Button.js';
-import EmptyState from '../ui/feedback/EmptyState.js';
-import { TriangleAlertIcon } from '../ui/icons.js';
-import Screen from '../ui/layout/Screen.js';
+import { reportError } from '../../services/crashReports';
+import Button from '../../ui/Button.js';
+import EmptyState from '../../ui/feedback/EmptyState.js';
+import { TriangleAlertIcon } from '../../ui/icons.js';
+import Screen from '../../ui/layout/Screen.js';
 
 /** `onReset` runs before the children mount again, to steer them away from what failed. */
 export default class ErrorBoundary extends Component {
