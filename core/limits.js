@@ -21,6 +21,7 @@ export const RECORDS_PER_ROOM = {
   resources: 2000,
 };
 
+export const TEXT_MEGABYTES_PER_ROOM = 50;
 export const MEMBERS_PER_ROOM = 20;
 export const ROOMS_PER_USER = 100;
 export const PHOTOS_PER_TODO = 4;

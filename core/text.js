@@ -37,13 +37,15 @@ export function cleanLine(text) {
     .join(' ');
 }
 
+const encoder = new TextEncoder();
+export const utf8Length = (text) => encoder.encode(text).length;
+
 /** What a text has too many of for its field: 'characters', 'marks' or null. */
 export function excessOf(text, maxCharacters) {
   if (text.length <= maxCharacters) return null;
   const maxBytes = maxCharacters * BYTES_PER_CHARACTER;
   if (text.length > maxBytes || countGraphemes(text) > maxCharacters) return 'characters';
-  const isTooLarge = new TextEncoder().encode(text).length > maxBytes;
-  return isTooLarge || PILED_MARKS.test(text) ? 'marks' : null;
+  return utf8Length(text) > maxBytes || PILED_MARKS.test(text) ? 'marks' : null;
 }
 
 export const fitsIn = (text, maxCharacters) => !excessOf(text, maxCharacters);

@@ -2,6 +2,7 @@ import { PHOTOS_PER_TODO, RECORDS_PER_ROOM, TEXT_LIMITS, TODOS_PER_REQUEST } fro
 import {
   choice,
   date,
+  earlierParagraphs,
   flag,
   id,
   instant,
@@ -55,7 +56,7 @@ export const todoEditSchema = todoSchema.partial().shape({
   doneAt: instant().nullable(),
   started: flag(),
   needsHelp: flag(),
-  baseMemo: paragraphs(TEXT_LIMITS.memo),
+  baseMemo: earlierParagraphs(TEXT_LIMITS.memo),
   addPhotoKeys: photoKeys,
   removePhotoKeys: photoKeys,
   ungroup: flag(),

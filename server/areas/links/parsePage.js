@@ -22,7 +22,9 @@ const tidy = (text = '') => cleanLine(text.replace(/\s+/g, ' ').slice(0, KEPT_TE
 function shorten(title) {
   if (fitsIn(title, LINK_LIMITS.title)) return title;
   const kept = [...graphemeSegments(title)].slice(0, LINK_LIMITS.title - 1);
-  return `${kept.map(({ segment }) => segment).join('')}…`;
+  const start = `${kept.map(({ segment }) => segment).join('')}…`;
+  // A pile of marks is no title, and the link's form would refuse it.
+  return fitsIn(start, LINK_LIMITS.title) ? start : '';
 }
 
 function decode({ bytes, type, isWhole }) {

@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { LRUCache } from 'lru-cache';
 import { notFound } from '../../../core/refusal.js';
+import { textLength } from '../../../core/roomSize.js';
 import { applyChange, byId, COLLECTIONS, isMember } from '../../../core/roomState.js';
 import { compileOnce } from '../../platform/db/compileOnce.js';
 import { insertRows } from '../../platform/db/insertRows.js';
@@ -10,8 +11,15 @@ import { loadRoom } from './loadRoom.js';
 import { saveChange } from './saveChange.js';
 
 const CACHED_RECORDS = 100_000;
+// This much text takes about as much memory as a record without any.
+const TEXT_PER_RECORD = 500;
 
 const countRecords = (state) => COLLECTIONS.reduce((sum, name) => sum + state[name].length, 1);
+
+// A room that outweighs the whole cache is still kept, alone.
+const weigh = (state) =>
+  Math.min(CACHED_RECORDS, countRecords(state) + Math.floor(textLength(state) / TEXT_PER_RECORD));
+
 const selectStamp = (db, { roomId }) =>
   db.selectFrom('rooms').select('stamp').where('id', '=', roomId);
 const readStamp = compileOnce(selectStamp);
@@ -35,7 +43,7 @@ function pairWithStored(before, put) {
  * the room's row, so neither a rollback nor another server can make the cache answer wrongly.
  */
 export function createRoomStore(database) {
-  const states = new LRUCache({ maxSize: CACHED_RECORDS, sizeCalculation: countRecords });
+  const states = new LRUCache({ maxSize: CACHED_RECORDS, sizeCalculation: weigh });
   const stamps = new WeakMap();
   const listeners = [];
   const lockStamp = compileOnce((db, values) => database.locking(selectStamp(db, values)));
