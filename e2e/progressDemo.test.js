@@ -16,3 +16,16 @@ test("opening the demo's address leads to its team without signing in", async (t
   for (const mark of ['4 ahead', 'Behind by 2', 'Needs help', 'Quiet']) await seeText(page, mark);
   await assertAccessible(page);
 });
+
+test('a browser that keeps the web version from another server still enters the demo', async (t) => {
+  const browser = await launchBrowser();
+  const app = await buildDemo({ AI_MODEL: 'off' });
+  t.after(() => browser.close().then(() => app.close()));
+  const url = await app.listen({ port: 0, host: app.settings.host });
+  const page = await (await openDevice(browser, url, { serviceWorkers: 'allow' })).newPage();
+
+  await page.goto('/app/sign-in');
+  await page.waitForFunction(() => navigator.serviceWorker.controller);
+  await page.goto('/');
+  await page.getByRole('button', { name: /^Team progress/ }).waitFor();
+});

@@ -7,7 +7,9 @@ import { serverForTests } from '../server/testing/serverForTests.js';
 const { guest } = await serverForTests();
 
 test('scripts and fonts are sent as the build compressed them, or plain to those who ask', async () => {
-  const files = listFiles('app/dist').filter((file) => /\.(js|ttf)$/.test(file));
+  const files = listFiles('app/dist/_expo', 'app/dist/assets').filter((file) =>
+    /\.(js|ttf)$/.test(file),
+  );
   assert.ok(files.length > 0);
   for (const file of files) {
     for (const [encoding, suffix] of Object.entries({ br: '.br', gzip: '.gz', identity: '' })) {

@@ -21,9 +21,13 @@ const PUBLIC = [
   'GET /assets/*',
   'GET /favicon.ico',
   'GET /health',
+  'GET /icon-192.png',
+  'GET /icon-512.png',
   'GET /invite-icon.png',
   'GET /join/:code',
+  'GET /manifest.webmanifest',
   'GET /openapi.json',
+  'GET /service-worker.js',
   'POST /auth/apple',
   'POST /auth/email',
 ];

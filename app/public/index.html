@@ -11,6 +11,8 @@
     <meta name="color-scheme" content="light dark" />
     <meta name="description" content="Set a goal, split the work and keep your team on track." />
     <title>Goal Rooms</title>
+    <link rel="manifest" href="/manifest.webmanifest" />
+    <link rel="apple-touch-icon" href="/icon-192.png" />
     <style>
       html,
       body,

@@ -25,6 +25,8 @@ export async function openDevice(browser, url, { person, now, ...options } = {})
     locale: 'en-US',
     timezoneId: 'UTC',
     reducedMotion: 'reduce',
+    // A worker would answer for the app's files before a test's routes could.
+    serviceWorkers: 'block',
     storageState: { cookies: [], origins: [{ origin: url, localStorage }] },
     ...options,
   });

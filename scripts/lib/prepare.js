@@ -1,4 +1,4 @@
-// Runs before the install, so nothing here may import a package.
+// Runs before the install, so nothing at the top here may import a package.
 import { createHash } from 'node:crypto';
 import { existsSync, mkdirSync, readdirSync, readFileSync, rmSync, writeFileSync } from 'node:fs';
 import { brotliCompressSync, constants, gzipSync } from 'node:zlib';
@@ -29,6 +29,7 @@ function hashWebSources() {
   const files = [
     'package-lock.json',
     'scripts/lib/prepare.js',
+    'scripts/lib/serviceWorker.js',
     ...readdirSync(fromRoot('app'))
       .filter((name) => /\.js(on)?$|^\.env/.test(name))
       .map((name) => `app/${name}`),
@@ -63,6 +64,8 @@ export async function buildWebIfNeeded() {
   console.log('Building the web version. This takes up to a minute…');
   rmSync(BUILD_STAMP, { force: true });
   await runExpo(['export', '--platform', 'web']);
+  const { writeServiceWorker } = await import('./serviceWorker.js');
+  await writeServiceWorker(fromRoot('app/dist'));
   compressWebBuild();
   mkdirSync(fromRoot('app/.expo'), { recursive: true });
   writeFileSync(BUILD_STAMP, sources);

@@ -2,6 +2,13 @@ import { fileURLToPath } from 'node:url';
 import serveStatic from '@fastify/static';
 
 const WEB_BUILD = fileURLToPath(new URL('../../../../app/dist/', import.meta.url));
+const ROOT_FILES = [
+  'favicon.ico',
+  'icon-192.png',
+  'icon-512.png',
+  'manifest.webmanifest',
+  'service-worker.js',
+];
 const open = (summary, type) => ({
   config: { public: true },
   schema: { summary, produces: [type] },
@@ -21,7 +28,7 @@ export default async function webRoutes(app) {
   for (const path of ['/', '/app', '/app/*']) {
     app.get(path, PAGE, (_, reply) => reply.sendFile('index.html'));
   }
-  app.get('/favicon.ico', FILE, (_, reply) => reply.sendFile('favicon.ico'));
+  for (const name of ROOT_FILES) app.get(`/${name}`, FILE, (_, reply) => reply.sendFile(name));
 
   // These files have their content's hash in their names.
   for (const folder of ['_expo', 'assets']) {
