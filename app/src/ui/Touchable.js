@@ -1,4 +1,5 @@
 import { Pressable, StyleSheet } from 'react-native';
+import { useCoverWhenGone } from './overlays/lastTap.js';
 import { themed } from './useTheme.js';
 
 /** The base of everything that can be tapped: a role, a pressed look and a disabled look. */
@@ -12,6 +13,7 @@ export default function Touchable({
   ...pressableProps
 }) {
   const styles = useStyles();
+  const handlePressIn = useCoverWhenGone();
   // A browser presses only buttons with the space bar, but checkboxes and tabs promise it too.
   function handleKeyDown(event) {
     if (event.key !== ' ' || disabled || event.target !== event.currentTarget) return;
@@ -28,6 +30,7 @@ export default function Touchable({
       accessibilityState={{ selected }}
       disabled={disabled}
       onPress={onPress}
+      onPressIn={handlePressIn}
       onKeyDown={role === 'button' ? undefined : handleKeyDown}
       style={({ pressed }) => [
         styles.focusRing,

@@ -8,6 +8,8 @@ import { useEffect, useMemo, useRef } from 'react';
 import { StyleSheet } from 'react-native';
 import { useSelector, useStore } from 'react-redux';
 import { selectUserId } from '../../store/sessionSlice.js';
+import { clearToasts } from '../../ui/feedback/toast.js';
+import { coverLastTap } from '../../ui/overlays/lastTap.js';
 import { themed } from '../../ui/useTheme.js';
 import NotificationHost from '../notifications/NotificationHost.js';
 import ShareHost from '../resources/share/ShareHost.js';
@@ -54,11 +56,18 @@ export default function SessionNavigator({ initialState }) {
   const shownUserId = useRef(userId);
   // The sign-in screen's `next` is the link that was opened while signed out.
   const nextPath = useRef('');
+  const shownRouteKey = useRef(null);
 
   function handleStateChange() {
     const [first] = container.getRootState().routes;
     if (first.name === 'SignIn') nextPath.current = first.params?.next ?? '';
+    const { key } = container.getCurrentRoute();
+    if (key !== shownRouteKey.current) coverLastTap();
+    shownRouteKey.current = key;
   }
+
+  // A toast may hold a nudge's words, or an Undo, which are not for the next user.
+  useEffect(() => (userId ? clearToasts : undefined), [userId]);
 
   useEffect(() => {
     if (shownUserId.current === userId || !container.isReady()) return;
@@ -92,7 +101,7 @@ export default function SessionNavigator({ initialState }) {
           </Stack.Group>
         )}
       </Stack.Navigator>
-      {userId && <NotificationHost />}
+      {userId && <NotificationHost key={userId} />}
       <ShareHost />
     </NavigationContainer>
   );

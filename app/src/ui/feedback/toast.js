@@ -1,5 +1,6 @@
 import { AccessibilityInfo } from 'react-native';
 import Toast from 'react-native-toast-message';
+import { coverLastTap } from '../overlays/lastTap.js';
 
 const BRIEF_MS = 3000;
 const LONG_MS = 7000;
@@ -19,7 +20,13 @@ export function showToast({ type = 'success', title, text, action, onPress }) {
   };
   showing = { toast, until: Date.now() + toast.visibilityTime };
   Toast.show(toast);
+  if (action) coverLastTap();
   AccessibilityInfo.announceForAccessibility([title, text].filter(Boolean).join('. '));
+}
+
+export function clearToasts() {
+  showing = null;
+  Toast.hide();
 }
 
 /** Hands the toast of a host that has gone, as a sheet's does when it closes, to the one below. */

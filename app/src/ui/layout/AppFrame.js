@@ -2,17 +2,18 @@ import { StyleSheet, View } from 'react-native';
 import { sizes } from '../theme.js';
 import { themed } from '../useTheme.js';
 import ToastHost from '../feedback/ToastHost.js';
+import DoubleTapGuard from '../overlays/DoubleTapGuard.js';
 
 /** Keeps the app in a phone-width column on a wide screen, with the toasts over it. */
 export default function AppFrame({ children }) {
   const styles = useStyles();
   return (
-    <View style={styles.backdrop}>
+    <DoubleTapGuard style={styles.backdrop}>
       <View role="main" style={styles.column}>
         {children}
         <ToastHost />
       </View>
-    </View>
+    </DoubleTapGuard>
   );
 }
 

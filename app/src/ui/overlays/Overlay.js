@@ -1,9 +1,11 @@
-import { useState } from 'react';
+import { useLayoutEffect, useState } from 'react';
 import { Modal, Platform, Pressable, StyleSheet, View } from 'react-native';
 import KeyboardSafeView from '../layout/KeyboardSafeView.js';
 import { sizes } from '../theme.js';
 import { useTheme } from '../useTheme.js';
 import ToastHost from '../feedback/ToastHost.js';
+import DoubleTapGuard from './DoubleTapGuard.js';
+import { coverLastTap } from './lastTap.js';
 import { createModalQueue, ModalQueueContext, useModalTurn } from './modalTurns.js';
 
 /** The one Modal of the app, shown while mounted. The scrim, Escape and Android's back close it. */
@@ -12,6 +14,10 @@ export default function Overlay({ label, onClose, scrimColor, style, children })
   const hasTurn = useModalTurn();
   const [covered, setCovered] = useState(false);
   const [innerQueue] = useState(() => createModalQueue(setCovered));
+  useLayoutEffect(() => {
+    coverLastTap();
+    return coverLastTap;
+  }, [hasTurn]);
   if (!hasTurn) return null;
 
   return (
@@ -25,20 +31,22 @@ export default function Overlay({ label, onClose, scrimColor, style, children })
       onRequestClose={() => onClose()}
     >
       <ModalQueueContext value={innerQueue}>
-        <KeyboardSafeView style={{ backgroundColor: scrimColor ?? colors.scrim }}>
-          <View style={[styles.column, style]} onAccessibilityEscape={() => onClose()}>
-            {children}
-            <ToastHost />
-          </View>
-          {/* Last, so that a browser focuses the content first; drawn under it all the same. */}
-          <Pressable
-            aria-hidden
-            tabIndex={-1}
-            testID="scrim"
-            onPress={() => onClose()}
-            style={styles.scrim}
-          />
-        </KeyboardSafeView>
+        <DoubleTapGuard>
+          <KeyboardSafeView style={{ backgroundColor: scrimColor ?? colors.scrim }}>
+            <View style={[styles.column, style]} onAccessibilityEscape={() => onClose()}>
+              {children}
+              <ToastHost />
+            </View>
+            {/* Last, so that a browser focuses the content first; drawn under it all the same. */}
+            <Pressable
+              aria-hidden
+              tabIndex={-1}
+              testID="scrim"
+              onPress={() => onClose()}
+              style={styles.scrim}
+            />
+          </KeyboardSafeView>
+        </DoubleTapGuard>
       </ModalQueueContext>
     </Modal>
   );
