@@ -23,8 +23,8 @@ export function createApiClient({ baseUrl, fetch, reportError }) {
   let listeners = { onReachable() {}, onUnauthorised() {} };
 
   /** Runs one exchange within the current session, and reports what it says about the server. */
-  async function attempt({ signal, outlivesSession }, exchange) {
-    const { token, controller: sessionController } = session;
+  async function attempt({ signal, outlivesSession, token = session.token }, exchange) {
+    const sessionController = session.controller;
     const controller = new AbortController();
     const abort = () => controller.abort();
     const signals = [!outlivesSession && sessionController.signal, signal].filter(Boolean);
@@ -46,9 +46,16 @@ export function createApiClient({ baseUrl, fetch, reportError }) {
     }
   }
 
-  /** With `outlivesSession`, the answer is awaited even if the session ends meanwhile. */
-  function request(method, path, { body, headers, signal, outlivesSession, ...options } = {}) {
-    return attempt({ signal, outlivesSession }, async (controller, authorisation) => {
+  /**
+   * With `outlivesSession`, the answer is awaited even if the session ends meanwhile.
+   * With `token`, the call is made in that session instead of the current one.
+   */
+  function request(
+    method,
+    path,
+    { body, headers, signal, outlivesSession, token, ...options } = {},
+  ) {
+    return attempt({ signal, outlivesSession, token }, async (controller, authorisation) => {
       const { status, data } = await http.request({
         ...options,
         method,

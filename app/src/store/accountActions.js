@@ -5,6 +5,7 @@ import { discardWrite, queueWrite } from './outbox/outboxActions.js';
 import { selectPendingWrites, selectRefusedWrites } from './outbox/outboxSlice.js';
 import { forgetSession } from './sessionActions.js';
 import { selectUserId } from './sessionSlice.js';
+import { shareEnded } from './shareSlice.js';
 import { until } from './sync/watch.js';
 
 const ANSWER_WAIT_MS = 8000;
@@ -21,6 +22,7 @@ export const deleteAccount = () => async (dispatch, getState, services) => {
   await services.storage.markDeleting(userId, true).catch(() => {});
   // Other calls may meet the ended session before this reply arrives.
   await services.api.request('DELETE', '/me', { outlivesSession: true });
+  dispatch(shareEnded());
   if (selectUserId(getState()) === userId) await dispatch(forgetSession());
   await eraseUnsent(userId, services);
 };

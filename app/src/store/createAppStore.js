@@ -1,5 +1,6 @@
 import { combineReducers, configureStore } from '@reduxjs/toolkit';
 import { deviceReducer } from './deviceSlice.js';
+import { draftsReducer } from './draftsSlice.js';
 import { feedReducer } from './feedSlice.js';
 import { inviteReducer } from './inviteSlice.js';
 import { notificationsReducer } from './notifications/notificationsSlice.js';
@@ -17,6 +18,7 @@ const combined = combineReducers({
   rooms: roomsReducer,
   feeds: feedReducer,
   outbox: outboxReducer,
+  drafts: draftsReducer,
   notifications: notificationsReducer,
 });
 

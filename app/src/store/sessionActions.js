@@ -1,5 +1,7 @@
+import { keepInvite } from './inviteSlice.js';
 import { signedIn, signedOut } from './sessionEvents.js';
-import { selectUserId } from './sessionSlice.js';
+import { selectToken, selectUserId } from './sessionSlice.js';
+import { shareEnded } from './shareSlice.js';
 
 const SIGN_OUT_WAIT_MS = 3000;
 
@@ -20,7 +22,8 @@ const leaveSession =
     const userId = selectUserId(getState());
     api.setToken(null);
     dispatch(signedOut());
-    if (userId) await storage.clearCache(userId);
+    // An invite that this user left unanswered is not for the next one.
+    if (userId) await Promise.all([storage.clearCache(userId), dispatch(keepInvite(null))]);
   };
 
 /** Takes up whichever session the device holds, or none. */
@@ -48,10 +51,27 @@ export const forgetSession =
     await Promise.all([dispatch(leaveSession()), savedSession.clear()]);
   };
 
+/** Resolves with whether the server is known to have ended the session. */
+export const endSession =
+  (token) =>
+  (_, __, { api }) =>
+    api
+      .post('/auth/sign-out', {}, { token, outlivesSession: true, timeout: SIGN_OUT_WAIT_MS })
+      .then(
+        () => true,
+        (error) => error.status === 401,
+      );
+
 export const signOut =
   () =>
-  async (dispatch, _, { api }) => {
-    // Offline the server cannot be told, but the token still leaves the device.
-    await api.post('/auth/sign-out', {}, { timeout: SIGN_OUT_WAIT_MS }).catch(() => {});
+  async (dispatch, getState, { savedSession, reportError }) => {
+    const token = selectToken(getState());
+    if (!(await dispatch(endSession(token)))) {
+      await savedSession
+        .loadUnended()
+        .then((tokens) => savedSession.saveUnended([...tokens, token]))
+        .catch(reportError);
+    }
+    dispatch(shareEnded());
     await dispatch(forgetSession());
   };

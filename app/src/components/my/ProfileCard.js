@@ -2,6 +2,7 @@ import { StyleSheet } from 'react-native';
 import { useSelector } from 'react-redux';
 import { profileSchema } from '../../../../core/schemas/account.js';
 import { selectUser } from '../../store/sessionSlice.js';
+import DiscardGuard from '../shared/DiscardGuard.js';
 import { useSave } from '../shared/useSave.js';
 import AppText from '../../ui/AppText.js';
 import Card from '../../ui/layout/Card.js';
@@ -38,7 +39,7 @@ export default function ProfileCard() {
         validationSchema={profileSchema}
         onSubmit={handleSubmit}
       >
-        {({ dirty }) => (
+        {({ dirty, resetForm }) => (
           <>
             <FormTextField
               name="displayName"
@@ -48,6 +49,7 @@ export default function ProfileCard() {
               eager
             />
             {dirty && <SubmitButton title="Save name" small />}
+            <DiscardGuard dirty={dirty} title="Discard your new name?" onDiscard={resetForm} />
           </>
         )}
       </Form>

@@ -15,8 +15,10 @@ export default function RoomNavigator() {
     <Tabs.Navigator
       tabBar={drawTabBar}
       screenOptions={{ headerShown: false }}
-      // The key keeps one room's filters and drafts out of the next.
-      screenLayout={({ children }) => <TabFrame key={roomId}>{children}</TabFrame>}
+      // The key keeps one room's filters out of the next. My is the same in every room.
+      screenLayout={({ route, children }) => (
+        <TabFrame key={route.name === 'My' ? undefined : roomId}>{children}</TabFrame>
+      )}
     >
       {TABS.map(({ name, component, title, icon }) => (
         <Tabs.Screen key={name} name={name} component={component} options={{ title, icon }} />

@@ -3,6 +3,7 @@ import { useCallback, useEffect, useState } from 'react';
 import { useDispatch } from 'react-redux';
 import { openRoomOf } from '../../store/notifications/nudgeActions.js';
 import { showToast } from '../../ui/feedback/toast.js';
+import { askBeforeLeaving } from '../../ui/forms/unsavedInput.js';
 
 function placeOf({ type, count, date }, todo) {
   if (type === 'event') return { tab: { screen: 'Calendar', params: { date } } };
@@ -28,11 +29,13 @@ export function useOpenPush() {
   }, [navigation, place]);
 
   return useCallback(
-    async (push) => {
+    (push) => {
       if (!push.roomId) return;
-      const { room, todo } = await dispatch(openRoomOf(push));
-      if (room) setPlace(placeOf(push, todo));
-      else showToast({ type: 'info', title: 'This room is no longer available.' });
+      askBeforeLeaving(async () => {
+        const { room, todo } = await dispatch(openRoomOf(push));
+        if (room) setPlace(placeOf(push, todo));
+        else showToast({ type: 'info', title: 'This room is no longer available.' });
+      });
     },
     [dispatch],
   );

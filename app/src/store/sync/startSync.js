@@ -10,6 +10,7 @@ import { followNotifications } from '../notifications/followNotifications.js';
 import { sendOutbox } from '../outbox/sendOutbox.js';
 import { restoreSession } from '../sessionActions.js';
 import { selectToken } from '../sessionSlice.js';
+import { finishSignOuts } from './finishSignOuts.js';
 import { followRoom } from './followRoom.js';
 import { createPacer } from './pacer.js';
 import { saveCache } from './saveCache.js';
@@ -50,6 +51,7 @@ export function startSync(store, services) {
   const controller = new AbortController();
   const pacer = createPacer(services.firstRetryMs);
   followDevice(store, services, controller.signal);
+  finishSignOuts({ store, services, pacer, signal: controller.signal });
 
   runWhile(store, selectToken, controller.signal, (_, signal) => {
     const session = { store, services, pacer, signal };

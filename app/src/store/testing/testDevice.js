@@ -28,6 +28,7 @@ function memoryBackend(entries) {
 export async function startDevice(baseUrl, person, overrides = {}) {
   const entries = new Map();
   let session = person ? { token: person.token, user: person.user } : null;
+  let unended = [];
 
   const device = {
     entries,
@@ -52,6 +53,8 @@ export async function startDevice(baseUrl, person, overrides = {}) {
           load: async () => session,
           save: async (next) => void (session = next),
           clear: async () => void (session = null),
+          loadUnended: async () => unended,
+          saveUnended: async (tokens) => void (unended = tokens),
         },
         pushGateway: createLocalPushGateway(),
         listenToDevice({ onVisible, onNetworkChange }) {

@@ -2,6 +2,7 @@ import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import AppText from '../AppText.js';
+import { useUnsavedInput } from '../forms/unsavedInput.js';
 import IconButton from '../IconButton.js';
 import { XIcon } from '../icons.js';
 import Row from '../layout/Row.js';
@@ -26,10 +27,17 @@ export default function Sheet({
   const { colors } = useTheme();
   const styles = useStyles();
   const insets = useSafeAreaInsets();
-  const [asking, setAsking] = useState(false);
+  const [question, setQuestion] = useState(null);
+  const ask = (onDiscarded) => setQuestion({ onDiscarded });
+  useUnsavedInput(visible && dirty, ask);
   if (!visible) return null;
 
-  const handleClose = () => (dirty ? setAsking(true) : onClose());
+  const handleClose = () => (dirty ? ask() : onClose());
+
+  function handleDiscard() {
+    onClose();
+    question.onDiscarded?.();
+  }
 
   return (
     <Overlay
@@ -61,13 +69,13 @@ export default function Sheet({
         {footer && <View style={styles.footer}>{footer}</View>}
       </RiseView>
       <ConfirmModal
-        visible={asking}
+        visible={question !== null}
         title="Discard your changes?"
         cancelTitle="Keep editing"
         confirmTitle="Discard"
         danger
-        onConfirm={onClose}
-        onClose={() => setAsking(false)}
+        onConfirm={handleDiscard}
+        onClose={() => setQuestion(null)}
       />
     </Overlay>
   );

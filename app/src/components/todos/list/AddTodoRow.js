@@ -9,7 +9,7 @@ import { PlusIcon } from '../../../ui/icons.js';
 import { sizes, spacing, type } from '../../../ui/theme.js';
 import { themed, useTheme } from '../../../ui/useTheme.js';
 import { showToast } from '../../../ui/feedback/toast.js';
-import { useDraft } from './DraftsProvider.js';
+import { useDraft } from './useDraft.js';
 import { useGroupCard } from './groupCard.js';
 import { GROWS, returnKeyProps } from '../growingInput.js';
 import { readTitles } from './typedTitles.js';

@@ -14,7 +14,6 @@ import { showToast } from '../../../ui/feedback/toast.js';
 import CategoryActions from './CategoryActions.js';
 import CategoryNameSheet from './CategoryNameSheet.js';
 import CopiesOffer from './CopiesOffer.js';
-import DraftsProvider from './DraftsProvider.js';
 import TodoAssigneeSheet from '../TodoAssigneeSheet.js';
 import TodoList from './TodoList.js';
 
@@ -103,16 +102,16 @@ export default function TodosScreen() {
         onChange={setFilter}
         style={styles.tabs}
       />
-      <DraftsProvider>
-        <TodoList
-          filter={filter}
-          onOpen={handleOpen}
-          onAssign={handleAssign}
-          onCategoryOptions={handleCategoryOptions}
-          ListHeaderComponent={header}
-          ListEmptyComponent={filter === 'all' ? null : nothingHere}
-        />
-      </DraftsProvider>
+
+      <TodoList
+        filter={filter}
+        onOpen={handleOpen}
+        onAssign={handleAssign}
+        onCategoryOptions={handleCategoryOptions}
+        ListHeaderComponent={header}
+        ListEmptyComponent={filter === 'all' ? null : nothingHere}
+      />
+
       {sheet?.todoId && <TodoAssigneeSheet todoId={sheet.todoId} onClose={close} />}
       {sheet?.categoryId && <CategoryActions categoryId={sheet.categoryId} onClose={close} />}
       {sheet?.newCategory && <CategoryNameSheet onAdded={handleCategoryAdded} onClose={close} />}
