@@ -36,6 +36,7 @@ export const newPassword = rule(
 
 export const signInSchema = record({ email, password });
 export const signUpSchema = record({ displayName, email: newEmail, password: newPassword });
+export const passwordChangeSchema = record({ password, newPassword });
 
 export const profileSchema = record({
   displayName,

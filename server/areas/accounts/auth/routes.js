@@ -1,6 +1,11 @@
-import { signInSchema, signUpSchema } from '../../../../core/schemas/account.js';
+import {
+  passwordChangeSchema,
+  signInSchema,
+  signUpSchema,
+} from '../../../../core/schemas/account.js';
 import { flag } from '../../../../core/schemas/fields.js';
 import { ref } from '../../../platform/http/jsonTypes.js';
+import { changePassword } from './changePassword.js';
 import { signIn, signUp } from './emailAccounts.js';
 import { endSessions } from './sessions.js';
 
@@ -29,5 +34,16 @@ export default async function authRoutes(app) {
       await app.database.transact((tx) => endSessions(tx, user.id, sessionId));
       return reply.code(204).send();
     },
+  );
+
+  app.post(
+    '/me/password',
+    {
+      schema: {
+        summary: 'Change your password, and end your other sessions',
+        body: passwordChangeSchema,
+      },
+    },
+    changePassword(app),
   );
 }
