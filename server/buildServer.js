@@ -4,6 +4,7 @@ import Fastify from 'fastify';
 import { ALLOWANCES } from './allowances.js';
 import { createAi } from './areas/ai/createAi.js';
 import { requireSignIn } from './areas/accounts/auth/requireSignIn.js';
+import { createImageStore } from './areas/media/imageStore.js';
 import { describeApi } from './areas/openapi/describeApi.js';
 import { createRoomStore } from './areas/rooms/roomStore.js';
 import { scheduleUpkeep } from './areas/upkeep/scheduleUpkeep.js';
@@ -39,6 +40,7 @@ export async function buildServer(settings, { clock = { now: () => Date.now() } 
   app.decorate('database', database);
   app.decorate('streams', streams);
   app.decorate('rooms', createRoomStore(database));
+  app.decorate('images', createImageStore(app));
   app.decorate('ai', createAi({ settings, log: console }));
   app.decorate('routeTable', []);
   // Fastify lists a plugin's root with a second slash.

@@ -47,6 +47,12 @@ function readSwitch(name, text = 'on') {
   throw new Error(`${name} must be on or off, not "${text}".`);
 }
 
+function readMegabytes(name, text) {
+  if (text === undefined) return undefined;
+  if (/^\d{1,9}$/.test(text)) return Number(text) * 1e6;
+  throw new Error(`${name} must be a whole number of megabytes, not "${text}".`);
+}
+
 /** Checks the environment once, at start. An empty variable counts as unset. */
 export function readSettings(environment) {
   const get = (name) => environment[name]?.trim() || undefined;
@@ -57,6 +63,8 @@ export function readSettings(environment) {
     publicUrl: readAddress('PUBLIC_URL', get('PUBLIC_URL')),
     dataDir: resolve(get('DATA_DIR') ?? userFolders.data),
     databaseUrl: readDatabaseUrl(get('DATABASE_URL')),
+    storageQuota: readMegabytes('STORAGE_QUOTA_MB', get('STORAGE_QUOTA_MB') ?? '1000'),
+    diskReserve: readMegabytes('DISK_RESERVE_MB', get('DISK_RESERVE_MB')),
     aiModel: get('AI_MODEL'),
     aiUrl: readAddress('AI_URL', get('AI_URL')),
     modelsDir: resolve(get('MODELS_DIR') ?? join(userFolders.cache, 'models')),

@@ -8,8 +8,8 @@ const isJob = ({ resourceId, claim }) => {
 };
 
 /** Replaces any job that the link has, so that the result of the older one is dropped. */
-export function addJob(tx, { id, roomId, url }) {
-  const job = { roomId, url, stage: 'preview', queuedAt: tx.now, tries: 0, ...UNCLAIMED };
+export function addJob(tx, { id, roomId, url }, userId) {
+  const job = { roomId, url, userId, stage: 'preview', queuedAt: tx.now, tries: 0, ...UNCLAIMED };
   return tx.db
     .insertInto('linkJobs')
     .values({ resourceId: id, ...job })
@@ -17,14 +17,31 @@ export function addJob(tx, { id, roomId, url }) {
     .execute();
 }
 
-/** The oldest job of a stage that no live server holds, now held by the caller. */
-export async function claimJob({ database, now }, stage, claimMs) {
+/**
+ * A job of a stage that no live server holds, now held by the caller. Users are taken in turn: it
+ * is the oldest of the next one `after` that id, passing over those in `except`.
+ */
+export async function claimJob(
+  { database, now },
+  stage,
+  claimMs,
+  { after = '', except = [] } = {},
+) {
   const expired = new Date(Date.parse(now()) - claimMs).toISOString();
   const isFree = (eb) =>
     eb('stage', '=', stage).and(eb('claim', 'is', null).or('claimedAt', '<', expired));
+  const next = database.db
+    .selectFrom('linkJobs')
+    .select('resourceId')
+    .where(isFree)
+    .$if(except.length > 0, (query) => query.where('userId', 'not in', except))
+    .orderBy('userId')
+    .orderBy('queuedAt')
+    .limit(1);
   for (;;) {
-    const waiting = database.db.selectFrom('linkJobs').select('resourceId').where(isFree);
-    const oldest = await waiting.orderBy('queuedAt').limit(1).executeTakeFirst();
+    const oldest =
+      (await next.where('userId', '>', after).executeTakeFirst()) ??
+      (await next.executeTakeFirst());
     if (!oldest) return null;
     // Of two servers that chose the same job, only one still finds it free.
     const job = await database.transact((tx) =>

@@ -8,7 +8,10 @@ const LIMITS = {
   pageBytes: 2 * MEGABYTE,
   imageBytes: 5 * MEGABYTE,
   parseMs: 10_000,
-  previewsAtOnce: 4,
+  // For all users together, and for one.
+  previewsAtOnce: { most: 16, mostEach: 4 },
+  parsersAtOnce: { most: 2, mostEach: 1 },
+  waiting: { most: 1000, mostEach: 64 },
   // A claim is renewed at each poll, so one this old belongs to a server that has died.
   pollMs: 5000,
   claimMs: 60_000,

@@ -4,6 +4,7 @@ import { Refusal } from '../../../core/refusal.js';
 import { addressSchema, summaryRequestSchema } from '../../../core/schemas/link.js';
 import { findRecord } from '../../../core/writes/records.js';
 import { listOf, object, orNull, text } from '../../platform/http/jsonTypes.js';
+import { whenCallerLeaves } from '../../platform/http/whenCallerLeaves.js';
 import { roomIdOfRecord } from '../rooms/queries.js';
 import { addJob } from './jobs.js';
 import { linkLimits } from './limits.js';
@@ -34,33 +35,27 @@ export default async function linkRoutes(app) {
   const limits = linkLimits(app.settings);
   const previewer = createPreviewer(app, limits);
   const worker = createLinkWorker(app, previewer, limits);
-  const requests = new Set();
+  let isStopping = false;
 
   app.addHook('onListen', worker.start);
   app.addHook('preClose', async () => {
-    requests.forEach((cancel) => cancel());
+    isStopping = true;
     await worker.stop();
     await previewer.close();
   });
 
-  app.rooms.onChange(async (tx, { replaced }) => {
+  app.rooms.onChange(async (tx, { replaced, actorId }) => {
     for (const [, link] of replaced.resources.filter(needsWork)) {
-      await addJob(tx, link);
+      await addJob(tx, link, actorId);
       tx.afterCommit(worker.wake);
     }
   });
 
-  /** Aborts when the caller leaves or the server stops. */
-  function signalFor(reply) {
-    const controller = new AbortController();
-    const cancel = () => controller.abort(new Refusal(503, 'stopping', 'Try again in a moment.'));
-    requests.add(cancel);
-    reply.raw.once('close', () => requests.delete(cancel) && cancel());
-    return controller.signal;
-  }
-
   app.post('/links/preview', { schema: PREVIEW }, async ({ body, user }, reply) => {
-    const page = await previewer.preview(body.url, { uploaderId: user.id }, signalFor(reply));
+    const page = await previewer.preview(body.url, {
+      userId: user.id,
+      signal: whenCallerLeaves(reply),
+    });
     const domain = domainOf(body.url);
     return { title: page.title || domain, imageUrl: page.imageUrl, domain };
   });
@@ -70,16 +65,16 @@ export default async function linkRoutes(app) {
     const state = await app.rooms.enter(tx, roomId, userId, NOUN);
     const link = findRecord(state.resources, resourceId, NOUN);
     const put = { resources: [{ ...link, aiState: 'pending' }] };
-    if (link.aiState === 'failed') await app.rooms.commit(tx, state, { put });
+    if (link.aiState === 'failed') await app.rooms.commit(tx, state, { put }, { actorId: userId });
     return roomId;
   };
 
   // Any server may be the one that does the work, so this waits for the stored result.
   app.post('/ai/link-summary', { schema: SUMMARY }, async (request, reply) => {
     const { body, user } = request;
-    const signal = signalFor(reply);
+    const signal = whenCallerLeaves(reply);
     const roomId = await app.database.transact(retryIfFailed(body.resourceId, user.id));
-    for (let waited = 0; waited < limits.answerMs; waited += CHECK_MS) {
+    for (let waited = 0; waited < limits.answerMs && !isStopping; waited += CHECK_MS) {
       signal.throwIfAborted();
       const { resources } = await app.rooms.read(roomId, user.id, NOUN);
       const { aiState, summary, tags } = findRecord(resources, body.resourceId, NOUN);

@@ -20,7 +20,7 @@ function store(app, job, advance, edits) {
 export const giveUp = (app, job) => store(app, job, endJob, () => FAILED);
 
 export async function addPreview(app, previewer, job, signal) {
-  const page = await previewer.preview(job.url, { roomId: job.roomId }, signal);
+  const page = await previewer.preview(job.url, { userId: job.userId, roomId: job.roomId, signal });
   const hasContent = Buffer.byteLength(page.text) >= LEAST_TEXT_BYTES;
   const advance = hasContent ? (tx) => passToSummary(tx, job, page) : endJob;
   await store(app, job, advance, (link) => ({
@@ -34,7 +34,7 @@ export async function addPreview(app, previewer, job, signal) {
 export async function addSummary(app, job, signal) {
   try {
     const page = { title: job.pageTitle, text: job.pageText };
-    const { summary, tags } = await app.ai.summariseLink(page, { signal });
+    const { summary, tags } = await app.ai.summariseLink(page, { signal, owner: job.userId });
     await store(app, job, endJob, () => ({ summary, tags, aiState: 'done' }));
   } catch (error) {
     if (!(error instanceof AiUnavailableError) || signal.aborted) throw error;

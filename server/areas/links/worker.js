@@ -1,3 +1,4 @@
+import { setTimeout as sleep } from 'node:timers/promises';
 import { Refusal } from '../../../core/refusal.js';
 import { claimJob, releaseAllJobs, releaseJob, renewClaim } from './jobs.js';
 import { addPreview, addSummary, giveUp } from './steps.js';
@@ -8,12 +9,13 @@ export function createLinkWorker(app, previewer, limits) {
   const stages = [
     {
       name: 'preview',
-      hasRoom: (busy) => busy < limits.previewsAtOnce,
+      // No more are claimed than the previewer would start, which leaves the rest to other servers.
+      atOnce: () => limits.previewsAtOnce,
       work: (job, signal) => addPreview(app, previewer, job, signal),
     },
     {
       name: 'summary',
-      hasRoom: (busy) => busy === 0 && app.ai.status().state !== 'downloading',
+      atOnce: () => ({ most: app.ai.status().state === 'downloading' ? 0 : 1 }),
       work: (job, signal) => addSummary(app, job, signal),
     },
   ];
@@ -31,13 +33,24 @@ export function createLinkWorker(app, previewer, limits) {
     } catch (error) {
       // After a fault the claim is left to lapse, which spaces the tries and counts them.
       if (!signal.aborted && !(error instanceof Refusal && error.status === 503)) throw error;
+      if (error.code === 'busy') await sleep(limits.pollMs, null, { signal }).catch(() => {});
       await transact((tx) => releaseJob(tx, job));
     }
   }
 
+  async function claimNext(stage) {
+    const { most, mostEach } = stage.atOnce();
+    const users = [...running].filter((task) => task.stage === stage).map(({ job }) => job.userId);
+    if (users.length >= most) return null;
+    const except = users.filter((id) => users.filter((other) => other === id).length >= mostEach);
+    const job = await claimJob(app, stage.name, limits.claimMs, { after: stage.served, except });
+    if (job) stage.served = job.userId;
+    return job;
+  }
+
   async function fill(stage) {
-    while (isOpen && stage.hasRoom([...running].filter((task) => task.stage === stage).length)) {
-      const job = await claimJob(app, stage.name, limits.claimMs);
+    while (isOpen) {
+      const job = await claimNext(stage);
       if (!job) return;
       const task = { stage, job, controller: new AbortController() };
       running.add(task);

@@ -158,7 +158,7 @@ test('edits made while a link is being read win over the result', async (t) => {
   assert.deepEqual(titles.sort(), ['New', 'Read this first']);
 });
 
-test('no more than four pages are fetched at once', async (t) => {
+test('no more than four of the pages of one user are fetched at once', async (t) => {
   const held = [];
   const pages = { '/held': (response) => held.push(response) };
   const { save, settled, server } = await startWithSite(t, { pages });

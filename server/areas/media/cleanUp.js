@@ -2,29 +2,27 @@ import { readdir, rm, stat } from 'node:fs/promises';
 import { join } from 'node:path';
 import { DAY_MS } from '../../../core/dates.js';
 import { IDEMPOTENCY_KEY_DAYS } from '../../../core/limits.js';
-import { keysShownBy } from './access.js';
-import { mediaFolder, removeImageFiles } from './files.js';
-import { avatarOwner, recordedFileNames, roomsShowing } from './queries.js';
+import { mediaFolder, removeImageFiles, uploadsFolder } from './files.js';
+import { isInNoRoom, isUnused, lockMedia, recordedFileNames } from './queries.js';
+import { deleteImages, keysShownIn } from './roomImages.js';
 
 const BATCH_SIZE = 500;
+// Far longer than any server, this one or another, takes over an upload.
+const UPLOAD_LIFE_MS = DAY_MS / 24;
 
-const isInNoRoom = (eb) => eb.not(eb.exists(roomsShowing));
+const listFolder = (folder) =>
+  readdir(folder, { recursive: true }).catch((error) =>
+    error.code === 'ENOENT' ? [] : Promise.reject(error),
+  );
 
-const inquiriesShowing = (eb) =>
-  eb
-    .selectFrom('inquiries')
-    .select('id')
-    .whereRef('userId', '=', 'media.uploaderId')
-    .whereRef('screenshotKey', '=', 'media.key');
-
-const isUnused = (eb) =>
-  eb.and([isInNoRoom(eb), eb.not(eb.exists(avatarOwner)), eb.not(eb.exists(inquiriesShowing))]);
-
-const deleteMedia = (tx) => tx.db.deleteFrom('media').returning('fileName');
+async function removeIfOlder(path, before) {
+  // Another server may have removed it just now.
+  const file = await stat(path).catch(() => null);
+  if (file?.mtimeMs < before) await rm(path, { force: true });
+}
 
 async function detachFromRoom(app, tx, roomId, cutoff) {
-  const { todos, resources } = await app.rooms.lock(tx, roomId);
-  const shown = new Set([...todos, ...resources].flatMap(keysShownBy));
+  const shown = keysShownIn(await app.rooms.lock(tx, roomId));
   const attached = await selectOldAttachments(tx.db, cutoff)
     .select('media.key')
     .where('roomId', '=', roomId)
@@ -42,26 +40,30 @@ function selectOldAttachments(db, cutoff) {
 
 async function deleteIfUnused(tx, key) {
   // Locked first, so that the check below sees an attachment that was under way.
-  await tx.locking(tx.db.selectFrom('media').select('key').where('key', '=', key)).execute();
-  return deleteMedia(tx).where('key', '=', key).where(isUnused).executeTakeFirst();
+  await lockMedia(tx, [key]).execute();
+  const removal = tx.db.deleteFrom('media').where('key', '=', key).where(isUnused);
+  return removal.returning('fileName').executeTakeFirst();
 }
 
 /** Files without a row, left by a server that stopped in the middle of an upload. */
 async function removeStrayFiles({ settings, database }, before) {
   const folder = mediaFolder(settings);
-  const paths = await readdir(folder, { recursive: true }).catch((error) =>
-    error.code === 'ENOENT' ? [] : Promise.reject(error),
-  );
+  const paths = await listFolder(folder);
   const files = paths.map((path) => /^.{3}([\da-f-]{36})\.\w+\.jpg$/.exec(path)).filter(Boolean);
   for (let start = 0; start < files.length; start += BATCH_SIZE) {
     const batch = files.slice(start, start + BATCH_SIZE);
     const fileNames = batch.map(([, fileName]) => fileName);
     const recorded = await recordedFileNames(database.db, fileNames);
     for (const [path] of batch.filter(([, fileName]) => !recorded.has(fileName))) {
-      // Another server may have removed it just now.
-      const file = await stat(join(folder, path)).catch(() => null);
-      if (file?.mtimeMs < before) await rm(join(folder, path), { force: true });
+      await removeIfOlder(join(folder, path), before);
     }
+  }
+}
+
+async function removeAbandonedUploads({ settings, now }) {
+  const folder = uploadsFolder(settings);
+  for (const name of await listFolder(folder)) {
+    await removeIfOlder(join(folder, name), Date.parse(now()) - UPLOAD_LIFE_MS);
   }
 }
 
@@ -86,11 +88,10 @@ export async function removeUnusedMedia(app) {
     count += 1;
   }
   await removeStrayFiles(app, before);
+  await removeAbandonedUploads(app);
   return count;
 }
 
-/** Deletes a user's uploads that no room shows. Returns the names of the files to remove after. */
-export async function deletePersonalMedia(tx, userId) {
-  const rows = await deleteMedia(tx).where('uploaderId', '=', userId).where(isInNoRoom).execute();
-  return rows.map((row) => row.fileName);
-}
+/** Deletes a user's uploads that no room shows. */
+export const deletePersonalMedia = (settings, tx, userId) =>
+  deleteImages(settings, tx, (eb) => eb('uploaderId', '=', userId).and(isInNoRoom(eb)));

@@ -7,6 +7,9 @@ const THUMBNAIL_EDGE = 320;
 // sharp calls AVIF "heif". It also reads SVG, which is a document and not a picture.
 const FORMATS = new Set(['jpeg', 'png', 'webp', 'gif', 'heif']);
 
+// No image is read twice, so the cache would only hold memory.
+sharp.cache(false);
+
 const isHeic = (bytes) => /^ftyp(he[iv][cxms]|mif1.*heic)/s.test(bytes.toString('latin1', 4, 40));
 
 function refuseUnreadable() {
@@ -16,8 +19,8 @@ function refuseUnreadable() {
 const toJpeg = (image, edge, fit) =>
   image.resize(edge, edge, { fit, withoutEnlargement: true }).jpeg({ quality: 82 }).toBuffer();
 
-/** { full, thumbnail }: upright JPEGs without metadata. Throws a Refusal that names the cause. */
-export async function encodeImage(bytes) {
+/** How many pixels an acceptable image has. Throws a Refusal that names the cause. */
+export async function checkImage(bytes) {
   if (bytes.length === 0) refuseUnreadable();
   if (isHeic(bytes)) throw invalid({ file: HEIC_UNREADABLE });
   // The header alone is read here, so a huge image is refused before it takes any memory.
@@ -27,6 +30,11 @@ export async function encodeImage(bytes) {
   if (width * height > megapixels * 1e6) {
     throw new Refusal(413, 'too_large', `An image can have up to ${megapixels} megapixels.`);
   }
+  return width * height;
+}
+
+/** { full, thumbnail }: upright JPEGs without metadata, of an image that has been checked. */
+export async function encodeImage(bytes) {
   // Some phones write JPEGs with harmless flaws, at which sharp's default would stop.
   const upright = sharp(bytes, { autoOrient: true, failOn: 'error' });
   const opaque = upright.flatten({ background: 'white' });

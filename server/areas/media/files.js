@@ -6,6 +6,9 @@ export const SIZES = ['full', 'thumbnail'];
 
 export const mediaFolder = ({ dataDir }) => join(dataDir, 'media');
 
+/** Holds each upload while it arrives and waits to be read. */
+export const uploadsFolder = ({ dataDir }) => join(dataDir, 'uploads');
+
 export function imagePath(settings, fileName, size = 'full') {
   return join(mediaFolder(settings), fileName.slice(0, 2), `${fileName}.${size}.jpg`);
 }

@@ -11,7 +11,7 @@ import { createRoom } from '../../testing/people.js';
 import { startTestServer } from '../../testing/startTestServer.js';
 import { removeUnusedMedia } from './cleanUp.js';
 import { mediaFolder, writeImageFiles } from './files.js';
-import { storeImage } from './storeImage.js';
+import { showInRoom } from './queries.js';
 import {
   colourAt,
   HEIC_START,
@@ -175,20 +175,21 @@ test('an avatar is shown to teammates until it is removed', async (t) => {
 });
 
 test('an image that the server stores for a room is shown to its members', async (t) => {
-  const { server, room, whoSees } = await start(t);
-  const url = await storeImage(server.app, await picture(9, 9).webp().toBuffer(), {
+  const { server, ben, room, whoSees } = await start(t);
+  const url = await server.app.images.store(await picture(9, 9).webp().toBuffer(), {
+    userId: ben.id,
     roomId: room.id,
   });
   assert.deepEqual(await whoSees(mediaKeyOf(url)), ['Ana', 'Ben']);
 });
 
 test('the clean-up waits 90 days, and takes only what nothing refers to', async (t) => {
-  const { server, ana, addTodo, countImages } = await start(t);
+  const { server, ana, room, addTodo, countImages } = await start(t);
   assert.equal(await removeUnusedMedia(server.app), 0);
   const keys = await Promise.all(Array.from({ length: 5 }, () => uploadPicture(ana)));
-  const [photo, avatarKey, screenshotKey, removed] = keys;
-  const todo = await addTodo(ana, { photoKeys: [photo, removed] });
-  await ana.patch(`/todos/${todo.id}`, { removePhotoKeys: [removed] });
+  const [photo, avatarKey, screenshotKey, neverShown] = keys;
+  await addTodo(ana, { photoKeys: [photo] });
+  await server.app.database.transact((tx) => showInRoom(tx, room.id, [neverShown]));
   await ana.patch('/me', { avatarKey });
   await ana.post('/inquiries', { message: 'Help', screenshotKey, appVersion: '1' });
   await writeImageFiles(server.settings, randomUUID(), { full: 'stray', thumbnail: 'stray' });

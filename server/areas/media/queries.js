@@ -27,3 +27,21 @@ export const avatarOwner = (eb) =>
     .select('users.id')
     .whereRef('users.id', '=', 'media.uploaderId')
     .where('users.avatarUrl', '=', eb(eb.val('/media/'), '||', eb.ref('media.key')));
+
+const inquiriesShowing = (eb) =>
+  eb
+    .selectFrom('inquiries')
+    .select('id')
+    .whereRef('userId', '=', 'media.uploaderId')
+    .whereRef('screenshotKey', '=', 'media.key');
+
+export const isInNoRoom = (eb) => eb.not(eb.exists(roomsShowing));
+
+export const isUnused = (eb) =>
+  eb.and([isInNoRoom(eb), eb.not(eb.exists(avatarOwner)), eb.not(eb.exists(inquiriesShowing))]);
+
+/** Keeps others from attaching or deleting these images. Take it once, after any room's lock. */
+export function lockMedia(tx, keys) {
+  const query = tx.db.selectFrom('media').select('key').where('key', 'in', keys).orderBy('key');
+  return tx.locking(query);
+}

@@ -1,15 +1,13 @@
-import { randomUUID } from 'node:crypto';
 import { readFile } from 'node:fs/promises';
 import multipart from '@fastify/multipart';
 import { notFound } from '../../../core/refusal.js';
 import { choice, isId, record } from '../../../core/schemas/fields.js';
 import { id, object } from '../../platform/http/jsonTypes.js';
 import { writeHandler } from '../rooms/writes/writeHandler.js';
-import { attachToRoom, findVisibleMedia } from './access.js';
+import { findVisibleMedia } from './access.js';
 import { imagePath, SIZES } from './files.js';
-import { insertMedia } from './queries.js';
-import { readUpload } from './readUpload.js';
-import { withImageFiles } from './storeImage.js';
+import { createUploadReceiver } from './receiveUpload.js';
+import { followRoomImages } from './roomImages.js';
 
 const UPLOAD = {
   summary: 'Upload an image',
@@ -32,15 +30,10 @@ const IMAGE_HEADERS = {
 
 export default async function mediaRoutes(app) {
   await app.register(multipart);
-  app.rooms.onChange(attachToRoom);
+  app.rooms.onChange(followRoomImages(app.settings));
 
-  async function receive(request, _, store) {
-    const { bytes, id: key = randomUUID() } = await readUpload(request);
-    return withImageFiles(app, bytes, (fileName) => store({ key, fileName }));
-  }
-
-  async function recordUpload(tx, { user }, image) {
-    await insertMedia(tx, { ...image, uploaderId: user.id });
+  async function recordUpload(tx, _, image) {
+    await app.images.insert(tx, image);
     return { status: 201, body: { key: image.key } };
   }
 
@@ -48,7 +41,7 @@ export default async function mediaRoutes(app) {
   app.post(
     '/media',
     { schema: UPLOAD },
-    writeHandler(app, recordUpload, { around: receive, recall }),
+    writeHandler(app, recordUpload, { around: createUploadReceiver(app), recall }),
   );
 
   app.get('/media/:key', { schema: IMAGE }, async (request, reply) => {

@@ -1,3 +1,4 @@
+import { request } from 'node:http';
 import sharp from 'sharp';
 
 /** A plain picture; finish it with `.jpeg().toBuffer()` or the like. */
@@ -38,3 +39,17 @@ export async function uploadPicture(person, colour) {
 
 export const statusOfImage = async (person, key) =>
   (await person.request('GET', `/media/${key}`)).status;
+
+/** Begins an upload of `length` bytes, and sends only `sent`. Destroy the request to end it. */
+export function startUpload(url, { token }, { length, sent }) {
+  const opening = '--edge\r\ncontent-disposition: form-data; name="file"; filename="a.jpg"\r\n\r\n';
+  const headers = {
+    authorization: `Bearer ${token}`,
+    'content-type': 'multipart/form-data; boundary=edge',
+    'content-length': length,
+  };
+  const upload = request(`${url}/media`, { method: 'POST', headers, agent: false });
+  upload.on('error', () => {}).write(opening);
+  upload.write(sent);
+  return upload;
+}

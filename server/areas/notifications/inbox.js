@@ -1,8 +1,10 @@
 import { randomUUID } from 'node:crypto';
-import { ACKS_PER_REQUEST } from '../../../core/nudges/schemas.js';
 import { byId, isMember } from '../../../core/roomState.js';
 import { publishPush } from './channels.js';
 import { isWanted, pushView } from './pushView.js';
+
+// So that an inbox which is never emptied costs no more to read each day.
+export const INBOX_SIZE = 200;
 
 async function readPrefs(db, userIds) {
   const query = db.selectFrom('users').select(['id', 'notifyPrefs']).where('id', 'in', userIds);
@@ -41,15 +43,18 @@ export async function removeFromInbox(tx, userId, column, values) {
 }
 
 async function readEntries(db, userId) {
-  const inbox = db.selectFrom('notifications').where('userId', '=', userId);
-  const rows = await inbox
+  const rows = await db
+    .selectFrom('notifications')
     .selectAll()
+    .where('userId', '=', userId)
     .orderBy('createdAt', 'desc')
     .orderBy('revision', 'desc')
     .orderBy('type', 'desc')
+    .limit(INBOX_SIZE)
     .execute();
-  const query = db.selectFrom('nudges').selectAll().where('id', 'in', inbox.select('nudgeId'));
-  const nudges = byId(await query.execute());
+  const nudgeIds = rows.map((row) => row.nudgeId).filter(Boolean);
+  const query = db.selectFrom('nudges').selectAll().where('id', 'in', nudgeIds);
+  const nudges = byId(nudgeIds.length > 0 ? await query.execute() : []);
   const { notifyPrefs } = (await readPrefs(db, [userId])).get(userId) ?? {};
   // A to-do that was handed over, taken back and handed over again is news only once.
   const told = new Set();
@@ -61,7 +66,7 @@ async function readEntries(db, userId) {
   });
 }
 
-/** The pushes not yet acknowledged, oldest first. Stale ones are dropped on the way. */
+/** The latest pushes not yet acknowledged, oldest first. Stale ones are dropped on the way. */
 export async function readInbox({ database, rooms }, userId) {
   const entries = await database.snapshot((db) => readEntries(db, userId));
   const states = new Map();
@@ -74,9 +79,8 @@ export async function readInbox({ database, rooms }, userId) {
     else staleIds.push(entry.id);
   }
   if (staleIds.length > 0) {
-    const some = staleIds.slice(0, ACKS_PER_REQUEST);
     // Reading must go on working on a full disk.
-    await database.transact((tx) => removeFromInbox(tx, userId, 'id', some)).catch(() => {});
+    await database.transact((tx) => removeFromInbox(tx, userId, 'id', staleIds)).catch(() => {});
   }
   return pushes;
 }

@@ -22,6 +22,11 @@ export function allRoomIds(db, userId) {
   return roomIds(selectRoomIds(db, userId).orderBy('roomId'));
 }
 
+export function lockRoomsOf(tx, userId) {
+  const rooms = tx.db.selectFrom('rooms').select('id');
+  return tx.locking(rooms.where('id', 'in', selectRoomIds(tx.db, userId)).orderBy('id')).execute();
+}
+
 export async function requireRoomAllowance(db, userId) {
   if ((await currentRoomIds(db, userId)).length < ROOMS_PER_USER) return;
   throw conflict('too_many_rooms', `You can be in ${ROOMS_PER_USER} rooms. Leave one first.`);

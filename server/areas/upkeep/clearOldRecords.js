@@ -8,6 +8,9 @@ const USERS_PER_STEP = 20;
 // Going by user needs no further index, and keeps each transaction short.
 async function clearFor(tx, userIds) {
   const daysAgo = (days) => new Date(Date.parse(tx.now) - days * DAY_MS).toISOString();
+  // Accounts first, as their deletion does.
+  const accounts = tx.db.selectFrom('users').select('id').where('id', 'in', userIds);
+  await tx.locking(accounts.orderBy('id')).execute();
   const theirs = (table) => tx.db.deleteFrom(table).where('userId', 'in', userIds);
   await theirs('idempotencyKeys').where('createdAt', '<', daysAgo(IDEMPOTENCY_KEY_DAYS)).execute();
   await theirs('sessions').where('lastUsedAt', '<', daysAgo(UNUSED_SESSION_DAYS)).execute();

@@ -1,5 +1,6 @@
 import { Refusal } from '../../../core/refusal.js';
 import { idTaken } from '../../../core/writes/records.js';
+import { serverFull } from '../diskSpace.js';
 
 // For what Fastify and its plugins refuse. Their own messages can repeat the request.
 const BY_STATUS = {
@@ -19,9 +20,7 @@ function asRefusal(error, { database }) {
   if (database.isDuplicate(error)) {
     return idTaken();
   }
-  if (DISK_FULL.has(error.code)) {
-    return new Refusal(507, 'server_full', 'The server is out of disk space. Tell its operator.');
-  }
+  if (DISK_FULL.has(error.code)) return serverFull();
   const status = error.statusCode;
   return status >= 400 && status < 500 ? refusalFor(status) : null;
 }

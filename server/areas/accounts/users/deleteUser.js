@@ -3,8 +3,7 @@ import { leaveRoom } from '../../../../core/writes/membership.js';
 import { revokeGrantsAfterCommit } from '../apple/grants.js';
 import { endSessions } from '../auth/sessions.js';
 import { deletePersonalMedia } from '../../media/cleanUp.js';
-import { removeImageFiles } from '../../media/files.js';
-import { allRoomIds } from '../../rooms/queries.js';
+import { allRoomIds, lockRoomsOf } from '../../rooms/queries.js';
 import { lockUser } from './queries.js';
 
 /** Rooms that were left get a new revision too, so that devices drop the name they cached. */
@@ -24,11 +23,10 @@ export async function deleteUser(app, tx, userId) {
   const user = await lockUser(tx, userId);
   await endSessions(tx, userId);
   const roomIds = await allRoomIds(tx.db, userId);
+  // All of them before the first change, which may lock images.
+  await lockRoomsOf(tx, userId);
   for (const roomId of roomIds) await vanishFromRoom(app, tx, roomId, user);
   await revokeGrantsAfterCommit(app, tx, userId);
-  for (const fileName of await deletePersonalMedia(tx, userId)) {
-    // A file that stays has no row, so nobody can fetch it and the clean-up will find it.
-    tx.afterCommit(() => removeImageFiles(app.settings, fileName).catch(() => {}));
-  }
+  await deletePersonalMedia(app.settings, tx, userId);
   await tx.db.deleteFrom('users').where('id', '=', userId).execute();
 }

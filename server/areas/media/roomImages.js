@@ -1,0 +1,63 @@
+// Keeps the roomMedia table true to what each room's records show.
+import { mediaKeyOf } from '../../../core/media.js';
+import { byId } from '../../../core/roomState.js';
+import { requireAttachable } from './access.js';
+import { removeImageFiles } from './files.js';
+import { isUnused, lockMedia, showInRoom } from './queries.js';
+
+const KEYS_SHOWN = {
+  todos: (todo) => todo.photoKeys,
+  resources: (link) => [mediaKeyOf(link.imageUrl)].filter(Boolean),
+};
+// A statement takes only so many values, and one change can delete a room's worth of photos.
+const KEYS_AT_ONCE = 1000;
+
+const without = (keys, others) => keys.filter((key) => !others.includes(key));
+
+export const keysShownIn = (state) =>
+  new Set(Object.entries(KEYS_SHOWN).flatMap(([name, keysOf]) => state[name].flatMap(keysOf)));
+
+function* batchesOf(keys) {
+  for (let at = 0; at < keys.length; at += KEYS_AT_ONCE) yield keys.slice(at, at + KEYS_AT_ONCE);
+}
+
+/** The keys that a change gives to any record, and those that it leaves on none. */
+function compareKeys({ before, state, change, replaced }) {
+  const added = new Set();
+  const dropped = new Set();
+  for (const [name, keysOf] of Object.entries(KEYS_SHOWN)) {
+    const removed = (change.remove[name] ?? []).map((id) => [byId(before[name]).get(id)]);
+    for (const pair of [...replaced[name], ...removed]) {
+      const [had, has] = [pair[0], pair[1]].map((record) => (record ? keysOf(record) : []));
+      without(has, had).forEach((key) => added.add(key));
+      without(had, has).forEach((key) => dropped.add(key));
+    }
+  }
+  if (dropped.size > 0) keysShownIn(state).forEach((key) => dropped.delete(key));
+  return { added: [...added], dropped: [...dropped] };
+}
+
+/** Deletes the images that `matches` picks, and their files after the commit. */
+export async function deleteImages(settings, tx, matches) {
+  const rows = await tx.db.deleteFrom('media').where(matches).returning('fileName').execute();
+  tx.afterCommit(async () => {
+    // A file that stays has no row, so nobody can fetch it and the clean-up will find it.
+    for (const { fileName } of rows) await removeImageFiles(settings, fileName).catch(() => {});
+  });
+}
+
+/** For every change: attaches new images, and deletes at once those that nothing shows any more. */
+export const followRoomImages = (settings) => async (tx, changed) => {
+  const roomId = changed.state.room.id;
+  const { added, dropped } = compareKeys(changed);
+  for (const keys of batchesOf([...added, ...dropped].sort())) await lockMedia(tx, keys).execute();
+  for (const keys of batchesOf(added)) {
+    await requireAttachable(tx, keys, roomId, changed.actorId);
+    await showInRoom(tx, roomId, keys);
+  }
+  for (const keys of batchesOf(dropped)) {
+    const removal = tx.db.deleteFrom('roomMedia').where('roomId', '=', roomId);
+    await removal.where('key', 'in', keys).execute();
+    await deleteImages(settings, tx, (eb) => eb('key', 'in', keys).and(isUnused(eb)));
+  }
+};
