@@ -25,6 +25,8 @@ export const ALLOWANCES = [
     max: 300,
     minutes: 10,
   },
+  { routes: ['POST /me/password'], key: byUser, counts: 400, max: 10, minutes: 15 },
+  { routes: ['POST /me/password'], key: byUser, max: 30, minutes: 15 },
   { routes: INVITES, key: byUser, counts: 404, max: 20, minutes: 10 },
   { routes: INVITES, key: byAddress, counts: 404, max: 300, minutes: 10 },
   { routes: ['POST /ai/todos'], key: byUser, max: 60, minutes: 10 },

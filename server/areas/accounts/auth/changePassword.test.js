@@ -62,3 +62,9 @@ test('an Apple account has no password to change', async () => {
   );
   assert.equal((await change(ana)).body.fields.password, 'This account signs in with Apple.');
 });
+
+test('whoever holds a session cannot guess at its password for long', async () => {
+  const ana = await server.signUp('Ana');
+  for (let guess = 0; guess < 10; guess += 1) await change(ana, { password: `guess ${guess}` });
+  assert.equal((await change(ana)).status, 429);
+});
