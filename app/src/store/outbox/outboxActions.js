@@ -4,6 +4,7 @@ import { ROOM_WRITES } from '../../../../core/writes/catalog.js';
 import { replay, selectCurrentRoomId, selectRoomState } from '../roomSelectors.js';
 import { selectUser } from '../sessionSlice.js';
 import { selectPendingWrites, storingFailed, writeDiscarded, writeQueued } from './outboxSlice.js';
+import { recordNotes } from './recordNotes.js';
 import { WRITE_TYPES } from './writeTypes.js';
 
 export const storeWrite =
@@ -20,12 +21,6 @@ const enqueue = (write) => (dispatch) => {
   dispatch(writeQueued(write));
   return write;
 };
-
-/** What the write is about, for the "Couldn't save" list: the record may be gone by then. */
-function subjectOf(room, collection, id) {
-  const record = collection && byId(room[collection]).get(id);
-  return record?.title ?? record?.name;
-}
 
 /**
  * The only way that an edit reaches the server. It shows at once, and returns the write, whose `id`
@@ -52,7 +47,7 @@ export const queueWrite =
       roomId: targetRoomId,
       id: recordId,
       body: schema ? parse(schema, { ...body, ...stamps }) : body,
-      subject: subjectOf(room, collection, id),
+      ...recordNotes(type, collection && byId(room[collection]).get(id)),
       actor: { id: userId, displayName, avatarUrl },
       queuedAt,
       sequence: nextSequence(state, now),
