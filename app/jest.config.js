@@ -1,6 +1,5 @@
 const { readdirSync } = require('node:fs');
 const path = require('node:path');
-const unusedModules = require('./unused.config.js');
 
 const ES_MODULE_PACKAGES = [
   'react-native',
@@ -36,7 +35,6 @@ function projectFor(platform) {
     testMatch: ['**/*.test.js'],
     testPathIgnorePatterns: ['<rootDir>/src/store/'],
     transform: {
-      [unusedModules]: '<rootDir>/test/emptyModule.js',
       '\\.(mjs|[jt]sx?)$': [babel[0], { ...babel[1], configFile }],
       ...otherTransforms,
     },
