@@ -22,6 +22,7 @@ function createRoom(context) {
     archived: false,
     revision: 0,
     lastActivityAt: null,
+    historyFrom: now,
   };
   const uncategorised = {
     id: deriveId('category'),

@@ -31,6 +31,7 @@ const room = {
   archived: flag,
   revision: integer,
   lastActivityAt: orNull(instant),
+  historyFrom: instant,
 };
 
 export const SHAPES = {
@@ -120,6 +121,22 @@ export const SHAPES = {
     createdAt: instant,
   }),
   Activity: inRoom({ actorId: id, type: text, targetId: orNull(id), text, createdAt: instant }),
+  HistoryLine: object({
+    roomId: id,
+    todoId: orNull(id),
+    categoryId: orNull(id),
+    title: text,
+    actorId: id,
+    at: instant,
+    field: text,
+    from: orNull(text),
+    to: orNull(text),
+    ownerId: orNull(id),
+    doneAt: orNull(instant),
+    cause: orNull(oneOf('join', 'leave', 'undo')),
+    forEveryone: flag,
+    isEcho: flag,
+  }),
   Nudge: inRoom({
     fromId: id,
     toId: id,

@@ -70,10 +70,10 @@ export function createRoomStore(database) {
 
   /** Stores a change to a locked room with its feed entries, and publishes both after the commit. */
   async function commit(tx, before, decided, { actorId, entries = [] } = {}) {
-    const { room = before.room, put = {}, remove = {} } = decided;
+    const { room = before.room, put = {}, remove = {}, cause } = decided;
     const replaced = pairWithStored(before, put);
     const activities = stampEntries(
-      [...describeChange(replaced), ...entries],
+      [...describeChange(before, replaced, cause), ...entries],
       room,
       actorId,
       tx.now,
@@ -100,7 +100,7 @@ export function createRoomStore(database) {
     tx.publish({ channel, events });
 
     for (const listener of listeners)
-      await listener(tx, { before, state, change, replaced, actorId });
+      await listener(tx, { before, state, change, replaced, actorId, cause });
     return { state, change };
   }
 

@@ -5,6 +5,7 @@ const FLAGS = {
   todos: ['needsHelp'],
   events: ['allDay'],
   resources: ['keepsTitle'],
+  history: ['forEveryone', 'isEcho'],
 };
 const LISTS = { todos: ['photoKeys'], resources: ['tags'] };
 // A member's profile is read from their account. Only a leaver's name is kept with the room.

@@ -1,9 +1,13 @@
 import { randomUUID } from 'node:crypto';
+import { copiesIn } from '../../../../core/copies.js';
 
 // The text holds no names: readers look them up by id, so a deleted account leaves none behind.
 
-function describeNewTodos(todos) {
-  const added = todos.filter(([stored]) => !stored).map(([, todo]) => todo);
+function describeNewTodos(todos, before) {
+  // One more copy of an Everyone to-do is no new to-do.
+  const added = todos
+    .filter(([stored, { groupId }]) => !stored && copiesIn(before.todos, groupId).length === 0)
+    .map(([, todo]) => todo);
   const distinct = new Set(added.map((todo) => todo.groupId ?? todo.id)).size;
   if (distinct === 0) return [];
   const [{ id, title, groupId }] = added;
@@ -26,7 +30,7 @@ const RULES = [
   {
     collection: 'todos',
     type: 'todo_done',
-    when: (stored, todo) => stored?.status === 'open' && todo.status === 'done',
+    when: (stored, todo) => stored?.status !== 'done' && todo.status === 'done',
     text: (todo) => `finished “${todo.title}”`,
   },
   {
@@ -44,13 +48,14 @@ const RULES = [
 ];
 
 /** What the feed says about a change, from its [stored, new] record pairs. */
-export function describeChange(replaced) {
+export function describeChange(before, replaced, cause) {
+  if (cause === 'undo') return [];
   const entries = RULES.flatMap(({ collection, type, when, text }) =>
     replaced[collection]
       .filter(([stored, record]) => when(stored, record))
       .map(([, record]) => ({ type, targetId: record.id, text: text(record) })),
   );
-  return [...entries, ...describeNewTodos(replaced.todos)];
+  return [...entries, ...describeNewTodos(replaced.todos, before)];
 }
 
 /** createdAt strictly increases within a room, so paging by it loses nothing. */
