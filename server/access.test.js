@@ -1,5 +1,6 @@
 // Built from the route table: a new route, or a new id in a body, fails here until it is covered.
 import assert from 'node:assert/strict';
+import { randomUUID } from 'node:crypto';
 import { test } from 'node:test';
 import { furnishedRoom, unusedLink } from './testing/furnishedRoom.js';
 import { serverForTests } from './testing/serverForTests.js';
@@ -60,7 +61,7 @@ function valuesFor({ ids, mate }) {
     awayUntil: null,
     reply: 'need_help',
     url: unusedLink(server),
-    todos: [{ title: 'Title' }],
+    todos: [{ id: randomUUID(), title: 'Title' }],
     assignments: [{ id: ids.todos, from: mate.id, to: null }],
   };
   return { references, all: { ...plain, ...references } };
@@ -142,7 +143,8 @@ test('no id from another room is accepted in a body', async () => {
       [named('POST /rooms/:roomId/todos/batch'), { todos }],
     );
   }
-  const assignments = [{ id: ours.ids.todos, from: ours.owner.id, to: theirs.mate.id }];
+  const single = await ours.owner.post(`${ours.path}/todos`, { title: 'Title' });
+  const assignments = [{ id: single.id, from: null, to: theirs.mate.id }];
   attempts.unshift([named('POST /rooms/:roomId/todos/assign'), { assignments }]);
 
   for (const [route, overrides] of attempts) {

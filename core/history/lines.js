@@ -1,6 +1,6 @@
 // A room's history is derived here, from each change and the state before it.
 import { assigneeOf, copiesIn, SHARED_FIELDS } from '../copies.js';
-import { isDone } from '../progress/todoFacts.js';
+import { isDone, ownerOf } from '../progress/todoFacts.js';
 import { byId } from '../roomState.js';
 
 export const HISTORY_PAGE_SIZE = 50;
@@ -19,7 +19,6 @@ const BLANK = {
   isEcho: false,
 };
 
-const ownerOf = (todo) => todo.creditedTo ?? todo.assigneeId;
 const valueOf = (todo, field) => (field === 'assigneeId' ? assigneeOf(todo) : todo[field]);
 
 const lineAbout = (todo, field, more) => ({

@@ -60,6 +60,7 @@ export const todoEditSchema = todoSchema.partial().shape({
   addPhotoKeys: photoKeys,
   removePhotoKeys: photoKeys,
   ungroup: flag(),
+  ifHeldBy: id(EVERYONE).nullable(),
 });
 
 export const assignmentsSchema = record({

@@ -10,6 +10,7 @@ import { linkWrites } from './links.js';
 import { membershipWrites } from './membership.js';
 import { roomWrites } from './rooms.js';
 import { todoWrites } from './todos.js';
+import { undoWrites } from './undo.js';
 
 export const ROOM_WRITES = {
   ...roomWrites,
@@ -18,6 +19,7 @@ export const ROOM_WRITES = {
   ...todoWrites,
   ...eventWrites,
   ...linkWrites,
+  ...undoWrites,
 };
 
 function requireSpace(state, { put = {} }) {

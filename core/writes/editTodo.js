@@ -1,6 +1,7 @@
-import { copiesIn, copyOf, SHARED_FIELDS } from '../copies.js';
+import { assigneeOf, copiesIn, copyOf, SHARED_FIELDS } from '../copies.js';
 import { PHOTOS_PER_TODO } from '../limits.js';
-import { invalid } from '../refusal.js';
+import { conflict, invalid } from '../refusal.js';
+import { nameOf } from '../roomState.js';
 import { EVERYONE, TOO_MANY_PHOTOS } from '../schemas/todo.js';
 import { emptyCopyFor, shareWithEveryone, stopSharing } from './everyone.js';
 import { editedText } from './sharedText.js';
@@ -82,9 +83,25 @@ function targetOf(named, copies, context) {
   return copyOf(actor.id, copies) ?? emptyCopyFor(actor.id, named, deriveId('own'), context);
 }
 
+/** `ifHeldBy` is whose the writer saw it as. Of two who take one to-do, the second is told. */
+function requireAsSeen(todo, { state, body }) {
+  if (!('ifHeldBy' in body)) return;
+  const holderId = assigneeOf(todo);
+  if (!todo.groupId && todo.status === 'done') {
+    throw conflict(
+      'changed_hands',
+      `${nameOf(state, todo.creditedTo)} has just finished this one.`,
+    );
+  }
+  if (holderId === body.ifHeldBy || holderId === body.assigneeId || !holderId) return;
+  const holder = holderId === EVERYONE ? 'Everyone' : nameOf(state, holderId);
+  throw conflict('changed_hands', `${holder} has this one now.`);
+}
+
 /** The first record of the change is the one that the write turned out to be about. */
 export function editTodo(named, context) {
   const { state, body, now } = context;
+  requireAsSeen(named, context);
   const copies = copiesIn(state.todos, named.groupId);
   const edited = withOwnEdits(targetOf(named, copies, context), context);
   const others = copies.filter(({ id }) => id !== edited.id);

@@ -21,7 +21,9 @@ function newEvent(events, state) {
 }
 
 /** Runs inside every change to a room. */
-export async function notifyOfChange(tx, { state, replaced, actorId }) {
+export async function notifyOfChange(tx, { state, replaced, actorId, cause }) {
+  // Getting back what one had a moment ago is no news.
+  if (cause === 'undo') return;
   for (const [stored, person] of replaced.people) {
     const isLeaving = person.leftAt && !stored?.leftAt;
     if (isLeaving) await removeFromInbox(tx, person.id, 'roomId', [state.room.id]);

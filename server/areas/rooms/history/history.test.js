@@ -110,9 +110,10 @@ test('paging loses nothing, through a repeat, a restart and a clock that goes ba
   const { path, people } = await own.team('Ana');
   const titles = Array.from({ length: HISTORY_PAGE_SIZE + 5 }, (_, n) => `Task ${n}`);
   const batch = { todos: titles.map((title) => ({ title })) };
-  for (const _ of ['sent', 'repeated']) {
-    await people[0].request('POST', `${path}/todos/batch`, batch, { 'idempotency-key': 'once' });
-  }
+  const send = () =>
+    people[0].request('POST', `${path}/todos/batch`, batch, { 'idempotency-key': 'once' });
+  await send();
+  await send();
   await own.stop();
   own.clock.advance(-60_000);
   await own.start();

@@ -1,0 +1,45 @@
+import { RECORDS_PER_ROOM } from '../limits.js';
+import { SHARED_FIELDS } from '../copies.js';
+import { UNDO_STEPS } from '../writes/undoSteps.js';
+import { choice, date, flag, id, instant, list, record } from './fields.js';
+import { todoSchema } from './todo.js';
+
+const todoAsLeft = todoSchema
+  .partial()
+  .pick(SHARED_FIELDS)
+  .shape({
+    assigneeId: id().nullable(),
+    groupId: id().nullable(),
+    status: choice('open', 'done'),
+    needsHelp: flag(),
+    started: flag(),
+  });
+
+const todoAsItWas = todoAsLeft.shape({
+  createdAt: instant(),
+  assignedAt: instant().nullable(),
+  startedAt: instant().nullable(),
+  doneAt: instant().nullable(),
+  doneBy: id().nullable(),
+  creditedTo: id().nullable(),
+});
+
+const dateStep = (fields) =>
+  record({ left: record(fields).required(), was: record(fields).required() });
+
+export const undoSchema = record({
+  todos: list(
+    record({
+      id: id().required(),
+      left: todoAsLeft,
+      was: todoAsItWas,
+      model: record({ id: id().required(), withDescription: flag() }),
+    }),
+    UNDO_STEPS,
+  ),
+  categories: list(
+    dateStep({ dueDate: date().nullable() }).shape({ id: id().required() }),
+    RECORDS_PER_ROOM.categories,
+  ),
+  room: dateStep({ startDate: date(), endDate: date() }),
+});
