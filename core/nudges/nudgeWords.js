@@ -24,7 +24,8 @@ const about = (todoTitle) => todoTitle && `About ${quoted(todoTitle)}`;
 
 export function replyHeadline(name, { reply, until }, today) {
   if (reply === 'away') return `${name} is away until ${shortDate(until, today)}`;
-  return reply === 'on_it' ? `${name} is on it` : `${name} could use a hand`;
+  if (reply === 'need_help') return `${name} could use a hand`;
+  return reply === 'on_it' ? `${name} is on it` : `${name} replied`;
 }
 
 /** Rounded up, so that the minute named is never too early. */
@@ -56,7 +57,10 @@ const PUSH_WORDS = {
   test: () => ['Notifications work', 'This is how your team will reach you.'],
 };
 
+// For a type that is newer than this app.
+const plainWords = ({ message }) => ['News from your team', message];
+
 export function pushWords(push, today) {
-  const [headline, text] = PUSH_WORDS[push.type](push, today);
+  const [headline, text] = (PUSH_WORDS[push.type] ?? plainWords)(push, today);
   return { title: [headline, push.roomName].filter(Boolean).join(' · '), text: text ?? '' };
 }

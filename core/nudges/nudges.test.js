@@ -70,6 +70,13 @@ test('the time to try again is local, and never too early', () => {
   assert.equal(sentence('Asia/Bangkok'), 'You can nudge again tomorrow at 01:01.');
 });
 
+test('a push or a reply that is newer than the app is shown plainly', () => {
+  const words = (push) => pushWords({ fromName: 'Ana', roomName: 'Bio', ...push }, '2027-04-09');
+  assert.deepEqual(words({ type: 'poll' }), { title: 'News from your team · Bio', text: '' });
+  assert.equal(words({ type: 'poll', message: 'Friday?' }).text, 'Friday?');
+  assert.equal(words({ type: 'nudge_reply', reply: 'tomorrow' }).title, 'Ana replied · Bio');
+});
+
 test('each push says who, what and in which room', () => {
   const words = (push) => pushWords({ fromName: 'Ana', roomName: 'Bio', ...push }, '2027-04-09');
   assert.deepEqual(words({ type: 'assigned', count: 3, todoTitle: 'Slides' }), {

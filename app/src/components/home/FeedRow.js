@@ -11,6 +11,7 @@ import {
   CalendarIcon,
   CircleCheckIcon,
   HandIcon,
+  InfoIcon,
   LinkIcon,
   ListPlusIcon,
   UserPlusIcon,
@@ -29,6 +30,8 @@ const MARKS = {
   resource_added: { icon: LinkIcon },
   nudge: { icon: HandIcon },
 };
+// For a kind of entry that is newer than this app.
+const PLAIN_MARK = { icon: InfoIcon };
 
 function selectDeed(state, { type, targetId, text }) {
   if (type !== 'nudge') return text;
@@ -63,7 +66,7 @@ function FeedRow({ entry, isFirst, isLast }) {
           </AppText>
           {` ${deed}`}
         </AppText>
-        <IconText {...MARKS[entry.type]}>{when}</IconText>
+        <IconText {...(MARKS[entry.type] ?? PLAIN_MARK)}>{when}</IconText>
       </View>
     </Container>
   );
