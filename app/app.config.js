@@ -66,6 +66,7 @@ const listPlugins = (bundleId, { isRelease }) => [
       dark: { image: './assets/adaptive-icon.png', backgroundColor: palettes.dark.page },
     },
   ],
+  './plugins/withStorageSize.js',
   './plugins/withSharePrivacyManifest.js',
   [
     'expo-sharing',

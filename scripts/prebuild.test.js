@@ -3,6 +3,7 @@ import { cpSync, readdirSync, readFileSync, symlinkSync, writeFileSync } from 'n
 import { createRequire } from 'node:module';
 import path from 'node:path';
 import { describe, test } from 'node:test';
+import { TOTAL_MB } from '../app/src/store/testing/phoneStorage.js';
 import { fromRoot, withTemporaryFolder } from './lib/files.js';
 import { runExpo } from './lib/run.js';
 
@@ -12,6 +13,7 @@ const RELEASE = { APP_VARIANT: 'production', API_URL: 'https://rooms.example.org
 const FILES = {
   manifest: 'android/app/src/main/AndroidManifest.xml',
   gradle: 'android/app/build.gradle',
+  gradleProperties: 'android/gradle.properties',
   podfile: 'ios/Podfile',
   xcodeProject: 'ios/GoalRooms.xcodeproj/project.pbxproj',
   infoPlist: 'ios/GoalRooms/Info.plist',
@@ -117,6 +119,12 @@ describe('the native projects of a release', () => {
     assert.match(native.launchColors, /"value": "dark"/);
     assert.match(native.nightColors, /name="splashscreen_background">#0F1516</i);
     assert.match(native.manifest, /configChanges="[^"]*uiMode/);
+  });
+
+  test('Android gives AsyncStorage as much room as the tests assume', () => {
+    assert.ok(
+      native.gradleProperties.split('\n').includes(`AsyncStorage_db_size_in_MB=${TOTAL_MB}`),
+    );
   });
 
   test('Android takes shared text', () => {

@@ -15,9 +15,9 @@ import { statusOfImage } from '../server/areas/media/testImages.js';
 import { startFaultyProxy } from './faultyProxy.js';
 import { memoryFiles } from './memoryFiles.js';
 import { randomEdit } from './randomEdit.js';
-import { isSettled } from './team.js';
+import { isSettled, restoreFrom, takeBackup } from './team.js';
 
-const STEPS = 50;
+const STEPS = { beforeBackup: 25, afterBackup: 25, afterRestore: 15 };
 const FAULTS = [
   { dropRequest: true },
   { dropReply: true },
@@ -31,7 +31,7 @@ function saveNow(device) {
   device.setVisible(true);
 }
 
-async function play({ server, network, devices, random }) {
+async function play({ server, network, devices, random }, steps) {
   const pick = (items) => items[Math.floor(random() * items.length)];
   const writes = [];
   function save(device, type, target) {
@@ -48,15 +48,17 @@ async function play({ server, network, devices, random }) {
     save(device, 'todo.update', { id: todo.id, body: { addPhotoKeys: [upload.id] } });
   }
 
-  for (let step = 0; step < STEPS; step += 1) {
+  for (let step = 0; step < steps; step += 1) {
     const device = pick(devices);
     const state = device.select(selectRoomState);
     const roll = random();
     if (roll < 0.01) await server.stop().then(server.start);
     else if (roll < 0.05) network.dropConnections();
-    else if (roll < 0.1) saveNow(device);
-    else if (roll < 0.16) await device.restart();
-    else if (roll < 0.24 && state.todos.length > 0) await addPhoto(device, pick(state.todos));
+    else if (roll < 0.08) saveNow(device);
+    // Until it is next woken, it has no stream for the room and misses changes.
+    else if (roll < 0.13) device.setVisible(false);
+    else if (roll < 0.19) await device.restart();
+    else if (roll < 0.26 && state.todos.length > 0) await addPhoto(device, pick(state.todos));
     else save(device, ...randomEdit(state, { pick, word: `Step ${step}`, site: server.url }));
     await sleep(random() * 6);
   }
@@ -86,12 +88,15 @@ async function assertPhotosArrived(devices, person, { todos }) {
   await waitUntil(() => devices.every(({ services }) => services.queuedFiles.keys.size === 0));
 }
 
-/** The server changes a room by itself when it gives up on a link's page. This notes each time. */
+/**
+ * The server changes a room by itself when it gives up on a link's page. This notes each time, in
+ * a table that a restore passes over because of its name.
+ */
 async function noteLinkWork({ app }) {
-  await sql`create table if not exists "linkWork" ("roomId" text)`.execute(app.database.db);
+  await sql`create table if not exists "kysely_linkWork" ("roomId" text)`.execute(app.database.db);
   await sql`
     create trigger if not exists "noteLinkWork" after update of "aiState" on resources
-    when new."aiState" = 'failed' begin insert into "linkWork" values (new."roomId"); end
+    when new."aiState" = 'failed' begin insert into "kysely_linkWork" values (new."roomId"); end
   `.execute(app.database.db);
 }
 
@@ -101,7 +106,7 @@ async function assertAppliedOnceOrVisible(server, writes, before, after) {
   const query = db.selectFrom('idempotencyKeys').select('key');
   const applied = new Set((await query.where('key', 'in', keys).execute()).map(({ key }) => key));
   const linkWork = await db
-    .selectFrom('linkWork')
+    .selectFrom('kysely_linkWork')
     .selectAll()
     .where('roomId', '=', before.id)
     .execute();
@@ -120,7 +125,10 @@ async function assertAppliedOnceOrVisible(server, writes, before, after) {
   return { applied: applied.size, refused };
 }
 
-/** Three members edit one room over a bad network. The seed picks edits and faults, not timing. */
+/**
+ * Three members edit one room over a bad network, and go on after a backup is restored.
+ * The seed picks edits and faults, not timing.
+ */
 export async function simulate(server, seed) {
   const { room, path, people } = await server.team('Ana', 'Ben', 'Cho');
   const before = await people[0].get(path);
@@ -136,15 +144,34 @@ export async function simulate(server, seed) {
       saveNow(device);
     }
     const faultRoll = seededRandom(-seed);
-    network.faultFor = () => FAULTS[Math.floor(faultRoll() * FAULTS.length * 3)];
-    const writes = await play({ server, network, devices, random: seededRandom(seed) });
-    network.faultFor = () => null;
-    for (const device of devices) await device.waitFor(isSettled);
-    const links = () => people[0].get(`${path}/resources`);
-    await waitUntil(async () => (await links()).every(({ aiState }) => aiState !== 'pending'));
-    const after = await assertDevicesEqualServer(devices, people[0], path);
+    let isBad = true;
+    let catchUps = 0;
+    network.faultFor = ({ url }) => {
+      catchUps += url.includes('/changes');
+      return isBad && FAULTS[Math.floor(faultRoll() * FAULTS.length * 3)];
+    };
+    async function settle() {
+      isBad = false;
+      devices.forEach((device) => device.setVisible(true));
+      for (const device of devices) await device.waitFor(isSettled);
+      const links = () => people[0].get(`${path}/resources`);
+      await waitUntil(async () => (await links()).every(({ aiState }) => aiState !== 'pending'));
+      return assertDevicesEqualServer(devices, people[0], path);
+    }
+
+    const stage = { server, network, devices, random: seededRandom(seed) };
+    const writes = await play(stage, STEPS.beforeBackup);
+    const backup = await takeBackup(server);
+    writes.push(...(await play(stage, STEPS.afterBackup)));
+    const after = await settle();
     await assertPhotosArrived(devices, people[0], after);
-    return await assertAppliedOnceOrVisible(server, writes, before, after);
+    const counts = await assertAppliedOnceOrVisible(server, writes, before, after);
+
+    isBad = true;
+    await restoreFrom(server, backup);
+    await play(stage, STEPS.afterRestore);
+    await settle();
+    return { ...counts, catchUps };
   } finally {
     devices.forEach((device) => device.stop());
     network.close();

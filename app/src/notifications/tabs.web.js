@@ -27,9 +27,10 @@ export const tabs = {
   takeTurns,
   /** A page without locks may not notify either, so it gives up its stream when hidden. */
   needsView: !locks,
-  tellOthers: () => channel.postMessage(null),
+  tellOthers: (topic) => channel.postMessage(topic),
   onTold(listener) {
-    channel.addEventListener('message', listener);
-    return () => channel.removeEventListener('message', listener);
+    const hear = ({ data }) => listener(data);
+    channel.addEventListener('message', hear);
+    return () => channel.removeEventListener('message', hear);
   },
 };

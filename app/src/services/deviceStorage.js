@@ -1,11 +1,12 @@
 // What a device keeps, on AsyncStorage. Each queued write has its own entry, so that two browser
-// tabs never overwrite each other's, and no entry nears Android's size limit.
+// tabs never overwrite each other's.
+import { createDeviceCache } from './deviceCache.js';
+import { splitEntries } from './splitEntries.js';
 import { createTurns } from './turns.js';
 
 const ROOT = 'goalrooms/v1';
 const INVITE_KEY = `${ROOT}/invite`;
 
-const cachePrefix = (userId) => `${ROOT}/cache/${userId}/`;
 const outboxPrefix = (userId) => `${ROOT}/outbox/${userId}/`;
 const deletingKey = (userId) => `${ROOT}/deleting/${userId}`;
 
@@ -16,49 +17,32 @@ export function createDeviceStorage(backend) {
     (...args) =>
       inTurn(() => operation(...args));
 
-  const keysUnder = async (prefix) =>
-    (await backend.getAllKeys()).filter((key) => key.startsWith(prefix));
-  const removeUnder = async (prefix) => backend.multiRemove(await keysUnder(prefix));
-  const read = async (key) => JSON.parse(await backend.getItem(key));
-
-  async function loadCache(userId) {
-    const prefix = cachePrefix(userId);
-    // An entry that cannot be read is fetched again.
-    const readEntry = async (key) => [key.slice(prefix.length), await read(key).catch(() => null)];
-    const entries = await Promise.all((await keysUnder(prefix)).map(readEntry));
-    return Object.fromEntries(entries.filter(([, value]) => value));
-  }
-
-  async function saveCache(userId, name, value) {
-    const key = cachePrefix(userId) + name;
-    if (value === undefined) return backend.removeItem(key);
-    return backend.setItem(key, JSON.stringify(value)).catch(() => backend.removeItem(key));
-  }
+  const entries = splitEntries(backend);
+  const cache = createDeviceCache(entries, `${ROOT}/cache/`);
 
   async function loadWrites(userId) {
-    const writes = await Promise.all((await keysUnder(outboxPrefix(userId))).map(read));
+    const writes = await Promise.all(
+      (await entries.keysUnder(outboxPrefix(userId))).map(entries.read),
+    );
     return writes.filter(Boolean).sort((a, b) => a.sequence - b.sequence);
   }
 
-  async function saveWrite(userId, write) {
-    const save = () => backend.setItem(outboxPrefix(userId) + write.key, JSON.stringify(write));
-    // When space runs out the cache gives way, never the outbox.
-    await save().catch(() => removeUnder(`${ROOT}/cache/`).then(save));
-  }
+  const saveWrite = (userId, write) =>
+    cache.giveWayTo(() => entries.write(outboxPrefix(userId) + write.key, write));
 
   const setOrRemove = (key, text) => (text ? backend.setItem(key, text) : backend.removeItem(key));
 
   return {
-    loadCache: ordered(loadCache),
-    saveCache: ordered(saveCache),
-    clearCache: ordered((userId) => removeUnder(cachePrefix(userId))),
+    loadCache: ordered(cache.load),
+    saveCache: ordered(cache.save),
+    clearCache: ordered(cache.clear),
     loadWrites: ordered(loadWrites),
     saveWrite: ordered(saveWrite),
-    removeWrite: ordered((userId, key) => backend.removeItem(outboxPrefix(userId) + key)),
-    clearWrites: ordered((userId) => removeUnder(outboxPrefix(userId))),
+    removeWrite: ordered((userId, key) => entries.remove([outboxPrefix(userId) + key])),
+    clearWrites: ordered((userId) => entries.removeUnder(outboxPrefix(userId))),
     loadInvite: ordered(() => backend.getItem(INVITE_KEY)),
     saveInvite: ordered((code) => setOrRemove(INVITE_KEY, code)),
-    isDeleting: ordered((userId) => read(deletingKey(userId))),
+    isDeleting: ordered((userId) => entries.read(deletingKey(userId))),
     markDeleting: ordered((userId, isAsked) => setOrRemove(deletingKey(userId), isAsked && 'true')),
   };
 }

@@ -1,9 +1,9 @@
 // For each room, an unbroken run of its newest activity: { items (newest first), hasOlder }.
 import { createAction } from '@reduxjs/toolkit';
 import { FEED_PAGE_SIZE } from '../../../core/limits.js';
-import { refreshRoom } from './roomActions.js';
 import { roomGone } from './roomsSlice.js';
-import { signedIn } from './sessionEvents.js';
+import { cachedUnder, signedIn } from './sessionEvents.js';
+import { reloadRoom } from './sync/catchUp.js';
 
 // Further behind than this, starting again from the newest page is quicker and loses nothing.
 const MAX_CATCH_UP_PAGES = 5;
@@ -11,7 +11,10 @@ const MAX_CATCH_UP_PAGES = 5;
 const feedSet = createAction('feed/feedSet');
 
 export function feedReducer(feeds = {}, { type, payload }) {
-  if (type === signedIn.type) return payload.cache.feeds ?? {};
+  if (type === signedIn.type) {
+    // The first release kept all feeds in one entry.
+    return { ...payload.cache.feeds, ...cachedUnder(payload.cache, 'feed/') };
+  }
   if (type === feedSet.type) return { ...feeds, [payload.roomId]: payload.feed };
   if (type !== roomGone.type) return feeds;
   const { [payload]: _gone, ...others } = feeds;
@@ -43,7 +46,7 @@ export const catchUpFeed =
       const since = new Date(Date.parse(newest.createdAt) - 1).toISOString();
       const page = await api.get(path, { params: { since }, signal });
       if (page[0]?.id !== newest.id) {
-        await dispatch(refreshRoom(roomId));
+        await dispatch(reloadRoom(roomId, signal));
         break;
       }
       dispatch(addNewActivity(roomId, page));

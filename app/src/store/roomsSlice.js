@@ -1,10 +1,11 @@
 // Room states as the server last confirmed them. Screens read them through roomSelectors.js.
 import { createAction } from '@reduxjs/toolkit';
-import { applyChange, NO_ROOM } from '../../../core/roomState.js';
+import { applyChange, COLLECTIONS, NO_ROOM } from '../../../core/roomState.js';
 import { writeConfirmed } from './outbox/outboxSlice.js';
-import { signedIn } from './sessionEvents.js';
+import { cachedUnder, signedIn } from './sessionEvents.js';
 
 export const roomLoaded = createAction('rooms/roomLoaded');
+/** Takes a change. One that spans several revisions has `since`, the one that it follows. */
 export const roomChanged = createAction('rooms/roomChanged');
 export const roomGone = createAction('rooms/roomGone');
 export const roomListLoaded = createAction('rooms/roomListLoaded');
@@ -12,18 +13,26 @@ export const roomListLoaded = createAction('rooms/roomListLoaded');
 export const roomOpened = createAction('rooms/roomOpened');
 
 // A journal is the form in which the device keeps a room: a snapshot and the changes since. Saving
-// a tick then writes a few records, where the whole of a large room is a megabyte.
-const RECORDS_PER_JOURNAL = 150;
+// a tick then writes one record, where the whole of a large room is a megabyte.
+const RECORDS_PER_JOURNAL = { least: 20, most: 150 };
+
+// A snapshot says which collections the app that stored it knew, since it passed over all others.
+const KNOWN_COLLECTIONS = COLLECTIONS.join();
 
 const INITIAL = { byId: {}, journals: {}, loaded: false, currentId: null };
 
 export const revisionIn = (rooms, roomId) => rooms.byId[roomId]?.room.revision ?? 0;
+export const revisionBefore = (change) => change.since ?? change.revision - 1;
+
+/** Whether changes alone cannot make the room whole: it is new here, or another version kept it. */
+export const needsSnapshot = (rooms, roomId) =>
+  rooms.journals[roomId]?.snapshot.collections !== KNOWN_COLLECTIONS;
 
 export function isNextChange(rooms, change) {
-  return Boolean(change.room) && change.revision === revisionIn(rooms, change.roomId) + 1;
+  return Boolean(change.room) && revisionBefore(change) === revisionIn(rooms, change.roomId);
 }
 
-function withRoom(rooms, state, journal = { snapshot: state, changes: [] }) {
+function withRoom(rooms, state, journal) {
   const { id } = state.room;
   return {
     ...rooms,
@@ -32,16 +41,31 @@ function withRoom(rooms, state, journal = { snapshot: state, changes: [] }) {
   };
 }
 
-const recordsIn = (changes) =>
-  changes.flatMap(({ room, put = {} }) => [room, ...Object.values(put).flat()]).length;
+/** Unknown collections are left out, and missing ones are empty. */
+const stateOf = (snapshot) =>
+  Object.fromEntries(Object.keys(NO_ROOM).map((name) => [name, snapshot[name] ?? NO_ROOM[name]]));
+
+function withNewJournal(rooms, state, isWhole = true) {
+  const collections = isWhole ? KNOWN_COLLECTIONS : null;
+  return withRoom(rooms, state, { snapshot: { ...state, collections }, changes: [] });
+}
+
+// A small room is cheap to write whole, and then opens from fewer entries.
+function isJournalFull(changes, state) {
+  const records = changes.flatMap(({ room, put = {} }) => [room, ...Object.values(put).flat()]);
+  const held = COLLECTIONS.reduce((sum, name) => sum + state[name].length, 0);
+  const { least, most } = RECORDS_PER_JOURNAL;
+  return records.length > Math.min(most, Math.max(least, held / 10));
+}
 
 function withChange(rooms, change) {
   if (!isNextChange(rooms, change)) return rooms;
   const state = applyChange(rooms.byId[change.roomId] ?? NO_ROOM, change);
   const journal = rooms.journals[change.roomId];
-  const changes = [...(journal?.changes ?? []), change];
-  if (!journal || recordsIn(changes) > RECORDS_PER_JOURNAL) return withRoom(rooms, state);
-  return withRoom(rooms, state, { ...journal, changes });
+  if (!journal) return withNewJournal(rooms, state);
+  const changes = [...journal.changes, change];
+  if (!isJournalFull(changes, state)) return withRoom(rooms, state, { ...journal, changes });
+  return withNewJournal(rooms, state, !needsSnapshot(rooms, change.roomId));
 }
 
 function withoutRoom(rooms, roomId) {
@@ -52,17 +76,20 @@ function withoutRoom(rooms, roomId) {
 
 // Changes that a snapshot already holds are skipped, so the two need not have been saved together.
 function fromCache(cache) {
-  const saved = (prefix) =>
-    Object.keys(cache)
-      .filter((name) => name.startsWith(prefix))
-      .flatMap((name) => cache[name]);
+  const saved = (prefix) => Object.values(cachedUnder(cache, prefix)).flat();
   const empty = {
     ...INITIAL,
     loaded: Boolean(cache.roomsLoaded),
     currentId: cache.currentRoomId ?? null,
   };
-  const snapshots = saved('room/').reduce((rooms, state) => withRoom(rooms, state), empty);
-  return saved('changes/').reduce(withChange, snapshots);
+  const snapshots = saved('room/').reduce(
+    (rooms, snapshot) => withRoom(rooms, stateOf(snapshot), { snapshot, changes: [] }),
+    empty,
+  );
+  return saved('changes/')
+    .filter(({ roomId }) => snapshots.byId[roomId])
+    .sort((a, b) => a.revision - b.revision)
+    .reduce(withChange, snapshots);
 }
 
 // Written without Immer, whose drafts and freezing would walk rooms of thousands of records.
@@ -71,7 +98,7 @@ export function roomsReducer(rooms = INITIAL, { type, payload }) {
     case signedIn.type:
       return fromCache(payload.cache);
     case roomLoaded.type:
-      return withRoom(rooms, payload);
+      return withNewJournal(rooms, stateOf(payload));
     case roomChanged.type:
       return withChange(rooms, payload);
     case roomGone.type:

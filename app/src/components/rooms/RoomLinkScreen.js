@@ -1,7 +1,7 @@
 import { useEffect, useState } from 'react';
 import { useDispatch, useSelector } from 'react-redux';
 import { selectIsOnline } from '../../store/deviceSlice.js';
-import { refreshRoomList } from '../../store/roomActions.js';
+import { refreshRoomList } from '../../store/sync/catchUp.js';
 import { selectRoomState } from '../../store/roomSelectors.js';
 import Button from '../../ui/Button.js';
 import EmptyState from '../../ui/feedback/EmptyState.js';

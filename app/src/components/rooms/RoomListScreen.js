@@ -3,7 +3,7 @@ import { useCallback } from 'react';
 import { FlatList, StyleSheet } from 'react-native';
 import { useDispatch, useSelector } from 'react-redux';
 import { selectIsOnline, selectIsVisible } from '../../store/deviceSlice.js';
-import { refreshRoomList } from '../../store/roomActions.js';
+import { refreshRoomList } from '../../store/sync/catchUp.js';
 import { selectRoomsLoaded } from '../../store/roomSelectors.js';
 import { roomOpened } from '../../store/roomsSlice.js';
 import Button from '../../ui/Button.js';

@@ -1,9 +1,11 @@
 import { deliverInbox, deliverPushes } from '../../notifications/deliverPushes.js';
 import { selectIsVisible, selectWakings } from '../deviceSlice.js';
+import { closeGapBefore, refreshRoomList, refreshRooms } from '../sync/catchUp.js';
 import { followStream } from '../sync/followStream.js';
+import { keepTrying } from '../sync/keepTrying.js';
 import { onAbort, runWhile } from '../sync/watch.js';
-import { pushTokenMade } from './notificationsSlice.js';
-import { ignoreRefusal, receiveCard, refreshNudges } from './nudgeActions.js';
+import { nudgeStored, pushTokenMade } from './notificationsSlice.js';
+import { ignoreRefusal, refreshNudges } from './nudgeActions.js';
 
 async function registerDevice({ store, services: { api, pushGateway, newId } }) {
   const token = store.getState().notifications.pushToken ?? `local:${newId()}`;
@@ -24,16 +26,25 @@ function holdStream(session, turn) {
   const stopListening = onReady(() => unhurried(services, catchUp()));
   onAbort(turn, stopListening);
 
+  const inBackground = (action) =>
+    void keepTrying(session.pacer, turn, () => store.dispatch(action));
+
   // A catch-up that fails ends the stream, to be tried again. Other events do not hold it up.
   const handlers = {
-    ready() {
+    ready({ rooms }) {
+      inBackground(refreshRooms(rooms, turn));
       unhurried(services, registerDevice(session));
-      tabs.tellOthers();
+      tabs.tellOthers('nudges');
+      tabs.tellOthers('rooms');
       return Promise.all([store.dispatch(refreshNudges()), catchUp()]);
     },
     card(nudge) {
-      tabs.tellOthers();
-      unhurried(services, store.dispatch(receiveCard(nudge)));
+      tabs.tellOthers('nudges');
+      store.dispatch(nudgeStored(nudge));
+    },
+    room(news) {
+      tabs.tellOthers('rooms');
+      inBackground(closeGapBefore(news, turn));
     },
     notification: (push) => unhurried(services, deliverPushes(services, [push], options)),
   };
@@ -41,7 +52,7 @@ function holdStream(session, turn) {
   return followStream(session, '/me/feed?cards=true', turn, { onEvent });
 }
 
-/** Keeps pushes and nudge cards coming, whichever room is open and while the app is hidden. */
+/** Keeps pushes, nudge cards and every room's changes coming, also while the app is hidden. */
 export function followNotifications(session) {
   const { store, services, signal } = session;
   const { tabs } = services.pushGateway;
@@ -49,7 +60,12 @@ export function followNotifications(session) {
     (selectIsVisible(state) || !tabs.needsView) && `${selectWakings(state)}`;
 
   runWhile(store, selectConnectionKey, signal, (_, stop) => {
-    const stopListening = tabs.onTold(() => unhurried(services, store.dispatch(refreshNudges())));
+    const stopListening = tabs.onTold((topic) => {
+      if (topic === 'nudges') unhurried(services, store.dispatch(refreshNudges()));
+      // A hidden tab's rooms catch up when it is looked at again.
+      else if (selectIsVisible(store.getState()))
+        unhurried(services, store.dispatch(refreshRoomList(stop)));
+    });
     onAbort(stop, stopListening);
     tabs.takeTurns(selectIsVisible(store.getState()), stop, (turn) => holdStream(session, turn));
   });

@@ -31,7 +31,10 @@ const slice = createSlice({
   },
   extraReducers: (builder) =>
     builder
-      .addCase(signedIn, (_, { payload: { cache } }) => cache.notifications ?? initialState)
+      .addCase(signedIn, (_, { payload: { cache } }) => ({
+        ...initialState,
+        ...cache.notifications,
+      }))
       .addCase(writeConfirmed, (state, { payload: { nudge } }) => {
         if (nudge) store(state, nudge);
       }),

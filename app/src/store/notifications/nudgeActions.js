@@ -1,24 +1,15 @@
 import { chatMessage } from '../../../../core/nudges/nudgeWords.js';
 import { Refusal } from '../../../../core/refusal.js';
 import { byId } from '../../../../core/roomState.js';
-import { refreshRoom } from '../roomActions.js';
 import { selectCurrentRoomId, selectRecord, selectRoomState } from '../roomSelectors.js';
 import { roomOpened } from '../roomsSlice.js';
-import { selectPublicUrl, selectUserId } from '../sessionSlice.js';
+import { selectPublicUrl } from '../sessionSlice.js';
+import { refreshRoom } from '../sync/catchUp.js';
 import { nudgeStored, nudgesLoaded } from './notificationsSlice.js';
 
 /** For work that the next connection does again anyway. */
 export const ignoreRefusal = (error) => {
   if (!(error instanceof Refusal)) throw error;
-};
-
-// Only the open room is kept live, and whether a nudge waits depends on its room's to-dos.
-const refreshRoomsOf = (nudges) => (dispatch, getState) => {
-  const userId = selectUserId(getState());
-  const isUnanswered = ({ toId, reply, dismissed }) => toId === userId && !reply && !dismissed;
-  const roomIds = new Set(nudges.filter(isUnanswered).map(({ roomId }) => roomId));
-  roomIds.delete(selectCurrentRoomId(getState()));
-  return Promise.all([...roomIds].map((roomId) => dispatch(refreshRoom(roomId))));
 };
 
 export const refreshNudges =
@@ -29,13 +20,7 @@ export const refreshNudges =
     // What was stored meanwhile may be newer than this answer.
     if (getState().notifications.nudges !== before) return dispatch(refreshNudges());
     dispatch(nudgesLoaded(nudges));
-    await dispatch(refreshRoomsOf(nudges));
   };
-
-export const receiveCard = (nudge) => (dispatch) => {
-  dispatch(nudgeStored(nudge));
-  return dispatch(refreshRoomsOf([nudge]));
-};
 
 /** Needs a connection. Resolves with the Nudge, or rejects with a Refusal. */
 export const sendNudge =

@@ -1,5 +1,5 @@
 import { ROOM_WRITES } from '../../../../core/writes/catalog.js';
-import { closeGapBefore } from '../roomActions.js';
+import { closeGapBefore } from '../sync/catchUp.js';
 
 // Leaving is answered with nothing.
 async function settle(change, dispatch) {

@@ -1,7 +1,7 @@
 import { selectIsVisible, selectWakings } from '../deviceSlice.js';
 import { addNewActivity, catchUpFeed } from '../feedSlice.js';
-import { closeGapBefore, refreshRoom } from '../roomActions.js';
-import { revisionIn, roomChanged, roomGone } from '../roomsSlice.js';
+import { roomChanged, roomGone } from '../roomsSlice.js';
+import { closeGapBefore, refreshRoom } from './catchUp.js';
 import { followStream } from './followStream.js';
 import { runWhile } from './watch.js';
 
@@ -20,11 +20,11 @@ export function followRoom(session) {
     const handlers = {
       ready: ({ revision }) =>
         Promise.all([
-          revision !== revisionIn(getState().rooms, roomId) && dispatch(refreshRoom(roomId)),
+          dispatch(refreshRoom(roomId, { revision, signal })),
           dispatch(catchUpFeed(roomId, signal)),
         ]),
       async change(change) {
-        await dispatch(closeGapBefore(change));
+        await dispatch(closeGapBefore(change, signal));
         dispatch(roomChanged(change));
       },
       activity: (entry) => dispatch(addNewActivity(roomId, [entry])),

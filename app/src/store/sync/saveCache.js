@@ -1,36 +1,51 @@
 import { FEED_PAGE_SIZE } from '../../../../core/limits.js';
 import { memoizeByObject } from '../../../../core/memoize.js';
-import { selectIsVisible } from '../deviceSlice.js';
+import { selectIsVisible, selectToday } from '../deviceSlice.js';
 import { forgetWrite } from '../outbox/outboxActions.js';
+import { revisionBefore } from '../roomsSlice.js';
 import { selectUserId } from '../sessionSlice.js';
 import { onAbort, watch } from './watch.js';
 
 const SAVE_DELAY_MS = 400;
 
-const firstPage = ({ items, hasOlder }) => ({
-  items: items.slice(0, FEED_PAGE_SIZE),
-  hasOlder: hasOlder || items.length > FEED_PAGE_SIZE,
-});
-
-const firstPages = memoizeByObject((feeds) =>
-  Object.fromEntries(Object.entries(feeds).map(([roomId, feed]) => [roomId, firstPage(feed)])),
+const firstPage = memoizeByObject((feed) =>
+  feed.items.length > FEED_PAGE_SIZE
+    ? { items: feed.items.slice(0, FEED_PAGE_SIZE), hasOlder: true }
+    : feed,
 );
 
-/** What the device keeps of the state, by the names under which `signedIn` hands it back. */
-function cacheEntries({ session, rooms, feeds, notifications }) {
-  const entries = {
+/** Running rooms before ended ones, and in each the open one and then the latest to end. */
+function byNeed(state) {
+  const isEnded = (room) => room.endDate < selectToday(state);
+  const isOpen = (room) => room.id === state.rooms.currentId;
+  return Object.values(state.rooms.byId)
+    .map(({ room }) => room)
+    .sort(
+      (a, b) =>
+        isEnded(a) - isEnded(b) || isOpen(b) - isOpen(a) || b.endDate.localeCompare(a.endDate),
+    );
+}
+
+function roomEntries({ rooms, feeds }, roomId) {
+  const { snapshot, changes } = rooms.journals[roomId];
+  return Object.fromEntries([
+    [`room/${roomId}`, snapshot],
+    ...changes.map((change) => [`changes/${roomId}/${revisionBefore(change)}`, change]),
+    [`feed/${roomId}`, feeds[roomId] && firstPage(feeds[roomId])],
+  ]);
+}
+
+/** What the device keeps, most needed first, by the names under which `signedIn` hands it back. */
+function cacheGroups(state) {
+  const { session, rooms, notifications } = state;
+  const account = {
     user: session.user,
     publicUrl: session.publicUrl,
     roomsLoaded: rooms.loaded,
     currentRoomId: rooms.currentId,
-    feeds: firstPages(feeds),
     notifications,
   };
-  for (const [roomId, { snapshot, changes }] of Object.entries(rooms.journals)) {
-    entries[`room/${roomId}`] = snapshot;
-    entries[`changes/${roomId}`] = changes;
-  }
-  return entries;
+  return [account, ...byNeed(state).map(({ id }) => roomEntries(state, id))];
 }
 
 /**
@@ -40,19 +55,12 @@ function cacheEntries({ session, rooms, feeds, notifications }) {
 export function saveCache({ store, services, signal }) {
   const userId = selectUserId(store.getState());
   const confirmed = [];
-  // The profile from signing in is not in the cache yet.
-  let saved = { ...cacheEntries(store.getState()), user: null };
   let timer = null;
 
   function flush() {
     clearTimeout(timer);
     timer = null;
-    const entries = cacheEntries(store.getState());
-    for (const name in { ...saved, ...entries }) {
-      if (entries[name] === saved[name]) continue;
-      services.storage.saveCache(userId, name, entries[name]).catch(services.reportError);
-    }
-    saved = entries;
+    services.storage.saveCache(userId, cacheGroups(store.getState())).catch(services.reportError);
     forgetConfirmed();
   }
 

@@ -1,6 +1,7 @@
 import { selectIsOnline, selectIsVisible, selectWakings } from '../deviceSlice.js';
-import { refreshRoomList } from '../roomActions.js';
 import { accountLoaded } from '../sessionSlice.js';
+import { refreshRoomList } from './catchUp.js';
+import { keepTrying } from './keepTrying.js';
 import { runWhile, watch } from './watch.js';
 
 async function refreshAccount({ store, services: { api, storage } }) {
@@ -20,32 +21,18 @@ async function refreshAccount({ store, services: { api, storage } }) {
 export function stayFresh(session) {
   const { store, services, pacer, signal } = session;
 
-  async function keepTrying(task, stop) {
-    for (let attempt = 0; !stop.aborted; attempt += 1) {
-      if (
-        await task().then(
-          () => true,
-          () => false,
-        )
-      )
-        return;
-      await pacer.pause(attempt, stop);
-    }
-  }
-
   const selectRefreshKey = (state) =>
     selectIsVisible(state) && selectIsOnline(state) && `${selectWakings(state)}`;
   runWhile(store, selectRefreshKey, signal, (_, stop) =>
-    keepTrying(
-      () => Promise.all([refreshAccount(session), store.dispatch(refreshRoomList())]),
-      stop,
+    keepTrying(pacer, stop, () =>
+      Promise.all([refreshAccount(session), store.dispatch(refreshRoomList(stop))]),
     ),
   );
 
   const selectIsSearching = (state) => selectIsVisible(state) && !selectIsOnline(state);
   runWhile(store, selectIsSearching, signal, async (_, stop) => {
     await pacer.pause(0, stop);
-    await keepTrying(() => services.api.get('/health', { signal: stop }), stop);
+    await keepTrying(pacer, stop, () => services.api.get('/health', { signal: stop }));
   });
 
   watch(store, selectWakings, signal, pacer.wake);

@@ -8,31 +8,25 @@ import { createAppStore } from '../createAppStore.js';
 import { queueWrite } from '../outbox/outboxActions.js';
 import { startSync } from '../sync/startSync.js';
 import { until } from '../sync/watch.js';
+import { phoneStorage } from './phoneStorage.js';
 
 const WAIT_MS = 20_000;
 
 // Node takes over ten listeners on one abort signal for a leak; a session holds a few more.
 setMaxListeners(20);
 
-function memoryBackend(entries) {
-  return {
-    getAllKeys: async () => [...entries.keys()],
-    getItem: async (key) => entries.get(key) ?? null,
-    setItem: async (key, value) => void entries.set(key, value),
-    removeItem: async (key) => void entries.delete(key),
-    multiRemove: async (keys) => keys.forEach((key) => entries.delete(key)),
-  };
-}
-
-/** A device whose storage outlives `restart`. `person` ({ token, user }) is signed in on it. */
-export async function startDevice(baseUrl, person, overrides = {}) {
-  const entries = new Map();
+/**
+ * A device whose storage outlives `restart`, and begins with the `stored` [key, text] pairs.
+ * `person` ({ token, user }) is signed in on it.
+ */
+export async function startDevice(baseUrl, person, { stored, ...overrides } = {}) {
+  const entries = new Map(stored);
   let session = person ? { token: person.token, user: person.user } : null;
   let unended = [];
 
   const device = {
     entries,
-    backend: memoryBackend(entries),
+    backend: phoneStorage(entries),
     errors: [],
     dispatch: (action) => device.store.dispatch(action),
     select: (selector, ...args) => selector(device.store.getState(), ...args),

@@ -1,1 +1,3 @@
-export { default } from '@react-native-async-storage/async-storage/jest/async-storage-mock';
+import { phoneStorage } from '../../../src/store/testing/phoneStorage.js';
+
+export default phoneStorage();
