@@ -8,7 +8,9 @@ const LIST_MARK = /^(?:[•◦▪·☐□]\s*|(?:[-*+–—]|\d{1,3}[.)]|\[[ x]?
 export function readTitles(text) {
   const lines = cleanParagraphs(text).split('\n').map(cleanLine).filter(Boolean);
   const titles =
-    lines.length > 1 ? lines.map((line) => line.replace(LIST_MARK, '')).filter(Boolean) : lines;
+    lines.length > 1
+      ? lines.map((line) => cleanLine(line.replace(LIST_MARK, ''))).filter(Boolean)
+      : lines;
   if (titles.length > TODOS_PER_REQUEST) {
     return { titles, error: `Add up to ${TODOS_PER_REQUEST} to-dos at once.` };
   }

@@ -1,3 +1,7 @@
+import fc from 'fast-check';
+import { parse } from '../../../../../core/schemas/fields.js';
+import { todoSchema } from '../../../../../core/schemas/todo.js';
+import { awkwardText, piledMarks } from '../../../../../core/testing/awkwardInput.js';
 import { readTitles } from './typedTitles.js';
 
 test.each([
@@ -13,4 +17,13 @@ test.each([
 
 test('more lines than one request holds are refused by number', () => {
   expect(readTitles('Word\n'.repeat(201)).error).toBe('Add up to 200 to-dos at once.');
+});
+
+test('any pasted list gives titles that the server takes, or says what is wrong', () => {
+  const marks = ['\n', '\r\n', '- ', '•', '1. ', '[x] ', 'Read', 'word '.repeat(15)];
+  const lists = fc.sample(awkwardText(marks), { seed: 1, numRuns: 2000 }).map(readTitles);
+  const titles = lists.flatMap((list) => (list.error ? [] : list.titles));
+  for (const title of titles) expect(parse(todoSchema, { title })).toEqual({ title });
+  expect(titles.length).toBeGreaterThan(1000);
+  expect(readTitles(piledMarks(128_000)).error).toBe('Use 100 characters or fewer.');
 });
