@@ -2,10 +2,12 @@ import { readFileSync } from 'node:fs';
 import js from '@eslint/js';
 import expo from 'eslint-config-expo/flat.js';
 import { defineConfig, globalIgnores } from 'eslint/config';
+import importPlugin from 'eslint-plugin-import';
 import globals from 'globals';
 import { ROOT } from './scripts/lib/files.js';
 import { appZones } from './scripts/lint/appLayers.js';
 import { missingInHermes } from './scripts/lint/hermes.js';
+import { productNames, serverZones } from './scripts/lint/serverLayers.js';
 
 const TESTS = ['**/*.test.js', '**/test[A-Z]*.js', '**/testing/**', 'app/test/**'];
 const NETWORK_MESSAGE = 'Components read selectors and dispatch; the store calls the network.';
@@ -25,6 +27,12 @@ const appBorder = [
   ban('^node:', 'Neither a phone nor a browser has Node.'),
 ];
 const serverBorder = [banFolders('app', 'The server shares code with the app only through core.')];
+const migrationBorder = [
+  ban(
+    '^(?!\\./columns\\.js$|kysely$|node:)',
+    'What a migration does must not change when live code does.',
+  ),
+];
 const coreBorder = [
   banFolders('app|server', 'Core is imported by the app and the server, and imports neither.'),
   ban(
@@ -115,6 +123,14 @@ export default defineConfig([
 
   restrict(['core/**'], coreBorder, [...clock, ...missingInHermes]),
   restrict(['server/**'], serverBorder),
+  restrict(['server/platform/**'], serverBorder, [productNames]),
+  restrict(['server/migrations/**'], migrationBorder),
+  {
+    files: ['server/**'],
+    ignores: TESTS,
+    plugins: { import: importPlugin },
+    rules: { 'import/no-restricted-paths': ['error', { basePath: ROOT, zones: serverZones }] },
+  },
   restrict(['app/{App,index}.js', 'app/src/**'], appBorder, appSyntax),
   restrict(['app/src/{components,ui}/**'], [...appBorder, network], appSyntax),
   restrict(['app/src/ui/themes.js'], appBorder, missingInHermes),

@@ -24,6 +24,21 @@ const CROSSINGS = {
     "await import('../app/App.js');",
     "import './testing/people.js';",
   ],
+  'server/areas/example.js': [
+    "import '../operator/storage/backUp.js';",
+    "await import('../buildServer.js');",
+    "import '../migrations/columns.js';",
+  ],
+  'server/platform/example.js': [
+    "import '../areas/rooms/roomStore.js';",
+    "import '../allowances.js';",
+    'export const who = (request) => request.user;',
+  ],
+  'server/migrations/999-example.js': [
+    "import '../../core/text.js';",
+    "import '../platform/db/insertRows.js';",
+    "import 'yup';",
+  ],
   'app/src/store/example.js': [
     "import '../../../server/settings.js';",
     "require('../../../server/settings.js');",
