@@ -129,9 +129,11 @@ test('a new release takes over, and loses neither a queued write nor typed text'
   front.answer = refuseWrites;
   await addTodo(used, 'Read');
   await addField(used).fill('Half a thou');
+  await untouched.goto('/app/home');
+  await seeText(untouched, '1 waiting');
 
   front.answer = (...exchange) => refuseWrites(...exchange) || next.serve(...exchange);
-  await untouched.goto('/app/home');
+  await untouched.evaluate(() => document.dispatchEvent(new Event('visibilitychange')));
   await runsNextRelease(untouched).waitFor({ state: 'attached' });
   await seeText(untouched, '1 waiting');
   assert.equal(await runsNextRelease(used).count(), 0);
