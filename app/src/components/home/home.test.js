@@ -1,7 +1,9 @@
+import { NavigationContainer } from '@react-navigation/native';
 import { screen } from '@testing-library/react-native';
 import { createRoom } from '../../../../server/testing/people.js';
-import { newPerson, renderApp } from '../../../test/renderApp.js';
+import { newPerson, renderApp, renderPart } from '../../../test/renderApp.js';
 import PersonRing from '../progress/PersonRing.js';
+import FeedRow from './FeedRow.js';
 
 // Every member in the row draws a ring, so its calls count their redraws.
 jest.mock('../progress/PersonRing.js', () =>
@@ -20,4 +22,15 @@ test('a teammate’s tick redraws their ring on home, and nobody else’s', asyn
   await screen.findByRole('button', { name: 'Ben, 100%' });
 
   expect(new Set(PersonRing.mock.calls.map(([{ line }]) => line.id))).toEqual(new Set([ben.id]));
+});
+
+test('a feed entry of a kind that is newer than the app shows the server’s words', async () => {
+  const entry = { type: 'poll_opened', text: 'opened a poll', createdAt: new Date().toISOString() };
+  await renderPart(
+    <NavigationContainer>
+      <FeedRow entry={entry} />
+    </NavigationContainer>,
+    await newPerson('Ana'),
+  );
+  expect(screen.getByText(/opened a poll/)).toBeOnTheScreen();
 });
