@@ -1,7 +1,6 @@
 // Every write to a room: its route, its schema and what it does. The app replays these over its
 // cache while they wait; the server makes its routes from them.
-import { RECORDS_PER_ROOM } from '../limits.js';
-import { conflict, notFound } from '../refusal.js';
+import { notFound } from '../refusal.js';
 import { byId, isMember } from '../roomState.js';
 import { categoryWrites } from './categories.js';
 import { derivedId } from './derivedId.js';
@@ -9,6 +8,7 @@ import { eventWrites } from './events.js';
 import { linkWrites } from './links.js';
 import { membershipWrites } from './membership.js';
 import { roomWrites } from './rooms.js';
+import { requireSpace } from './roomSpace.js';
 import { todoWrites } from './todos.js';
 import { undoWrites } from './undo.js';
 
@@ -21,17 +21,6 @@ export const ROOM_WRITES = {
   ...linkWrites,
   ...undoWrites,
 };
-
-function requireSpace(state, { put = {} }) {
-  for (const [name, max] of Object.entries(RECORDS_PER_ROOM)) {
-    if (state[name].length + (put[name]?.length ?? 0) <= max) continue;
-    const added = put[name].filter(({ id }) => !byId(state[name]).has(id));
-    if (state[name].length + added.length > max) {
-      const things = { todos: 'to-dos', resources: 'links' }[name] ?? name;
-      throw conflict('room_limit', `A room holds up to ${max} ${things}. Delete some first.`);
-    }
-  }
-}
 
 /** Adds to a change that its author was active, which is what keeps a member from being quiet. */
 export function markActive(change, state, userId, now) {

@@ -6,6 +6,8 @@ import { createTodos } from './createTodos.js';
 import { joinRoom } from './membership.js';
 import { idTaken } from './records.js';
 
+const periodSchema = roomSchema.pick(['startDate', 'endDate']);
+
 function createRoom(context) {
   const { state, roomId, body, actor, now, deriveId, inviteCode = null } = context;
   if (state.room) throw idTaken();
@@ -56,7 +58,7 @@ export const roomWrites = {
     schema: roomSchema.partial(),
     // One date may be sent alone, so their order is checked on the result.
     apply: ({ state: { room }, body }) => ({
-      room: { ...room, ...parse(roomSchema, { ...room, ...body }) },
+      room: { ...room, ...body, ...parse(periodSchema, { ...room, ...body }) },
     }),
   },
 };
