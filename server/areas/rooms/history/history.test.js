@@ -1,8 +1,11 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
+import { sql } from 'kysely';
+import { DAY_MS } from '../../../../core/dates.js';
 import { HISTORY_PAGE_SIZE } from '../../../../core/history/lines.js';
 import { serverForTests } from '../../../testing/serverForTests.js';
 import { tablesHolding } from '../../../testing/tablesHolding.js';
+import { LINES_A_DAY } from './keepHistory.js';
 
 const server = await serverForTests();
 
@@ -126,4 +129,23 @@ test('paging loses nothing, through a repeat, a restart and a clock that goes ba
 test('another room’s to-do has no history here', async () => {
   const [ours, theirs] = [await team('Ana'), await team('Ben')];
   assert.deepEqual(await ours.lines(`?todoId=${(await theirs.add()).id}`), []);
+});
+
+test('past a day’s allowance only changes in bulk are refused, and only for that day', async () => {
+  const own = await serverForTests({ RATE_LIMITS: undefined });
+  const { room, path, people } = await own.team('Ana');
+  const todos = Array(30).fill({ title: 'Task', assigneeId: people[0].id });
+  const addMany = async () =>
+    (await people[0].request('POST', `${path}/todos/batch`, { todos })).status;
+  await own.app.database.transact((tx) =>
+    sql`
+      with recursive numbers (n) as (select 1 union all select n + 1 from numbers where n < ${sql.lit(LINES_A_DAY)})
+      insert into history ("roomId", "at", "actorId", title, field, "forEveryone", "isEcho")
+      select ${sql.lit(room.id)}, ${sql.lit(room.createdAt)} || n, '', '', 'created', 0, 0 from numbers
+    `.execute(tx.db),
+  );
+  assert.equal(await addMany(), 409);
+  await people[0].post(`${path}/todos`, todos[0]);
+  own.clock.advance(DAY_MS + 1000);
+  assert.equal(await addMany(), 201);
 });

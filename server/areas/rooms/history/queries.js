@@ -10,6 +10,11 @@ export async function lastLineTime(db, roomId) {
   return row ? Date.parse(row.at) : 0;
 }
 
+export async function countLinesSince(db, roomId, instant) {
+  const recent = db.selectFrom('history').where('roomId', '=', roomId).where('at', '>', instant);
+  return Number((await recent.select((eb) => eb.fn.countAll().as('n')).executeTakeFirst()).n);
+}
+
 /** The room's list tells of an Everyone to-do once; a copy's own list is whole. */
 export async function listHistory(db, roomId, { todoId, before }) {
   let query = newestFirst(db, roomId).selectAll().limit(HISTORY_PAGE_SIZE);

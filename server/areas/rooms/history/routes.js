@@ -12,7 +12,7 @@ const PAGE = {
 };
 
 export default async function historyRoutes(app) {
-  app.rooms.onChange(keepHistory);
+  app.rooms.onChange((tx, event) => keepHistory(tx, event, app.settings));
 
   app.get(
     '/rooms/:roomId/history',
