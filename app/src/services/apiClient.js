@@ -65,6 +65,8 @@ export function createApiClient({ baseUrl, fetch, reportError }) {
         signal: controller.signal,
       });
       const isOurs = status === 204 || typeof data === 'object';
+      // On a full disk `/health` fails too, yet rooms can still be read.
+      if (isOurs && status === 507) listeners.onReachable(true);
       if (status >= 300 || !isOurs) throw refusalFrom(status, data);
       listeners.onReachable(true);
       return data;

@@ -3,11 +3,8 @@ import { StyleSheet } from 'react-native';
 import { useSelector } from 'react-redux';
 import { plural } from '../../../../core/text.js';
 import { selectIsOnline } from '../../store/deviceSlice.js';
-import {
-  selectIsDeviceFull,
-  selectPendingWrites,
-  selectRefusedWrites,
-} from '../../store/outbox/outboxSlice.js';
+import { selectIsDeviceFull, selectPendingWrites } from '../../store/outbox/outboxSlice.js';
+import { selectRefusedChanges } from '../../store/outbox/photoLinks.js';
 import Banner from '../../ui/feedback/Banner.js';
 import { CloudOffIcon, CloudUploadIcon } from '../../ui/icons.js';
 import IconText from '../../ui/IconText.js';
@@ -59,7 +56,7 @@ function ConnectionStrip() {
 /** Under every header: what has not reached the server, and what it refused. */
 export default function OutboxBar() {
   const styles = useStyles();
-  const refused = useSelector(selectRefusedWrites);
+  const refused = useSelector(selectRefusedChanges);
   const isDeviceFull = useSelector(selectIsDeviceFull);
   const [isReviewing, setIsReviewing] = useState(false);
   if (isReviewing && refused.length === 0) setIsReviewing(false);

@@ -17,6 +17,7 @@ export const mediaWrites = {
     path: '/media',
     // On a phone axios would label the body as URL-encoded, which Android refuses to send.
     headers: { 'Content-Type': 'multipart/form-data' },
+    needsSpace: true,
     prepare,
     release: ({ id, actor }, { queuedFiles }) => queuedFiles.remove(actor.id, id),
   },

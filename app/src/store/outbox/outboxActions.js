@@ -4,6 +4,7 @@ import { ROOM_WRITES } from '../../../../core/writes/catalog.js';
 import { replay, selectCurrentRoomId, selectRoomState } from '../roomSelectors.js';
 import { selectUser } from '../sessionSlice.js';
 import { selectPendingWrites, storingFailed, writeDiscarded, writeQueued } from './outboxSlice.js';
+import { selectRefusedUploadsOf } from './photoLinks.js';
 import { recordNotes } from './recordNotes.js';
 import { WRITE_TYPES } from './writeTypes.js';
 
@@ -58,8 +59,10 @@ export const queueWrite =
 
 export const retryWrite =
   ({ refusal: _refusal, firstSentAt: _firstSentAt, ...write }) =>
-  (dispatch, getState, { now }) =>
-    dispatch(enqueue({ ...write, sequence: nextSequence(getState(), now()) }));
+  (dispatch, getState, { now }) => {
+    selectRefusedUploadsOf(getState(), write).forEach((upload) => dispatch(retryWrite(upload)));
+    return dispatch(enqueue({ ...write, sequence: nextSequence(getState(), now()) }));
+  };
 
 /** Removes a finished write from the device, with whatever it held there. */
 export const forgetWrite = (write) => async (_, __, services) => {
@@ -67,7 +70,8 @@ export const forgetWrite = (write) => async (_, __, services) => {
   await WRITE_TYPES[write.type].release?.(write, services);
 };
 
-export const discardWrite = (write) => (dispatch) => {
-  dispatch(writeDiscarded(write.key));
-  return dispatch(forgetWrite(write));
+export const discardWrite = (write) => (dispatch, getState) => {
+  const writes = [write, ...selectRefusedUploadsOf(getState(), write)];
+  writes.forEach(({ key }) => dispatch(writeDiscarded(key)));
+  return Promise.all(writes.map((each) => dispatch(forgetWrite(each))));
 };

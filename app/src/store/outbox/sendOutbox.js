@@ -4,11 +4,15 @@ import { conflict, Refusal } from '../../../../core/refusal.js';
 import { until } from '../sync/watch.js';
 import { storeWrite } from './outboxActions.js';
 import { selectPendingWrites, writeConfirmed, writeRefused } from './outboxSlice.js';
+import { selectRefusedUploadsOf } from './photoLinks.js';
 import { WRITE_TYPES } from './writeTypes.js';
 
 const MAX_SERVER_FAULTS = 5;
 
-const isPassing = ({ status }) => [0, 401, 408, 429].includes(status) || status >= 500;
+function isPassing({ status }, { needsSpace }) {
+  if (status === 507) return !needsSpace;
+  return [0, 401, 408, 429].includes(status) || status >= 500;
+}
 
 async function send(write, { store, services, signal }) {
   const { method, path, headers, prepare, settle } = WRITE_TYPES[write.type];
@@ -27,7 +31,9 @@ async function send(write, { store, services, signal }) {
 
 /** Tries until the write is confirmed or the session ends; throws when it will never go through. */
 async function deliver(write, session) {
-  const { services, pacer, signal } = session;
+  const { store, services, pacer, signal } = session;
+  const [upload] = selectRefusedUploadsOf(store.getState(), write);
+  if (upload) throw conflict(upload.refusal.code, upload.refusal.message);
   const isServerUp = () => services.api.get('/health').then(Boolean, () => false);
   let faults = 0;
 
@@ -39,7 +45,7 @@ async function deliver(write, session) {
       return await send(write, session);
     } catch (error) {
       if (error.status === 404 && WRITE_TYPES[write.type].wantsItGone) return { write };
-      if (!isPassing(error)) throw error;
+      if (!isPassing(error, WRITE_TYPES[write.type])) throw error;
       if (error.status === 500 && (await isServerUp())) faults += 1;
       if (faults === MAX_SERVER_FAULTS) throw error;
     }

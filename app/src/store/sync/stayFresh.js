@@ -1,5 +1,5 @@
 import { selectIsOnline, selectIsVisible, selectWakings } from '../deviceSlice.js';
-import { accountLoaded } from '../sessionSlice.js';
+import { accountLoaded, selectPublicUrl } from '../sessionSlice.js';
 import { refreshRoomList } from './catchUp.js';
 import { keepTrying } from './keepTrying.js';
 import { runWhile, watch } from './watch.js';
@@ -8,7 +8,8 @@ async function refreshAccount({ store, services: { api, storage } }) {
   const before = store.getState().session.user;
   const [user, { publicUrl }, wasDeleting] = await Promise.all([
     api.get('/me'),
-    api.get('/health'),
+    // It fails on a full disk, when an account can still be read.
+    api.get('/health').catch(() => ({ publicUrl: selectPublicUrl(store.getState()) })),
     storage.isDeleting(before.id),
   ]);
   // A profile edit confirmed meanwhile may be newer than this answer.
