@@ -3,6 +3,7 @@ import { IDEMPOTENCY_KEY_DAYS } from '../../../core/limits.js';
 import { removeUnusedMedia } from '../media/cleanUp.js';
 
 const UNUSED_SESSION_DAYS = 180;
+const UNREAD_PUSH_DAYS = 90;
 const USERS_PER_STEP = 20;
 
 // Going by user needs no further index, and keeps each transaction short.
@@ -13,6 +14,7 @@ async function clearFor(tx, userIds) {
   await tx.locking(accounts.orderBy('id')).execute();
   const theirs = (table) => tx.db.deleteFrom(table).where('userId', 'in', userIds);
   await theirs('idempotencyKeys').where('createdAt', '<', daysAgo(IDEMPOTENCY_KEY_DAYS)).execute();
+  await theirs('notifications').where('createdAt', '<', daysAgo(UNREAD_PUSH_DAYS)).execute();
   await theirs('sessions').where('lastUsedAt', '<', daysAgo(UNUSED_SESSION_DAYS)).execute();
 }
 

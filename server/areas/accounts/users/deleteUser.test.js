@@ -1,9 +1,11 @@
 import assert from 'node:assert/strict';
 import { after, test } from 'node:test';
+import { insertRows } from '../../../platform/db/insertRows.js';
 import { picture, statusOfImage, uploadForm, uploadPicture } from '../../media/testImages.js';
 import { createRoom, PASSWORD } from '../../../testing/people.js';
 import { startTestServer } from '../../../testing/startTestServer.js';
 import { tablesHolding } from '../../../testing/tablesHolding.js';
+import { ROWS_PER_STEP } from './clearBacklog.js';
 
 const server = await startTestServer();
 after(server.close);
@@ -93,4 +95,30 @@ test("beside an account's deletion, its writes succeed or get 401, and a teammat
     );
     assert.equal((await ana.request('GET', '/me')).status, 401);
   }
+});
+
+test("a long history is deleted in short steps, and a teammate's stays", async (t) => {
+  const { database, now } = server.app;
+  const [ana, ben] = await Promise.all(['Ana', 'Ben'].map(server.signUp));
+  const keyOf = ({ id }, at) => ({ userId: id, key: `k${at}`, route: 'r', createdAt: now() });
+  const keys = Array.from({ length: 3 * ROWS_PER_STEP }, (_, at) => keyOf(ana, at));
+  await insertRows(database.db, 'idempotencyKeys', [...keys, keyOf(ben, 0)]);
+  const countFor = async ({ id }) => {
+    const theirs = database.db.selectFrom('idempotencyKeys').where('userId', '=', id);
+    return (await theirs.select('key').execute()).length;
+  };
+  const { transact } = database;
+  const left = new Set();
+  t.mock.method(database, 'transact', async (work) => {
+    left.add(await countFor(ana));
+    return transact(work);
+  });
+
+  await ana.delete('/me');
+
+  assert.deepEqual(
+    [...left],
+    [3, 2, 1, 0].map((steps) => steps * ROWS_PER_STEP),
+  );
+  assert.equal(await countFor(ben), 1);
 });

@@ -5,6 +5,7 @@ import { ref } from '../../../platform/http/jsonTypes.js';
 import { requireOwnUpload } from '../../media/access.js';
 import { allRoomIds } from '../../rooms/queries.js';
 import { writeHandler } from '../../rooms/writes/writeHandler.js';
+import { clearBacklog } from './clearBacklog.js';
 import { deleteUser } from './deleteUser.js';
 import { lockUser, userView } from './queries.js';
 
@@ -51,6 +52,7 @@ export default async function userRoutes(app) {
 
   // No key is kept: it would go with the account, and a repeat has no session.
   app.delete('/me', { schema: { summary: 'Delete your account' } }, async ({ user }, reply) => {
+    await clearBacklog(app.database, user.id);
     await app.database.transact((tx) => deleteUser(app, tx, user.id));
     return reply.code(204).send();
   });
