@@ -51,6 +51,12 @@ export const forgetSession =
     await Promise.all([dispatch(leaveSession()), savedSession.clear()]);
   };
 
+/** Needs a connection; rejects with a Refusal. */
+export const changePassword =
+  (body) =>
+  (_, __, { api }) =>
+    api.post('/me/password', body);
+
 /** Resolves with whether the server is known to have ended the session. */
 export const endSession =
   (token) =>

@@ -9,6 +9,7 @@ import { MessageCircleIcon } from '../../ui/icons.js';
 import ListRow from '../../ui/layout/ListRow.js';
 import Screen from '../../ui/layout/Screen.js';
 import NotificationSettings from '../notifications/NotificationSettings.js';
+import ChangePasswordRow from './ChangePasswordRow.js';
 import DeleteAccountCard from './DeleteAccountCard.js';
 import LeaveRoomRow from './LeaveRoomRow.js';
 import ProfileCard from './ProfileCard.js';
@@ -33,6 +34,7 @@ export default function MyScreen({ navigation }) {
           chevron
           onPress={() => navigation.navigate('Contact')}
         />
+        <ChangePasswordRow />
         {isTab && <LeaveRoomRow />}
         <SignOutRow />
       </Card>
