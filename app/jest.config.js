@@ -13,6 +13,7 @@ const ES_MODULE_PACKAGES = [
   'react-redux',
   'immer',
   'uuid',
+  'node-diff3',
 ];
 
 // test/native/<package>.js stands in for <package>.

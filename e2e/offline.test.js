@@ -91,7 +91,7 @@ test('a wait is shown only once it is long, and a full device is named', async (
   await seeNoMore(page, /This device is full|1 waiting/);
 });
 
-test("a refused memo can be added under the teammate's", async (t) => {
+test("a refused memo can be merged with the teammate's", async (t) => {
   const { page, ana, room } = await refuseMemo(t, (ben, path) =>
     ben.patch(path, { memo: 'Bring:\njars' }),
   );
@@ -100,9 +100,9 @@ test("a refused memo can be added under the teammate's", async (t) => {
   await seeText(page.getByTestId('refused-write'), 'Bring: jars');
   await assertAccessible(page);
   const saved = page.waitForResponse((response) => response.request().method() === 'PATCH');
-  await button(page, 'Add mine below').click();
+  await button(page, 'Keep both').click();
   await saved;
-  assert.equal((await ana.get(`/rooms/${room.id}/todos`))[0].memo, 'Bring:\njars\n\nnets');
+  assert.equal((await ana.get(`/rooms/${room.id}/todos`))[0].memo, 'Bring:\njars\nnets');
   assert.equal(await button(page, 'Review').count(), 0);
 });
 

@@ -72,7 +72,7 @@ test('two people writing one memo both keep their words', async (t) => {
   assert.equal(await field(page, 'Memo').inputValue(), 'Ask about the price');
   await assertAccessible(page);
   await button(page, 'Keep both').click();
-  await stored(([{ memo }]) => memo === 'The shop shuts at five\n\nAsk about the price');
+  await stored(([{ memo }]) => memo === 'The shop shuts at five\nAsk about the price');
 });
 
 test('a to-do deleted while someone writes in it can be added again with their words', async (t) => {

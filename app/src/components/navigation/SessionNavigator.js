@@ -11,6 +11,7 @@ import { selectUserId } from '../../store/sessionSlice.js';
 import { clearToasts } from '../../ui/feedback/toast.js';
 import { coverLastTap } from '../../ui/overlays/lastTap.js';
 import { themed } from '../../ui/useTheme.js';
+import LastMemberQuestion from '../my/LastMemberQuestion.js';
 import NotificationHost from '../notifications/NotificationHost.js';
 import ShareHost from '../resources/share/ShareHost.js';
 import { createLinking, stackAt } from './linking.js';
@@ -102,6 +103,7 @@ export default function SessionNavigator({ initialState }) {
         )}
       </Stack.Navigator>
       {userId && <NotificationHost key={userId} />}
+      <LastMemberQuestion />
       <ShareHost />
     </NavigationContainer>
   );

@@ -1,10 +1,12 @@
 // Turns web addresses and links into stacks of screens, and back.
 import { getStateFromPath } from '@react-navigation/native';
 import { getInitialURL } from 'expo-linking';
+import { Linking } from 'react-native';
 import { readInviteCode } from '../../../../core/inviteCode.js';
 import { API_URL } from '../../config/environment';
 import { selectPendingInvite } from '../../store/inviteSlice.js';
 import { selectUserId } from '../../store/sessionSlice.js';
+import { askBeforeLeaving } from '../../ui/forms/unsavedInput.js';
 import { needsRoom, SIGNED_OUT_SCREENS, STACK_SCREENS, TABS } from './screens.js';
 
 const PREFIXES = ['goalrooms://', `${API_URL}/`];
@@ -66,7 +68,12 @@ export function createLinking(store) {
   return {
     prefixes: PREFIXES,
     config,
-    filter: isScreenLink,
+    subscribe(open) {
+      const subscription = Linking.addEventListener('url', ({ url }) => {
+        if (isScreenLink(url)) askBeforeLeaving(() => open(url));
+      });
+      return () => subscription.remove();
+    },
     getStateFromPath: (path) => stackAt(path, store.getState()),
     async getInitialURL() {
       const url = await getInitialURL();

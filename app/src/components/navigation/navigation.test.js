@@ -99,3 +99,19 @@ test('the back button goes to Home, then the Room list, then out of the app', as
   await waitFor(() => expect(screen.getByTestId('room-card')).toBeOnTheScreen());
   expect(await goBack()).toBe(false);
 });
+
+test('a link asks before it leaves a form', async () => {
+  const ana = await newPerson('Ana');
+  await createRoom([ana]);
+  const { openLink } = await renderApp(ana);
+  await press('Calendar', 'tab');
+  await press('Add event');
+  await fill('Title', 'Trip');
+
+  await openLink('goalrooms://app/my');
+  await press('Keep editing');
+  expect(screen.getByDisplayValue('Trip')).toBeOnTheScreen();
+  await openLink('goalrooms://app/my');
+  await press('Discard');
+  await screen.findByText('Change password');
+});

@@ -1,19 +1,21 @@
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useDispatch, useSelector } from 'react-redux';
-import { byId } from '../../../../core/roomState.js';
+import { Refusal } from '../../../../core/refusal.js';
 import { discardWrite, retryWrite } from '../../store/outbox/outboxActions.js';
+import { addAgain, canAddAgain, clashOf, keepBoth } from '../../store/outbox/rescueWrites.js';
 import { selectRoomState } from '../../store/roomSelectors.js';
-import { useSave } from '../shared/useSave.js';
+import PhotoThumbnail from '../photos/PhotoThumbnail.js';
 import AppText from '../../ui/AppText.js';
 import Button from '../../ui/Button.js';
+import { showToast } from '../../ui/feedback/toast.js';
 import { copyText } from '../../ui/sharing/copyText.js';
 import ConfirmModal from '../../ui/overlays/ConfirmModal.js';
 import Row from '../../ui/layout/Row.js';
 import { radius, spacing } from '../../ui/theme.js';
 import { themed } from '../../ui/useTheme.js';
 import { canRetry } from './canRetry.js';
-import { describeWrite, mergedMemo, typedText } from './describeWrite.js';
+import { describeWrite, photosOf, typedText } from './describeWrite.js';
 
 function Quote({ label, text }) {
   const styles = useStyles();
@@ -30,20 +32,31 @@ function Quote({ label, text }) {
   );
 }
 
+/** [a button's title, its action], if anything can still save the write. */
+function remedyFor(write, room) {
+  if (clashOf(write, room)) return ['Keep both', keepBoth];
+  if (canAddAgain(write, room)) return ['Add it again', addAgain];
+  return canRetry(write, room) ? ['Try again', retryWrite] : [];
+}
+
 export default function RefusedWriteCard({ write }) {
   const styles = useStyles();
   const dispatch = useDispatch();
-  const save = useSave();
   const room = useSelector((state) => selectRoomState(state, write.roomId));
-  const rivalMemo =
-    write.refusal.code === 'memo_changed' ? byId(room.todos).get(write.id)?.memo : undefined;
+  const clash = clashOf(write, room);
+  const [remedyTitle, remedy] = remedyFor(write, room);
   const [isAsking, setIsAsking] = useState(false);
   const text = typedText(write);
+  const photos = photosOf(write);
   const discard = () => dispatch(discardWrite(write));
 
-  function handleMerge() {
-    const body = { ...write.body, memo: mergedMemo(rivalMemo, write.body), baseMemo: rivalMemo };
-    if (save('todo.update', { roomId: write.roomId, id: write.id, body })) discard();
+  function handleRemedy() {
+    try {
+      dispatch(remedy(write));
+    } catch (error) {
+      if (!(error instanceof Refusal)) throw error;
+      showToast({ type: 'error', title: error.message });
+    }
   }
 
   return (
@@ -52,20 +65,17 @@ export default function RefusedWriteCard({ write }) {
       <AppText variant="label" tone="danger">
         {write.refusal.message}
       </AppText>
-      <Quote label="The memo now" text={rivalMemo} />
+      {clash && <Quote label={`The ${clash.field} now`} text={clash.theirs} />}
       <Quote label="You wrote" text={text} />
+      {photos.length > 0 && (
+        <Row wrap>
+          {photos.map((key) => (
+            <PhotoThumbnail key={key} photoKey={key} size={72} />
+          ))}
+        </Row>
+      )}
       <Row wrap>
-        {rivalMemo === undefined && canRetry(write, room) && (
-          <Button
-            title="Try again"
-            variant="secondary"
-            small
-            onPress={() => dispatch(retryWrite(write))}
-          />
-        )}
-        {rivalMemo !== undefined && (
-          <Button title="Add mine below" variant="secondary" small onPress={handleMerge} />
-        )}
+        {remedy && <Button title={remedyTitle} variant="secondary" small onPress={handleRemedy} />}
         {text !== '' && (
           <Button title="Copy" variant="secondary" small onPress={() => copyText(text)} />
         )}
@@ -73,12 +83,12 @@ export default function RefusedWriteCard({ write }) {
           title="Discard"
           variant="dangerPlain"
           small
-          onPress={text ? () => setIsAsking(true) : discard}
+          onPress={text || photos.length > 0 ? () => setIsAsking(true) : discard}
         />
       </Row>
       <ConfirmModal
         visible={isAsking}
-        title="Discard what you wrote?"
+        title={text ? 'Discard what you wrote?' : 'Discard this photo?'}
         cancelTitle="Keep it"
         confirmTitle="Discard"
         danger

@@ -25,7 +25,8 @@ const PHRASES = {
 const TYPED_FIELDS = ['displayName', 'name', 'title', 'goal', 'url', 'memo', 'note', 'message'];
 
 /** What the user was doing, such as: Edit to-do “Slides”. */
-export function describeWrite({ type, subject }) {
+export function describeWrite({ type, subject, body }) {
+  if (body?.addPhotoKeys && subject) return `Add a photo to “${subject}”`;
   const [thing, action] = type.split('.');
   const phrase = PHRASES[type] ?? `${VERBS[action]} ${NOUNS[thing]}`;
   return subject ? `${phrase} “${subject}”` : phrase;
@@ -39,9 +40,7 @@ export function typedText({ body = {} }) {
     .join('\n');
 }
 
-/** The teammate's memo with the refused one under it, less the beginning that both share. */
-export function mergedMemo(current, { memo, baseMemo }) {
-  const isAddition = baseMemo && memo.startsWith(baseMemo) && current.includes(baseMemo);
-  const mine = isAddition ? memo.slice(baseMemo.length).trim() : memo;
-  return [current, mine].filter(Boolean).join('\n\n');
+/** The photos that a write would have added. */
+export function photosOf({ type, id, body = {} }) {
+  return type === 'media.upload' ? [id] : (body.addPhotoKeys ?? body.photoKeys ?? []);
 }

@@ -1,5 +1,6 @@
 import { useEffect, useEffectEvent, useState } from 'react';
 import { useStore } from 'react-redux';
+import { mergeText } from '../../../../../core/mergeText.js';
 import { byId } from '../../../../../core/roomState.js';
 import { todoSchema } from '../../../../../core/schemas/todo.js';
 import { selectRoomState } from '../../../store/roomSelectors.js';
@@ -24,7 +25,7 @@ export function useTextEdit(todo, field, { isDeleted }) {
   const [draft, setDraft] = useState(null);
   const stored = todo[field];
   const text = draft?.text ?? stored;
-  const cleaned = todoSchema.fields[field].cast(text);
+  const cleaned = todoSchema.fields[field].cast(text, { assert: false });
   const isUnsaved = draft !== null && cleaned !== draft.base && cleaned !== stored;
   const error = isUnsaved ? errorIn(field, text) : null;
   const theirs = isUnsaved && stored !== draft.base ? stored : null;
@@ -59,5 +60,6 @@ export function useTextEdit(todo, field, { isDeleted }) {
   useEffect(() => () => handleUnmount(), []);
 
   const change = (next) => setDraft({ text: next, base: isUnsaved ? draft.base : stored });
-  return { text, error, theirs, isUnsaved, isStuck, change, commit, overwrite, discard };
+  const keepBoth = () => overwrite(mergeText({ base: draft.base, theirs, mine: text }));
+  return { text, error, theirs, isUnsaved, isStuck, change, commit, overwrite, keepBoth, discard };
 }
