@@ -1,5 +1,6 @@
 import { HOUR_MS } from '../dates.js';
-import { byDueDate, isDone } from '../progress/todoFacts.js';
+import { soonestFirst } from '../progress/dueDay.js';
+import { isDone } from '../progress/todoFacts.js';
 import { byId, isMember } from '../roomState.js';
 
 export const ALREADY_NUDGED = 'Already nudged recently';
@@ -19,8 +20,9 @@ export const retryAtOf = (nudge) => hoursAfter(nudge.createdAt, LIMIT_HOURS);
 export const isOpenFor = (todo, userId) => todo?.assigneeId === userId && !isDone(todo);
 
 /** The most pressing first. */
-export function openTodosOf(todos, userId) {
-  return todos.filter((todo) => isOpenFor(todo, userId)).sort(byDueDate);
+export function openTodosOf(state, userId) {
+  const open = state.todos.filter((todo) => isOpenFor(todo, userId));
+  return soonestFirst(state, open);
 }
 
 /** Whether a nudge still asks for an answer. It clears itself once its to-do is off their plate. */
@@ -31,8 +33,8 @@ export function isWaiting(nudge, state) {
 }
 
 /** What "Need help" marks: the to-do named, or else the person's most pressing one, if any. */
-export function todoNeedingHelp(todos, userId, todoId) {
-  if (!todoId) return openTodosOf(todos, userId)[0];
-  const todo = byId(todos).get(todoId);
+export function todoNeedingHelp(state, userId, todoId) {
+  if (!todoId) return openTodosOf(state, userId)[0];
+  const todo = byId(state.todos).get(todoId);
   return isOpenFor(todo, userId) ? todo : undefined;
 }

@@ -25,7 +25,7 @@ function decideAnswer(nudge, state, { reply, until, todoId }, now) {
     throw invalid({ until: 'Choose today or a later date.' });
   }
   const helpTodo =
-    reply === 'need_help' && todoNeedingHelp(state.todos, nudge.toId, todoId ?? nudge.todoId);
+    reply === 'need_help' && todoNeedingHelp(state, nudge.toId, todoId ?? nudge.todoId);
   return { reply, until: reply === 'away' ? until : null, helpTodoId: helpTodo?.id ?? null };
 }
 

@@ -58,6 +58,6 @@ export function selectSuggestedMember(state) {
 }
 
 export const selectOpenTodosOf = createSelector(
-  [(state) => selectRoomState(state).todos, (_, userId) => userId],
+  [(state) => selectRoomState(state), (_, userId) => userId],
   openTodosOf,
 );
