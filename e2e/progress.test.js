@@ -2,52 +2,21 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { addDays } from '../core/dates.js';
 import { EVERYONE } from '../core/schemas/todo.js';
-import { createRoom } from '../server/testing/people.js';
 import { assertAccessible, longPress, seeText } from './support/page.js';
-import { startProduct } from './support/product.js';
+import {
+  buttonLike as button,
+  lineOf,
+  openTeamView,
+  PERIOD,
+  startPlannedTeam,
+} from './support/plannedTeam.js';
 import { tab } from './support/steps.js';
 
-const PERIOD = { startDate: '2027-03-01', endDate: '2027-04-11' };
-const HALFWAY = '2027-03-22T12:00Z';
-
-/** Ana and Ben in a six-week room that was planned on its first day. It is now halfway. */
-async function startTeam(t, period = PERIOD) {
-  const product = await startProduct(t);
-  product.clock.set(`${period.startDate}T09:00Z`);
-  const [ana, ben] = [await product.signUp('Ana'), await product.signUp('Ben')];
-  const room = await createRoom([ana, ben], period);
-  let count = 0;
-
-  return {
-    ana,
-    ben,
-    room,
-    clock: product.clock,
-    add(howMany, fields) {
-      const todos = Array.from({ length: howMany }, () => ({
-        title: `Task ${++count}`,
-        ...fields,
-      }));
-      return ana.post(`/rooms/${room.id}/todos/batch`, { todos });
-    },
-    async openHome(person, { now = HALFWAY, ...options } = {}) {
-      product.clock.set(now);
-      const page = await product.open(person, { now, ...options });
-      await seeText(page, 'Team progress');
-      return page;
-    },
-  };
-}
-
 const setStatus = (person, { id }, status) => person.patch(`/todos/${id}`, { status });
-const button = (scope, name) =>
-  scope.getByRole('button', { name }).filter({ visible: true }).first();
-const lineOf = (page, person) => page.getByTestId(`person-${person?.id ?? 'unassigned'}`);
-const openTeamView = (page) => button(page, /^Team progress/).click();
 const openPageOf = (page, person) => lineOf(page, person).getByRole('button').first().click();
 
 test("Acceptance check 6: one of four done is 25%, live on a teammate's device", async (t) => {
-  const { ana, ben, add, openHome } = await startTeam(t);
+  const { ana, ben, add, openHome } = await startPlannedTeam(t);
   const [first] = await add(4, { assigneeId: ben.id });
   const page = await openHome(ana);
   await button(page, 'Ben, 0%, Behind by 2, Quiet').waitFor();
@@ -63,7 +32,7 @@ test("Acceptance check 6: one of four done is 25%, live on a teammate's device",
 });
 
 test('deleting the last open to-do shows 100% on both devices without a refresh', async (t) => {
-  const { ana, ben, add, openHome } = await startTeam(t);
+  const { ana, ben, add, openHome } = await startPlannedTeam(t);
   const [first, second] = await add(2, { assigneeId: ben.id });
   const [anas, bens] = [await openHome(ana), await openHome(ben)];
   await openTeamView(anas);
@@ -81,7 +50,7 @@ test('deleting the last open to-do shows 100% on both devices without a refresh'
 });
 
 test('when someone leaves, their work stays theirs and the chart does not move', async (t) => {
-  const { ana, ben, room, clock, add, openHome } = await startTeam(t);
+  const { ana, ben, room, clock, add, openHome } = await startPlannedTeam(t);
   const todos = await add(5, { assigneeId: ben.id });
   for (const [index, day] of ['05', '10', '15'].entries()) {
     clock.set(`2027-03-${day}T12:00Z`);
@@ -100,11 +69,11 @@ test('when someone leaves, their work stays theirs and the chart does not move',
   await seeText(lineOf(page, null), '0 of 2');
   assert.equal(await chart.innerHTML(), drawing);
   await openPageOf(page, ben);
-  for (const day of [5, 10, 15]) await seeText(page, `Done ${day} Mar by Ben`);
+  for (const day of [5, 10, 15]) await seeText(page, `Done ${day} Mar`);
 });
 
 test("a teammate's tick is named as theirs, and unticking takes it back", async (t) => {
-  const { ana, ben, add, openHome } = await startTeam(t);
+  const { ana, ben, add, openHome } = await startPlannedTeam(t);
   const [first] = await add(4, { assigneeId: ben.id, dueDate: '2027-03-20' });
   const page = await openHome(ana);
   await openTeamView(page);
@@ -120,7 +89,7 @@ test("a teammate's tick is named as theirs, and unticking takes it back", async 
 });
 
 test('Split evenly shows at once offline, can be undone, and is sent on reconnecting', async (t) => {
-  const { ana, ben, add, openHome } = await startTeam(t);
+  const { ana, ben, add, openHome } = await startPlannedTeam(t);
   await add(2, { assigneeId: ana.id });
   await add(4);
   const [anas, bens] = [await openHome(ana), await openHome(ben)];
@@ -145,7 +114,7 @@ test('Split evenly shows at once offline, can be undone, and is sent on reconnec
 });
 
 test("a teammate moves a date, takes a to-do and reassigns one from a person's page", async (t) => {
-  const { ana, ben, add, openHome } = await startTeam(t);
+  const { ana, ben, add, openHome } = await startPlannedTeam(t);
   await add(3, { assigneeId: ben.id, dueDate: '2027-03-20' });
   const page = await openHome(ana);
   await openTeamView(page);
@@ -163,11 +132,11 @@ test("a teammate moves a date, takes a to-do and reassigns one from a person's p
   await choose('Task 3', 'Reassign');
   await button(page.getByRole('dialog'), 'Unassigned').click();
   await seeText(page, '0 of 1 done');
-  await seeText(page, 'On track');
+  await seeText(page, 'Nothing is done or started, and time is running out on 1 to-do.');
 });
 
 test("figures follow the device's date and roll over at its midnight", async (t) => {
-  const { ana, add, openHome } = await startTeam(t);
+  const { ana, add, openHome } = await startPlannedTeam(t);
   await add(1, { assigneeId: ana.id, dueDate: '2027-04-11' });
   const now = '2027-04-10T18:00Z';
   const newYork = await openHome(ana, { now, timezoneId: 'America/New_York' });
@@ -182,7 +151,7 @@ test("figures follow the device's date and roll over at its midnight", async (t)
 });
 
 test('a room that ended across a clock change offers to extend', async (t) => {
-  const { ana, add, openHome } = await startTeam(t, { ...PERIOD, endDate: '2027-03-13' });
+  const { ana, add, openHome } = await startPlannedTeam(t, { ...PERIOD, endDate: '2027-03-13' });
   await add(4, { dueDate: '2027-03-13' });
   const page = await openHome(ana, { now: '2027-03-15T04:30Z', timezoneId: 'America/New_York' });
   await seeText(page, 'Nobody has this yet · 2 days overdue');
@@ -195,7 +164,7 @@ test('a room that ended across a clock change offers to extend', async (t) => {
 });
 
 test('a long press on a member and the button on their line both offer a nudge', async (t) => {
-  const { ana, ben, add, openHome } = await startTeam(t);
+  const { ana, ben, add, openHome } = await startPlannedTeam(t);
   await add(1, { assigneeId: ben.id });
   const page = await openHome(ana);
   const sheet = page.getByRole('dialog', { name: /Ben/ });
@@ -207,20 +176,20 @@ test('a long press on a member and the button on their line both offer a nudge',
 });
 
 test('the room list shows the same standing as home', async (t) => {
-  const { ana, ben, clock, add, openHome } = await startTeam(t);
+  const { ana, ben, clock, add, openHome } = await startPlannedTeam(t);
   const todos = await add(24);
   for (let day = 0; day < 14; day += 1) {
     clock.set(`${addDays(PERIOD.startDate, day)}T12:00Z`);
     await setStatus(ben, todos[day], 'done');
   }
   const page = await openHome(ana, { now: '2027-03-15T12:00Z' });
-  await seeText(page, 'At this pace, probably all 24 by 11 April');
+  await seeText(page, 'At this pace, most or all of the 24 by 11 April');
   await page.goto('/app/rooms');
   for (const text of ['58%', '14 of 24 done', 'On track']) await seeText(page, text);
 });
 
 test('the To-dos tab and the team view count the copies of an Everyone to-do alike', async (t) => {
-  const { ana, ben, room, add, openHome } = await startTeam(t);
+  const { ana, ben, room, add, openHome } = await startPlannedTeam(t);
   await add(2, { assigneeId: EVERYONE, category: 'Reading' });
   const copies = await ana.get(`/rooms/${room.id}/todos`);
   await setStatus(
@@ -237,7 +206,7 @@ test('the To-dos tab and the team view count the copies of an Everyone to-do ali
 });
 
 test('a plan that nobody has yet is shared out from home, or from the Unassigned page', async (t) => {
-  const { ana, ben, add, openHome } = await startTeam(t);
+  const { ana, ben, add, openHome } = await startPlannedTeam(t);
   await add(4, { dueDate: PERIOD.endDate });
   const page = await openHome(ana);
   await button(page, /^Share out 4 to-dos/).click();

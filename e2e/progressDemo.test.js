@@ -12,8 +12,10 @@ test("opening the demo's address leads to its team without signing in", async (t
   const page = await (await openDevice(browser, url, { timezoneId: timeZone })).newPage();
 
   await page.goto('/');
+  await seeText(page, 'Design · D-6 · 3 of 6');
   await page.getByRole('button', { name: /^Team progress/ }).click();
   for (const mark of ['4 ahead', 'Behind by 2', 'Needs help', 'Quiet']) await seeText(page, mark);
+  await seeText(page, '14 of 34 h');
   await assertAccessible(page);
 });
 

@@ -2,7 +2,9 @@
 import { dDayLabel, dueLabel } from '../dateLabels.js';
 import { shortDate } from '../dates.js';
 import { nameOf } from '../roomState.js';
+import { plural } from '../text.js';
 import { countLabel } from './standingWords.js';
+import { isDone } from './todoFacts.js';
 
 const NAMES_SHOWN = 3;
 
@@ -41,4 +43,16 @@ export function holdersLabel(state, { total, holderIds }, myId) {
   const others = names.length - NAMES_SHOWN;
   const shown = others > 1 ? [...names.slice(0, NAMES_SHOWN), `${others} others`] : names;
   return `Open: ${[...shown, ...(holderIds.includes(null) ? ['unassigned'] : [])].join(', ')}`;
+}
+
+/** What to say on saving a category's deadline, where it overrules other dates or is overruled. */
+export function deadlineNote({ room, todos }, { id, dueDate }, today) {
+  if (dueDate > room.endDate) {
+    return `That is after the room’s end, so its to-dos count as due on ${shortDate(room.endDate, today)}.`;
+  }
+  const later = todos.filter(
+    (todo) => todo.categoryId === id && todo.dueDate > dueDate && !isDone(todo),
+  );
+  const count = new Set(later.map((todo) => todo.groupId ?? todo.id)).size;
+  return count > 0 ? `That brings ${plural(count, 'to-do')} forward from a later date.` : null;
 }

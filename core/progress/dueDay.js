@@ -5,8 +5,7 @@ import { byDueDate } from './todoFacts.js';
 
 const earlier = (date, other) => (other && other < date ? other : date);
 
-export const deadlineOf = (state, todo) =>
-  byId(state.categories).get(todo.categoryId)?.dueDate ?? null;
+const deadlineOf = (state, todo) => byId(state.categories).get(todo.categoryId)?.dueDate ?? null;
 
 /** The room's end, or for work handed out after it, the day on which that happened. */
 function lastDayFor({ endDate }, todo, timeZone) {

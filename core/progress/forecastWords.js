@@ -24,7 +24,8 @@ export function forecastSentence(progress) {
     return `You start on ${on(period.startDate)}. Aim for ${paceNeeded(progress)}`;
   }
   if (!forecast) return `To finish on time, do ${paceNeeded(progress)}`;
-  const share = forecast.likely === team.total ? 'probably all' : `about ${forecast.likely} of`;
+  const share =
+    forecast.likely === team.total ? 'most or all of the' : `about ${forecast.likely} of`;
   return `At this pace, ${share} ${team.total} by ${on(period.endDate)}`;
 }
 

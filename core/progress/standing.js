@@ -24,10 +24,10 @@ function withStatus(tally, behindBy, isAtRisk) {
 const behindByOf = (tally, { phase }, shortfall = shortfallOf(tally)) =>
   phase === 'before' ? 0 : Math.max(tally.overdue, shortfall);
 
-/** The first of the next three days by which more chosen hours are due than a member has time for. */
+/** The first day, up to three from now, by which more chosen hours are due than a member has time for. */
 function overloadOf(member, work, { today, todayIndex }) {
   const sized = work.filter(({ todo }) => todo.size && !isDone(todo));
-  for (let ahead = 0; ahead < SOON_DAYS; ahead += 1) {
+  for (let ahead = 0; ahead <= SOON_DAYS; ahead += 1) {
     const riskDate = addDays(today, ahead);
     const due = sized.filter(({ dueDay }) => dueDay <= todayIndex + ahead);
     const riskHours = totalHours(due.map(({ todo }) => todo));

@@ -1,6 +1,8 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { deadlineLabel, holdersLabel, nextDeadline } from './deadlines.js';
+import { todoNeedingHelp } from '../nudges/rules.js';
+import { EVERYONE } from '../schemas/todo.js';
+import { deadlineLabel, deadlineNote, holdersLabel, nextDeadline } from './deadlines.js';
 import { dueDayOf, overrunNote } from './dueDay.js';
 import { roomStanding, statusLabel, statusReason } from './standingWords.js';
 import { testRoom } from './testRoom.js';
@@ -90,6 +92,8 @@ test('over four chosen hours a day in the next three days is a risk', () => {
   const status = (...plan) => statusOf(holding(...plan), 'Ben');
   assert.equal(status(['large', 'medium', 'small'], '2027-03-24'), 'On track');
   assert.equal(status(['large', 'large'], '2027-03-25'), 'On track');
+  assert.equal(status(['large', 'large', 'small'], '2027-03-25'), 'At risk');
+  assert.equal(status(Array(9).fill('large'), '2027-03-26'), 'On track');
   assert.equal(status(Array(9).fill(null), '2027-03-23'), 'On track');
   assert.equal(status(['large'], '2027-03-22'), 'At risk');
 
@@ -172,4 +176,26 @@ test('the next deadline is the soonest still to be met, with who has work in it'
   assert.deepEqual(next(), ['Report · D-14 · 0 of 1', 'Open: unassigned']);
   room.at('2027-04-07T12:00');
   assert.equal(next()[0], 'Report · 2 days overdue · 0 of 1');
+});
+
+test('a new deadline says how many open to-dos it brings forward, an Everyone to-do as one', () => {
+  const room = sixWeeks();
+  const categoryId = room.addCategory('Proposal');
+  room.add(1, { categoryId, assigneeId: EVERYONE, dueDate: '2027-03-20' });
+  room.add(1, { categoryId });
+  room.tick('Ann', ...room.add(1, { categoryId, dueDate: '2027-03-20' }));
+  const noteFor = (dueDate) => deadlineNote(room.state, { id: categoryId, dueDate }, '2027-03-01');
+  assert.equal(noteFor('2027-03-19'), 'That brings 1 to-do forward from a later date.');
+  assert.equal(noteFor('2027-03-20'), null);
+  assert.match(noteFor('2027-04-12'), /after the room’s end.*11 Apr/);
+});
+
+test('a call for help falls on the to-do whose deadline comes first', () => {
+  const room = sixWeeks();
+  room.add(1, { assigneeId: 'Ben', dueDate: '2027-03-20' });
+  const [id] = room.add(1, {
+    assigneeId: 'Ben',
+    categoryId: room.addCategory('Plan', '2027-03-10'),
+  });
+  assert.equal(todoNeedingHelp(room.state, 'Ben').id, id);
 });

@@ -3,7 +3,7 @@ export const isDone = (todo) => todo.status === 'done';
 export const isStarted = (todo) => !isDone(todo) && Boolean(todo.startedAt);
 
 /** `dueDay` comes from dueDayOf. */
-export const isOverdue = (todo, today, dueDay = todo.dueDate) =>
+export const isOverdue = (todo, today, dueDay) =>
   !isDone(todo) && Boolean(dueDay) && dueDay < today;
 
 /** Whose finished work a done to-do is. A room cached before credit was stored lacks the field. */

@@ -1,10 +1,9 @@
 import { createSelector } from '@reduxjs/toolkit';
 import { memoizeByObject } from '../../../core/memoize.js';
 import { burnUp } from '../../../core/progress/burnUp.js';
-import { namedDueDay } from '../../../core/progress/dueDay.js';
+import { namedDueDay, overrunNote } from '../../../core/progress/dueDay.js';
 import { nextStep } from '../../../core/progress/nextStep.js';
 import { roomProgress } from '../../../core/progress/roomProgress.js';
-import { doneLabel } from '../../../core/progress/standingWords.js';
 import { isDone } from '../../../core/progress/todoFacts.js';
 import { selectNow, selectToday } from './deviceSlice.js';
 import { selectRoomState } from './roomSelectors.js';
@@ -47,6 +46,11 @@ export function selectDueDay(state, todo) {
   return roomState.room && namedDueDay(roomState, todo, selectToday(state));
 }
 
+export function selectOverrunNote(state, todo) {
+  const roomState = selectRoomState(state, todo.roomId);
+  return roomState.room && overrunNote(roomState, todo, selectToday(state));
+}
+
 const countsByCategory = memoizeByObject((todos) => {
   const counts = new Map();
   for (const todo of todos) {
@@ -58,8 +62,8 @@ const countsByCategory = memoizeByObject((todos) => {
   return counts;
 });
 
-/** "3 of 10 done". Like every figure of progress, it counts each copy of an Everyone to-do. */
-export function selectDoneCountIn(state, categoryId) {
-  const count = countsByCategory(selectRoomTodos(state)).get(categoryId);
-  return count && doneLabel(count);
-}
+const NO_COUNTS = { done: 0, total: 0 };
+
+/** { done, total }. Like every figure of progress, it counts each copy of an Everyone to-do. */
+export const selectCountsIn = (state, categoryId) =>
+  countsByCategory(selectRoomTodos(state)).get(categoryId) ?? NO_COUNTS;

@@ -27,6 +27,7 @@ export { default as EllipsisIcon } from 'lucide-react-native/icons/ellipsis';
 export { default as EyeIcon } from 'lucide-react-native/icons/eye';
 export { default as EyeOffIcon } from 'lucide-react-native/icons/eye-off';
 export { default as FlagIcon } from 'lucide-react-native/icons/flag';
+export { default as FlagOffIcon } from 'lucide-react-native/icons/flag-off';
 export { default as FolderIcon } from 'lucide-react-native/icons/folder';
 export { default as FolderPlusIcon } from 'lucide-react-native/icons/folder-plus';
 export { default as GlobeIcon } from 'lucide-react-native/icons/globe';
@@ -49,6 +50,7 @@ export { default as MessageCircleIcon } from 'lucide-react-native/icons/message-
 export { default as MoonIcon } from 'lucide-react-native/icons/moon';
 export { default as PencilIcon } from 'lucide-react-native/icons/pencil';
 export { default as PlaneIcon } from 'lucide-react-native/icons/plane';
+export { default as PlayIcon } from 'lucide-react-native/icons/play';
 export { default as PlusIcon } from 'lucide-react-native/icons/plus';
 export { default as RefreshCwIcon } from 'lucide-react-native/icons/refresh-cw';
 export { default as ScaleIcon } from 'lucide-react-native/icons/scale';

@@ -3,7 +3,7 @@ import { StyleSheet, useWindowDimensions } from 'react-native';
 import { useSelector } from 'react-redux';
 import { isDate, longDate, weekdayName } from '../../../../core/dates.js';
 import { plural } from '../../../../core/text.js';
-import { selectEventsByDate } from '../../store/calendarSelectors.js';
+import { selectDeadlinesByDate, selectEventsByDate } from '../../store/calendarSelectors.js';
 import { selectToday } from '../../store/deviceSlice.js';
 import AppText from '../../ui/AppText.js';
 import Button from '../../ui/Button.js';
@@ -13,22 +13,25 @@ import MonthGrid from '../../ui/pickers/MonthGrid.js';
 import Screen from '../../ui/layout/Screen.js';
 import SectionHeader from '../../ui/layout/SectionHeader.js';
 import { spacing } from '../../ui/theme.js';
+import DayDeadlines from './DayDeadlines.js';
 import EventCard from './EventCard.js';
 import EventSheet from './EventSheet.js';
 
 // Below this, seven days of 44 points need the page's margins too.
 const NARROW_WIDTH = 352;
 
-const marksOf = (eventsByDate) =>
+const countsOf = (byDate, noun) =>
   Object.fromEntries(
-    Object.entries(eventsByDate).map(([date, events]) => [date, plural(events.length, 'event')]),
+    Object.entries(byDate).map(([date, items]) => [date, plural(items.length, noun)]),
   );
 
 /** The selected day is the route's `date`, so that home and a push can lead to one. */
 export default function CalendarScreen({ route, navigation }) {
   const today = useSelector(selectToday);
   const eventsByDate = useSelector(selectEventsByDate);
-  const marks = useMemo(() => marksOf(eventsByDate), [eventsByDate]);
+  const deadlinesByDate = useSelector(selectDeadlinesByDate);
+  const marks = useMemo(() => countsOf(eventsByDate, 'event'), [eventsByDate]);
+  const flags = useMemo(() => countsOf(deadlinesByDate, 'deadline'), [deadlinesByDate]);
   const isNarrow = useWindowDimensions().width < NARROW_WIDTH;
   const [edited, setEdited] = useState(null);
   const date = isDate(route.params?.date) ? route.params.date : today;
@@ -38,7 +41,7 @@ export default function CalendarScreen({ route, navigation }) {
   return (
     <Screen edges={[]}>
       <Card flush style={isNarrow && styles.fullWidth}>
-        <MonthGrid value={date} today={today} marks={marks} onChange={handleSelect} />
+        <MonthGrid value={date} today={today} marks={marks} flags={flags} onChange={handleSelect} />
       </Card>
       <SectionHeader
         title={`${weekdayName(date)} ${longDate(date, today)}`}
@@ -46,12 +49,13 @@ export default function CalendarScreen({ route, navigation }) {
           <Button small title="Add event" icon={PlusIcon} onPress={() => setEdited({ date })} />
         }
       />
+      {date in deadlinesByDate && <DayDeadlines date={date} />}
       {events.map((event) => (
         <EventCard key={event.id} event={event} onPress={() => setEdited(event)} />
       ))}
-      {events.length === 0 && (
+      {events.length === 0 && !(date in deadlinesByDate) && (
         <AppText variant="label" tone="muted" center style={styles.empty}>
-          No events on this day. Add a meeting or a deadline for the whole team to see.
+          No events on this day. Add a meeting or an exam for the whole team to see.
         </AppText>
       )}
       {edited && (

@@ -2,19 +2,24 @@ import { useNavigation } from '@react-navigation/native';
 import { StyleSheet, View } from 'react-native';
 import { useSelector } from 'react-redux';
 import { longDate, weekdayName, weekOf } from '../../../../core/dates.js';
-import { selectEventsByDate } from '../../store/calendarSelectors.js';
+import { selectDeadlinesByDate, selectEventsByDate } from '../../store/calendarSelectors.js';
 import { selectToday } from '../../store/deviceSlice.js';
 import AppText from '../../ui/AppText.js';
 import Card from '../../ui/layout/Card.js';
 import Row from '../../ui/layout/Row.js';
+import DayMarks from '../../ui/pickers/DayMarks.js';
 import { radius, sizes, spacing } from '../../ui/theme.js';
-import { themed } from '../../ui/useTheme.js';
+import { themed, useTheme } from '../../ui/useTheme.js';
 import Touchable from '../../ui/Touchable.js';
 import { timeLabel } from './eventTimes.js';
 
 const SHOWN_PER_DAY = 3;
 
-function Day({ date, isToday, hasEvents }) {
+const deadlineEntry = ({ id, name }) => ({ id, title: name, when: 'Deadline', isDeadline: true });
+const eventEntry = (event) => ({ ...event, when: event.startTime ?? 'All day' });
+
+function Day({ date, isToday, hasEvents, hasDeadline }) {
+  const { colors } = useTheme();
   const styles = useStyles();
   const text = { tone: isToday ? 'brand' : 'muted', bold: isToday, maxFontSizeMultiplier: 1.2 };
   return (
@@ -25,17 +30,20 @@ function Day({ date, isToday, hasEvents }) {
       <AppText variant="label" {...text} tone={isToday ? 'brand' : 'default'}>
         {Number(date.slice(8))}
       </AppText>
-      <View style={[styles.dot, hasEvents && styles.shownDot]} />
+      <DayMarks dot={hasEvents} flag={hasDeadline} color={colors.accent} />
     </View>
   );
 }
 
-function DayEvents({ date, today, events, onPress }) {
+function DayEntries({ date, today, deadlines = [], events = [], onPress }) {
   const styles = useStyles();
-  const shown = events.slice(0, SHOWN_PER_DAY);
-  const more = events.length > shown.length ? `${events.length - shown.length} more` : null;
+  const entries = [...deadlines.map(deadlineEntry), ...events.map(eventEntry)];
+  const shown = entries.slice(0, SHOWN_PER_DAY);
+  const more = entries.length > shown.length ? `${entries.length - shown.length} more` : null;
   const day = date === today ? 'Today' : weekdayName(date);
-  const spoken = shown.map((event) => `${event.title}, ${timeLabel(event)}`);
+  const spoken = shown.map(
+    (entry) => `${entry.title}, ${entry.isDeadline ? entry.when : timeLabel(entry)}`,
+  );
   return (
     <Touchable
       label={`${day} ${longDate(date, today)}: ${[...spoken, more].filter(Boolean).join('; ')}`}
@@ -46,13 +54,13 @@ function DayEvents({ date, today, events, onPress }) {
         {day}
       </AppText>
       <View style={styles.list}>
-        {shown.map(({ id, title, startTime }) => (
+        {shown.map(({ id, title, when, isDeadline }) => (
           <Row key={id}>
             <AppText variant="label" numberOfLines={1} style={styles.title}>
               {title}
             </AppText>
-            <AppText variant="meta" tone="muted">
-              {startTime ?? 'All day'}
+            <AppText variant="meta" tone={isDeadline ? 'brand' : 'muted'} bold={isDeadline}>
+              {when}
             </AppText>
           </Row>
         ))}
@@ -69,8 +77,9 @@ export default function WeekStrip() {
   const navigation = useNavigation();
   const today = useSelector(selectToday);
   const eventsByDate = useSelector(selectEventsByDate);
+  const deadlinesByDate = useSelector(selectDeadlinesByDate);
   const week = weekOf(today);
-  const busyDates = week.filter((date) => eventsByDate[date]);
+  const busyDates = week.filter((date) => date in eventsByDate || date in deadlinesByDate);
   const open = (date) => navigation.navigate('Calendar', { date });
 
   return (
@@ -88,15 +97,22 @@ export default function WeekStrip() {
         </Row>
         <Row gap={0}>
           {week.map((date) => (
-            <Day key={date} date={date} isToday={date === today} hasEvents={date in eventsByDate} />
+            <Day
+              key={date}
+              date={date}
+              isToday={date === today}
+              hasEvents={date in eventsByDate}
+              hasDeadline={date in deadlinesByDate}
+            />
           ))}
         </Row>
       </Touchable>
       {busyDates.map((date) => (
-        <DayEvents
+        <DayEntries
           key={date}
           date={date}
           today={today}
+          deadlines={deadlinesByDate[date]}
           events={eventsByDate[date]}
           onPress={() => open(date)}
         />
@@ -108,10 +124,14 @@ export default function WeekStrip() {
 const useStyles = themed(({ colors }) =>
   StyleSheet.create({
     top: { gap: spacing.sm, paddingHorizontal: spacing.card, paddingVertical: spacing.gap },
-    day: { flex: 1, alignItems: 'center', paddingVertical: 6, borderRadius: radius.field },
+    day: {
+      flex: 1,
+      alignItems: 'center',
+      paddingTop: 6,
+      paddingBottom: 3,
+      borderRadius: radius.field,
+    },
     today: { backgroundColor: colors.tint },
-    dot: { width: 5, height: 5, marginTop: 2, borderRadius: radius.round },
-    shownDot: { backgroundColor: colors.accent },
     events: {
       flexDirection: 'row',
       gap: spacing.sm,

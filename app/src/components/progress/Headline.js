@@ -5,7 +5,7 @@ import AppText from '../../ui/AppText.js';
 import ProgressRing from '../../ui/feedback/ProgressRing.js';
 import Row from '../../ui/layout/Row.js';
 import { spacing } from '../../ui/theme.js';
-import { roomMark } from '../shared/marks.js';
+import { barTone, roomMark } from '../shared/marks.js';
 
 /** The room's percentage in a ring, beside its standing. */
 export default function Headline({ progress }) {
@@ -14,7 +14,13 @@ export default function Headline({ progress }) {
   const { tone } = roomMark(progress);
   return (
     <Row gap={spacing.card}>
-      <ProgressRing percent={team.percent} size={68} thickness={6} tone={tone} label="Work done">
+      <ProgressRing
+        percent={team.percent}
+        size={68}
+        thickness={6}
+        tone={barTone(team)}
+        label="Work done"
+      >
         <AppText variant="label" bold maxFontSizeMultiplier={1.1}>
           {percentLabel(team.percent)}
         </AppText>

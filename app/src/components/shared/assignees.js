@@ -1,5 +1,5 @@
 import { countLabel } from '../../../../core/progress/standingWords.js';
-import { isDone } from '../../../../core/progress/todoFacts.js';
+import { creditedTo, isDone } from '../../../../core/progress/todoFacts.js';
 import { EVERYONE } from '../../../../core/schemas/todo.js';
 import { selectMembers, selectName } from '../../store/roomSelectors.js';
 import { selectCopies } from '../../store/todoSelectors.js';
@@ -13,10 +13,15 @@ export function selectAssigneeName(state, assigneeId) {
   return assigneeId ? selectName(state, assigneeId) : UNASSIGNED_NAME;
 }
 
-/** Who ticked a to-do, when that was not its assignee. */
-export function selectTickNote(state, { doneBy, assigneeId }) {
-  if (!doneBy || doneBy === assigneeId) return null;
-  return `${assigneeId ? 'ticked by' : 'done by'} ${selectName(state, doneBy)}`;
+/** Who ticked a to-do, when it was another's work, and whose work it is once they have left. */
+export function selectTickNote(state, todo) {
+  if (!isDone(todo)) return null;
+  const [doerId, tickerId] = [creditedTo(todo), todo.doneBy];
+  const notes = [
+    doerId && doerId !== todo.assigneeId && `done by ${selectName(state, doerId)}`,
+    tickerId && tickerId !== doerId && `ticked by ${selectName(state, tickerId)}`,
+  ];
+  return notes.filter(Boolean).join(', ') || null;
 }
 
 /** "3 of 5": how many of the room's members have done their copy of an Everyone to-do. */

@@ -1,15 +1,16 @@
 import { addDays } from '../../../../core/dates.js';
 
-/** Quick due dates, none of them past the end of a goal that is still running. */
-export function duePresets(today, endDate) {
+/** Quick due dates, none of them past a `deadline` or an end that is still to come. */
+export function duePresets(today, endDate, deadline) {
   const soon = [
     { title: 'Today', date: today },
     { title: 'Tomorrow', date: addDays(today, 1) },
     { title: 'In a week', date: addDays(today, 7) },
   ];
   if (!endDate || endDate < today) return soon;
-  return [...soon.filter(({ date }) => date < endDate), { title: 'Last day', date: endDate }].slice(
-    0,
-    soon.length,
-  );
+  const last =
+    deadline >= today && deadline < endDate
+      ? { title: 'Deadline', date: deadline }
+      : { title: 'Last day', date: endDate };
+  return [...soon.filter(({ date }) => date < last.date), last].slice(0, soon.length);
 }

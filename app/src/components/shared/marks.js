@@ -14,6 +14,7 @@ import {
   LifeBuoyIcon,
   MoonIcon,
   PlaneIcon,
+  PlayIcon,
   TrendingUpIcon,
 } from '../../ui/icons.js';
 
@@ -28,6 +29,8 @@ const STATUS_LOOKS = {
 };
 
 export const HELP_MARK = { title: 'Needs help', word: 'Help', tone: 'danger', icon: LifeBuoyIcon };
+
+export const STARTED_MARK = { title: 'Started', tone: 'info', icon: PlayIcon };
 
 export const statusMark = (line) => ({ title: statusLabel(line), ...STATUS_LOOKS[line.status] });
 

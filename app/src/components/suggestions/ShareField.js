@@ -21,7 +21,7 @@ export default function ShareField({ members = [], value, onChange }) {
     isTeam && {
       value: SPLIT,
       title: 'Split evenly',
-      subtitle: 'By each person’s open to-dos and due dates',
+      subtitle: 'By what each person has open, and their days here',
       icon: ScaleIcon,
     },
     {

@@ -1,9 +1,9 @@
 import { todoSchema } from '../../../../core/schemas/todo.js';
+import ChipGroup from '../../ui/forms/ChipGroup.js';
 import FormDateField from '../../ui/forms/FormDateField.js';
 import FormSheet from '../../ui/forms/FormSheet.js';
 import FormTextField from '../../ui/forms/FormTextField.js';
 import { duePresets } from '../shared/duePresets.js';
-import ChipGroup from './ChipGroup.js';
 
 /** Edits an item of the list, or a new one of the person's own, which has no key yet. */
 export default function SuggestionSheet({ item, categories, today, endDate, onSave, onClose }) {

@@ -2,13 +2,15 @@ import { StyleSheet, View } from 'react-native';
 import { longDate, weekdayName } from '../../../../core/dates.js';
 import AppText from '../AppText.js';
 import { radius, sizes } from '../theme.js';
-import { themed } from '../useTheme.js';
+import { themed, useTheme } from '../useTheme.js';
 import Touchable from '../Touchable.js';
+import DayMarks from './DayMarks.js';
 
-export default function DayCell({ date, today, selected, mark, ...touchableProps }) {
+export default function DayCell({ date, today, selected, mark, flag, ...touchableProps }) {
+  const { colors } = useTheme();
   const styles = useStyles();
   const isToday = date === today;
-  const words = [`${weekdayName(date)} ${longDate(date, today)}`, isToday && 'today', mark];
+  const words = [`${weekdayName(date)} ${longDate(date, today)}`, isToday && 'today', flag, mark];
   const restingTone = isToday ? 'brand' : 'default';
   return (
     <Touchable
@@ -27,7 +29,14 @@ export default function DayCell({ date, today, selected, mark, ...touchableProps
         >
           {Number(date.slice(8))}
         </AppText>
-        {mark ? <View style={[styles.dot, selected && styles.selectedDot]} /> : null}
+        {mark || flag ? (
+          <DayMarks
+            dot={Boolean(mark)}
+            flag={Boolean(flag)}
+            color={selected ? colors.inverse : colors.accent}
+            style={styles.marks}
+          />
+        ) : null}
       </View>
     </Touchable>
   );
@@ -45,14 +54,6 @@ const useStyles = themed(({ colors }) =>
     },
     today: { backgroundColor: colors.tint },
     selected: { backgroundColor: colors.accent },
-    dot: {
-      position: 'absolute',
-      bottom: 4,
-      width: 5,
-      height: 5,
-      borderRadius: radius.round,
-      backgroundColor: colors.accent,
-    },
-    selectedDot: { backgroundColor: colors.inverse },
+    marks: { position: 'absolute', bottom: 2 },
   }),
 );

@@ -11,8 +11,8 @@ import { firstOfMonth, monthAfter, monthBefore, monthWeeks } from './monthWeeks.
 import { openingDate } from './openingDate.js';
 
 /**
- * `marks` maps a date to the words for its dot ("2 events"). `sixWeeks` keeps one height for every
- * month, so that the arrows of a sheet stay under the finger.
+ * `marks` maps a date to the words for its dot ("2 events"), and `flags` to those for its flag.
+ * `sixWeeks` keeps one height for every month, so that the arrows of a sheet stay under the finger.
  */
 export default function MonthGrid({
   value,
@@ -20,6 +20,7 @@ export default function MonthGrid({
   min,
   max,
   marks,
+  flags,
   sixWeeks,
   onChange,
 }) {
@@ -73,6 +74,7 @@ export default function MonthGrid({
                   selected={date === value}
                   disabled={Boolean((min && date < min) || (max && date > max))}
                   mark={marks?.[date]}
+                  flag={flags?.[date]}
                   onPress={() => onChange(date)}
                 />
               )}

@@ -4,6 +4,7 @@ import { useSelector } from 'react-redux';
 import { dueLabel } from '../../../../../core/dateLabels.js';
 import { isDone } from '../../../../../core/progress/todoFacts.js';
 import { selectToday } from '../../../store/deviceSlice.js';
+import { selectDueDay } from '../../../store/progressSelectors.js';
 import { selectRecord } from '../../../store/roomSelectors.js';
 import { CircleCheckIcon, ListChecksIcon } from '../../../ui/icons.js';
 import ListRow from '../../../ui/layout/ListRow.js';
@@ -15,13 +16,14 @@ export default function TodoLink({ todoId }) {
   const navigation = useNavigation();
   const today = useSelector(selectToday);
   const todo = useSelector((state) => selectRecord(state, 'todos', todoId));
+  const dueDay = useSelector((state) => todo && selectDueDay(state, todo));
   if (!todo) return null;
   return (
     <ListRow
       chevron
       icon={isDone(todo) ? CircleCheckIcon : ListChecksIcon}
       title={todo.title}
-      subtitle={!isDone(todo) && todo.dueDate ? dueLabel(todo.dueDate, today) : null}
+      subtitle={!isDone(todo) && dueDay ? dueLabel(dueDay, today) : null}
       style={styles.link}
       onPress={() => navigation.navigate('TodoDetail', { todoId })}
     />

@@ -1,7 +1,9 @@
 import { useSelector } from 'react-redux';
 import { dueLabel } from '../../../../../core/dateLabels.js';
+import { namedDueDay } from '../../../../../core/progress/dueDay.js';
 import { selectToday } from '../../../store/deviceSlice.js';
 import { selectOpenTodosOf } from '../../../store/notifications/nudgeSelectors.js';
+import { selectRoomState } from '../../../store/roomSelectors.js';
 import OptionSheet from '../../../ui/overlays/OptionSheet.js';
 
 const MOST_SHOWN = 50;
@@ -10,10 +12,10 @@ const MOST_SHOWN = 50;
 export default function OpenTodoSheet({ userId, ...sheetProps }) {
   const today = useSelector(selectToday);
   const todos = useSelector((state) => selectOpenTodosOf(state, userId));
-  const options = todos.slice(0, MOST_SHOWN).map(({ id, title, dueDate }) => ({
-    value: id,
-    title,
-    subtitle: dueDate && dueLabel(dueDate, today),
-  }));
+  const roomState = useSelector(selectRoomState);
+  const options = todos.slice(0, MOST_SHOWN).map((todo) => {
+    const dueDay = namedDueDay(roomState, todo, today);
+    return { value: todo.id, title: todo.title, subtitle: dueDay && dueLabel(dueDay, today) };
+  });
   return <OptionSheet options={options} {...sheetProps} />;
 }

@@ -1,9 +1,10 @@
 import { useState } from 'react';
 import { useSelector } from 'react-redux';
 import { shortDate } from '../../../../../core/dates.js';
-import { awayLabel } from '../../../../../core/progress/standingWords.js';
+import { overrunNote } from '../../../../../core/progress/dueDay.js';
+import { awayLabel, loadLabel } from '../../../../../core/progress/standingWords.js';
 import { selectProgress } from '../../../store/progressSelectors.js';
-import { selectRecord } from '../../../store/roomSelectors.js';
+import { selectRecord, selectRoomState } from '../../../store/roomSelectors.js';
 import { selectUserId } from '../../../store/sessionSlice.js';
 import { useSave } from '../../shared/useSave.js';
 import {
@@ -22,11 +23,12 @@ import PersonAvatar from '../../shared/PersonAvatar.js';
 import { UNASSIGNED_NAME } from '../../shared/unassigned.js';
 import { useReassign } from '../../shared/useReassign.js';
 
-function assigneeOptions({ members, period }) {
+function assigneeOptions(progress) {
+  const { members, period } = progress;
   const options = members.map((member) => ({
     value: member.id,
     title: member.displayName,
-    subtitle: `${member.open} open${member.away ? ` · ${awayLabel(member, period.today)}` : ''}`,
+    subtitle: `${loadLabel(member, progress)} open${member.away ? ` · ${awayLabel(member, period.today)}` : ''}`,
     left: <PersonAvatar userId={member.id} />,
   }));
   return [...options, { value: null, title: UNASSIGNED_NAME, left: <PersonAvatar /> }];
@@ -38,6 +40,7 @@ export default function WorkActions({ todoId, onClose }) {
   const reassign = useReassign();
   const myId = useSelector(selectUserId);
   const progress = useSelector(selectProgress);
+  const roomState = useSelector(selectRoomState);
   const todo = useSelector((state) => selectRecord(state, 'todos', todoId));
   const [step, setStep] = useState('menu');
   if (!todo) return null;
@@ -57,7 +60,9 @@ export default function WorkActions({ todoId, onClose }) {
     const setDate = (date) =>
       save('todo.update', { roomId: todo.roomId, id: todoId, body: { dueDate: date } });
     const action = { label: 'Undo', onPress: () => setDate(todo.dueDate) };
-    if (setDate(dueDate)) showToast({ title: `Now due ${shortDate(dueDate, today)}`, action });
+    const text = overrunNote(roomState, { ...todo, dueDate }, today);
+    const title = `${text ? 'Moved to' : 'Now due'} ${shortDate(dueDate, today)}`;
+    if (setDate(dueDate)) showToast({ title, text, action });
   }
 
   if (step === 'nudge') return <NudgeSheet toId={assigneeId} todoId={todoId} onClose={onClose} />;

@@ -4,7 +4,14 @@ import { StyleSheet, View } from 'react-native';
 import { useSelector } from 'react-redux';
 import { dueLabel } from '../../../../../core/dateLabels.js';
 import { dateOf, shortDate } from '../../../../../core/dates.js';
-import { isDone, isOverdue } from '../../../../../core/progress/todoFacts.js';
+import { hoursLabel, hoursOf } from '../../../../../core/progress/sizes.js';
+import {
+  creditedTo,
+  isDone,
+  isOverdue,
+  isStarted,
+} from '../../../../../core/progress/todoFacts.js';
+import { selectDueDay } from '../../../store/progressSelectors.js';
 import { selectName } from '../../../store/roomSelectors.js';
 import Badge from '../../../ui/feedback/Badge.js';
 import IconButton from '../../../ui/IconButton.js';
@@ -14,25 +21,30 @@ import Row from '../../../ui/layout/Row.js';
 import { spacing } from '../../../ui/theme.js';
 import { useTheme } from '../../../ui/useTheme.js';
 import NudgeButton from '../../nudges/send/NudgeButton.js';
-import { HELP_MARK } from '../../shared/marks.js';
+import { HELP_MARK, STARTED_MARK } from '../../shared/marks.js';
 import TakeButton from '../../shared/TakeButton.js';
 
-function whenAndWho(todo, tickerName, today) {
-  if (!isDone(todo)) return todo.dueDate ? dueLabel(todo.dueDate, today) : 'No due date';
+function whenAndWho(todo, dueDay, tickerName, today) {
+  if (!isDone(todo)) return dueDay ? dueLabel(dueDay, today) : 'No due date';
   const done = `Done ${shortDate(dateOf(todo.doneAt), today)}`;
-  if (!todo.assigneeId) return `${done} by ${tickerName}`;
-  return todo.doneBy === todo.assigneeId ? done : `${done}, ticked by ${tickerName}`;
+  return todo.doneBy === creditedTo(todo) ? done : `${done}, ticked by ${tickerName}`;
 }
 
 function WorkRow({ todo, today, divider, onMore }) {
   const { colors } = useTheme();
   const navigation = useNavigation();
   const tickerName = useSelector((state) => selectName(state, todo.doneBy));
-  const { id, title, assigneeId, needsHelp } = todo;
+  const dueDay = useSelector((state) => selectDueDay(state, todo));
+  const { id, title, assigneeId, needsHelp, size } = todo;
+  const facts = [
+    whenAndWho(todo, dueDay, tickerName, today),
+    size && hoursLabel(hoursOf(todo)),
+    isStarted(todo) && STARTED_MARK.title,
+  ];
 
   const actions = (
     <Row gap={0}>
-      {assigneeId && isOverdue(todo, today) && (
+      {assigneeId && isOverdue(todo, today, dueDay) && (
         <NudgeButton compact subject={`about ${title}`} toId={assigneeId} todoId={id} />
       )}
       <IconButton icon={EllipsisIcon} label={`Options for ${title}`} onPress={() => onMore(id)} />
@@ -44,7 +56,7 @@ function WorkRow({ todo, today, divider, onMore }) {
         divider={divider}
         left={isDone(todo) && <CircleCheckIcon size={20} color={colors.success} />}
         title={title}
-        subtitle={whenAndWho(todo, tickerName, today)}
+        subtitle={facts.filter(Boolean).join(' · ')}
         action={!isDone(todo) && actions}
         onPress={() => navigation.navigate('TodoDetail', { todoId: id })}
       />

@@ -5,6 +5,7 @@ import ProgressBar from '../../../ui/feedback/ProgressBar.js';
 import Row from '../../../ui/layout/Row.js';
 import { spacing } from '../../../ui/theme.js';
 import CountsText from '../CountsText.js';
+import Countdown from '../../shared/Countdown.js';
 import { barTone } from '../../shared/marks.js';
 
 export default function CategoriesCard({ categories }) {
@@ -13,9 +14,12 @@ export default function CategoriesCard({ categories }) {
       {categories.map((category) => (
         <View key={category.id} style={styles.category}>
           <Row>
-            <AppText variant="label" style={styles.name}>
-              {category.name}
-            </AppText>
+            <Row wrap style={styles.name}>
+              <AppText variant="label" style={styles.shrink}>
+                {category.name}
+              </AppText>
+              <Countdown line={category} />
+            </Row>
             <CountsText line={category} />
           </Row>
           <ProgressBar percent={category.percent} tone={barTone(category)} label={category.name} />
@@ -28,5 +32,6 @@ export default function CategoriesCard({ categories }) {
 const styles = StyleSheet.create({
   card: { gap: spacing.card },
   category: { gap: 6 },
-  name: { flex: 1 },
+  name: { flex: 1, rowGap: 0 },
+  shrink: { flexShrink: 1 },
 });

@@ -10,14 +10,16 @@ import { UndoIcon } from '../../../ui/icons.js';
 /** A to-do deleted while it was open. Its children are the text fields, with whatever was typed. */
 export default function DeletedTodoCard({ todo, onRestored, children }) {
   const save = useSave();
-  const { title, memo, dueDate } = todo;
+  const { title, memo, dueDate, size } = todo;
   const categoryId = useSelector((state) => selectRecord(state, 'categories', todo.categoryId)?.id);
   const assigneeId = useSelector((state) =>
     isMember(selectRoomState(state), todo.assigneeId) ? todo.assigneeId : null,
   );
 
   function handleRestore() {
-    const write = save('todo.create', { body: { title, memo, dueDate, categoryId, assigneeId } });
+    const write = save('todo.create', {
+      body: { title, memo, dueDate, size, categoryId, assigneeId },
+    });
     if (write) onRestored(write.id);
   }
 

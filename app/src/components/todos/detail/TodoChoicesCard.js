@@ -2,6 +2,7 @@ import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { useSelector } from 'react-redux';
 import { selectToday } from '../../../store/deviceSlice.js';
+import { selectOverrunNote } from '../../../store/progressSelectors.js';
 import { selectCategories, selectRoom } from '../../../store/roomSelectors.js';
 import { useSave } from '../../shared/useSave.js';
 import Card from '../../../ui/layout/Card.js';
@@ -14,15 +15,18 @@ import AssigneeAvatar from '../AssigneeAvatar.js';
 import { assigneeOf, selectAssigneeName } from '../../shared/assignees.js';
 import CategoryNameSheet from '../list/CategoryNameSheet.js';
 import { duePresets } from '../../shared/duePresets.js';
+import SizeField from '../../shared/SizeField.js';
 import TodoAssigneeSheet from '../TodoAssigneeSheet.js';
 
-/** Assignee, due date and category. Each is saved by itself as soon as it is chosen. */
+/** Assignee, due date, size and category. Each is saved by itself as soon as it is chosen. */
 export default function TodoChoicesCard({ todo, onUngrouped }) {
   const save = useSave();
   const today = useSelector(selectToday);
   const endDate = useSelector((state) => selectRoom(state)?.endDate);
   const categories = useSelector(selectCategories);
   const assigneeName = useSelector((state) => selectAssigneeName(state, assigneeOf(todo)));
+  const overrun = useSelector((state) => selectOverrunNote(state, todo));
+  const category = categories.find(({ id }) => id === todo.categoryId);
   const [open, setOpen] = useState(null);
   const close = () => setOpen(null);
 
@@ -46,16 +50,13 @@ export default function TodoChoicesCard({ todo, onUngrouped }) {
         label="Due date"
         value={todo.dueDate}
         today={today}
-        presets={duePresets(today, endDate)}
+        presets={duePresets(today, endDate, category?.dueDate)}
         clearable
-        hint={todo.dueDate > endDate ? 'This is after the room’s end date.' : undefined}
+        hint={overrun}
         onChange={setter('dueDate')}
       />
-      <SelectField
-        label="Category"
-        text={categories.find(({ id }) => id === todo.categoryId)?.name}
-        onPress={() => setOpen('category')}
-      />
+      <SizeField value={todo.size} onChange={setter('size')} />
+      <SelectField label="Category" text={category?.name} onPress={() => setOpen('category')} />
       {open === 'assignee' && (
         <TodoAssigneeSheet todoId={todo.id} onUngrouped={onUngrouped} onClose={close} />
       )}

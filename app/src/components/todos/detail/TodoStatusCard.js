@@ -4,6 +4,7 @@ import { dueLabel } from '../../../../../core/dateLabels.js';
 import { dateOf, shortDate } from '../../../../../core/dates.js';
 import { isDone, isOverdue } from '../../../../../core/progress/todoFacts.js';
 import { selectToday } from '../../../store/deviceSlice.js';
+import { selectDueDay } from '../../../store/progressSelectors.js';
 import { selectName } from '../../../store/roomSelectors.js';
 import { selectUserId } from '../../../store/sessionSlice.js';
 import { useSave } from '../../shared/useSave.js';
@@ -11,26 +12,30 @@ import AppText from '../../../ui/AppText.js';
 import Badge from '../../../ui/feedback/Badge.js';
 import Button from '../../../ui/Button.js';
 import Card from '../../../ui/layout/Card.js';
+import Chip from '../../../ui/Chip.js';
 import { UsersIcon } from '../../../ui/icons.js';
 import Row from '../../../ui/layout/Row.js';
 import { spacing } from '../../../ui/theme.js';
 import NudgeButton from '../../nudges/send/NudgeButton.js';
-import { HELP_MARK } from '../../shared/marks.js';
+import { HELP_MARK, STARTED_MARK } from '../../shared/marks.js';
 import TakeButton from '../../shared/TakeButton.js';
 import { selectTickNote } from '../../shared/assignees.js';
 import TodoCheckbox from '../TodoCheckbox.js';
 
 /** The top of the detail screen: its children, the tick, and what a teammate can do to help. */
 export default function TodoStatusCard({ todo, children }) {
-  const { id, assigneeId, groupId, dueDate, needsHelp } = todo;
+  const { id, assigneeId, groupId, startedAt, needsHelp } = todo;
   const save = useSave();
   const today = useSelector(selectToday);
   const myId = useSelector(selectUserId);
   const holder = useSelector((state) => selectName(state, assigneeId));
   const tickNote = useSelector((state) => selectTickNote(state, todo));
+  const dueDay = useSelector((state) => selectDueDay(state, todo));
   const done = isDone(todo);
-  const overdue = isOverdue(todo, today);
+  const overdue = isOverdue(todo, today, dueDay);
   const isMine = assigneeId === myId;
+  const canStart = !done && (isMine || !assigneeId);
+  const started = startedAt && `Started ${shortDate(dateOf(startedAt), today)}`;
   const doneWords = done && [`Done ${shortDate(dateOf(todo.doneAt), today)}`, tickNote];
 
   return (
@@ -51,10 +56,23 @@ export default function TodoStatusCard({ todo, children }) {
             {done ? doneWords.filter(Boolean).join(', ') : 'Mark as done'}
           </AppText>
         </TodoCheckbox>
-        {!done && dueDate && (
-          <Badge title={dueLabel(dueDate, today)} tone={overdue ? 'danger' : 'neutral'} />
+        {!done && (
+          <Row wrap style={styles.shrink}>
+            {started && !canStart && <Badge {...STARTED_MARK} title={started} />}
+            {dueDay && (
+              <Badge title={dueLabel(dueDay, today)} tone={overdue ? 'danger' : 'neutral'} />
+            )}
+          </Row>
         )}
       </Row>
+      {canStart && (
+        <Chip
+          icon={STARTED_MARK.icon}
+          title={started || (isMine ? 'Start' : 'Take and start')}
+          selected={Boolean(started)}
+          onPress={() => save('todo.update', { id, body: { started: !started } })}
+        />
+      )}
       {needsHelp && (
         <Row spread wrap>
           <Badge {...HELP_MARK} />

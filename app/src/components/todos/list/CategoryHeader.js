@@ -1,7 +1,8 @@
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useSelector } from 'react-redux';
-import { selectDoneCountIn } from '../../../store/progressSelectors.js';
+import { shallowEqual, useSelector } from 'react-redux';
+import { doneLabel } from '../../../../../core/progress/standingWords.js';
+import { selectCountsIn } from '../../../store/progressSelectors.js';
 import { selectRecord } from '../../../store/roomSelectors.js';
 import AppText from '../../../ui/AppText.js';
 import IconButton from '../../../ui/IconButton.js';
@@ -9,15 +10,19 @@ import { ChevronDownIcon, ChevronRightIcon, EllipsisIcon } from '../../../ui/ico
 import { sizes, spacing } from '../../../ui/theme.js';
 import { useTheme } from '../../../ui/useTheme.js';
 import Touchable from '../../../ui/Touchable.js';
+import Countdown from '../../shared/Countdown.js';
 import { useGroupCard } from './groupCard.js';
 
 // Apart from the header, so that a tick redraws only these words.
-function DoneCount({ categoryId }) {
-  const count = useSelector((state) => selectDoneCountIn(state, categoryId));
+function Figures({ category: { id, dueDate }, counted }) {
+  const { done, total } = useSelector((state) => selectCountsIn(state, id), shallowEqual);
   return (
-    <AppText variant="meta" tone="muted">
-      {count}
-    </AppText>
+    <>
+      <Countdown line={{ dueDate, total, open: total - done }} />
+      <AppText variant="meta" tone="muted">
+        {counted && total > 0 ? doneLabel({ done, total }) : null}
+      </AppText>
+    </>
   );
 }
 
@@ -36,7 +41,7 @@ function CategoryHeader({ categoryId, folded, counted, onFold, onOptions }) {
           <AppText variant="heading" style={styles.name}>
             {category.name}
           </AppText>
-          {counted && <DoneCount categoryId={categoryId} />}
+          <Figures category={category} counted={counted} />
         </View>
       </Touchable>
       {!category.isDefault && (
@@ -67,7 +72,7 @@ const styles = StyleSheet.create({
     flex: 1,
     flexDirection: 'row',
     flexWrap: 'wrap',
-    alignItems: 'baseline',
+    alignItems: 'center',
     columnGap: spacing.sm,
   },
   name: { flexShrink: 1 },

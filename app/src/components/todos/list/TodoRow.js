@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { useSelector } from 'react-redux';
 import { isDone, isOverdue } from '../../../../../core/progress/todoFacts.js';
 import { selectToday } from '../../../store/deviceSlice.js';
+import { selectDueDay } from '../../../store/progressSelectors.js';
 import { selectRecord } from '../../../store/roomSelectors.js';
 import { selectUserId } from '../../../store/sessionSlice.js';
 import AppText from '../../../ui/AppText.js';
@@ -22,6 +23,7 @@ function TodoRow({ todoId, onOpen, onAssign }) {
   const styles = useStyles();
   const todo = useSelector((state) => selectRecord(state, 'todos', todoId));
   const today = useSelector(selectToday);
+  const dueDay = useSelector((state) => todo && selectDueDay(state, todo));
   const myId = useSelector(selectUserId);
   const assigneeId = todo && assigneeOf(todo);
   const assigneeName = useSelector((state) => selectAssigneeName(state, assigneeId));
@@ -32,14 +34,14 @@ function TodoRow({ todoId, onOpen, onAssign }) {
   const lacksMyCopy = todo.groupId && todo.assigneeId !== myId;
   return (
     <View style={[groupCard.cell, styles.row]}>
-      {isOverdue(todo, today) && <View testID="overdue-edge" style={styles.edge} />}
+      {isOverdue(todo, today, dueDay) && <View testID="overdue-edge" style={styles.edge} />}
       {lacksMyCopy ? <TakeCopyButton todo={todo} /> : <TodoCheckbox todo={todo} label={title} />}
       <Touchable onPress={() => onOpen(todoId)} style={styles.main}>
         <View style={styles.words}>
           <AppText tone={done ? 'muted' : 'default'} numberOfLines={3} style={done && styles.done}>
             {title}
           </AppText>
-          <TodoFacts todo={todo} today={today} />
+          <TodoFacts todo={todo} today={today} dueDay={dueDay} />
         </View>
         {photoKeys.length > 0 && <PhotoThumbnail photoKey={photoKeys[0]} />}
       </Touchable>

@@ -1,10 +1,10 @@
 import { StyleSheet, View } from 'react-native';
-import AppText from '../../ui/AppText.js';
-import Chip from '../../ui/Chip.js';
-import Row from '../../ui/layout/Row.js';
+import AppText from '../AppText.js';
+import Chip from '../Chip.js';
+import Row from '../layout/Row.js';
 
 /** A labelled choice of one among a few `options`: [{ value, title }]. */
-export default function ChipGroup({ label, options, value, onChange }) {
+export default function ChipGroup({ label, options, value, hint, onChange }) {
   return (
     <View role="group" aria-label={label} style={styles.group}>
       <AppText variant="meta" tone="muted">
@@ -21,6 +21,9 @@ export default function ChipGroup({ label, options, value, onChange }) {
           />
         ))}
       </Row>
+      <AppText variant="meta" tone="muted">
+        {hint}
+      </AppText>
     </View>
   );
 }
