@@ -1,3 +1,5 @@
+import { photoKeysOf } from '../../store/outbox/photoLinks.js';
+
 const NOUNS = {
   room: 'room',
   category: 'category',
@@ -41,6 +43,5 @@ export function typedText({ body = {} }) {
 }
 
 /** The photos that a write would have added. */
-export function photosOf({ type, id, body = {} }) {
-  return type === 'media.upload' ? [id] : (body.addPhotoKeys ?? body.photoKeys ?? []);
-}
+export const photosOf = (write) =>
+  write.type === 'media.upload' ? [write.id] : photoKeysOf(write);
