@@ -8,6 +8,7 @@ import { createImageStore } from './areas/media/imageStore.js';
 import { describeApi } from './areas/openapi/describeApi.js';
 import { createRoomStore } from './areas/rooms/roomStore.js';
 import { scheduleUpkeep } from './areas/upkeep/scheduleUpkeep.js';
+import { paceWrites } from './areas/rooms/writes/pace.js';
 import { openDatabase } from './platform/db/openDatabase.js';
 import { createStreams } from './platform/streams/channels.js';
 import { closeConnectionsOnStop } from './platform/http/closeConnections.js';
@@ -56,6 +57,7 @@ export async function buildServer(settings, { clock = { now: () => Date.now() } 
   readRequests(app);
   requireSignIn(app);
   if (settings.rateLimits) limitRates(app, ALLOWANCES);
+  app.decorate('requirePace', paceWrites(app));
   await guardLargeAnswers(app);
   await describeApi(app);
   await app.register(autoload, {

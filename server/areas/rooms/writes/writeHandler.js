@@ -29,6 +29,7 @@ export function writeHandler(app, work, { recall, around, inOneRoom = false } = 
   const store = (request, key, prepared) =>
     transact(async (tx) => {
       if (!inOneRoom) await lockUser(tx, request.user.id);
+      app.requirePace(request.user.id);
       const outcome = await work(tx, request, prepared);
       outcome.status ??= outcome.body === undefined ? 204 : 200;
       if (key && !(await spendKey(tx, key, outcome))) throw KEY_SPENT;
