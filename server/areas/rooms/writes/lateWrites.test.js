@@ -2,6 +2,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { serverForTests } from '../../../testing/serverForTests.js';
+import { tablesHolding } from '../../../testing/tablesHolding.js';
 
 const server = await serverForTests();
 
@@ -43,4 +44,17 @@ test('a to-do outlives the category and the assignee that it was made for', asyn
   for (const todo of [added, pasted, moved]) {
     assert.deepEqual([todo.categoryId, todo.assigneeId], [uncategorised.id, null]);
   }
+});
+
+test('a deleted event’s note is in no table, and a late edit does not bring it back', async () => {
+  const { path, people } = await server.team('Ana', 'Ben');
+  const [ana, ben] = people;
+  const headers = { 'idempotency-key': 'once' };
+  const trip = { title: 'Trip', date: '2027-04-09', allDay: true, note: 'Door code 4711' };
+  const { id } = await ana.post(`${path}/events`, trip, headers);
+  const edit = { note: 'Door code 4712', baseNote: trip.note };
+  await ana.patch(`/events/${id}`, edit, headers);
+  await ben.delete(`/events/${id}`);
+  assert.equal((await ben.request('PATCH', `/events/${id}`, edit, headers)).status, 404);
+  assert.deepEqual(await tablesHolding(server, 'Door code'), []);
 });
