@@ -3,6 +3,9 @@
 // SIGTERM, because process.exit() would wait for the native threads.
 process.on('disconnect', () => process.kill(process.pid, 'SIGTERM'));
 
+// The callback takes the error of a channel that closed just now, which would otherwise be thrown.
+const tell = (message) => process.send(message, () => {});
+
 let write;
 let current;
 
@@ -13,12 +16,12 @@ const calls = {
     const file = await fetchModel(model, modelsDir, (progress) => {
       if (Math.floor(progress * 100) === percent) return;
       percent = Math.floor(progress * 100);
-      process.send({ progress: percent / 100 });
+      tell({ progress: percent / 100 });
     });
     const { loadLlama } = await import('./loadLlama.js');
     write = await loadLlama(file, {
       maxThreads,
-      onWarning: (warning) => process.send({ warning }),
+      onWarning: (warning) => tell({ warning }),
     });
   },
   write(request) {
@@ -30,8 +33,8 @@ const calls = {
 process.on('message', async ({ call, argument, cancel }) => {
   if (cancel) return current?.abort();
   try {
-    process.send({ settled: true, result: await calls[call](argument) });
+    tell({ settled: true, result: await calls[call](argument) });
   } catch (error) {
-    process.send({ settled: true, error: error.message.split('\n')[0] });
+    tell({ settled: true, error: error.message.split('\n')[0] });
   }
 });

@@ -1,61 +1,83 @@
+// A model has one or more builds, best first. A build is a GGUF `file`, which is either among its
+// `sources` or is repacked from them.
 const HUB = 'https://huggingface.co';
 const ROOM_FOR_A_LARGE_MODEL = 4e9;
 
-const SMOLLM2_TOKENIZER = {
-  name: 'tokenizer.json',
-  bytes: 2_104_556,
-  sha256: '9ca9acddb6525a194ec8ac7a87f24fbba7232a9a15ffa1af0c1224fcd888e47c',
+const source = (name, bytes, sha256) => ({ name, bytes, sha256 });
+
+const GRANITE = {
+  name: 'Granite-3.3-2B-Instruct',
+  builds: [
+    {
+      file: 'granite-3.3-2b-instruct-Q4_K_M.gguf',
+      base: `${HUB}/ibm-granite/granite-3.3-2b-instruct-GGUF/resolve/7cdf86ccd1f1bb3491c9b7017b033f2e51367397`,
+      sources: [
+        source(
+          'granite-3.3-2b-instruct-Q4_K_M.gguf',
+          1_545_303_328,
+          'ac71e9e32c0bea919b409c5918f69ca74339854b0319c5065e4e9fb6d95c4852',
+        ),
+      ],
+    },
+    {
+      file: 'granite-3.3-2b-instruct-Q4_0.gguf',
+      base: `${HUB}/ibm-granite/granite-3.3-2b-instruct/resolve/707f574c62054322f6b5b04b6d075f0a8f05e0f0`,
+      repack: { bits: 4, bytes: 1.5e9 },
+      sources: [
+        source(
+          'config.json',
+          787,
+          '9202d328d8368958aab7dad89a8e6aa35c250b3a2eedd2d8850ee0bcceca65f6',
+        ),
+        source(
+          'tokenizer.json',
+          3_476_578,
+          '91168e938f05796aa6dcca7e485e4b30ab52785320c7a6391ecef86e6c84681e',
+        ),
+        source(
+          'model-00001-of-00002.safetensors',
+          4_999_999_840,
+          '12880d33c0ad4726af5cf8c07406905f9b496253c58ee46f52be8bde8ccf2254',
+        ),
+        source(
+          'model-00002-of-00002.safetensors',
+          67_121_712,
+          'a8757c5bf7627933e7fddbd9bab0533491b4dc0962820e0617f356ca1a379ffa',
+        ),
+      ],
+    },
+  ],
 };
 
-/** The publisher's own weights, which are repacked into GGUF after the download. */
-function smolLm2(size, revision, { config, weights }) {
-  const name = `SmolLM2-${size}-Instruct`;
-  return {
-    name,
-    file: `${name}-Q8_0.gguf`,
-    base: `${HUB}/HuggingFaceTB/${name}/resolve/${revision}`,
-    sources: [
-      { name: 'config.json', ...config },
-      SMOLLM2_TOKENIZER,
-      { name: 'model.safetensors', ...weights },
-    ],
-  };
-}
-
-export const MODELS = {
-  default: {
-    name: 'Qwen3.5-2B',
-    file: 'Qwen3.5-2B-Q4_K_M.gguf',
-    base: `${HUB}/unsloth/Qwen3.5-2B-GGUF/resolve/f6d5376be1edb4d416d56da11e5397a961aca8ae`,
-    sources: [
-      {
-        name: 'Qwen3.5-2B-Q4_K_M.gguf',
-        bytes: 1_280_835_840,
-        sha256: 'aaf42c8b7c3cab2bf3d69c355048d4a0ee9973d48f16c731c0520ee914699223',
-      },
-    ],
-  },
-  medium: smolLm2('1.7B', '31b70e2e869a7173562077fd711b654946d38674', {
-    config: {
-      bytes: 908,
-      sha256: '994f50b16abb4ae00880baefe03c10260b5bd608d2bf586f7056ca05a534feea',
+const SMOLLM2 = {
+  name: 'SmolLM2-360M-Instruct',
+  builds: [
+    {
+      file: 'SmolLM2-360M-Instruct-Q8_0.gguf',
+      base: `${HUB}/HuggingFaceTB/SmolLM2-360M-Instruct/resolve/a10cc1512eabd3dde888204e902eca88bddb4951`,
+      repack: { bits: 8, bytes: 0.39e9 },
+      sources: [
+        source(
+          'config.json',
+          846,
+          '224f72354f10d617a359cc82ad15a3c96e866b9b2ffadb81997eeea9e88e22ee',
+        ),
+        source(
+          'tokenizer.json',
+          2_104_556,
+          '9ca9acddb6525a194ec8ac7a87f24fbba7232a9a15ffa1af0c1224fcd888e47c',
+        ),
+        source(
+          'model.safetensors',
+          723_674_912,
+          'e6bffe7435d7ddc10fd3b9a9efd429dafbacb1cb17015fb5562664e7532bf86e',
+        ),
+      ],
     },
-    weights: {
-      bytes: 3_422_777_952,
-      sha256: 'f55217be716b6a997b97b9d8d7eb6fad02e00858f5010ec24f64603c3a98a0e8',
-    },
-  }),
-  small: smolLm2('360M', 'a10cc1512eabd3dde888204e902eca88bddb4951', {
-    config: {
-      bytes: 846,
-      sha256: '224f72354f10d617a359cc82ad15a3c96e866b9b2ffadb81997eeea9e88e22ee',
-    },
-    weights: {
-      bytes: 723_674_912,
-      sha256: 'e6bffe7435d7ddc10fd3b9a9efd429dafbacb1cb17015fb5562664e7532bf86e',
-    },
-  }),
+  ],
 };
+
+export const MODELS = { default: GRANITE, small: SMOLLM2 };
 
 /** The embedded models to try, best first. The operator's own choice has no fallback. */
 export function modelsToTry(aiModel, memoryBytes) {

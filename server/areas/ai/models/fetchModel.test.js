@@ -6,6 +6,7 @@ import { mkdtemp, readdir, readFile, rm, writeFile } from 'node:fs/promises';
 import { createServer } from 'node:http';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
+import { text } from 'node:stream/consumers';
 import { test } from 'node:test';
 import { fetchModel } from './fetchModel.js';
 
@@ -18,7 +19,9 @@ async function startHub(t, served = WEIGHTS) {
   const server = createServer((request, response) => {
     const [, from = 0, to = served.length - 1] =
       request.headers.range?.match(/(\d+)-(\d+)/)?.map(Number) ?? [];
-    if (from >= hub.refuseFrom) return response.writeHead(403).end();
+    if (from >= hub.refuseFrom || request.url.includes('refused')) {
+      return response.writeHead(403).end();
+    }
     const part = served.subarray(from, to + 1);
     if (request.headers.range) hub.rangeBytes += part.length;
     response.writeHead(200, { 'accept-ranges': 'bytes', 'content-length': part.length });
@@ -33,12 +36,12 @@ async function startHub(t, served = WEIGHTS) {
     return rm(hub.folder, { recursive: true });
   });
   const sha256 = createHash('sha256').update(WEIGHTS).digest('hex');
-  hub.model = {
-    name: 'Tiny',
+  hub.build = {
     file: 'tiny.gguf',
     base: `http://127.0.0.1:${server.address().port}`,
     sources: [{ name: 'tiny.gguf', bytes: WEIGHTS.length, sha256 }],
   };
+  hub.model = { name: 'Tiny', builds: [hub.build] };
   hub.fetch = (onProgress = () => {}) => fetchModel(hub.model, hub.folder, onProgress);
   return hub;
 }
@@ -72,15 +75,37 @@ test('a download that does not match its checksum is thrown away', async (t) => 
   assert.deepEqual(await readdir(hub.folder, { recursive: true }), ['tiny.gguf.download']);
 });
 
-test('a cut-off download resumes where it stopped', async (t) => {
+test('a model whose first source refuses comes from its second, and is then kept', async (t) => {
+  const hub = await startHub(t);
+  const sources = [{ ...hub.build.sources[0], name: 'refused.gguf' }];
+  hub.model.builds.unshift({ ...hub.build, file: 'refused.gguf', sources });
+  const file = await hub.fetch();
+  assert.deepEqual(await readdir(hub.folder), ['tiny.gguf', 'tiny.gguf.sha256']);
+  hub.refuseFrom = 0;
+  assert.equal(await hub.fetch(), file);
+});
+
+test('nothing is downloaded to a disk that lacks the space', async (t) => {
+  const hub = await startHub(t);
+  hub.build.repack = { bits: 8, bytes: 1e18 };
+  await assert.rejects(hub.fetch(), /needs [\d.]+ GB of disk, and MODELS_DIR has [\d.]+ GB/);
+  assert.equal(hub.rangeBytes, 0);
+});
+
+test('a download ends quietly with its server, and resumes where it stopped', async (t) => {
   const hub = await startHub(t);
   hub.stallAt = 35 * MEGABYTE;
-  const server = fork(new URL('../engines/modelProcess.js', import.meta.url), { execArgv: [] });
+  const server = fork(new URL('../engines/modelProcess.js', import.meta.url), {
+    execArgv: [],
+    silent: true,
+  });
+  const printed = text(server.stderr);
   server.send({ call: 'load', argument: { model: hub.model, modelsDir: hub.folder } });
   for await (const [{ progress }] of on(server, 'message')) if (progress >= 0.8) break;
   // The process goes when its parent does.
   server.disconnect();
   await once(server, 'exit');
+  assert.equal(await printed, '');
 
   Object.assign(hub, { stallAt: Infinity, rangeBytes: 0 });
   assert.ok(await isWhole(await hub.fetch()));

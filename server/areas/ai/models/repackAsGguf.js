@@ -1,8 +1,7 @@
-import { open, readFile, writeFile } from 'node:fs/promises';
+import { open, readdir, readFile, writeFile } from 'node:fs/promises';
 import path from 'node:path';
-import { GGMLQuantizationType } from '@huggingface/gguf';
 import { ggufHeader, paddingAfter } from './ggufHeader.js';
-import { q8Bytes, quantiseQ8, widenBf16 } from './quantise.js';
+import { F32, Q4, Q8, widenBf16 } from './quantise.js';
 
 const GGUF_NAMES = {
   'model.embed_tokens': 'token_embd',
@@ -24,19 +23,24 @@ async function readBytes(file, position, length) {
   return buffer;
 }
 
-async function listTensors(weights) {
+function formatOf(name, shape, bits) {
+  if (shape.length === 1) return F32;
+  // These two lose the most at four bits, and are small.
+  return bits === 8 || /token_embd|attn_v/.test(name) ? Q8 : Q4;
+}
+
+async function listTensors(weights, bits) {
   const indexLength = Number((await readBytes(weights, 0, 8)).readBigUInt64LE());
   const index = JSON.parse(await readBytes(weights, 8, indexLength));
   delete index.__metadata__;
-  return Object.entries(index).map(([name, { shape, data_offsets: offsets }]) => {
-    const isMatrix = shape.length === 2;
-    return {
-      name: Object.entries(GGUF_NAMES).reduce((renamed, pair) => renamed.replace(...pair), name),
-      shape,
-      type: isMatrix ? GGMLQuantizationType.Q8_0 : GGMLQuantizationType.F32,
-      bytes: isMatrix ? q8Bytes(shape[0] * shape[1]) : shape[0] * 4,
-      position: 8 + indexLength + offsets[0],
-    };
+  return Object.entries(index).map(([published, { shape, data_offsets: offsets }]) => {
+    const name = Object.entries(GGUF_NAMES).reduce(
+      (text, pair) => text.replace(...pair),
+      published,
+    );
+    const { type, bytesFor, quantise } = formatOf(name, shape, bits);
+    const bytes = bytesFor(shape.reduce((product, size) => product * size));
+    return { name, shape, type, bytes, quantise, weights, position: 8 + indexLength + offsets[0] };
   });
 }
 
@@ -52,39 +56,36 @@ function interleaveHalves(head, rowLength) {
 }
 
 /** Converts one attention head's worth of rows at a time, so that memory stays small. */
-async function* convertTensor(weights, { name, shape, position, bytes }, headRows) {
+async function* convertTensor({ name, shape, weights, position, bytes, quantise }, headRows) {
   const read = async (from, length) =>
     widenBf16(new Uint16Array((await readBytes(weights, position + from * 2, length * 2)).buffer));
-  const [rows, rowLength] = shape;
-  if (shape.length === 1) {
-    yield new Uint8Array((await read(0, rows)).buffer);
-  } else {
-    const isRotated = /attn_[qk]\./.test(name);
-    for (let row = 0; row < rows; row += headRows) {
-      const values = await read(row * rowLength, Math.min(headRows, rows - row) * rowLength);
-      yield quantiseQ8(isRotated ? interleaveHalves(values, rowLength) : values);
-    }
+  const [rows, rowLength] = shape.length === 1 ? [1, ...shape] : shape;
+  const isRotated = /attn_[qk]\./.test(name);
+  for (let row = 0; row < rows; row += headRows) {
+    const values = await read(row * rowLength, Math.min(headRows, rows - row) * rowLength);
+    yield quantise(isRotated ? interleaveHalves(values, rowLength) : values);
   }
   yield Buffer.alloc(paddingAfter(bytes));
 }
 
-/** Turns a folder of SmolLM2's published files into the 8-bit GGUF file that llama.cpp reads. */
-export async function repackAsGguf(folder, target, name) {
+/** Turns a folder of a publisher's files into the GGUF file that llama.cpp reads. */
+export async function repackAsGguf(folder, target, { name, bits }) {
   const readJson = async (file) => JSON.parse(await readFile(path.join(folder, file), 'utf8'));
   const config = await readJson('config.json');
   const tokenizer = await readJson('tokenizer.json');
-  const weights = await open(path.join(folder, 'model.safetensors'));
+  const parts = (await readdir(folder)).filter((file) => file.endsWith('.safetensors')).sort();
+  const files = await Promise.all(parts.map((file) => open(path.join(folder, file))));
 
   async function* contents() {
-    const tensors = await listTensors(weights);
+    const tensors = (await Promise.all(files.map((file) => listTensors(file, bits)))).flat();
     yield ggufHeader({ name, config, tokenizer, tensors });
     const headRows = config.hidden_size / config.num_attention_heads;
-    for (const tensor of tensors) yield* convertTensor(weights, tensor, headRows);
+    for (const tensor of tensors) yield* convertTensor(tensor, headRows);
   }
 
   try {
     await writeFile(target, contents());
   } finally {
-    await weights.close();
+    await Promise.all(files.map((file) => file.close()));
   }
 }
