@@ -3,6 +3,7 @@ import { TEXT_LIMITS } from '../limits.js';
 import { cleanLine, comparable, fitsIn } from '../text.js';
 import { termsOf } from './terms.js';
 
+const LONGEST_READ = 1000;
 const LIST_MARK = /^(?:[-*•#]+\s*|\d+[.)]\s+|\[[ x]?\]\s*|finally,\s*)+/i;
 const NOT_PROSE = /https?:|www\.|<\/?[a-z|]|[{}\ufffd]|\[.*\]/i;
 
@@ -12,6 +13,7 @@ function capitalise(text) {
 }
 
 function cleanPhrase(text) {
+  if (text.length > LONGEST_READ) return null;
   const phrase = cleanLine(text)
     .replace(/\*\*|`/g, '')
     .replace(LIST_MARK, '')

@@ -4,7 +4,7 @@ import fc from 'fast-check';
 import { addDays } from '../dates.js';
 import { parse } from '../schemas/fields.js';
 import { cleanCategory, cleanTitle } from './cleanUp.js';
-import { createScheduler, daysLeft } from './dueDates.js';
+import { createScheduler, datesBySize, daysLeft, spanBefore } from './dueDates.js';
 import { suggestionRequestSchema } from './requestSchema.js';
 import { isTooVague } from './vagueGoal.js';
 import { saysTheSame } from './terms.js';
@@ -48,36 +48,49 @@ describe('a vague goal', () => {
 
 describe('due dates', () => {
   const span = { first: '2027-03-01', last: '2027-03-30' };
-  const datesFor = (titles, days = span) => titles.map(createScheduler(days, titles.length));
+  const sized = (sizes) => sizes.map((size) => ({ size }));
+  function asWritten(todos, days) {
+    const dateFor = createScheduler(days);
+    return todos.map((todo, at) => dateFor(todo, todos.length - at - 1));
+  }
 
-  test('give long work more of the period than an errand', () => {
-    assert.deepEqual(datesFor(['Book the exam', 'Study every chapter', 'Sit the exam']), [
-      '2027-03-06',
-      '2027-03-22',
-      '2027-03-30',
-    ]);
+  test('follow sizes', () => {
+    const todos = sized(['small', 'large', 'small']);
+    assert.deepEqual(datesBySize(todos, span), ['2027-03-03', '2027-03-27', '2027-03-30']);
+    assert.deepEqual(asWritten(todos, span), ['2027-03-05', '2027-03-23', '2027-03-30']);
   });
 
   test('are in order, inside the period, and end on its last day', () => {
-    const titles = fc.array(fc.constantFrom('Book it', 'Build it', 'Polish it'), {
+    const plans = fc.array(fc.constantFrom('small', 'medium', 'large', null), {
       minLength: 1,
       maxLength: 10,
     });
-    const holds = (plan, days) => {
+    const holds = (sizes, days, datesFor) => {
       const last = addDays(span.first, days);
-      const dates = datesFor(plan, { ...span, last });
+      const dates = datesFor(sized(sizes), { ...span, last });
       assert.deepEqual(dates, dates.toSorted());
       assert.ok(dates[0] >= span.first);
       assert.equal(dates.at(-1), last);
     };
-    fc.assert(fc.property(titles, fc.nat(3000), holds), { seed: 4 });
+    const ways = fc.constantFrom(datesBySize, asWritten);
+    fc.assert(fc.property(plans, fc.nat(3000), ways, holds), { seed: 4 });
+  });
+
+  test('lead up to a deadline from the one before it', () => {
+    const deadlines = ['2027-03-20', null, '2027-03-10'];
+    const firstDayOf = (dueDate, today) => spanBefore(dueDate, deadlines, today).first;
+    assert.equal(firstDayOf('2027-03-10', '2027-03-01'), '2027-03-01');
+    assert.equal(firstDayOf('2027-03-20', '2027-03-01'), '2027-03-11');
+    assert.equal(firstDayOf('2027-03-20', '2027-03-15'), '2027-03-15');
+    assert.equal(firstDayOf('2027-03-20', '2027-04-01'), '2027-03-20');
+    assert.deepEqual(datesBySize([{}], spanBefore(null, deadlines, '2027-03-01')), [null]);
   });
 
   test('use only what is left of the period', () => {
     const period = { startDate: span.first, endDate: span.last };
     assert.deepEqual(daysLeft({ ...period, today: '2027-02-01' }), span);
     assert.equal(daysLeft({ ...period, today: '2027-03-20' }).first, '2027-03-20');
-    assert.deepEqual(datesFor(['Book it'], daysLeft({ ...period, today: '2027-03-31' })), [null]);
+    assert.equal(daysLeft({ ...period, today: '2027-03-31' }), null);
   });
 });
 
@@ -129,7 +142,7 @@ describe("a model's line", () => {
   });
 });
 
-test('a request needs a goal or a room, and dates in order', () => {
+test('a request needs a goal, a brief or a room, and dates in order', () => {
   const wrongFields = (body) => {
     try {
       return parse(suggestionRequestSchema, body) && [];
@@ -140,6 +153,8 @@ test('a request needs a goal or a room, and dates in order', () => {
   const id = '11111111-1111-4111-8111-111111111111';
   assert.deepEqual(wrongFields({ goal: 'Run' }), []);
   assert.deepEqual(wrongFields({ roomId: id }), []);
+  assert.deepEqual(wrongFields({ brief: 'Run' }), []);
+  assert.deepEqual(wrongFields({ goal: 'Run', brief: 'x'.repeat(20_001) }), ['brief']);
   assert.deepEqual(wrongFields({ goal: '  ' }), ['goal']);
   assert.deepEqual(wrongFields({ goal: 'Run', todoId: id }), ['roomId']);
   assert.deepEqual(wrongFields({ goal: 'Run', steer: 'x'.repeat(81) }), ['steer']);

@@ -1,16 +1,17 @@
+import { createFairQueue } from '../../platform/work/fairQueue.js';
 import { AiUnavailableError } from './AiUnavailableError.js';
-import { mayBeEnglish } from './language.js';
-import { readPage, writeLinkSummary } from './linkSummary.js';
-import { isEnglishOnly } from './models/catalogue.js';
+import { requireKnown } from './askLanguage.js';
+import { languageOf } from './language.js';
+import { writeLinkSummary } from './linkSummary.js';
+import { languagesOf } from './models/catalogue.js';
 import { supplyEmbedded, supplyRemote } from './modelSupply.js';
 import { writePlan } from './plans/writePlan.js';
-import { createWorkQueue } from './workQueue.js';
 
 const LIMITS = {
-  longestLine: 6,
+  longestLine: 5,
   longestBacklog: 200,
-  jobMs: 120_000,
-  trialMs: 60_000,
+  jobMs: 180_000,
+  trialMs: 90_000,
   lastTrialMs: 300_000,
   retryModelsMs: 600_000,
   checkRemoteMs: 15_000,
@@ -23,7 +24,13 @@ const LIMITS = {
  */
 export function createAi({ settings, log }) {
   const limits = { ...LIMITS, ...settings.aiLimits };
-  const queue = createWorkQueue(limits);
+  const queue = createFairQueue({
+    running: { most: 1 },
+    waiting: { most: limits.longestLine },
+    backlog: { most: limits.longestBacklog },
+    jobMs: limits.jobMs,
+    refuse: (why) => new AiUnavailableError(why === 'stopping' ? 'failed' : why),
+  });
   const listeners = [];
   let current = { state: 'off' };
 
@@ -37,25 +44,26 @@ export function createAi({ settings, log }) {
   const isOff = settings.aiModel?.toLowerCase() === 'off';
   const stopSupply = isOff ? null : supply({ settings, log, report, limits });
 
-  function engineFor(language) {
+  /** Runs `job({ ask, known })` in its turn. A refusal that needs no model is thrown at once. */
+  function run(job, text, { owner, ...options }) {
     const { state, engine, model } = current;
     if (!engine) throw new AiUnavailableError(state === 'unavailable' ? 'missing' : state);
-    if (!mayBeEnglish(language) && isEnglishOnly(model)) throw new AiUnavailableError('language');
-    return engine;
+    const known = languagesOf(model);
+    requireKnown(languageOf(text), known);
+    const inTurn = (signal) => job({ known, ask: (form) => engine.fill(form, { signal }) });
+    return queue.run(owner, inTurn, options).catch((error) => {
+      if (error instanceof AiUnavailableError || options.signal?.aborted) throw error;
+      log.warn(`AI: ${error.message}`);
+      throw new AiUnavailableError('failed');
+    });
   }
-
-  const asUnavailable = (signal) => (error) => {
-    if (error instanceof AiUnavailableError || signal?.aborted) throw error;
-    log.warn(`AI: ${error.message}`);
-    throw new AiUnavailableError('failed', error);
-  };
 
   return {
     status() {
       const { state, model, progress } = current;
       return {
         state,
-        ...(model && { model, englishOnly: isEnglishOnly(model) }),
+        ...(model && { model, englishOnly: languagesOf(model)?.length === 1 }),
         ...(progress !== undefined && { progress }),
       };
     },
@@ -64,18 +72,12 @@ export function createAi({ settings, log }) {
       listeners.push(listener);
       if (current.state === 'ready') setImmediate(listener);
     },
-    /** Takes a brief from plans/brief.js. A refusal that needs no model is thrown at once. */
-    suggestTodos(brief, { signal, onWaiting, onTodo } = {}) {
-      const engine = engineFor(brief.language);
-      const englishOnly = isEnglishOnly(current.model);
-      const job = (turn) => writePlan(engine, brief, { signal: turn, onTodo, englishOnly });
-      return queue.forPerson(job, { signal, onWaiting }).catch(asUnavailable(signal));
-    },
-    async summariseLink(link, { signal } = {}) {
-      const page = readPage(link);
-      const engine = engineFor(page.language);
-      const job = (turn) => writeLinkSummary(engine, page, turn);
-      return queue.inBackground(job, { signal }).catch(asUnavailable(signal));
+    /** Takes a task from plans/task.js. The options are the queue's, with `owner` and `onEvent`. */
+    suggestTodos: (task, { onEvent, ...options } = {}) =>
+      run((model) => writePlan(task, { ...model, onEvent }), task.ownWords, options),
+    async summariseLink(page, options) {
+      const job = (model) => writeLinkSummary(page, model);
+      return run(job, page.text || page.title, { ...options, background: true });
     },
     async close() {
       queue.close();

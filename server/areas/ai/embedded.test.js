@@ -5,10 +5,11 @@ import path from 'node:path';
 import { test } from 'node:test';
 import { createAi } from './createAi.js';
 import { MODELS, modelsToTry } from './models/catalogue.js';
-import { briefFor } from './plans/brief.js';
+import { taskFor } from './plans/task.js';
 import { waitUntil } from './testing/waitUntil.js';
 
 const program = new URL('./testing/faultyModelProcess.js', import.meta.url);
+const taskOf = (goal) => taskFor({ goal, today: '2027-03-01' });
 const because = (why) => (error) => error.details.why === why;
 
 function start(t, settings) {
@@ -19,7 +20,7 @@ function start(t, settings) {
   return {
     ai,
     log: () => logged.join('\n'),
-    suggest: async (goal) => ai.suggestTodos(briefFor({ goal })),
+    suggest: async (goal) => (await ai.suggestTodos(taskOf(goal))).todos,
     settled: () => waitUntil(() => ai.status().state !== 'downloading'),
   };
 }
@@ -74,6 +75,6 @@ test('a model that hangs and ignores its cancellation is replaced', async (t) =>
   const { ai, settled, suggest } = startFaulty(t, ['sound']);
   await settled();
   const signal = AbortSignal.timeout(100);
-  await assert.rejects(ai.suggestTodos(briefFor({ goal: 'Hang the model' }), { signal }));
+  await assert.rejects(ai.suggestTodos(taskOf('Hang the model'), { signal }));
   assert.equal((await suggest('Dig a pond'))[0].title, 'Step 2');
 });

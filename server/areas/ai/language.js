@@ -18,6 +18,8 @@ const SCRIPTS = [
 
 // franc is reliable on a paragraph, and no better than a guess on a goal.
 const WORDS_FOR_FRANC = 40;
+const LETTERS_READ = 1000;
+const languageNames = new Intl.DisplayNames('en', { type: 'language' });
 
 const ENGLISH_MARKERS = wordSet(`
   about and before by each every for from how into my of our that the this to under using we which
@@ -31,13 +33,17 @@ const ACCENTED = /(?![a-z])\p{sc=Latin}/u;
 // Such as "Rio de Janeiro" or "Les Misérables", after the first word.
 const NAME = /\s\p{Lu}\S*(?: \p{Ll}{2,3}(?= \p{Lu}))?/gu;
 const ENGLISH_VERBS = new Set(
-  WORKED_PLANS.flatMap(({ goal, stages }) => [goal, ...stages.flatMap(({ todos }) => todos)])
+  WORKED_PLANS.flatMap(({ goal, stages }) => [
+    goal,
+    ...stages.flatMap(({ todos }) => todos.map(({ title }) => title)),
+  ])
     .map((title) => stemOf(wordsOf(title)[0]))
     .filter((verb) => /^[a-z]+$/.test(verb)),
 );
 
-/** ENGLISH, FOREIGN, UNSURE, or a script with its `letters` and perhaps a language's `name`. */
-export function languageOf(text) {
+/** ENGLISH, FOREIGN, UNSURE, or a language's `name`, its script's `letters`, or both. */
+export function languageOf(whole) {
+  const text = whole.slice(0, LETTERS_READ);
   const words = wordsOf(text).filter((word) => /\p{L}/u.test(word));
   const count = (test) => words.filter(test).length;
   const opensWithVerb = ENGLISH_VERBS.has(stemOf(words[0] ?? ''));
@@ -51,17 +57,21 @@ export function languageOf(text) {
   const foreign = wordsOf(opensWithVerb ? text.replace(NAME, '') : text).filter(isForeign).length;
   const isFamiliar = () => termsOf(words.join(' ')).every((term) => LIBRARY_TERMS.has(term));
   if (english > foreign || (foreign === 0 && isFamiliar())) return ENGLISH;
-  if (words.length >= WORDS_FOR_FRANC) return franc(text) === 'eng' ? ENGLISH : FOREIGN;
+  const code = words.length >= WORDS_FOR_FRANC ? franc(text) : 'und';
+  if (code !== 'und') return code === 'eng' ? ENGLISH : { name: languageNames.of(code) };
   return foreign >= 2 && english === 0 ? FOREIGN : UNSURE;
 }
 
-export const mayBeEnglish = (language) => language === ENGLISH || language === UNSURE;
+/** Whether most of a line's words are English ones. "Plan erstellen" only starts like English. */
+function readsAsEnglish(text) {
+  const words = wordsOf(text).filter((word) => /\p{L}/u.test(word));
+  const isEnglish = (word) => ENGLISH_MARKERS.has(word) || LIBRARY_TERMS.has(stemOf(word));
+  return languageOf(text) === ENGLISH && words.filter(isEnglish).length > words.length / 2;
+}
 
 /** Whether a line that the model wrote can pass for `language`. It errs towards yes. */
 export function isWrittenIn(language, text) {
   if (language.letters) return language.letters.test(text);
-  const found = languageOf(text);
-  if (found.letters) return false;
-
-  return mayBeEnglish(language) || found !== ENGLISH;
+  if (languageOf(text).letters) return false;
+  return language === ENGLISH || !readsAsEnglish(text);
 }

@@ -5,10 +5,7 @@ import { setTimeout as sleep } from 'node:timers/promises';
 import { createEmbeddedEngine } from './engines/embeddedEngine.js';
 import { createRemoteEngine } from './engines/remoteEngine.js';
 import { modelsToTry } from './models/catalogue.js';
-import { briefFor } from './plans/brief.js';
 import { requireTrialPlan } from './plans/writePlan.js';
-
-const TRIAL_GOAL = 'Hold a bake sale for the school library';
 
 const pause = (milliseconds, signal) => sleep(milliseconds, true, { signal }).catch(() => false);
 
@@ -43,11 +40,10 @@ export function supplyEmbedded({ settings, log, report, limits }) {
     try {
       await engine.load();
       onProgress = null;
-      const brief = briefFor({ goal: TRIAL_GOAL });
       // A machine too slow for this model is better served by the next, if there is one.
       const trialMs = model === models.at(-1) ? limits.lastTrialMs : limits.trialMs;
       trial = AbortSignal.timeout(trialMs);
-      await requireTrialPlan(engine, brief, trial);
+      await requireTrialPlan(engine, trial);
       log.info(`AI: ${model.name} is ready`);
       report({ state: 'ready', model: model.name, engine });
       return true;
@@ -90,7 +86,7 @@ export function supplyRemote({ settings, log, report, limits }) {
         wasUp = true;
       } catch (error) {
         if (stopping.signal.aborted) return;
-        if (wasUp) log.warn(`AI: the server at AI_URL does not answer: ${error.message}`);
+        if (wasUp) log.warn(`AI: cannot use AI_URL: ${error.message}`);
         // It may be back before the next check, so requests are still sent.
         report({ state: 'unavailable', model: settings.aiModel, engine });
         wasUp = false;

@@ -1,4 +1,5 @@
 import { Refusal } from '../../../core/refusal.js';
+import { SIZES } from '../../../core/schemas/todo.js';
 import { groupByCategory } from '../../../core/suggestions/groupByCategory.js';
 import { suggestionRequestSchema } from '../../../core/suggestions/requestSchema.js';
 import { openEventStream } from '../../platform/streams/eventStream.js';
@@ -6,6 +7,7 @@ import {
   date,
   EVENT_STREAM,
   flag,
+  integer,
   listOf,
   number,
   object,
@@ -13,7 +15,8 @@ import {
   orNull,
   text,
 } from '../../platform/http/jsonTypes.js';
-import { briefFor } from './plans/brief.js';
+import { taskFor } from './plans/task.js';
+import { signalOfCaller } from './signalOfCaller.js';
 
 // Two, because "Try again" can arrive before the request that it replaces has been dropped.
 const AT_ONCE_PER_USER = 2;
@@ -27,13 +30,27 @@ const STATUS = {
     progress: number,
   }),
 };
+const TODO = object({
+  title: text,
+  dueDate: orNull(date),
+  size: oneOf(...SIZES),
+  everyone: flag,
+  repeat: object({ weekdays: listOf(integer), timesPerWeek: integer }),
+});
+const CATEGORY = object({
+  name: text,
+  dueDate: orNull(date),
+  quote: text,
+  dateChoices: object({ dayFirst: date, monthFirst: date }),
+  todos: listOf(TODO),
+});
 const SUGGESTIONS = {
-  summary: 'Suggest to-dos for a goal',
+  summary: 'Suggest to-dos for a goal or a brief',
   body: suggestionRequestSchema,
   answer: object({
-    categories: listOf(
-      object({ name: text, todos: listOf(object({ title: text, dueDate: orNull(date) })) }),
-    ),
+    categories: listOf(CATEGORY),
+    wish: object({ add: orNull(text), remove: listOf(text), shorter: flag }),
+    datesUnread: integer,
   }),
   produces: [EVENT_STREAM],
 };
@@ -41,12 +58,12 @@ const SUGGESTIONS = {
 export default async function aiRoutes(app) {
   const running = new Map();
 
-  function suggest(userId, brief, options) {
+  function suggest(userId, task, options) {
     const count = running.get(userId) ?? 0;
     if (count >= AT_ONCE_PER_USER) {
       throw new Refusal(429, 'too_often', 'Wait for the suggestions that you have asked for.');
     }
-    const suggestions = app.ai.suggestTodos(brief, options);
+    const suggestions = app.ai.suggestTodos(task, { ...options, owner: userId });
     running.set(userId, count + 1);
     return suggestions.finally(() => {
       running.set(userId, running.get(userId) - 1);
@@ -60,25 +77,22 @@ export default async function aiRoutes(app) {
     const { body, user, headers } = request;
     const state = body.roomId && (await app.rooms.read(body.roomId, user.id));
     // Without the device's date, the date in UTC is the best guess.
-    const brief = briefFor({ today: app.now().slice(0, 10), ...body }, state);
+    const task = taskFor({ today: app.now().slice(0, 10), ...body }, state);
 
-    const caller = new AbortController();
-    const leave = () => caller.abort(new Refusal(499, 'cancelled', 'The request was cancelled.'));
-    if (reply.raw.destroyed) leave();
-    reply.raw.once('close', leave);
-    const { signal } = caller;
+    const signal = signalOfCaller(reply);
     if (!headers.accept?.includes('text/event-stream')) {
-      return { categories: groupByCategory(await suggest(user.id, brief, { signal })) };
+      const { todos, deadlines, ...rest } = await suggest(user.id, task, { signal });
+      return { categories: groupByCategory(todos, deadlines), ...rest };
     }
 
-    const suggestions = suggest(user.id, brief, {
+    const plan = suggest(user.id, task, {
       signal,
       onWaiting: (position) => stream.send('waiting', { position }),
-      onTodo: (todo) => stream.send('todo', todo),
+      onEvent: (name, data) => stream.send(name, data),
     });
-    const stream = openEventStream(reply, leave);
-    await suggestions.then(
-      (todos) => stream.send('done', { count: todos.length }),
+    const stream = openEventStream(reply, () => {});
+    await plan.then(
+      ({ todos, datesUnread }) => stream.send('done', { count: todos.length, datesUnread }),
       (refusal) => stream.send('error', refusal),
     );
     stream.close();

@@ -1,5 +1,6 @@
 import { fork } from 'node:child_process';
 import os from 'node:os';
+import { fillByLine } from './fillByLine.js';
 
 const MODEL_PROCESS = new URL('./modelProcess.js', import.meta.url);
 const STUCK_AFTER_MS = 15_000;
@@ -79,11 +80,10 @@ export function createEmbeddedEngine({
   }
 
   return {
-    continuesReplies: true,
     load,
-    async write(request, { signal }) {
+    async fill(form, { signal }) {
       await load();
-      return child.call('write', request, signal, stuckAfterMs);
+      return fillByLine(form, (request) => child.call('write', request, signal, stuckAfterMs));
     },
     async close() {
       isClosed = true;

@@ -7,7 +7,8 @@ import {
 } from 'node-llama-cpp';
 import { watchFreeCores } from './watchFreeCores.js';
 
-const CONTEXT_TOKENS = 1536;
+// These forms have a cache to themselves, so that others never push their examples out.
+const CACHE_TOKENS = { plan: 3072, language: 768, deadline: 1280, sameWork: 768, other: 2560 };
 // A prompt is read in pieces, so that a cancellation is noticed within one of them.
 const READ_TOKENS = 48;
 // Memory bandwidth, not arithmetic, is the limit beyond this.
@@ -19,7 +20,7 @@ function toChatItem({ role, content }) {
     : { type: role, text: content };
 }
 
-/** Loads a GGUF file and returns the function that writes with it, one request at a time. */
+/** Loads a GGUF file and returns the function that writes a line with it, one at a time. */
 export async function loadLlama(modelPath, { maxThreads = MOST_USEFUL_THREADS, onWarning }) {
   const llama = await getLlama({
     build: 'never',
@@ -29,26 +30,29 @@ export async function loadLlama(modelPath, { maxThreads = MOST_USEFUL_THREADS, o
   const model = await llama.loadModel({ modelPath });
   const threads = Math.min(maxThreads, llama.cpuMathCores, os.availableParallelism());
   llama.maxThreads = threads;
-  const context = await model.createContext({
-    contextSize: CONTEXT_TOKENS,
-    sequences: 2,
-    batchSize: READ_TOKENS * 2,
-    threads: { ideal: threads, min: 1 },
-  });
   watchFreeCores((free) => (llama.maxThreads = Math.min(threads, free)));
-  // Checkpoints let a model with recurrent layers reuse the start of the last prompt.
-  const newCache = () => context.getSequence({ checkpoints: { interval: READ_TOKENS, max: 8 } });
-  // Whole plans have a cache to themselves, so that other work never pushes their examples out.
-  const caches = { wholePlans: newCache(), other: newCache() };
+  const caches = new Map();
+  async function cacheFor(form) {
+    const name = Object.hasOwn(CACHE_TOKENS, form) ? form : 'other';
+    if (caches.has(name)) return caches.get(name);
+    const context = await model.createContext({
+      contextSize: CACHE_TOKENS[name],
+      batchSize: READ_TOKENS * 2,
+      threads: { ideal: threads, min: 1 },
+    });
+    // Checkpoints let a model with recurrent layers reuse the start of the last prompt.
+    caches.set(name, context.getSequence({ checkpoints: { interval: READ_TOKENS, max: 8 } }));
+    return caches.get(name);
+  }
   const chat = resolveChatWrapper(model, {
     customWrapperSettings: { qwen: { thoughts: 'discourage' } },
   });
 
   /** Reads what the last request has not left in the cache, and returns the unread end. */
-  async function readPrompt(sequence, { messages, begun = '', maxTokens }, signal) {
+  async function readPrompt(sequence, { messages, begun, maxTokens }, signal) {
     const chatHistory = [...messages, { role: 'assistant', content: begun }].map(toChatItem);
     const tokens = chat.generateContextState({ chatHistory }).contextText.tokenize(model.tokenizer);
-    if (tokens.length + maxTokens > CONTEXT_TOKENS) throw new Error('The prompt is too long');
+    if (tokens.length + maxTokens > sequence.contextSize) throw new Error('The prompt is too long');
     await sequence.adaptStateToTokens(tokens.slice(0, -1), false);
     while (tokens.length - sequence.nextTokenIndex > READ_TOKENS) {
       const from = sequence.nextTokenIndex;
@@ -58,33 +62,39 @@ export async function loadLlama(modelPath, { maxThreads = MOST_USEFUL_THREADS, o
     return tokens.slice(sequence.nextTokenIndex);
   }
 
-  async function holdTo(schema) {
-    const grammar = await llama.createGrammarForJsonSchema(schema);
+  async function holdTo(choices) {
+    const lines = choices.map((choice) => JSON.stringify(` ${choice}\n`));
+    const grammar = await llama.createGrammar({ grammar: `root ::= ${lines.join(' | ')}` });
     return new LlamaGrammarEvaluationState({ model, grammar });
   }
 
+  const isBlank = (token) => !model.detokenize([token]).trim();
+
   return async function write(request, signal) {
-    const { schema, temperature, seed, maxTokens, notStarting = [] } = request;
-    const sequence = request.isWholePlan ? caches.wholePlans : caches.other;
-    const written = [];
-    const firstTokens = notStarting.map((start) => model.tokenize(start)[0]);
+    const { form, choices, temperature, seed, maxTokens, notStarting } = request;
+    const sequence = await cacheFor(form);
+    const firstTokens = notStarting.map((line) => model.tokenize(line).find((t) => !isBlank(t)));
     const atStart = new TokenBias(model.tokenizer).set(firstTokens, 'never');
     const afterwards = new TokenBias(model.tokenizer);
+    const written = [];
+    let text = '';
     const tokens = sequence.evaluate(await readPrompt(sequence, request, signal), {
       temperature,
       seed,
       minP: 0.1,
-      tokenBias: () => (written.length === 0 ? atStart : afterwards),
-      grammarEvaluationState: schema && (await holdTo(schema)),
+      tokenBias: () => (text.trim() ? afterwards : atStart),
+      grammarEvaluationState: choices && (await holdTo(choices)),
     });
-    let text = '';
     for await (const token of tokens) {
       signal.throwIfAborted();
       written.push(token);
       text = model.detokenize(written);
-      if (schema ? /\}\n$/.test(text) : text.includes('\n')) break;
+      // A choice is settled as soon as no other begins the same way.
+      const open = choices?.filter((choice) => choice.startsWith(text.trim()));
+      if (open?.length === 1) return { text: open[0], cutOff: false };
+      if (text.includes('\n')) break;
       if (written.length === maxTokens) return { text, cutOff: true };
     }
-    return { text: schema ? text : text.split('\n')[0], cutOff: false };
+    return { text: text.split('\n')[0], cutOff: false };
   };
 }

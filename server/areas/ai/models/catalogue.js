@@ -87,4 +87,15 @@ export function modelsToTry(aiModel, memoryBytes) {
   return memoryBytes < ROOM_FOR_A_LARGE_MODEL ? [MODELS.small] : [MODELS.default, MODELS.small];
 }
 
-export const isEnglishOnly = (modelName) => /smollm2/i.test(modelName);
+// As the models' cards name them.
+const LANGUAGES = [
+  [/smollm2/i, 'English'],
+  [
+    /granite-?3/i,
+    'English Arabic Chinese Czech Dutch French German Italian Japanese Korean Portuguese Spanish',
+  ],
+];
+
+/** The languages that a model writes, by its name here or at AI_URL; undefined if unknown. */
+export const languagesOf = (modelName) =>
+  LANGUAGES.find(([name]) => name.test(modelName))?.[1].split(' ');

@@ -2,12 +2,14 @@
 // and writes every line of its own plan. A plan in library/*.txt reads:
 //
 //   The goal, with [what is particular to it] in brackets | words that name its kind | hints
-//   Stage: a to-do; the next to-do
+//   Stage: a to-do | its marks; the next to-do | its marks
 //
 // "board+game" names a kind only when a goal has both words. Hints merely settle ties.
+// marks.js says what the marks are.
 import { readdirSync, readFileSync } from 'node:fs';
 import MiniSearch from 'minisearch';
 import { termsOf } from '../../../../core/suggestions/terms.js';
+import { readMarked } from './marks.js';
 
 const LIBRARY = new URL('./library/', import.meta.url);
 
@@ -22,7 +24,7 @@ export function readPlan(text) {
     particulars: termsOf((goal.match(/\[.*?\]/g) ?? []).join(' ')),
     stages: stages.map((stage) => {
       const [name, todos] = stage.split(': ');
-      return { name, todos: todos.split('; ') };
+      return { name, todos: todos.split('; ').map(readMarked) };
     }),
   };
 }

@@ -1,7 +1,10 @@
 import { EventSourceParserStream } from 'eventsource-parser/stream';
 
-/** Reads POST /ai/todos as a stream, to its end: { todos, events, refusal? }. */
-export async function askForSuggestions(url, { token }, body, onTodo) {
+/**
+ * Reads POST /ai/todos as a stream, to its end or until `onEvent(name)` returns false:
+ * { todos, deadlines, wish?, events, refusal? }.
+ */
+export async function askForSuggestions(url, { token }, body, onEvent) {
   const response = await fetch(`${url}/ai/todos`, {
     method: 'POST',
     body: JSON.stringify(body),
@@ -11,7 +14,7 @@ export async function askForSuggestions(url, { token }, body, onTodo) {
       'content-type': 'application/json',
     },
   });
-  if (!response.ok) return { todos: [], events: [], refusal: await response.json() };
+  if (!response.ok) return { todos: [], deadlines: [], events: [], refusal: await response.json() };
 
   const events = [];
   const stream = response.body
@@ -19,8 +22,14 @@ export async function askForSuggestions(url, { token }, body, onTodo) {
     .pipeThrough(new EventSourceParserStream());
   for await (const { event, data } of stream) {
     events.push({ event, data: JSON.parse(data) });
-    if (event === 'todo') onTodo?.();
+    if (onEvent?.(event) === false) break;
   }
   const named = (name) => events.filter(({ event }) => event === name).map(({ data }) => data);
-  return { todos: named('todo'), events, refusal: named('error')[0] };
+  return {
+    todos: named('todo'),
+    deadlines: named('deadline'),
+    wish: named('wish')[0],
+    events,
+    refusal: named('error')[0],
+  };
 }

@@ -14,6 +14,7 @@ process.on('message', ({ call, argument }) => {
     const ask = argument.messages.at(-1).content;
     if (ask.includes('Crash the model')) process.kill(process.pid, 'SIGKILL');
     if (ask.includes('Hang the model')) return;
+    if (argument.choices) return process.send({ settled: true, result: { text: 'English' } });
     lineCount += 1;
     const text = name === 'babbles' ? ' the the' : ` Step ${lineCount}`;
     process.send({ settled: true, result: { text, cutOff: false } });

@@ -2,48 +2,51 @@ import { once } from 'node:events';
 import { createServer } from 'node:http';
 import { json } from 'node:stream/consumers';
 import { setTimeout as sleep } from 'node:timers/promises';
+import { scriptedAnswer } from './scriptedAnswers.js';
 
-export const SCRIPTED_PLAN = [
-  { name: 'Research', todos: ['Agree on the scope', 'Collect reliable sources', 'Compare notes'] },
-  {
-    name: 'Make',
-    todos: ['Outline the work', 'Write a first version', 'Ask a friend for feedback'],
-  },
-  { name: 'Finish', todos: ['Fix the weak parts', 'Hand in the final version'] },
-];
+export { SCRIPTED_PLAN, SCRIPTED_SUMMARY } from './scriptedAnswers.js';
 
-export const SCRIPTED_SUMMARY = {
-  summary: 'A short guide to the subject, with worked examples.',
-  tags: ['guide', 'examples', 'reference'],
-};
+const WRITING_FORMS = ['plan', 'part', 'missing', 'steps', 'summary'];
+const isWriting = (body) => WRITING_FORMS.includes(body.response_format.json_schema.name);
 
 /**
  * A stand-in for an operator's llama.cpp or Ollama server; give its `url` as AI_URL. It answers
  * whatever it is asked with what it was told. The options, given here or later to `script`:
  *
- *   plan       [{ name, todos: [titles] }]
+ *   plan       [{ name, todos: [titles] }]; a title can carry marks, as in "Run | large all 3x"
+ *   parts      { name of a deadline or topic: [titles] }
+ *   deadlines  { a date as the text spells it: its name }; any other date is no deadline
+ *   wish       { add, remove: [topics], shorter }
+ *   language   its name, where the model is asked; with `inEnglish`, the goal in English
+ *   sameWork   the titles that say an existing to-do in other words
  *   summary    { summary, tags }
- *   text       the raw reply, in place of either
+ *   text       the raw reply, in place of any of these
+ *   fail       answer with this HTTP status (true: 500)
+ *
+ * These act only where to-dos or a summary are written:
+ *
  *   delayMs    a pause after each string of the reply
  *   holdAfter  stop after this many to-dos (0: before any text) until `release()`
- *   fail       answer with this HTTP status (true: 500)
  *   cutOff     stop two thirds of the way, as at a token limit
  */
 export async function startScriptedModel(options = {}) {
   let script = options;
   const requests = [];
+  const questions = [];
   const held = new Set();
 
   async function answer(body, response) {
-    const { plan = SCRIPTED_PLAN, summary = SCRIPTED_SUMMARY, text, ...manner } = script;
-    const { delayMs, holdAfter, fail, cutOff } = manner;
+    const { text, fail } = script;
     if (fail) return response.writeHead(fail === true ? 500 : fail).end();
 
-    const isSummary = 'summary' in body.response_format.json_schema.schema.properties;
-    const reply = text ?? JSON.stringify(isSummary ? summary : { categories: plan });
+    const { delayMs, holdAfter, cutOff } = isWriting(body) ? script : {};
+    const answers = scriptedAnswer(script, body);
+    const reply = text ?? JSON.stringify(answers);
     const written = cutOff ? reply.slice(0, (reply.length * 2) / 3) : reply;
     const send = (choice) => response.write(`data: ${JSON.stringify({ choices: [choice] })}\n\n`);
-    const lastBeforeHold = plan.flatMap(({ todos }) => todos)[holdAfter - 1];
+    const lastBeforeHold = Object.entries(answers).filter(
+      ([key, title]) => title && !key.endsWith('Stage'),
+    )[holdAfter - 1]?.[1];
     const hold = () => new Promise((resolve) => held.add(resolve));
 
     response.writeHead(200, { 'content-type': 'text/event-stream' });
@@ -67,7 +70,7 @@ export async function startScriptedModel(options = {}) {
     }
     const body = await json(request).catch(() => null);
     if (!body) return response.destroy();
-    requests.push({ ...body, closed: once(response, 'close') });
+    (isWriting(body) ? requests : questions).push({ ...body, closed: once(response, 'close') });
     server.emit('asked');
     await answer(body, response);
   });
@@ -80,8 +83,10 @@ export async function startScriptedModel(options = {}) {
 
   return {
     url: `http://127.0.0.1:${server.address().port}/v1`,
-    /** The body of each request so far, with a promise that its connection has `closed`. */
+    /** The body of each request for to-dos or a summary, with a promise that it has `closed`. */
     requests,
+    /** The same for the small questions around them, such as the language. */
+    questions,
     /** Resolves once this many requests have arrived. */
     async asked(count) {
       while (requests.length < count) await once(server, 'asked');

@@ -1,0 +1,47 @@
+import { randomInt } from 'node:crypto';
+import { acceptAnswer, toMessages } from '../forms.js';
+
+const DRAWS = 3;
+const REDRAW_TEMPERATURE = 0.6;
+const CHOICE_TOKENS = 24;
+
+const render = (lines) => lines.map(({ label, text }) => `${label} ${text}\n`).join('');
+
+/**
+ * For a model that can go on with a begun reply. The code writes each label and the model the rest
+ * of the line. A refused line is drawn again with another first word.
+ */
+export async function fillByLine(form, writeLine) {
+  const messages = toMessages(form, (lines) => render(lines).trimEnd());
+  const lines = [];
+
+  async function answer(field) {
+    const { label, choices, tokens = CHOICE_TOKENS } = field;
+    if (choices?.length === 1) return acceptAnswer(field, choices[0]);
+    const notStarting = [];
+    for (let draw = 0; draw < (field.keep ? DRAWS : 1); draw += 1) {
+      const { text, cutOff } = await writeLine({
+        form: form.name,
+        messages,
+        begun: render(lines) + label,
+        choices,
+        notStarting,
+        maxTokens: tokens,
+        temperature: draw === 0 ? (form.temperature ?? 0) : REDRAW_TEMPERATURE,
+        seed: randomInt(2 ** 30),
+      });
+      const kept = cutOff ? null : await acceptAnswer(field, text);
+      if (kept) return kept;
+      if (text.trim()) notStarting.push(text);
+    }
+    return null;
+  }
+
+  const answers = [];
+  for (const field of form.fields) {
+    const text = await answer(field);
+    answers.push(text);
+    if (text) lines.push({ label: field.label, text });
+  }
+  return answers;
+}

@@ -1,8 +1,0 @@
-export const listOf = (items, minItems, maxItems) => ({ type: 'array', items, minItems, maxItems });
-
-export const objectOf = (properties) => ({
-  type: 'object',
-  properties,
-  required: Object.keys(properties),
-  additionalProperties: false,
-});

@@ -1,0 +1,51 @@
+import { termsOf } from '../../../../core/suggestions/terms.js';
+import { examplesOf, quote } from '../forms.js';
+
+const MOST_ASKED_ABOUT = 2;
+const FIELDS = [{ label: 'Same work:', choices: ['yes', 'no'] }];
+
+const pair = (planned, added) => `Planned: ${quote(planned)}\nNew: ${quote(added)}`;
+
+const EXAMPLES = examplesOf(
+  FIELDS,
+  [
+    ['Make the poster', 'Design and create a poster', 'yes'],
+    ['Book the hall', 'Decorate the hall', 'no'],
+    ['Publish the website', 'Put the new website live', 'yes'],
+    ['Write the essay', 'Proofread the essay', 'no'],
+    ['Code the game and its menus', 'Develop the game', 'yes'],
+    ['Sit the exam', 'Take a mock exam', 'no'],
+    ['Send the invitations', 'Invite the guests by e-mail', 'yes'],
+    ['Record the songs', 'Choose which songs to record', 'no'],
+  ].map(([planned, added, answer]) => [pair(planned, added), answer]),
+);
+
+/**
+ * Returns a function that says whether a title is one of `titles` in other words. Code picks those
+ * that share the most with it, and the model judges each pair.
+ */
+export function createRepeatCheck(titles, ask) {
+  const known = titles.map((title) => ({ title, terms: new Set(termsOf(title)) }));
+  return async (title) => {
+    const terms = [...new Set(termsOf(title))];
+    const nearest = known
+      .map((other) => {
+        const shared = terms.filter((term) => other.terms.has(term)).length;
+        return { ...other, likeness: shared / (terms.length + other.terms.size - shared) };
+      })
+      .filter(({ likeness }) => likeness > 0)
+      .sort((a, b) => b.likeness - a.likeness);
+    for (const other of nearest.slice(0, MOST_ASKED_ABOUT)) {
+      const [answer] = await ask({
+        name: 'sameWork',
+        instruction:
+          'Say whether the new to-do is the same work as the planned one, in other words.',
+        examples: EXAMPLES,
+        ask: pair(other.title, title),
+        fields: FIELDS,
+      });
+      if (answer === 'yes') return true;
+    }
+    return false;
+  };
+}
