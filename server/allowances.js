@@ -29,7 +29,7 @@ export const ALLOWANCES = [
   { routes: ['POST /me/password'], key: byUser, max: 30, minutes: 15 },
   { routes: INVITES, key: byUser, counts: 404, max: 20, minutes: 10 },
   { routes: INVITES, key: byAddress, counts: 404, max: 300, minutes: 10 },
-  { routes: ['POST /ai/todos'], key: byUser, max: 60, minutes: 10 },
+  { routes: ['POST /ai/todos', 'POST /ai/brief'], key: byUser, max: 60, minutes: 10 },
   { routes: ['POST /ai/link-summary', 'POST /links/preview'], key: byUser, max: 60, minutes: 1 },
   { routes: ['POST /media'], key: byUser, max: 300, minutes: 10 },
   { routes: ['POST /inquiries'], key: byUser, max: 20, minutes: 10 },

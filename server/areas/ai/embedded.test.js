@@ -45,7 +45,7 @@ test('a missing or corrupt model file leaves suggestions unavailable, and is nam
     await settled();
     assert.deepEqual(ai.status(), { state: 'unavailable' });
     assert.match(log(), new RegExp(`cannot use ${file}`));
-    await assert.rejects(suggest('Dig a pond'), because('missing'));
+    await assert.rejects(suggest('Build a pond'), because('missing'));
   }
 });
 
@@ -54,7 +54,7 @@ test('a download shows its progress, and requests are told to wait', async (t) =
   await waitUntil(() => ai.status().progress === 0.25);
   assert.equal(ai.status().state, 'downloading');
   assert.match(log(), /25%/);
-  await assert.rejects(suggest('Dig a pond'), because('downloading'));
+  await assert.rejects(suggest('Build a pond'), because('downloading'));
 });
 
 test('a model that crashes on loading or fails its trial plan gives way to the next', async (t) => {
@@ -68,7 +68,7 @@ test('a crash fails one request, and the next gets a new process', async (t) => 
   const { settled, suggest } = startFaulty(t, ['sound']);
   await settled();
   await assert.rejects(suggest('Crash the model'), because('failed'));
-  assert.equal((await suggest('Dig a pond'))[0].title, 'Step 2');
+  assert.equal((await suggest('Build a pond'))[0].title, 'Step 2');
 });
 
 test('a model that hangs and ignores its cancellation is replaced', async (t) => {
@@ -76,5 +76,5 @@ test('a model that hangs and ignores its cancellation is replaced', async (t) =>
   await settled();
   const signal = AbortSignal.timeout(100);
   await assert.rejects(ai.suggestTodos(taskOf('Hang the model'), { signal }));
-  assert.equal((await suggest('Dig a pond'))[0].title, 'Step 2');
+  assert.equal((await suggest('Build a pond'))[0].title, 'Step 2');
 });

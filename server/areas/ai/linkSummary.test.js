@@ -52,7 +52,7 @@ test('a summary says nothing that the page does not', async (t) => {
   const shop = { title: 'Blue mug', text: 'Blue stoneware mug. Holds 350 ml. £12 from the shop.' };
   const { server, model } = await startWithModel(t);
   function summarise(page, summary) {
-    model.script({ summary: { summary, tags: ['mug', 'delivery'] } });
+    model.script({ summary: { summary, tags: ['mug'] } });
     return server.app.ai.summariseLink(page);
   }
   assert.deepEqual(await summarise(shop, 'A blue mug for £12. The shop offers free delivery.'), {

@@ -11,33 +11,49 @@ const STEM_IN_A_COMPOUND = 5;
 
 export const NO_WISH = { add: null, remove: [], shorter: false };
 
+const ACTIONS = ['remove', 'add', 'shorter', 'other'];
+
+// A topic comes first, straight after the wish, so that it is copied and not translated.
 const FIELDS = [
-  { label: 'Not wanted:', tokens: 32 },
-  { label: 'More wanted:', tokens: 24 },
-  { label: 'Fewer to-dos in all:', choices: ['yes', 'no'] },
+  { label: 'Topic:', tokens: 32 },
+  { label: 'The team wants to:', choices: ACTIONS },
+  { label: 'Second topic:', tokens: 32 },
+  { label: 'The team wants to:', choices: ACTIONS },
 ];
 
 const INSTRUCTION =
-  'A team asks for a change to its list of to-dos. Say which topics it does not want, which topic ' +
-  "it wants more of, and whether it wants a shorter list. Copy topics in the wish's own language.";
+  "A team asks for a change to its list of to-dos. Copy the topic of the wish in the wish's own " +
+  'words. Say whether the team wants to remove that topic, add more of it, make the whole list ' +
+  'shorter, or something other.';
 
-const EXAMPLES = examplesOf(FIELDS, [
-  ['"drop the posters and flyers"', 'posters; flyers', NONE, 'no'],
-  ['"more about the budget"', NONE, 'budget', 'no'],
-  ['"too many, cut it down"', NONE, NONE, 'yes'],
-  ['"설문은 빼 주세요"', '설문', NONE, 'no'],
-  ['"we already have a logo, focus on pricing"', 'logo', 'pricing', 'no'],
-  ['"make it more fun"', NONE, NONE, 'no'],
-  ['"añade algo de seguridad"', NONE, 'seguridad', 'no'],
-  ['"不要采访"', '采访', NONE, 'no'],
-  ['"first aid"', NONE, 'first aid', 'no'],
-  ['"no catering please"', 'catering', NONE, 'no'],
-]);
+const EXAMPLES = examplesOf(
+  FIELDS,
+  [
+    ['drop the posters and flyers', 'posters', 'remove', 'flyers', 'remove'],
+    ['more about the budget', 'budget', 'add'],
+    ['too many, cut it down', NONE, 'shorter'],
+    ['설문은 빼 주세요', '설문', 'remove'],
+    ['we already have a logo, focus on pricing', 'logo', 'remove', 'pricing', 'add'],
+    ['make it more fun', NONE, 'other'],
+    ['请增加关于安全的内容', '安全', 'add'],
+    ['sin entrevistas', 'entrevistas', 'remove'],
+    ['홍보를 더 넣어 주세요', '홍보', 'add'],
+    ['first aid', 'first aid', 'add'],
+    ['bitte weniger Aufgaben', NONE, 'shorter'],
+    ['no catering please', 'catering', 'remove'],
+  ].map(([wish, topic, action, second = NONE, other = 'other']) => [
+    quote(wish),
+    topic,
+    action,
+    second,
+    other,
+  ]),
+);
 
 /** The topics of an answer that the wish itself names. */
 function topicsIn(answer, steer) {
   const isNamed = (topic) => termsOf(topic).some((term) => comparable(steer).includes(term));
-  return (answer ?? '')
+  return answer
     .split(/[;,、；]| (?:and|or) /)
     .map((topic) => cleanLine(topic).replace(/^["']|["'.]$/g, ''))
     .filter((topic) => topic !== NONE && isNamed(topic));
@@ -46,16 +62,20 @@ function topicsIn(answer, steer) {
 /** { add: topic or null, remove: [topics], shorter } */
 export async function understandWish(steer, ask) {
   const keep = (text) => (text === NONE ? NONE : topicsIn(text, steer).join('; ') || null);
-  const [unwanted, wanted, shorter] = await ask({
+  const [first, action, second, secondAction] = await ask({
     name: 'wish',
     instruction: INSTRUCTION,
     examples: EXAMPLES,
     ask: quote(steer),
     fields: FIELDS.map((field) => (field.choices ? field : { ...field, keep })),
   });
-  const remove = topicsIn(unwanted, steer).slice(0, MOST_REMOVED);
-  const add = topicsIn(wanted, steer).filter((topic) => !remove.includes(topic));
-  return { add: add.join(', ') || null, remove, shorter: shorter === 'yes' };
+  const topicsTo = (wanted) =>
+    [action === wanted && first, secondAction === wanted && second].flatMap((answer) =>
+      topicsIn(answer || '', steer),
+    );
+  const remove = [...new Set(topicsTo('remove'))].slice(0, MOST_REMOVED);
+  const add = [...new Set(topicsTo('add'))].filter((topic) => !remove.includes(topic));
+  return { add: add.join(', ') || null, remove, shorter: action === 'shorter' };
 }
 
 export const isUnderstood = ({ add, remove, shorter }) => Boolean(add || remove[0] || shorter);

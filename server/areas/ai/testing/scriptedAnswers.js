@@ -28,11 +28,14 @@ const ANSWERS = {
     names.includes(language) ? language : names[0],
     inEnglish ?? ask,
   ],
-  wish: ({ wish: { add, remove = [], shorter } = {} }) => [
-    remove.join('; ') || 'none',
-    add ?? 'none',
-    shorter ? 'yes' : 'no',
-  ],
+  wish({ wish: { add, remove = [], shorter } = {} }) {
+    const asked = [
+      shorter && ['none', 'shorter'],
+      remove[0] && [remove.join('; '), 'remove'],
+      add && [add, 'add'],
+    ];
+    return [...asked.filter(Boolean).flat(), 'none', 'other', 'none', 'other'];
+  },
   deadline({ deadlines = {} }, ask) {
     const [, marked] = /\[\[(.*?)\]\]/.exec(ask);
     const name = Object.entries(deadlines).find(([spelled]) => marked.includes(spelled))?.[1];
