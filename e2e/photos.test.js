@@ -34,7 +34,7 @@ async function openTodo(t, photoCount = 0) {
   }
   const storedKeys = async (count) =>
     (await storedTodo(({ photoKeys }) => photoKeys.length === count)).photoKeys;
-  return { page, ana, ben, todo, storedTodo, storedKeys };
+  return { page, ana, ben, todo, storedTodo, storedKeys, settings: product.settings };
 }
 
 async function addPhotos(page, files) {
@@ -158,4 +158,21 @@ test("a photo that was viewed is not left in the browser's cache after signing o
     [`/media/${todo.photoKeys[0]}?size=thumbnail`, { Authorization: `Bearer ${ana.token}` }],
   );
   assert.equal(status, 401);
+});
+
+test('a photo that the server has no space for stays on the device, and is sent later', async (t) => {
+  const { page, settings, storedKeys } = await openTodo(t);
+  settings.diskReserve = Infinity;
+  await addPhotos(page, [await jpegFile('red')]);
+  await seeText(page, 'Couldn’t save 1 change');
+  await page.reload();
+  await button(page, 'Review').click();
+  await seeText(page, 'Add a photo to “Draw the map”');
+  await seeText(page, 'The server has no space for more photos. Tell its operator.');
+  await assertAccessible(page);
+
+  settings.diskReserve = 0;
+  await button(page, 'Try again').click();
+  await storedKeys(1);
+  await seeText(page, '1 of 4');
 });
