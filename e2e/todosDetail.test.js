@@ -35,7 +35,7 @@ test('each field is saved by itself, and going back saves the memo', async (t) =
   const [{ categoryId }] = await stored(([{ memo }]) => memo === 'A1 size\nMatte');
   assert.deepEqual(edits, [
     { title: 'Print two posters' },
-    { assigneeId: ben.id },
+    { assigneeId: ben.id, ifHeldBy: null },
     { dueDate: inDays(1) },
     { categoryId },
     { memo: 'A1 size\nMatte', baseMemo: 'A1 size' },

@@ -67,5 +67,5 @@ export function whenOf({ at, doneAt, cause }, today) {
     `${shortDate(dateOf(instant), today)}, ${lightFormat(new Date(instant), 'HH:mm')}`;
   if (cause === 'undo') return `${moment(at)} · with Undo`;
   const cameLate = doneAt && Date.parse(at) - Date.parse(doneAt) > HOUR_MS;
-  return cameLate ? `Dated ${moment(doneAt)} · received ${moment(at)}` : moment(at);
+  return cameLate ? `Dated ${moment(doneAt)}\nReceived ${moment(at)}` : moment(at);
 }

@@ -39,6 +39,6 @@ test('a tick shows both its times only when it came well after it was made', () 
   inTimeZone('Asia/Seoul', () => {
     const when = (doneAt) => whenOf({ at: '2027-03-09T15:30:00Z', doneAt }, today);
     assert.equal(when('2027-03-09T15:00:00Z'), '10 Mar, 00:30');
-    assert.equal(when('2027-03-07T01:00:00Z'), 'Dated 7 Mar, 10:00 · received 10 Mar, 00:30');
+    assert.equal(when('2027-03-07T01:00:00Z'), 'Dated 7 Mar, 10:00\nReceived 10 Mar, 00:30');
   });
 });

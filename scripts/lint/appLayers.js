@@ -15,6 +15,7 @@ const COMPONENT_AREAS = [
   'resources',
   'progress',
   'todos',
+  'history',
   'suggestions',
   'nudges',
   'notifications',

@@ -42,6 +42,8 @@ export const selectNextStep = createSelector([selectRoomState, selectUserId], ne
 
 /** The due day to show for a to-do, or null. */
 export function selectDueDay(state, todo) {
+  // Nothing is due of a copy that I have not taken.
+  if (todo.isOffer) return null;
   const roomState = selectRoomState(state, todo.roomId);
   return roomState.room && namedDueDay(roomState, todo, selectToday(state));
 }

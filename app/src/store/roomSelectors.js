@@ -52,6 +52,9 @@ export function selectRoomState(state, roomId = state.rooms.currentId) {
   return selectRoomStates(state)[roomId] ?? NO_ROOM;
 }
 
+/** A room as the server last told of it, without the waiting writes. */
+export const selectConfirmedRoom = (state, roomId) => state.rooms.byId[roomId] ?? NO_ROOM;
+
 export const selectRoom = (state) => selectRoomState(state).room;
 export const selectCurrentRoomId = (state) => selectRoom(state)?.id ?? null;
 export const selectMembers = (state) => membersOf(selectRoomState(state));

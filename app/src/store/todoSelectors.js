@@ -1,43 +1,54 @@
 import { createSelector } from '@reduxjs/toolkit';
+import { copiesIn, copyOf, NO_WORK } from '../../../core/copies.js';
 import { memoizeByObject } from '../../../core/memoize.js';
-import { isDone } from '../../../core/progress/todoFacts.js';
+import { isDone, ownerOf } from '../../../core/progress/todoFacts.js';
+import { EVERYONE } from '../../../core/schemas/todo.js';
 import { selectRoomTodos } from './progressSelectors.js';
-import { selectCategories } from './roomSelectors.js';
+import { selectCategories, selectMembers, selectRecord } from './roomSelectors.js';
 import { selectUserId } from './sessionSlice.js';
 
 const NONE = [];
 
-function groupBy(todos, field) {
-  const groups = new Map();
-  for (const todo of todos) {
-    const key = todo[field];
-    if (groups.has(key)) groups.get(key).push(todo);
-    else if (key) groups.set(key, [todo]);
-  }
-  return groups;
+/** Every member's copy of an Everyone to-do. */
+export const selectCopies = (state, groupId) => copiesIn(selectRoomTodos(state), groupId);
+
+/** The ids of the members, and of anyone who finished their copy before leaving. */
+export function selectEveryoneIn(state, groupId) {
+  const memberIds = selectMembers(state).map(({ id }) => id);
+  return [...new Set([...memberIds, ...selectCopies(state, groupId).map(ownerOf)])];
 }
 
-const copiesByGroup = memoizeByObject((todos) => groupBy(todos, 'groupId'));
+// Stands in where I have no copy. Under a teammate's id, since a write to any copy goes on my own.
+const asOffer = memoizeByObject((copy) => ({
+  ...copy,
+  ...NO_WORK,
+  assigneeId: EVERYONE,
+  isOffer: true,
+}));
 
-/** Every member's copy of an Everyone to-do. */
-export const selectCopies = (state, groupId) =>
-  copiesByGroup(selectRoomTodos(state)).get(groupId) ?? NONE;
+const myCopy = (copies, myId) => copyOf(myId, copies) ?? asOffer(copies[0]);
 
-/** An Everyone to-do is listed once, in its first place: as my copy, or else as an open one. */
-const selectListedTodos = createSelector([selectRoomTodos, selectUserId], (todos, myId) => {
-  const groups = copiesByGroup(todos);
-  const standIn = (copies) =>
-    copies.find(({ assigneeId }) => assigneeId === myId) ??
-    copies.find((copy) => !isDone(copy)) ??
-    copies[0];
-  return todos
-    .filter((todo) => !todo.groupId || groups.get(todo.groupId)[0] === todo)
-    .map((todo) => (todo.groupId ? standIn(groups.get(todo.groupId)) : todo));
-});
+/** The to-do with this id. Of an Everyone to-do it is my own copy, or an empty one that `isOffer`. */
+export function selectTodoAsMine(state, id) {
+  const todo = selectRecord(state, 'todos', id);
+  return todo?.groupId ? myCopy(selectCopies(state, todo.groupId), selectUserId(state)) : todo;
+}
 
-const selectTodosByCategory = createSelector([selectListedTodos], (todos) =>
-  groupBy(todos, 'categoryId'),
+/** An Everyone to-do is listed once, in its first place. */
+const selectListedTodos = createSelector([selectRoomTodos, selectUserId], (todos, myId) =>
+  todos
+    .filter((todo) => !todo.groupId || copiesIn(todos, todo.groupId)[0] === todo)
+    .map((todo) => (todo.groupId ? myCopy(copiesIn(todos, todo.groupId), myId) : todo)),
 );
+
+const selectTodosByCategory = createSelector([selectListedTodos], (todos) => {
+  const groups = new Map();
+  for (const todo of todos) {
+    if (groups.has(todo.categoryId)) groups.get(todo.categoryId).push(todo);
+    else groups.set(todo.categoryId, [todo]);
+  }
+  return groups;
+});
 
 export const selectTodosIn = (state, categoryId) =>
   selectTodosByCategory(state).get(categoryId) ?? NONE;
@@ -46,17 +57,17 @@ export const selectHasTodos = (state) => selectRoomTodos(state).length > 0;
 
 /** One id for each unfinished Everyone to-do that I have no copy of, as after joining late. */
 export const selectOfferedTodoIds = createSelector(
-  [selectListedTodos, selectUserId],
-  (todos, myId) =>
-    todos
-      .filter((todo) => todo.groupId && todo.assigneeId !== myId && !isDone(todo))
+  [selectListedTodos, selectRoomTodos],
+  (listed, todos) =>
+    listed
+      .filter(({ isOffer, groupId }) => isOffer && !copiesIn(todos, groupId).every(isDone))
       .map(({ id }) => id),
 );
 
 const MATCHES = {
   all: () => true,
   mine: (todo, myId) => todo.assigneeId === myId,
-  unassigned: (todo) => !todo.assigneeId,
+  unassigned: (todo) => !ownerOf(todo),
   done: isDone,
 };
 

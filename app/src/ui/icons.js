@@ -33,6 +33,7 @@ export { default as FolderPlusIcon } from 'lucide-react-native/icons/folder-plus
 export { default as GlobeIcon } from 'lucide-react-native/icons/globe';
 export { default as HandIcon } from 'lucide-react-native/icons/hand';
 export { default as HandHelpingIcon } from 'lucide-react-native/icons/hand-helping';
+export { default as HistoryIcon } from 'lucide-react-native/icons/history';
 export { default as HourglassIcon } from 'lucide-react-native/icons/hourglass';
 export { default as HouseIcon } from 'lucide-react-native/icons/house';
 export { default as ImageIcon } from 'lucide-react-native/icons/image';

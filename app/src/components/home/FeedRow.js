@@ -1,12 +1,9 @@
-import { useNavigation } from '@react-navigation/native';
 import { memo } from 'react';
-import { StyleSheet, View } from 'react-native';
 import { useSelector } from 'react-redux';
 import { timeAgo } from '../../../../core/dateLabels.js';
 import { selectNow } from '../../store/deviceSlice.js';
-import { selectName, selectRecord } from '../../store/roomSelectors.js';
+import { selectName } from '../../store/roomSelectors.js';
 import { selectUserId } from '../../store/sessionSlice.js';
-import AppText from '../../ui/AppText.js';
 import {
   CalendarIcon,
   CircleCheckIcon,
@@ -16,11 +13,7 @@ import {
   ListPlusIcon,
   UserPlusIcon,
 } from '../../ui/icons.js';
-import IconText from '../../ui/IconText.js';
-import { radius, spacing } from '../../ui/theme.js';
-import { themed } from '../../ui/useTheme.js';
-import Touchable from '../../ui/Touchable.js';
-import PersonAvatar from '../shared/PersonAvatar.js';
+import DeedRow from '../shared/DeedRow.js';
 
 const MARKS = {
   joined: { icon: UserPlusIcon },
@@ -38,55 +31,20 @@ function selectDeed(state, { type, targetId, text }) {
   return `nudged ${targetId === selectUserId(state) ? 'you' : selectName(state, targetId)}`;
 }
 
-const selectHasTodo = (state, { type, targetId }) =>
-  type.startsWith('todo_') && selectRecord(state, 'todos', targetId) !== undefined;
-
-function FeedRow({ entry, isFirst, isLast }) {
-  const styles = useStyles();
-  const navigation = useNavigation();
-  const name = useSelector((state) => selectName(state, entry.actorId));
+function FeedRow({ entry, ...placeProps }) {
   const deed = useSelector((state) => selectDeed(state, entry));
   const when = useSelector((state) => timeAgo(entry.createdAt, selectNow(state)));
-  const hasTodo = useSelector((state) => selectHasTodo(state, entry));
-  const Container = hasTodo ? Touchable : View;
-
   return (
-    <Container
+    <DeedRow
       testID="feed-entry"
-      onPress={
-        hasTodo ? () => navigation.navigate('TodoDetail', { todoId: entry.targetId }) : undefined
-      }
-      style={[styles.row, isFirst ? styles.first : styles.divided, isLast && styles.last]}
-    >
-      <PersonAvatar userId={entry.actorId} size={32} />
-      <View style={styles.words}>
-        <AppText variant="label">
-          <AppText variant="label" bold>
-            {name}
-          </AppText>
-          {` ${deed}`}
-        </AppText>
-        <IconText {...(MARKS[entry.type] ?? PLAIN_MARK)}>{when}</IconText>
-      </View>
-    </Container>
+      actorId={entry.actorId}
+      deed={deed}
+      mark={MARKS[entry.type] ?? PLAIN_MARK}
+      when={when}
+      todoId={entry.targetId}
+      {...placeProps}
+    />
   );
 }
 
 export default memo(FeedRow);
-
-const useStyles = themed(({ colors }) =>
-  StyleSheet.create({
-    row: {
-      flexDirection: 'row',
-      alignItems: 'center',
-      gap: spacing.md,
-      paddingHorizontal: spacing.card,
-      paddingVertical: spacing.gap,
-      backgroundColor: colors.card,
-    },
-    first: { borderTopLeftRadius: radius.card, borderTopRightRadius: radius.card },
-    last: { borderBottomLeftRadius: radius.card, borderBottomRightRadius: radius.card },
-    divided: { borderTopWidth: StyleSheet.hairlineWidth, borderTopColor: colors.border },
-    words: { flex: 1, gap: 2 },
-  }),
-);

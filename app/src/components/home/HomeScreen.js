@@ -1,7 +1,8 @@
 import { useScrollToTop } from '@react-navigation/native';
 import { useCallback, useRef } from 'react';
 import { FlatList, StyleSheet } from 'react-native';
-import { useSelector } from 'react-redux';
+import { shallowEqual, useSelector } from 'react-redux';
+import { selectTrueActivity } from '../../store/feedSelectors.js';
 import { selectFeed } from '../../store/feedSlice.js';
 import Screen from '../../ui/layout/Screen.js';
 import { spacing } from '../../ui/theme.js';
@@ -14,11 +15,12 @@ const SUMMARY = <HomeSummary />;
 
 export default function HomeScreen() {
   const feed = useSelector(selectFeed);
+  const items = useSelector(selectTrueActivity, shallowEqual);
   const { hasFailed, loadOlder } = useOlderActivity();
   const list = useRef(null);
   useScrollToTop(list);
 
-  const oldest = feed?.hasOlder ? null : feed?.items.at(-1);
+  const oldest = feed?.hasOlder ? null : items?.at(-1);
   const renderItem = useCallback(
     ({ item, index }) => <FeedRow entry={item} isFirst={index === 0} isLast={item === oldest} />,
     [oldest],
@@ -29,7 +31,7 @@ export default function HomeScreen() {
       <FlatList
         ref={list}
         testID="home"
-        data={feed?.items}
+        data={items}
         renderItem={renderItem}
         // Keeps `renderItem` as it is, so that a new page redraws none of the rows before it.
         strictMode

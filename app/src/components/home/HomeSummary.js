@@ -1,7 +1,10 @@
+import { useNavigation } from '@react-navigation/native';
 import { useCallback, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSelector } from 'react-redux';
 import { selectRoomState } from '../../store/roomSelectors.js';
+import Button from '../../ui/Button.js';
+import { HistoryIcon } from '../../ui/icons.js';
 import SectionHeader from '../../ui/layout/SectionHeader.js';
 import { spacing } from '../../ui/theme.js';
 import WeekStrip from '../calendar/WeekStrip.js';
@@ -20,6 +23,7 @@ function selectIsNew(state) {
 
 /** All of home that stands above the feed. */
 export default function HomeSummary() {
+  const navigation = useNavigation();
   const isNew = useSelector(selectIsNew);
   const hasTodos = useSelector((state) => selectRoomState(state).todos.length > 0);
   const [isInviting, setIsInviting] = useState(false);
@@ -34,7 +38,18 @@ export default function HomeSummary() {
         {(hasTodos || !isNew) && <TeamProgressCard />}
       </NudgeCards>
       <WeekStrip />
-      <SectionHeader title="Activity" />
+      <SectionHeader
+        title="Activity"
+        right={
+          <Button
+            small
+            variant="plain"
+            icon={HistoryIcon}
+            title="History"
+            onPress={() => navigation.navigate('History')}
+          />
+        }
+      />
       {isInviting && <InviteSheet onClose={() => setIsInviting(false)} />}
     </View>
   );

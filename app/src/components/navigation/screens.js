@@ -9,6 +9,7 @@ import {
 import SignInScreen from '../auth/SignInScreen.js';
 import SignUpScreen from '../auth/SignUpScreen.js';
 import CalendarScreen from '../calendar/CalendarScreen.js';
+import { historyScreens } from '../history/screens.js';
 import HomeScreen from '../home/HomeScreen.js';
 import MyScreen from '../my/MyScreen.js';
 import { myScreens } from '../my/screens.js';
@@ -50,6 +51,7 @@ export const STACK_SCREENS = [
   { name: 'Account', component: MyScreen, title: 'My', path: 'account', needsRoom: false },
   ...progressScreens,
   ...todosScreens,
+  ...historyScreens,
   ...resourcesScreens,
   ...myScreens,
 ];

@@ -13,6 +13,7 @@ const VERBS = { create: 'Add', update: 'Edit', remove: 'Delete' };
 const PHRASES = {
   'room.create': 'Create room',
   'room.leave': 'Leave room',
+  'room.undo': 'Undo',
   'member.setAway': 'Change your time away',
   'todo.createMany': 'Add to-dos',
   'todo.assignMany': 'Assign to-dos',

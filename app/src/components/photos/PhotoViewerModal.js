@@ -54,7 +54,7 @@ export default function PhotoViewerModal({ photoKeys, photoKey, onShow, onRemove
   return (
     <FullScreenModal
       title={`Photo ${index + 1} of ${photoKeys.length}`}
-      action={control(TrashIcon, 'Remove photo', () => setIsConfirming(true))}
+      action={onRemove && control(TrashIcon, 'Remove photo', () => setIsConfirming(true))}
       controls={photoKeys.length > 1 && steps}
       onClose={onClose}
     >

@@ -2,11 +2,11 @@ import { useSelector } from 'react-redux';
 import { selectUserId } from '../../store/sessionSlice.js';
 import Button from '../../ui/Button.js';
 import { HandHelpingIcon } from '../../ui/icons.js';
-import { useReassign } from './useReassign.js';
+import { useTodoActions } from './useTodoActions.js';
 
 /** Takes over a teammate's to-do. Their copy of an Everyone to-do is theirs alone. */
 export default function TakeButton({ todo, variant }) {
-  const reassign = useReassign();
+  const { take } = useTodoActions();
   const myId = useSelector(selectUserId);
   if (todo.assigneeId === myId || todo.groupId) return null;
   return (
@@ -15,7 +15,7 @@ export default function TakeButton({ todo, variant }) {
       variant={variant}
       icon={HandHelpingIcon}
       title="Take this one"
-      onPress={() => reassign([{ todo, to: myId }], 'It is yours now')}
+      onPress={() => take(todo)}
     />
   );
 }

@@ -1,12 +1,9 @@
 import { countLabel } from '../../../../core/progress/standingWords.js';
 import { creditedTo, isDone } from '../../../../core/progress/todoFacts.js';
 import { EVERYONE } from '../../../../core/schemas/todo.js';
-import { selectMembers, selectName } from '../../store/roomSelectors.js';
-import { selectCopies } from '../../store/todoSelectors.js';
+import { selectName } from '../../store/roomSelectors.js';
+import { selectCopies, selectEveryoneIn } from '../../store/todoSelectors.js';
 import { UNASSIGNED_NAME } from './unassigned.js';
-
-/** Who a to-do is for, as the picker sees it: a person's id, EVERYONE or null. */
-export const assigneeOf = (todo) => (todo.groupId ? EVERYONE : todo.assigneeId);
 
 export function selectAssigneeName(state, assigneeId) {
   if (assigneeId === EVERYONE) return 'Everyone';
@@ -24,8 +21,8 @@ export function selectTickNote(state, todo) {
   return notes.filter(Boolean).join(', ') || null;
 }
 
-/** "3 of 5": how many of the room's members have done their copy of an Everyone to-do. */
+/** "3 of 5": how many have done their copy of an Everyone to-do. */
 export function selectEveryoneCount(state, groupId) {
   const done = selectCopies(state, groupId).filter(isDone).length;
-  return countLabel({ done, total: selectMembers(state).length });
+  return countLabel({ done, total: selectEveryoneIn(state, groupId).length });
 }

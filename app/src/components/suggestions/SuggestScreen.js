@@ -1,6 +1,7 @@
 import { useEffect, useEffectEvent, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { useSelector } from 'react-redux';
+import { assigneeOf } from '../../../../core/copies.js';
 import { splitEvenly } from '../../../../core/progress/splitEvenly.js';
 import { byId, membersOf } from '../../../../core/roomState.js';
 import { plural } from '../../../../core/text.js';
@@ -16,7 +17,6 @@ import { spacing } from '../../ui/theme.js';
 import { showToast } from '../../ui/feedback/toast.js';
 import DiscardGuard from '../shared/DiscardGuard.js';
 import { useOpenTodos } from '../shared/useOpenTodos.js';
-import { assigneeOf } from '../shared/assignees.js';
 import { useLastSeen } from '../shared/useLastSeen.js';
 import PlanHeading from './PlanHeading.js';
 import PlanReview from './PlanReview.js';

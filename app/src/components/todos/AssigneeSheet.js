@@ -1,5 +1,5 @@
 import { useSelector } from 'react-redux';
-import { awayLabel } from '../../../../core/progress/standingWords.js';
+import { awayLabel, loadLabel } from '../../../../core/progress/standingWords.js';
 import { EVERYONE } from '../../../../core/schemas/todo.js';
 import { selectProgress } from '../../store/progressSelectors.js';
 import { selectUserId } from '../../store/sessionSlice.js';
@@ -24,7 +24,10 @@ export default function AssigneeSheet({ visible = true, allowEveryone, ...sheetP
     .map((member) => ({
       value: member.id,
       title: member.id === myId ? `${member.displayName} (you)` : member.displayName,
-      subtitle: [`${member.open} open`, member.away && awayLabel(member, progress.period.today)]
+      subtitle: [
+        `${loadLabel(member, progress)} open`,
+        member.away && awayLabel(member, progress.period.today),
+      ]
         .filter(Boolean)
         .join(' · '),
     }));

@@ -1,15 +1,23 @@
+import { StyleSheet, View } from 'react-native';
+import { spacing } from '../theme.js';
 import ToastCard from './ToastCard.js';
 
-function look(tone) {
-  // The library only slides a hidden toast off the screen, where it could still be read out.
-  return function renderToast({ isVisible, text1, text2, props, hide }) {
-    if (!isVisible) return null;
-    return <ToastCard title={text1} text={text2} onDismiss={hide} {...props} tone={tone} />;
-  };
+const TONES = { success: 'brand', info: 'info', error: 'danger' };
+
+// The library only slides a hidden toast off the screen, where it could still be read out.
+function renderCards({ isVisible, props: { cards } }) {
+  if (!isVisible) return null;
+  return (
+    <View style={styles.stack}>
+      {cards.map(({ id, type, ...card }) => (
+        <ToastCard key={id} tone={TONES[type]} {...card} />
+      ))}
+    </View>
+  );
 }
 
-export const toastLooks = {
-  success: look('brand'),
-  info: look('info'),
-  error: look('danger'),
-};
+export const toastLooks = { cards: renderCards };
+
+const styles = StyleSheet.create({
+  stack: { width: '100%', alignItems: 'center', gap: spacing.sm, pointerEvents: 'box-none' },
+});

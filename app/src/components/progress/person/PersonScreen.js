@@ -9,7 +9,7 @@ import Screen from '../../../ui/layout/Screen.js';
 import ActivityCard from './ActivityCard.js';
 import PersonCard from './PersonCard.js';
 import { UNASSIGNED } from '../../shared/unassigned.js';
-import WorkActions from './WorkActions.js';
+import TodoActions from '../../todos/TodoActions.js';
 import WorkList from './WorkList.js';
 
 const ROWS_THAT_FILL_A_PHONE = 8;
@@ -41,7 +41,7 @@ function PersonPage({ line, progress }) {
         </>
       )}
       {chosenId && (
-        <WorkActions key={chosenId} todoId={chosenId} onClose={() => setChosenId(null)} />
+        <TodoActions key={chosenId} todoId={chosenId} onClose={() => setChosenId(null)} />
       )}
     </Screen>
   );

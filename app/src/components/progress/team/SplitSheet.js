@@ -12,10 +12,10 @@ import { selectRoomState } from '../../../store/roomSelectors.js';
 import Button from '../../../ui/Button.js';
 import Sheet from '../../../ui/overlays/Sheet.js';
 import TitleList from '../wrapUp/TitleList.js';
-import { useReassign } from '../../shared/useReassign.js';
+import { useSaveWithUndo } from '../../shared/useSaveWithUndo.js';
 
 export default function SplitSheet({ onClose }) {
-  const reassign = useReassign();
+  const saveWithUndo = useSaveWithUndo();
   const roomState = useSelector(selectRoomState);
   const progress = useSelector(selectProgress);
   const today = useSelector(selectToday);
@@ -43,7 +43,8 @@ export default function SplitSheet({ onClose }) {
   }
   function handleApply() {
     onClose();
-    reassign(deal, `${what} shared out`);
+    const assignments = deal.map(({ todo, to }) => ({ id: todo.id, from: todo.assigneeId, to }));
+    saveWithUndo('todo.assignMany', { body: { assignments } }, { title: `${what} shared out` });
   }
 
   return (

@@ -2,14 +2,13 @@ import { useNavigation } from '@react-navigation/native';
 import { useSelector } from 'react-redux';
 import { addDays, longDate } from '../../../../../core/dates.js';
 import { selectProgress } from '../../../store/progressSelectors.js';
-import { useSave } from '../../shared/useSave.js';
+import { useSaveWithUndo } from '../../shared/useSaveWithUndo.js';
 import { CalendarDaysIcon, CalendarPlusIcon } from '../../../ui/icons.js';
 import OptionSheet from '../../../ui/overlays/OptionSheet.js';
-import { showToast } from '../../../ui/feedback/toast.js';
 
 export default function ExtendSheet({ onClose }) {
   const navigation = useNavigation();
-  const save = useSave();
+  const saveWithUndo = useSaveWithUndo();
   const progress = useSelector(selectProgress);
   if (!progress) return null;
   const { period } = progress;
@@ -17,7 +16,7 @@ export default function ExtendSheet({ onClose }) {
   function extendTo(endDate, title) {
     const date = longDate(endDate, period.today);
     const onPress = () =>
-      save('room.update', { body: { endDate } }) && showToast({ title: `Extended to ${date}` });
+      saveWithUndo('room.update', { body: { endDate } }, { title: `Extended to ${date}` });
     return { title, icon: CalendarPlusIcon, subtitle: `Ends on ${date}`, onPress };
   }
 

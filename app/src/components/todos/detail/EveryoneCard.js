@@ -1,27 +1,31 @@
-import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
 import { StyleSheet } from 'react-native';
-import { useSelector } from 'react-redux';
+import { shallowEqual, useSelector } from 'react-redux';
+import { copyOf } from '../../../../../core/copies.js';
 import { dateOf, shortDate } from '../../../../../core/dates.js';
-import { isDone } from '../../../../../core/progress/todoFacts.js';
+import { isDone, isStarted } from '../../../../../core/progress/todoFacts.js';
+import { plural } from '../../../../../core/text.js';
 import { selectToday } from '../../../store/deviceSlice.js';
-import { selectMembers } from '../../../store/roomSelectors.js';
+import { selectName } from '../../../store/roomSelectors.js';
 import { selectUserId } from '../../../store/sessionSlice.js';
-import { selectCopies } from '../../../store/todoSelectors.js';
-import { useSave } from '../../shared/useSave.js';
-import Badge from '../../../ui/feedback/Badge.js';
+import { selectCopies, selectEveryoneIn } from '../../../store/todoSelectors.js';
 import Button from '../../../ui/Button.js';
-import Card from '../../../ui/layout/Card.js';
+import Badge from '../../../ui/feedback/Badge.js';
 import { CheckIcon } from '../../../ui/icons.js';
+import Card from '../../../ui/layout/Card.js';
 import ListRow from '../../../ui/layout/ListRow.js';
 import SectionHeader from '../../../ui/layout/SectionHeader.js';
 import { spacing } from '../../../ui/theme.js';
+import { selectEveryoneCount } from '../../shared/assignees.js';
 import { HELP_MARK } from '../../shared/marks.js';
 import PersonAvatar from '../../shared/PersonAvatar.js';
-import { selectEveryoneCount } from '../../shared/assignees.js';
+import { useSave } from '../../shared/useSave.js';
+import CopySheet from './CopySheet.js';
 
 function markOf(copy, today) {
   if (!copy) return { title: 'No copy' };
-  if (!isDone(copy)) return copy.needsHelp ? HELP_MARK : { title: 'Not yet' };
+  if (copy.needsHelp && !isDone(copy)) return HELP_MARK;
+  if (!isDone(copy)) return { title: isStarted(copy) ? 'Started' : 'Not yet' };
   return {
     title: `Done ${shortDate(dateOf(copy.doneAt), today)}`,
     tone: 'success',
@@ -29,40 +33,53 @@ function markOf(copy, today) {
   };
 }
 
-/** Who has done their copy of an Everyone to-do. A row opens that person's copy. */
+const contentsOf = ({ memo, photoKeys }) =>
+  [memo && 'Memo', photoKeys.length > 0 && plural(photoKeys.length, 'photo')]
+    .filter(Boolean)
+    .join(' · ');
+
+function CopyRow({ userId, copy, onTake, onRead }) {
+  const today = useSelector(selectToday);
+  const isMe = useSelector(selectUserId) === userId;
+  const name = useSelector((state) => selectName(state, userId));
+  const canTake = !copy && isMe;
+  const canRead = Boolean(copy) && !isMe;
+  return (
+    <ListRow
+      divider
+      left={<PersonAvatar userId={userId} size={32} />}
+      title={isMe ? `${name} (you)` : name}
+      subtitle={canRead ? contentsOf(copy) : undefined}
+      right={!canTake && <Badge {...markOf(copy, today)} />}
+      action={canTake && <Button small title="Add my copy" onPress={onTake} />}
+      onPress={canRead ? onRead : undefined}
+    />
+  );
+}
+
+/** Who has done their copy of an Everyone to-do. A teammate's row opens theirs, to read. */
 export default function EveryoneCard({ todo }) {
-  const navigation = useNavigation();
   const save = useSave();
   const today = useSelector(selectToday);
-  const myId = useSelector(selectUserId);
-  const members = useSelector(selectMembers);
+  const userIds = useSelector((state) => selectEveryoneIn(state, todo.groupId), shallowEqual);
   const copies = useSelector((state) => selectCopies(state, todo.groupId));
   const count = useSelector((state) => selectEveryoneCount(state, todo.groupId));
-
-  function handleTake() {
-    const write = save('todo.takeCopy', { body: { todoId: todo.id } });
-    if (write) navigation.replace('TodoDetail', { todoId: write.id });
-  }
+  const [readId, setReadId] = useState(null);
+  const read = readId && copyOf(readId, copies);
 
   return (
     <Card flush>
       <SectionHeader title="Who has done theirs" detail={count} style={styles.header} />
-      {members.map(({ id, displayName }) => {
-        const copy = copies.find(({ assigneeId }) => assigneeId === id);
-        const canTake = !copy && id === myId;
-        const canOpen = copy && copy.id !== todo.id;
-        return (
-          <ListRow
-            key={id}
-            divider
-            left={<PersonAvatar userId={id} size={32} />}
-            title={displayName}
-            right={!canTake && <Badge {...markOf(copy, today)} />}
-            action={canTake && <Button small title="Add my copy" onPress={handleTake} />}
-            onPress={canOpen ? () => navigation.push('TodoDetail', { todoId: copy.id }) : undefined}
-          />
-        );
-      })}
+      {userIds.map((userId) => (
+        <CopyRow
+          key={userId}
+          userId={userId}
+          copy={copyOf(userId, copies)}
+          onTake={() => save('todo.takeCopy', { body: { todoId: todo.id } })}
+          onRead={() => setReadId(userId)}
+        />
+      ))}
+      {read && <CopySheet copy={read} mark={markOf(read, today)} onClose={() => setReadId(null)} />}
     </Card>
   );
 }

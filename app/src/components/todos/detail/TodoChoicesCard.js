@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { useSelector } from 'react-redux';
+import { assigneeOf } from '../../../../../core/copies.js';
 import { selectToday } from '../../../store/deviceSlice.js';
 import { selectOverrunNote } from '../../../store/progressSelectors.js';
 import { selectCategories, selectRoom } from '../../../store/roomSelectors.js';
@@ -12,7 +13,7 @@ import { FolderPlusIcon } from '../../../ui/icons.js';
 import OptionSheet from '../../../ui/overlays/OptionSheet.js';
 import { spacing } from '../../../ui/theme.js';
 import AssigneeAvatar from '../AssigneeAvatar.js';
-import { assigneeOf, selectAssigneeName } from '../../shared/assignees.js';
+import { selectAssigneeName } from '../../shared/assignees.js';
 import CategoryNameSheet from '../list/CategoryNameSheet.js';
 import { duePresets } from '../../shared/duePresets.js';
 import SizeField from '../../shared/SizeField.js';

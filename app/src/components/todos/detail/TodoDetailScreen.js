@@ -1,19 +1,15 @@
 import { useNavigation } from '@react-navigation/native';
-import { useSelector } from 'react-redux';
-import { selectRecord } from '../../../store/roomSelectors.js';
 import Button from '../../../ui/Button.js';
 import EmptyState from '../../../ui/feedback/EmptyState.js';
 import { ListChecksIcon } from '../../../ui/icons.js';
 import Screen from '../../../ui/layout/Screen.js';
 import TodoEditor from './TodoEditor.js';
-import { useLastSeen } from '../../shared/useLastSeen.js';
+import { useShownTodo } from './useShownTodo.js';
 
-export default function TodoDetailScreen({ route }) {
+function TodoPage({ todoId }) {
   const navigation = useNavigation();
-  const { todoId } = route.params;
-  const stored = useSelector((state) => selectRecord(state, 'todos', todoId));
-  const todo = useLastSeen(stored);
-  if (todo?.id === todoId) return <TodoEditor key={todoId} todo={todo} isDeleted={!stored} />;
+  const { todo, isDeleted } = useShownTodo(todoId);
+  if (todo) return <TodoEditor todo={todo} isDeleted={isDeleted} />;
 
   return (
     <Screen>
@@ -29,4 +25,8 @@ export default function TodoDetailScreen({ route }) {
       </EmptyState>
     </Screen>
   );
+}
+
+export default function TodoDetailScreen({ route: { params } }) {
+  return <TodoPage key={params.todoId} todoId={params.todoId} />;
 }

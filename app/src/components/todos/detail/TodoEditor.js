@@ -12,6 +12,7 @@ import ConfirmModal from '../../../ui/overlays/ConfirmModal.js';
 import Screen from '../../../ui/layout/Screen.js';
 import { sizes, type } from '../../../ui/theme.js';
 import DiscardGuard from '../../shared/DiscardGuard.js';
+import TodoHistory from '../../history/TodoHistory.js';
 import TodoPhotos from '../../photos/TodoPhotos.js';
 import DeletedTodoCard from './DeletedTodoCard.js';
 import EditedTextField from './EditedTextField.js';
@@ -72,8 +73,8 @@ export default function TodoEditor({ todo, isDeleted }) {
           <TodoStatusCard todo={todo}>{titleField}</TodoStatusCard>
           {todo.groupId && <EveryoneCard todo={todo} />}
           <TodoChoicesCard todo={todo} onUngrouped={showInstead} />
-          <Card>{memoField}</Card>
-          <TodoPhotos todoId={todo.id} />
+          {!todo.isOffer && <Card>{memoField}</Card>}
+          {!todo.isOffer && <TodoPhotos todoId={todo.id} />}
           {!isDone(todo) && (
             <Button
               variant="secondary"
@@ -88,6 +89,7 @@ export default function TodoEditor({ todo, isDeleted }) {
             title="Delete to-do"
             onPress={() => setStep('confirming')}
           />
+          <TodoHistory key={todo.id} todo={todo} />
           <ConfirmModal
             visible={step === 'confirming'}
             danger

@@ -1,11 +1,11 @@
 import { StyleSheet } from 'react-native';
 import { useSelector } from 'react-redux';
+import { assigneeOf } from '../../../../../core/copies.js';
 import { dueLabel } from '../../../../../core/dateLabels.js';
 import { dateOf, shortDate } from '../../../../../core/dates.js';
 import { isDone, isOverdue } from '../../../../../core/progress/todoFacts.js';
 import { selectToday } from '../../../store/deviceSlice.js';
 import { selectDueDay } from '../../../store/progressSelectors.js';
-import { selectName } from '../../../store/roomSelectors.js';
 import { selectUserId } from '../../../store/sessionSlice.js';
 import { useSave } from '../../shared/useSave.js';
 import AppText from '../../../ui/AppText.js';
@@ -28,7 +28,6 @@ export default function TodoStatusCard({ todo, children }) {
   const save = useSave();
   const today = useSelector(selectToday);
   const myId = useSelector(selectUserId);
-  const holder = useSelector((state) => selectName(state, assigneeId));
   const tickNote = useSelector((state) => selectTickNote(state, todo));
   const dueDay = useSelector((state) => selectDueDay(state, todo));
   const done = isDone(todo);
@@ -45,7 +44,7 @@ export default function TodoStatusCard({ todo, children }) {
           <Badge
             tone="brand"
             icon={UsersIcon}
-            title={`For everyone · ${isMine ? 'your' : `${holder}’s`} copy`}
+            title={isMine ? 'For everyone · your copy' : 'For everyone'}
           />
         </Row>
       )}
@@ -70,7 +69,9 @@ export default function TodoStatusCard({ todo, children }) {
           icon={STARTED_MARK.icon}
           title={started || (isMine ? 'Start' : 'Take and start')}
           selected={Boolean(started)}
-          onPress={() => save('todo.update', { id, body: { started: !started } })}
+          onPress={() =>
+            save('todo.update', { id, body: { started: !started, ifHeldBy: assigneeOf(todo) } })
+          }
         />
       )}
       {needsHelp && (

@@ -7,7 +7,7 @@ import { selectToday } from '../../../store/deviceSlice.js';
 import { selectRecord, selectRoomState } from '../../../store/roomSelectors.js';
 import { selectTodosIn } from '../../../store/todoSelectors.js';
 import { useSave } from '../../shared/useSave.js';
-import { showToast } from '../../../ui/feedback/toast.js';
+import { useSaveWithUndo } from '../../shared/useSaveWithUndo.js';
 import { FlagIcon, FlagOffIcon, PencilIcon, TrashIcon } from '../../../ui/icons.js';
 import ListRow from '../../../ui/layout/ListRow.js';
 import ConfirmModal from '../../../ui/overlays/ConfirmModal.js';
@@ -19,6 +19,7 @@ import { useLastSeen } from '../../shared/useLastSeen.js';
 /** A category's menu, then the sheet or question that the choice needs. */
 export default function CategoryActions({ categoryId, onClose }) {
   const save = useSave();
+  const saveWithUndo = useSaveWithUndo();
   const [step, setStep] = useState('menu');
   const category = useLastSeen(
     useSelector((state) => selectRecord(state, 'categories', categoryId)),
@@ -29,16 +30,16 @@ export default function CategoryActions({ categoryId, onClose }) {
   if (!category) return null;
   const { name, dueDate } = category;
 
-  const setDeadline = (date) =>
-    save('category.update', { id: categoryId, body: { dueDate: date } });
+  const setDeadline = (date, words) =>
+    saveWithUndo('category.update', { id: categoryId, body: { dueDate: date } }, words);
   function handlePick(date) {
-    if (date === dueDate || !setDeadline(date)) return;
+    if (date === dueDate) return;
     const text = deadlineNote(roomState, { id: categoryId, dueDate: date }, today);
-    showToast({ title: `${name} is due on ${longDate(date, today)}`, text });
+    setDeadline(date, { title: `${name} is due on ${longDate(date, today)}`, text });
   }
   function handleRemoveDeadline() {
     onClose();
-    if (setDeadline(null)) showToast({ title: `${name} has no deadline now` });
+    setDeadline(null, { title: `${name} has no deadline now` });
   }
 
   if (step === 'rename') return <CategoryNameSheet category={category} onClose={onClose} />;

@@ -1,18 +1,18 @@
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSelector } from 'react-redux';
+import { assigneeOf } from '../../../../../core/copies.js';
 import { isDone, isOverdue } from '../../../../../core/progress/todoFacts.js';
 import { selectToday } from '../../../store/deviceSlice.js';
 import { selectDueDay } from '../../../store/progressSelectors.js';
-import { selectRecord } from '../../../store/roomSelectors.js';
-import { selectUserId } from '../../../store/sessionSlice.js';
+import { selectTodoAsMine } from '../../../store/todoSelectors.js';
 import AppText from '../../../ui/AppText.js';
 import { sizes, spacing } from '../../../ui/theme.js';
 import { themed } from '../../../ui/useTheme.js';
 import Touchable from '../../../ui/Touchable.js';
 import PhotoThumbnail from '../../photos/PhotoThumbnail.js';
 import AssigneeAvatar from '../AssigneeAvatar.js';
-import { assigneeOf, selectAssigneeName } from '../../shared/assignees.js';
+import { selectAssigneeName } from '../../shared/assignees.js';
 import { useGroupCard } from './groupCard.js';
 import TakeCopyButton from '../TakeCopyButton.js';
 import TodoCheckbox from '../TodoCheckbox.js';
@@ -21,21 +21,19 @@ import TodoFacts from '../detail/TodoFacts.js';
 function TodoRow({ todoId, onOpen, onAssign }) {
   const groupCard = useGroupCard();
   const styles = useStyles();
-  const todo = useSelector((state) => selectRecord(state, 'todos', todoId));
+  const todo = useSelector((state) => selectTodoAsMine(state, todoId));
   const today = useSelector(selectToday);
   const dueDay = useSelector((state) => todo && selectDueDay(state, todo));
-  const myId = useSelector(selectUserId);
   const assigneeId = todo && assigneeOf(todo);
   const assigneeName = useSelector((state) => selectAssigneeName(state, assigneeId));
   if (!todo) return null;
 
   const { title, photoKeys } = todo;
   const done = isDone(todo);
-  const lacksMyCopy = todo.groupId && todo.assigneeId !== myId;
   return (
     <View style={[groupCard.cell, styles.row]}>
       {isOverdue(todo, today, dueDay) && <View testID="overdue-edge" style={styles.edge} />}
-      {lacksMyCopy ? <TakeCopyButton todo={todo} /> : <TodoCheckbox todo={todo} label={title} />}
+      {todo.isOffer ? <TakeCopyButton todo={todo} /> : <TodoCheckbox todo={todo} label={title} />}
       <Touchable onPress={() => onOpen(todoId)} style={styles.main}>
         <View style={styles.words}>
           <AppText tone={done ? 'muted' : 'default'} numberOfLines={3} style={done && styles.done}>

@@ -1,0 +1,55 @@
+import { useNavigation } from '@react-navigation/native';
+import { StyleSheet, View } from 'react-native';
+import { useSelector } from 'react-redux';
+import { selectName, selectRecord } from '../../store/roomSelectors.js';
+import AppText from '../../ui/AppText.js';
+import IconText from '../../ui/IconText.js';
+import { radius, spacing } from '../../ui/theme.js';
+import Touchable from '../../ui/Touchable.js';
+import { themed } from '../../ui/useTheme.js';
+import PersonAvatar from './PersonAvatar.js';
+
+/** Who did what and when, as one row of a card. It opens its to-do while that exists. */
+export default function DeedRow({ actorId, deed, mark, when, todoId, isFirst, isLast, testID }) {
+  const styles = useStyles();
+  const navigation = useNavigation();
+  const name = useSelector((state) => selectName(state, actorId));
+  const hasTodo = useSelector((state) => selectRecord(state, 'todos', todoId) !== undefined);
+  const Container = hasTodo ? Touchable : View;
+
+  return (
+    <Container
+      testID={testID}
+      onPress={hasTodo ? () => navigation.navigate('TodoDetail', { todoId }) : undefined}
+      style={[styles.row, isFirst ? styles.first : styles.divided, isLast && styles.last]}
+    >
+      <PersonAvatar userId={actorId} size={32} />
+      <View style={styles.words}>
+        <AppText variant="label">
+          <AppText variant="label" bold>
+            {name}
+          </AppText>
+          {` ${deed}`}
+        </AppText>
+        <IconText {...mark}>{when}</IconText>
+      </View>
+    </Container>
+  );
+}
+
+const useStyles = themed(({ colors }) =>
+  StyleSheet.create({
+    row: {
+      flexDirection: 'row',
+      alignItems: 'center',
+      gap: spacing.md,
+      paddingHorizontal: spacing.card,
+      paddingVertical: spacing.gap,
+      backgroundColor: colors.card,
+    },
+    first: { borderTopLeftRadius: radius.card, borderTopRightRadius: radius.card },
+    last: { borderBottomLeftRadius: radius.card, borderBottomRightRadius: radius.card },
+    divided: { borderTopWidth: StyleSheet.hairlineWidth, borderTopColor: colors.border },
+    words: { flex: 1, gap: 2 },
+  }),
+);
