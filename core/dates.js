@@ -4,7 +4,7 @@ import { lightFormat } from 'date-fns/lightFormat';
 export const HOUR_MS = 60 * 60 * 1000;
 export const DAY_MS = 24 * HOUR_MS;
 
-const WEEKDAYS = ['Mon', 'Tue', 'Wed', 'Thu', 'Fri', 'Sat', 'Sun'];
+export const WEEKDAYS = ['Mon', 'Tue', 'Wed', 'Thu', 'Fri', 'Sat', 'Sun'];
 const MONTHS = [
   'January',
   'February',
@@ -20,7 +20,12 @@ const MONTHS = [
   'December',
 ];
 
-const dayNumber = (date) => Date.parse(date) / DAY_MS;
+/** Days since 1 January 1970, which was a Thursday. */
+export const dayNumber = (date) => Date.parse(date) / DAY_MS;
+export const dateOfDay = (day) => new Date(day * DAY_MS).toISOString().slice(0, 10);
+/** Of a day number. Monday is 1. */
+export const weekdayOf = (day) => ((day + 3) % 7) + 1;
+
 const weekdayIndex = (date) => (new Date(date).getUTCDay() + 6) % 7;
 const monthName = (date) => MONTHS[Number(date.slice(5, 7)) - 1];
 
@@ -40,7 +45,7 @@ export function isDate(text) {
 }
 
 export function addDays(date, days) {
-  return new Date((dayNumber(date) + days) * DAY_MS).toISOString().slice(0, 10);
+  return dateOfDay(dayNumber(date) + days);
 }
 
 /** Negative when `to` is the earlier one. */

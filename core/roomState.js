@@ -2,7 +2,17 @@
 // A change is { room?, put?: { todos: [records] }, remove?: { todos: [ids] } }.
 import { memoizeByObject } from './memoize.js';
 
-export const COLLECTIONS = ['people', 'categories', 'todos', 'events', 'folders', 'resources'];
+export const COLLECTIONS = [
+  'people',
+  'categories',
+  'todos',
+  'events',
+  'folders',
+  'resources',
+  'routines',
+  'routineLogs',
+  'routineNotes',
+];
 export const FORMER_MEMBER = 'Former member';
 
 export const NO_ROOM = { room: null, ...Object.fromEntries(COLLECTIONS.map((name) => [name, []])) };

@@ -34,7 +34,7 @@ const PUBLIC = [
 ];
 
 /** A valid value for each body field, naming the records of one room where it names any. */
-function valuesFor({ ids, mate }) {
+function valuesFor({ ids, mate, routine }) {
   const references = {
     roomId: ids.rooms,
     categoryId: ids.categories,
@@ -43,6 +43,8 @@ function valuesFor({ ids, mate }) {
     resourceId: ids.resources,
     assigneeId: mate.id,
     toId: mate.id,
+    memberIds: [mate.id],
+    photoKey: ids.media,
     photoKeys: [ids.media],
     addPhotoKeys: [ids.media],
     avatarKey: ids.media,
@@ -56,7 +58,8 @@ function valuesFor({ ids, mate }) {
     appVersion: '1',
     startDate: '2027-01-01',
     endDate: '2099-01-01',
-    date: '2027-01-01',
+    date: routine.startDate,
+    timesPerWeek: 2,
     allDay: true,
     awayUntil: null,
     reply: 'need_help',
@@ -68,7 +71,7 @@ function valuesFor({ ids, mate }) {
 }
 
 const fieldsOf = (route) => Object.keys(route.schema?.body?.fields ?? {});
-const isReference = (field) => /(Id|Key|Keys)$/.test(field) && field !== 'removePhotoKeys';
+const isReference = (field) => /(Ids?|Keys?)$/.test(field) && field !== 'removePhotoKeys';
 const namesRecord = (route) => /:(?!code)/.test(route.url);
 
 function call(person, route, place, overrides) {
@@ -80,7 +83,7 @@ function call(person, route, place, overrides) {
   const body = Object.fromEntries(fieldsOf(route).map((field) => [field, all[field]]));
   return person.request(
     route.method,
-    path.replace(/changes$/, '$&?since=0'),
+    path.replace(/changes$/, '$&?since=0').replace(/days$/, `$&?from=${all.date}&to=${all.date}`),
     route.method === 'GET' ? undefined : { ...body, ...overrides },
   );
 }

@@ -1,4 +1,4 @@
-import { addDays } from '../core/dates.js';
+import { addDays, dateOf } from '../core/dates.js';
 import { membersOf } from '../core/roomState.js';
 
 function linkEdits({ folders, resources }, { pick, word, site }) {
@@ -15,6 +15,27 @@ function linkEdits({ folders, resources }, { pick, word, site }) {
     link && ['resource.update', { id: link.id, body: edits }],
     link && ['resource.remove', { id: link.id }],
   ].filter(Boolean);
+}
+
+function routineEdits(state, { pick, word }) {
+  const routine = pick(state.routines);
+  const terms = pick([{ weekdays: [1, 3, 5] }, { timesPerWeek: 2 }]);
+  const startDate = addDays(dateOf(Date.now()), -5);
+  const create = ['routine.create', { body: { title: word, startDate, ...terms } }];
+  if (!routine) return [create, create];
+
+  const { id } = routine;
+  const date = addDays(startDate, pick([3, 4, 5, 5]));
+  const mark = (fields) => ['routine.setDay', { id, body: { date, ...fields } }];
+  const memberIds = pick([null, [pick(membersOf(state)).id]]);
+  return [
+    pick([create, ['routine.remove', { id }]]),
+    ['routine.update', { id, body: pick([terms, { title: word }, { memberIds }]) }],
+    mark({ state: 'done' }),
+    mark({ state: pick(['open', 'skipped']) }),
+    mark({ state: 'done', note: word }),
+    mark({ note: pick([word, '']) }),
+  ];
 }
 
 /** [type, target] for something that a member looking at `state` might do. */
@@ -38,6 +59,7 @@ export function randomEdit(state, { pick, word, site }) {
     ['member.setAway', { body: { awayUntil: pick([null, date]) } }],
     ['me.update', { body: { displayName: word } }],
     ...linkEdits(state, { pick, word, site }),
+    ...routineEdits(state, { pick, word }),
   ];
   if (!todo) return pick(always);
   return pick([

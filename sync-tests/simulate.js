@@ -10,6 +10,7 @@ import { startDevice } from '../app/src/store/testing/testDevice.js';
 import { seededRandom } from '../core/testing/seededRandom.js';
 import { Refusal } from '../core/refusal.js';
 import { COLLECTIONS } from '../core/roomState.js';
+import { deviceTimeZone } from '../core/timeZones.js';
 import { waitUntil } from '../server/areas/ai/testing/waitUntil.js';
 import { statusOfImage } from '../server/areas/media/testImages.js';
 import { startFaultyProxy } from './faultyProxy.js';
@@ -42,10 +43,13 @@ async function play({ server, network, devices, random }, steps) {
       if (!(error instanceof Refusal)) throw error;
     }
   }
-  async function addPhoto(device, todo) {
+  async function addPhoto(device, { todos, routines }) {
     const upload = await device.dispatch(queueImage('photo.jpg'));
     writes.push({ ...upload, device });
-    save(device, 'todo.update', { id: todo.id, body: { addPhotoKeys: [upload.id] } });
+    const { id, startDate } = pick([...todos, ...routines]);
+    if (startDate)
+      save(device, 'routine.setDay', { id, body: { date: startDate, photoKey: upload.id } });
+    else save(device, 'todo.update', { id, body: { addPhotoKeys: [upload.id] } });
   }
 
   for (let step = 0; step < steps; step += 1) {
@@ -58,7 +62,7 @@ async function play({ server, network, devices, random }, steps) {
     // Until it is next woken, it has no stream for the room and misses changes.
     else if (roll < 0.13) device.setVisible(false);
     else if (roll < 0.19) await device.restart();
-    else if (roll < 0.26 && state.todos.length > 0) await addPhoto(device, pick(state.todos));
+    else if (roll < 0.26 && state.todos.length > 0) await addPhoto(device, state);
     else save(device, ...randomEdit(state, { pick, word: `Step ${step}`, site: server.url }));
     await sleep(random() * 6);
   }
@@ -80,8 +84,10 @@ async function assertDevicesEqualServer(devices, person, path) {
   return snapshot;
 }
 
-async function assertPhotosArrived(devices, person, { todos }) {
-  for (const key of todos.flatMap(({ photoKeys }) => photoKeys)) {
+async function assertPhotosArrived(devices, person, { todos, routineNotes }) {
+  for (const key of [...todos, ...routineNotes].flatMap(
+    (each) => each.photoKeys ?? each.photoKey ?? [],
+  )) {
     assert.equal(await statusOfImage(person, key), 200);
   }
   devices.forEach(saveNow);
@@ -131,6 +137,9 @@ async function assertAppliedOnceOrVisible(server, writes, before, after) {
  */
 export async function simulate(server, seed) {
   const { room, path, people } = await server.team('Ana', 'Ben', 'Cho');
+  // Or each device would send it by itself, as a write that is not counted here.
+  for (const person of people)
+    await person.post(`${path}/me/time-zone`, { timeZone: deviceTimeZone() });
   const before = await people[0].get(path);
   await noteLinkWork(server);
   const network = await startFaultyProxy(server.url);

@@ -1,5 +1,6 @@
 import { daysBetween } from '../dates.js';
 import { isMember, membersOf, nameOf, sortCategories } from '../roomState.js';
+import { routineProgress } from '../routines/routineProgress.js';
 import { dueDayOf } from './dueDay.js';
 import { forecastOf } from './forecast.js';
 import { gather } from './gather.js';
@@ -59,11 +60,19 @@ export function roomProgress(state, now, calendar) {
   const work = workIn(state, period);
   const byOwner = gather(work, ({ todo }) => ownerOf(todo));
   const whole = tallyOf(work.map(asTheRoomSawIt), period);
+  const { routines, byMember, totals } = routineProgress(state, now, period);
 
   const members = membersOf(state).map((member) => {
     const own = byOwner.get(member.id) ?? [];
-    const standing = memberStanding(member, tallyOf(own, period), own, period);
-    return { ...member, ...standing, ...presenceOf(member, standing.awaited > 0, period, now) };
+    const kept = byMember.get(member.id);
+    const standing = memberStanding(
+      { ...member, routines: kept },
+      tallyOf(own, period),
+      own,
+      period,
+    );
+    const presence = presenceOf(member, standing.awaited > 0 || kept.isAwaited, period, now);
+    return { ...member, ...standing, ...presence, routines: kept };
   });
   const leavers = [...byOwner]
     .filter(([id]) => id && !isMember(state, id))
@@ -78,12 +87,13 @@ export function roomProgress(state, now, calendar) {
 
   return {
     period,
-    team: teamStanding(whole, [...members, unassigned]),
+    team: { ...teamStanding(whole, [...members, unassigned], totals), routines: totals },
     members,
     leavers,
     unassigned,
     categories: categories.filter(({ total }) => total > 0),
     deadlines: categories.filter(({ dueDate }) => dueDate).sort(byDueDate),
+    routines,
     usesSizes: state.todos.some(({ size }) => size),
     forecast: forecastOf(work, period),
   };

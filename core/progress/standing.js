@@ -10,11 +10,11 @@ const ROUNDING_SLACK = 1e-9;
 const wholePart = (value) => Math.max(0, Math.floor(value + ROUNDING_SLACK));
 const shortfallOf = ({ expected, done }) => wholePart(expected - done);
 
-function withStatus(tally, behindBy, isAtRisk) {
+/** A routine that is running is something still to do, whatever the to-dos say. */
+function withStatus(tally, behindBy, isAtRisk, routines) {
   const { total, done, expected } = tally;
   const status =
-    (total === 0 && 'nothing') ||
-    (done === total && 'done') ||
+    (done === total && !routines?.running && (total === 0 ? 'nothing' : 'done')) ||
     (behindBy > 0 && 'behind') ||
     (isAtRisk ? 'atRisk' : 'onTrack');
   const aheadBy = behindBy > 0 ? 0 : wholePart(done - expected);
@@ -41,7 +41,7 @@ function overloadOf(member, work, { today, todayIndex }) {
 function riskOf(member, tally, work, period) {
   const hasNotBegun = tally.done === 0 && tally.started === 0;
   if (hasNotBegun && tally.runningOut > 0) return { risk: 'notStarted' };
-  return overloadOf(member, work, period);
+  return overloadOf(member, work, period) ?? (member.routines.atRisk && { risk: 'routine' });
 }
 
 /** For a category, or someone who has left. */
@@ -51,7 +51,7 @@ export function memberStanding(member, tally, work, period) {
   const behindBy = behindByOf(tally, period);
   const canBeAtRisk = behindBy === 0 && period.phase !== 'before';
   const risk = canBeAtRisk ? riskOf(member, tally, work, period) : null;
-  return { ...withStatus(tally, behindBy, Boolean(risk)), risk: null, ...risk };
+  return { ...withStatus(tally, behindBy, Boolean(risk), member.routines), risk: null, ...risk };
 }
 
 /** Ticking takes a to-do out of Unassigned, so its undated work is judged by the room as a whole. */
@@ -61,8 +61,8 @@ export function unassignedStanding(tally, whole, period) {
 }
 
 /** The worst of the room's lines. */
-export function teamStanding(whole, lines) {
+export function teamStanding(whole, lines, routines) {
   const behindBy = lines.reduce((sum, line) => sum + line.behindBy, 0);
   const isAtRisk = lines.some(({ status }) => status === 'atRisk');
-  return withStatus(whole, behindBy, isAtRisk);
+  return withStatus(whole, behindBy, isAtRisk, routines);
 }

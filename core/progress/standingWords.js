@@ -1,5 +1,6 @@
 import { timeAgo } from '../dateLabels.js';
 import { shortDate } from '../dates.js';
+import { keptLabel, routineRiskReason } from '../routines/routineWords.js';
 import { plural } from '../text.js';
 import { HOURS_A_DAY, hoursLabel } from './sizes.js';
 
@@ -55,7 +56,11 @@ function behindFacts({ team, members, unassigned }) {
 }
 
 function riskFacts({ members }) {
-  return Object.entries({ notStarted: 'yet to start', overloaded: 'with too much due' })
+  return Object.entries({
+    notStarted: 'yet to start',
+    overloaded: 'with too much due',
+    routine: 'slipping on a routine',
+  })
     .map(([kind, words]) => [members.filter(({ risk }) => risk === kind).length, words])
     .filter(([count]) => count > 0)
     .map(([count, words]) => `${peopleLabel(count)} ${words}`)
@@ -65,12 +70,15 @@ function riskFacts({ members }) {
 /** The room's standing, wherever it shows: { title: 'Behind', facts: '3 overdue · 2 people' }. */
 export function roomStanding(progress) {
   const { period, team } = progress;
-  if (team.status === 'nothing') return { title: 'No to-dos', facts: '' };
+  const kept = team.routines.due > 0 ? `Routines: ${keptLabel(team.routines)}` : '';
+  if (team.status === 'nothing')
+    return { title: kept ? 'Routines ended' : 'No to-dos', facts: kept };
   if (team.status === 'done') return { title: STATUS_NAMES.done, facts: 'Nothing is open' };
   if (period.phase === 'before') {
     return { title: 'Not started', facts: `Starts ${shortDate(period.startDate, period.today)}` };
   }
-  const factsOf = { behind: behindFacts, atRisk: riskFacts, onTrack: () => 'Nothing overdue' };
+  const onTrack = () => (team.open > 0 ? 'Nothing overdue' : kept || 'No day missed');
+  const factsOf = { behind: behindFacts, atRisk: riskFacts, onTrack };
   return { title: STATUS_NAMES[team.status], facts: factsOf[team.status](progress) };
 }
 
@@ -78,7 +86,8 @@ export function roomStanding(progress) {
 export const quietReason = (member) =>
   silenceLabel(member) + (member.overdue > 0 ? `, ${member.overdue} overdue` : '');
 
-function riskReason({ risk, riskHours, riskDate, runningOut, away }, { today }) {
+function riskReason({ risk, riskHours, riskDate, runningOut, away, routines }, { today }) {
+  if (risk === 'routine') return routineRiskReason(routines.atRisk);
   if (risk === 'notStarted') {
     return `Nothing is done or started, and time is running out on ${plural(runningOut, 'to-do')}.`;
   }
@@ -103,12 +112,14 @@ function behindReason({ id, done, overdue, behindBy }) {
 export function statusReason(line, period) {
   const { status, total, aheadBy } = line;
   if (line.left) return 'What they finished stays theirs.';
+  if (status === 'nothing' && line.routines?.due > 0) return 'No routine is running any more.';
   if (status === 'nothing') return 'There is nothing to measure until a to-do is assigned.';
   if (status === 'done') return total === 1 ? 'The one to-do is done.' : `All ${total} are done.`;
   if (status === 'behind') return behindReason(line);
   if (status === 'atRisk') return riskReason(line, period);
   if (!line.id) return 'Open work that nobody has taken yet.';
   if (period.phase === 'before') return 'Nothing is expected before the start date.';
+  if (line.open === 0) return 'No to-do is open, and no routine is slipping.';
   if (aheadBy > 0) {
     return `Nothing is overdue, and ${plural(aheadBy, 'to-do')} got done ahead of time.`;
   }

@@ -4,6 +4,7 @@ import { isDate } from '../dates.js';
 import { YEARS } from '../limits.js';
 import { invalid } from '../refusal.js';
 import { BYTES_PER_CHARACTER, cleanLine, cleanParagraphs, excessOf } from '../text.js';
+import { knownZone, LONGEST_ZONE } from '../timeZones.js';
 
 const ID = /^[0-9a-f]{8}(-[0-9a-f]{4}){3}-[0-9a-f]{12}$/;
 const INSTANT = /^\d{4}-\d{2}-\d{2}T\d{2}:\d{2}:\d{2}(\.\d+)?(Z|[+-]\d{2}:\d{2})$/;
@@ -89,6 +90,15 @@ export function id(...words) {
     (text) => isId(text) || words.includes(text),
   );
 }
+
+/**
+ * The date and zone of the writer's device at the tap, which may be long before it is sent. A zone
+ * that is unknown here counts as none: it is no reason to lose what they wrote.
+ */
+export const writersCalendar = () => ({
+  today: date(),
+  timeZone: cleaned((name) => (knownZone(name) ? name : null), LONGEST_ZONE).nullable(),
+});
 
 export const choice = (...values) => string().strict().oneOf(values);
 

@@ -1,6 +1,16 @@
 import { INVITE_CODE_LENGTH, readInviteCode } from '../inviteCode.js';
 import { TEXT_LIMITS } from '../limits.js';
-import { cleaned, date, flag, id, line, paragraphs, record, rule } from './fields.js';
+import {
+  cleaned,
+  date,
+  flag,
+  id,
+  line,
+  paragraphs,
+  record,
+  rule,
+  writersCalendar,
+} from './fields.js';
 import { deadlineList, newTodoList } from './todo.js';
 
 export const roomSchema = record({
@@ -32,4 +42,9 @@ export const joinSchema = record({
 /** `unlessLast` comes from a member who was told that the room stays open behind them. */
 export const leaveSchema = record({ unlessLast: flag() });
 
-export const awaySchema = record({ awayUntil: date().nullable().defined('Choose a date.') });
+export const awaySchema = record({
+  awayUntil: date().nullable().defined('Choose a date.'),
+  ...writersCalendar(),
+});
+
+export const timeZoneSchema = record(writersCalendar()).pick(['timeZone']);

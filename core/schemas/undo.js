@@ -1,7 +1,9 @@
 import { RECORDS_PER_ROOM } from '../limits.js';
 import { SHARED_FIELDS } from '../copies.js';
+import { MARKS } from '../routines/log.js';
 import { UNDO_STEPS } from '../writes/undoSteps.js';
 import { choice, date, flag, id, instant, list, record } from './fields.js';
+import { routineFields } from './routine.js';
 import { todoSchema } from './todo.js';
 
 const todoAsLeft = todoSchema
@@ -42,4 +44,11 @@ export const undoSchema = record({
     RECORDS_PER_ROOM.categories,
   ),
   room: dateStep({ startDate: date(), endDate: date() }),
+  routine: dateStep(routineFields.partial().fields).shape({ id: id().required() }),
+  routineDay: record({
+    id: id().required(),
+    date: date().required(),
+    left: choice(...MARKS).required(),
+    was: choice(...MARKS).required(),
+  }),
 });

@@ -2,6 +2,7 @@
 // cache while they wait; the server makes its routes from them.
 import { notFound } from '../refusal.js';
 import { byId, isMember } from '../roomState.js';
+import { inTimeZone } from '../routines/attendance.js';
 import { categoryWrites } from './categories.js';
 import { derivedId } from './derivedId.js';
 import { eventWrites } from './events.js';
@@ -9,29 +10,35 @@ import { linkWrites } from './links.js';
 import { membershipWrites } from './membership.js';
 import { roomWrites } from './rooms.js';
 import { requireSpace } from './roomSpace.js';
+import { keepRoutinesPast, routineWrites } from './routines.js';
 import { todoWrites } from './todos.js';
 import { undoWrites } from './undo.js';
 
+/**
+ * A write that `isDated` carries the date and zone of its device. One that `isUnasked` is sent by
+ * the app itself, and so is no sign of activity.
+ */
 export const ROOM_WRITES = {
   ...roomWrites,
   ...membershipWrites,
   ...categoryWrites,
   ...todoWrites,
   ...eventWrites,
+  ...routineWrites,
   ...linkWrites,
   ...undoWrites,
 };
 
-/** Adds to a change that its author was active, which is what keeps a member from being quiet. */
-export function markActive(change, state, userId, now) {
+function withAuthor(change, state, userId, edit) {
   const people = change.put?.people ?? [];
   const person = byId(people).get(userId) ?? byId(state.people).get(userId);
   const others = people.filter(({ id }) => id !== userId);
-  return {
-    ...change,
-    put: { ...change.put, people: [...others, { ...person, lastActiveAt: now }] },
-  };
+  return { ...change, put: { ...change.put, people: [...others, edit(person)] } };
 }
+
+/** Adds to a change that its author was active, which is what keeps a member from being quiet. */
+export const markActive = (change, state, userId, now) =>
+  withAuthor(change, state, userId, (person) => ({ ...person, lastActiveAt: now }));
 
 /**
  * The change that a write ({ type, key, roomId, id, body }, its body already parsed) makes to a
@@ -42,7 +49,11 @@ export function decideWrite(state, write, situation) {
   const { actor, now } = situation;
   if (type !== 'room.create' && !isMember(state, actor.id)) throw notFound('room');
   const deriveId = (name) => derivedId(actor.id, key, type, roomId, name);
-  const change = ROOM_WRITES[type].apply({ ...situation, state, roomId, id, body, deriveId });
-  requireSpace(state, change);
-  return markActive(change, state, actor.id, now);
+  const { apply, isDated, isUnasked } = ROOM_WRITES[type];
+  const applied = apply({ ...situation, state, roomId, id, body, deriveId });
+  requireSpace(state, applied);
+  const change = withAuthor(keepRoutinesPast(applied, state, now), state, actor.id, (person) =>
+    inTimeZone(person, isDated && body.timeZone, state, now),
+  );
+  return isUnasked ? change : markActive(change, state, actor.id, now);
 }

@@ -3,10 +3,12 @@ import { MEMBERS_PER_ROOM, RECORDS_PER_ROOM } from '../limits.js';
 import { isDone } from '../progress/todoFacts.js';
 import { conflict } from '../refusal.js';
 import { byId, membersOf } from '../roomState.js';
-import { awaySchema, leaveSchema } from '../schemas/room.js';
+import { attendanceOnJoining, dateFor, withAway } from '../routines/attendance.js';
+import { awaySchema, leaveSchema, timeZoneSchema } from '../schemas/room.js';
 import { derivedId } from './derivedId.js';
 import { emptyCopyFor } from './everyone.js';
 import { assign } from './todoRecord.js';
+import { writersToday } from './writersToday.js';
 
 function isStillToCome(copies, { room, categories }, today) {
   const [{ dueDate, categoryId }] = copies;
@@ -31,7 +33,8 @@ export function joinRoom({ state, actor, now, today }) {
   if (membersOf(state).length >= MEMBERS_PER_ROOM) throw conflict('room_full', 'Room is full.');
   const { id, displayName, avatarUrl } = actor;
   const stay = { joinedAt: now, leftAt: null, lastActiveAt: now, awayUntil: null };
-  const people = [{ id, displayName, avatarUrl, ...stay }];
+  const attendance = attendanceOnJoining(byId(state.people).get(id));
+  const people = [{ id, displayName, avatarUrl, ...stay, ...attendance }];
   const finishedBefore = state.todos
     .filter((todo) => todo.creditedTo === id && !todo.assigneeId)
     .map((todo) => ({ ...todo, assigneeId: id, updatedAt: now }));
@@ -47,10 +50,10 @@ function goesWithLeaver(todo, state) {
 
 export function leaveRoom(context) {
   const { state, actor, now } = context;
+  const member = byId(state.people).get(actor.id);
   const person = {
-    ...byId(state.people).get(actor.id),
+    ...withAway(member, null, dateFor(member, now, 'UTC')),
     leftAt: now,
-    awayUntil: null,
     avatarUrl: null,
   };
   const todos = [];
@@ -78,6 +81,12 @@ function leaveAsTold(context) {
   return leaveRoom(context);
 }
 
+function setAway(context) {
+  const { state, actor, body } = context;
+  const member = byId(state.people).get(actor.id);
+  return { put: { people: [withAway(member, body.awayUntil, writersToday(context))] } };
+}
+
 export const membershipWrites = {
   'room.leave': {
     summary: 'Leave the room',
@@ -92,8 +101,16 @@ export const membershipWrites = {
     method: 'PATCH',
     path: '/rooms/:roomId/me',
     schema: awaySchema,
-    apply: ({ state, actor, body }) => ({
-      put: { people: [{ ...byId(state.people).get(actor.id), ...body }] },
-    }),
+    isDated: true,
+    apply: setAway,
+  },
+  'member.setTimeZone': {
+    summary: 'Say in which time zone your days end',
+    method: 'POST',
+    path: '/rooms/:roomId/me/time-zone',
+    schema: timeZoneSchema,
+    isDated: true,
+    isUnasked: true,
+    apply: () => ({}),
   },
 };

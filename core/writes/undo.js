@@ -6,6 +6,7 @@ import { byId, isMember } from '../roomState.js';
 import { undoSchema } from '../schemas/undo.js';
 import { emptyCopyFor } from './everyone.js';
 import { checkedCategoryId } from './todoRecord.js';
+import { restoreRoutine } from './undoRoutines.js';
 import { HOLDING, isAs, STAMPS } from './undoSteps.js';
 
 const TICK = ['doneAt', 'doneBy', 'creditedTo'];
@@ -109,20 +110,22 @@ function undo(context) {
   );
   const room = body.room && restoreDates(state.room, body.room);
   const restoresRoom = Boolean(room) && room.startDate <= room.endDate;
-  if (todos.length + categories.length === 0 && !restoresRoom) {
+  const ofRoutine = restoreRoutine(context);
+  if (todos.length + categories.length === 0 && !restoresRoom && !ofRoutine) {
     throw conflict('changed_since', 'This has been changed since, so it stays as it is.');
   }
   return {
     cause: 'undo',
     room: restoresRoom ? room : state.room,
-    put: { categories, todos: todos.flatMap(({ put }) => put) },
+    put: { ...ofRoutine, categories, todos: todos.flatMap(({ put }) => put) },
     remove: { todos: todos.flatMap(({ removed }) => removed.map(({ id }) => id)) },
   };
 }
 
 export const undoWrites = {
   'room.undo': {
-    summary: 'Put to-dos and dates back as they were, unless they have been changed since',
+    summary:
+      'Put to-dos, routines and dates back as they were, unless they have been changed since',
     method: 'POST',
     path: '/rooms/:roomId/undo',
     schema: undoSchema,

@@ -3,6 +3,7 @@
 import { copiesIn, NO_WORK, SHARED_FIELDS } from '../copies.js';
 import { creditedTo, isDone } from '../progress/todoFacts.js';
 import { byId } from '../roomState.js';
+import { routineStepBetween } from './undoRoutines.js';
 
 export const UNDO_STEPS = 1000;
 
@@ -93,7 +94,8 @@ export function undoBetween(before, after) {
     .map((was) => plainStep(was, current.get(was.id) ?? was, CATEGORY_FIELDS))
     .filter(Boolean);
   const room = plainStep(before.room, after.room, ROOM_FIELDS);
-  if (todos.length > UNDO_STEPS || (!room && todos.length + categories.length === 0)) return null;
+  if (todos.length > UNDO_STEPS) return null;
+  if (!room && todos.length + categories.length === 0) return routineStepBetween(before, after);
   return { todos, categories, ...(room && { room }) };
 }
 

@@ -12,10 +12,13 @@ export async function furnishedRoom(server, title) {
   const events = await add('events', { title, date: room.startDate, allDay: true });
   const folders = await add('folders', { name: title });
   const resources = await add('resources', { folderId: folders, url: unusedLink(server) });
+  const routine = await owner.post(`${path}/routines`, { title, timesPerWeek: 3 });
+  const day = { date: routine.startDate, state: 'done', note: title, photoKey: media };
+  await owner.post(`/routines/${routine.id}/days`, day);
   await mate.post(`${path}/nudges`, { toId: owner.id, message: title });
   const nudges = await add('nudges', { toId: mate.id, message: title });
   const ids = { rooms: room.id, media, categories, todos, events, folders, resources, nudges };
-  return { room, path, owner, mate, ids };
+  return { room, path, owner, mate, routine, ids: { ...ids, routines: routine.id } };
 }
 
 /** Points at the test's own server, so that saving it fetches nothing from outside. */

@@ -4,6 +4,7 @@ import { draftsReducer } from './draftsSlice.js';
 import { feedReducer } from './feedSlice.js';
 import { inviteReducer } from './inviteSlice.js';
 import { notificationsReducer } from './notifications/notificationsSlice.js';
+import { olderNotesReducer } from './olderNotesSlice.js';
 import { outboxReducer } from './outbox/outboxSlice.js';
 import { roomsReducer } from './roomsSlice.js';
 import { signedIn, signedOut } from './sessionEvents.js';
@@ -17,6 +18,7 @@ const combined = combineReducers({
   session: sessionReducer,
   rooms: roomsReducer,
   feeds: feedReducer,
+  olderNotes: olderNotesReducer,
   outbox: outboxReducer,
   drafts: draftsReducer,
   notifications: notificationsReducer,

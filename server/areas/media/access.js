@@ -37,10 +37,10 @@ export async function requireOwnUpload(tx, key, userId, field) {
 }
 
 /** A change may attach only the actor's own uploads, and images that the room has already. */
-export async function requireAttachable(tx, keys, roomId, actorId = null) {
+export async function requireAttachable(tx, keys, roomId, actorId = null, field = 'photoKeys') {
   const isInRoom = (eb) => eb.exists(roomsShowing(eb).where('roomMedia.roomId', '=', roomId));
   const allowed = await lockMedia(tx, keys)
     .where((eb) => eb('uploaderId', '=', actorId).or(isInRoom(eb)))
     .execute();
-  if (allowed.length < keys.length) throw unavailable('photoKeys');
+  if (allowed.length < keys.length) throw unavailable(field);
 }

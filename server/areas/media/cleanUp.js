@@ -22,7 +22,7 @@ async function removeIfOlder(path, before) {
 }
 
 async function detachFromRoom(app, tx, roomId, cutoff) {
-  const shown = keysShownIn(await app.rooms.lock(tx, roomId));
+  const shown = await keysShownIn(tx.db, await app.rooms.lock(tx, roomId));
   const attached = await selectOldAttachments(tx.db, cutoff)
     .select('media.key')
     .where('roomId', '=', roomId)

@@ -14,15 +14,26 @@ const KEYS_AT_ONCE = 1000;
 
 const without = (keys, others) => keys.filter((key) => !others.includes(key));
 
-export const keysShownIn = (state) =>
-  new Set(Object.entries(KEYS_SHOWN).flatMap(([name, keysOf]) => state[name].flatMap(keysOf)));
+/** The photos of routines' days are read from their table, as a state holds only the latest. */
+export async function keysShownIn(db, state) {
+  const ofDays = await db
+    .selectFrom('storedNotes')
+    .select('photoKey')
+    .where('roomId', '=', state.room.id)
+    .where('photoKey', 'is not', null)
+    .execute();
+  return new Set([
+    ...Object.entries(KEYS_SHOWN).flatMap(([name, keysOf]) => state[name].flatMap(keysOf)),
+    ...ofDays.map(({ photoKey }) => photoKey),
+  ]);
+}
 
 function* batchesOf(keys) {
   for (let at = 0; at < keys.length; at += KEYS_AT_ONCE) yield keys.slice(at, at + KEYS_AT_ONCE);
 }
 
-/** The keys that a change gives to any record, and those that it leaves on none. */
-function compareKeys({ before, state, change, replaced }) {
+/** The keys that a change gives to any record, and those that it takes from any. */
+function compareKeys({ before, change, replaced }) {
   const added = new Set();
   const dropped = new Set();
   for (const [name, keysOf] of Object.entries(KEYS_SHOWN)) {
@@ -33,7 +44,6 @@ function compareKeys({ before, state, change, replaced }) {
       without(had, has).forEach((key) => dropped.add(key));
     }
   }
-  if (dropped.size > 0) keysShownIn(state).forEach((key) => dropped.delete(key));
   return { added: [...added], dropped: [...dropped] };
 }
 
@@ -46,13 +56,14 @@ export async function deleteImages(settings, tx, matches) {
   });
 }
 
-/** For every change: attaches new images, and deletes at once those that nothing shows any more. */
-export const followRoomImages = (settings) => async (tx, changed) => {
+/** Attaches the `added` images, and deletes at once those `dropped` that nothing shows any more. */
+export async function changeRoomImages(settings, tx, changed, { added, field, ...taken }) {
   const roomId = changed.state.room.id;
-  const { added, dropped } = compareKeys(changed);
+  const shown = taken.dropped.length > 0 && (await keysShownIn(tx.db, changed.state));
+  const dropped = taken.dropped.filter((key) => !shown.has(key));
   for (const keys of batchesOf([...added, ...dropped].sort())) await lockMedia(tx, keys).execute();
   for (const keys of batchesOf(added)) {
-    await requireAttachable(tx, keys, roomId, changed.actorId);
+    await requireAttachable(tx, keys, roomId, changed.actorId, field);
     await showInRoom(tx, roomId, keys);
   }
   for (const keys of batchesOf(dropped)) {
@@ -60,4 +71,8 @@ export const followRoomImages = (settings) => async (tx, changed) => {
     await removal.where('key', 'in', keys).execute();
     await deleteImages(settings, tx, (eb) => eb('key', 'in', keys).and(isUnused(eb)));
   }
-};
+}
+
+/** Runs inside every change to a room. */
+export const followRoomImages = (settings) => (tx, changed) =>
+  changeRoomImages(settings, tx, changed, compareKeys(changed));

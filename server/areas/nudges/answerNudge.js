@@ -2,6 +2,7 @@ import { addDays } from '../../../core/dates.js';
 import { isOpenFor, todoNeedingHelp } from '../../../core/nudges/rules.js';
 import { invalid, notFound } from '../../../core/refusal.js';
 import { byId, isMember } from '../../../core/roomState.js';
+import { dateFor, withAway } from '../../../core/routines/attendance.js';
 import { markActive } from '../../../core/writes/catalog.js';
 import { publishCard } from '../notifications/channels.js';
 import { notify, removeFromInbox } from '../notifications/inbox.js';
@@ -39,7 +40,8 @@ function changeToRoom(nudge, { until, helpTodoId }, state, now) {
     const todo = byId(state.todos).get(id);
     return isOpenFor(todo, nudge.toId) ? { ...todo, needsHelp, updatedAt: now } : [];
   });
-  const people = until ? [{ ...byId(state.people).get(nudge.toId), awayUntil: until }] : [];
+  const member = byId(state.people).get(nudge.toId);
+  const people = until ? [withAway(member, until, dateFor(member, now, 'UTC'))] : [];
   return markActive({ put: { todos, people } }, state, nudge.toId, now);
 }
 

@@ -72,6 +72,13 @@ test('real answers have the described status and fields', async () => {
   await add('todos/batch', { todos: [{ title: 'Write' }] });
   await add('todos/assign', { assignments: [{ id: todo.id, from: ana.id, to: null }] });
   await add('events', { title: 'Meet', date: '2027-04-09', allDay: true });
+  const routine = await add('routines', { title: 'Words', timesPerWeek: 3 });
+  await call(
+    'POST',
+    '/routines/{id}/days',
+    { date: routine.startDate, state: 'done', note: 'Easy' },
+    routine.id,
+  );
   const folder = await add('folders', { name: 'Papers' });
   await add('resources', { folderId: folder.id, url: `${server.url}/health` });
   const nudge = await add('nudges', { toId: ben.id });

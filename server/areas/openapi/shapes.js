@@ -34,6 +34,13 @@ const room = {
   historyFrom: instant,
 };
 
+const routineTerms = {
+  weekdays: orNull(listOf(integer)),
+  timesPerWeek: orNull(integer),
+  memberIds: orNull(listOf(id)),
+};
+const dayNote = { routineId: id, userId: id, date, note: text, photoKey: orNull(id) };
+
 export const SHAPES = {
   Error: object({
     code: text,
@@ -74,6 +81,10 @@ export const SHAPES = {
     leftAt: orNull(instant),
     lastActiveAt: instant,
     awayUntil: orNull(date),
+    timeZone: orNull(text),
+    earlierZones: listOf(listOf(text)),
+    earlierStays: listOf(listOf(date)),
+    awaySpans: listOf(listOf(date)),
   }),
   Category: inRoom({ name: text, order: integer, isDefault: flag, dueDate: orNull(date) }),
   Todo: inRoom({
@@ -106,6 +117,19 @@ export const SHAPES = {
     note: text,
     createdBy: id,
   }),
+  Routine: inRoom({
+    title: text,
+    ...routineTerms,
+    startDate: date,
+    endDate: orNull(date),
+    wantsPhoto: flag,
+    earlierTerms: listOf(object({ ...routineTerms, lastDay: date, until: date })),
+    createdBy: id,
+    createdAt: instant,
+  }),
+  RoutineLog: inRoom({ routineId: id, userId: id, from: date, days: text }),
+  RoutineNote: inRoom(dayNote),
+  RoutineDay: object({ ...dayNote, state: oneOf('done', 'skipped', 'open'), filledIn: flag }),
   Folder: inRoom({ name: text }),
   Resource: inRoom({
     folderId: id,
@@ -120,7 +144,14 @@ export const SHAPES = {
     addedBy: id,
     createdAt: instant,
   }),
-  Activity: inRoom({ actorId: id, type: text, targetId: orNull(id), text, createdAt: instant }),
+  Activity: inRoom({
+    actorId: id,
+    type: text,
+    targetId: orNull(id),
+    date: orNull(date),
+    text,
+    createdAt: instant,
+  }),
   HistoryLine: object({
     roomId: id,
     todoId: orNull(id),

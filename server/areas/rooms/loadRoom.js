@@ -13,7 +13,8 @@ function selectCollection(db, name) {
       eb.fn.coalesce('nameOnLeaving', 'displayName').as('displayName'),
       eb.case().when('leftAt', 'is', null).then(eb.ref('avatarUrl')).end().as('avatarUrl'),
     ])
-    .select(['joinedAt', 'leftAt', 'lastActiveAt', 'awayUntil', 'changedIn']);
+    .select(['joinedAt', 'leftAt', 'lastActiveAt', 'awayUntil', 'changedIn'])
+    .select(['timeZone', 'earlierZones', 'earlierStays', 'awaySpans']);
 }
 
 const readRoom = compileOnce((db, { roomId }) =>

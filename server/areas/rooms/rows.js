@@ -5,9 +5,15 @@ const FLAGS = {
   todos: ['needsHelp'],
   events: ['allDay'],
   resources: ['keepsTitle'],
+  routines: ['wantsPhoto'],
   history: ['forEveryone', 'isEcho'],
 };
-const LISTS = { todos: ['photoKeys'], resources: ['tags'] };
+const LISTS = {
+  todos: ['photoKeys'],
+  resources: ['tags'],
+  people: ['earlierZones', 'earlierStays', 'awaySpans'],
+  routines: ['weekdays', 'memberIds', 'earlierTerms'],
+};
 // A member's profile is read from their account. Only a leaver's name is kept with the room.
 const FROM_ACCOUNT = new Set(['displayName', 'avatarUrl']);
 

@@ -5,6 +5,7 @@ const NOUNS = {
   category: 'category',
   todo: 'to-do',
   event: 'event',
+  routine: 'routine',
   folder: 'folder',
   resource: 'link',
 };
@@ -15,6 +16,8 @@ const PHRASES = {
   'room.leave': 'Leave room',
   'room.undo': 'Undo',
   'member.setAway': 'Change your time away',
+  'member.setTimeZone': 'Set your time zone',
+  'routine.setDay': 'Mark a day of',
   'todo.createMany': 'Add to-dos',
   'todo.assignMany': 'Assign to-dos',
   'todo.takeCopy': 'Take a to-do',

@@ -1,5 +1,7 @@
+import { dateOf } from '../../../../core/dates.js';
 import { byId } from '../../../../core/roomState.js';
 import { parse } from '../../../../core/schemas/fields.js';
+import { deviceTimeZone } from '../../../../core/timeZones.js';
 import { ROOM_WRITES } from '../../../../core/writes/catalog.js';
 import { replay, selectCurrentRoomId, selectRoomState } from '../roomSelectors.js';
 import { selectUser } from '../sessionSlice.js';
@@ -30,7 +32,7 @@ const enqueue = (write) => (dispatch) => {
 export const queueWrite =
   (type, { roomId, id, body } = {}) =>
   (dispatch, getState, services) => {
-    const { schema, creates, collection } = WRITE_TYPES[type];
+    const { schema, creates, collection, isDated } = WRITE_TYPES[type];
     const state = getState();
     const now = services.now();
     const queuedAt = new Date(now).toISOString();
@@ -40,6 +42,7 @@ export const queueWrite =
     const { id: userId, displayName, avatarUrl } = selectUser(state);
     const stamps = {
       ...(creates && { id: recordId }),
+      ...(isDated && { today: dateOf(now), timeZone: deviceTimeZone() }),
       ...(body?.status === 'done' && { doneAt: queuedAt }),
     };
     const write = {

@@ -5,7 +5,9 @@ import { selectRefusedWrites } from './outboxSlice.js';
 
 /** The images that a write would attach. */
 export const photoKeysOf = ({ body = {} }) =>
-  [body.photoKeys, body.addPhotoKeys, body.avatarKey, body.screenshotKey].flat().filter(Boolean);
+  [body.photoKeys, body.addPhotoKeys, body.photoKey, body.avatarKey, body.screenshotKey]
+    .flat()
+    .filter(Boolean);
 
 const isUploadOf = (write, keys) => write.type === 'media.upload' && keys.includes(write.id);
 

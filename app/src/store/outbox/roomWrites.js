@@ -11,7 +11,7 @@ async function settle(change, dispatch) {
 const forOutbox = (write) => ({
   ...write,
   headers: { Prefer: 'return=change' },
-  wantsItGone: write.method === 'DELETE' || write.leaves,
+  wantsItGone: write.method === 'DELETE' || write.leaves || write.isUnasked,
   settle,
 });
 

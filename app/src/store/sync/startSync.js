@@ -15,6 +15,7 @@ import { followRoom } from './followRoom.js';
 import { createPacer } from './pacer.js';
 import { saveCache } from './saveCache.js';
 import { stayFresh } from './stayFresh.js';
+import { tellTimeZone } from './tellTimeZone.js';
 import { onAbort, runWhile } from './watch.js';
 
 const MINUTE_MS = 60_000;
@@ -58,6 +59,7 @@ export function startSync(store, services) {
     sendOutbox({ ...session, onConfirmed: saveCache(session) });
     stayFresh(session);
     followRoom(session);
+    tellTimeZone(session);
     followNotifications(session);
   });
 

@@ -66,6 +66,7 @@ export function stampEntries(entries, room, actorId, now) {
     id: randomUUID(),
     roomId: room.id,
     actorId,
+    date: null,
     ...entry,
     createdAt: new Date(first + index).toISOString(),
   }));

@@ -1,16 +1,7 @@
 import { cleaned, date, record, rule } from '../../../../core/schemas/fields.js';
+import { knownZone, LONGEST_ZONE } from '../../../../core/timeZones.js';
 
-const LONGEST_ZONE = 64;
-
-/** A zone's name as Intl spells it, or null. Offsets are cached by name, so each has only one. */
-function knownZone(timeZone) {
-  try {
-    return new Intl.DateTimeFormat('en', { timeZone }).resolvedOptions().timeZone;
-  } catch {
-    return null;
-  }
-}
-
+// Offsets are cached by a zone's name, so each has only one spelling.
 const timeZone = rule(
   cleaned((text) => knownZone(text.trim()) ?? text, LONGEST_ZONE),
   'Use a time zone such as Asia/Seoul.',

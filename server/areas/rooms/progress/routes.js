@@ -21,6 +21,8 @@ const FIGURES = {
   hours: integer,
 };
 
+const KEPT = { id, kept: integer, due: integer, streak: integer };
+
 const PROGRESS = {
   summary: 'How the room and each person stand, as the app shows it',
   querystring: calendarQuery,
@@ -28,11 +30,15 @@ const PROGRESS = {
     ...FIGURES,
     people: listOf(object({ id, left: flag, quiet: flag, ...FIGURES })),
     unassigned: object(FIGURES),
+    routines: listOf(object({ id, people: listOf(object(KEPT)) })),
     forecast: orNull(object({ low: integer, likely: integer, high: integer })),
   }),
 };
 
-const figuresIn = (line) => Object.fromEntries(Object.keys(FIGURES).map((key) => [key, line[key]]));
+const fieldsOf = (shape) => (line) =>
+  Object.fromEntries(Object.keys(shape).map((key) => [key, line[key]]));
+const figuresIn = fieldsOf(FIGURES);
+const routineView = (routine) => ({ id: routine.id, people: routine.people.map(fieldsOf(KEPT)) });
 
 function personView(line) {
   const { left = false, quiet = false } = line;
@@ -47,6 +53,7 @@ export default async function progressRoutes(app) {
       ...figuresIn(progress.team),
       people: [...progress.members, ...progress.leavers].map(personView),
       unassigned: figuresIn(progress.unassigned),
+      routines: progress.routines.map(routineView),
       forecast: progress.forecast,
     };
   });

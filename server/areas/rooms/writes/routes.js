@@ -46,7 +46,8 @@ function schemaOf({ summary, schema, method, collection, many, creates, leaves }
 
 export default async function writeRoutes(app) {
   for (const [type, definition] of Object.entries(ROOM_WRITES)) {
-    const { method, path, schema, creates, leaves } = definition;
+    const { method, path, schema, creates, leaves, hasOwnRoute } = definition;
+    if (hasOwnRoute) continue;
 
     async function work(tx, request) {
       const body = schema ? request.body : {};
