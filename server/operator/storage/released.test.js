@@ -39,6 +39,8 @@ async function assertWhole(server) {
   assert.ok((await ben.get(`/media/${inquiry.screenshotKey}`)).length > 0);
 
   const before = await ben.get(`${ROOM}/snapshot`);
+  assert.notEqual(before.room.historyFrom ?? before.room.createdAt, before.room.createdAt);
+  assert.deepEqual(await ben.get(`${ROOM}/history`), []);
   for (const { method, path, body, key, status, ids } of answers.keyed) {
     const repeat = await ben.request(method, path, body, { 'idempotency-key': key });
     const repeatIds = [repeat.body].flat().flatMap(({ id }) => id ?? []);

@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
 import { test } from 'node:test';
-import { undoBetween } from '../../../../core/writes/undoSteps.js';
+import { UNDO_STEPS, undoBetween } from '../../../../core/writes/undoSteps.js';
 import { serverForTests } from '../../../testing/serverForTests.js';
 
 const server = await serverForTests();
@@ -80,4 +80,16 @@ test('a step that would break a to-do’s rules changes nothing', async () => {
   for (const step of steps) assert.equal((await send({ todos: [step] })).status, 409);
   assert.equal((await send({ todos: [{ id, left: {}, was: { title: '' } }] })).status, 400);
   assert.deepEqual(await todos(), before);
+});
+
+test('the largest Undo fits in one request', async () => {
+  const { path, ana, ben, cy, send, todos } = await bensTodo();
+  const batch = { todos: Array(200).fill({ title: 'Task', assigneeId: ben.id }) };
+  for (let n = 0; n < UNDO_STEPS; n += 200) await ben.post(`${path}/todos/batch`, batch);
+  const [before, held] = [await ana.get(`${path}/snapshot`), await todos()];
+  const assignments = held.slice(1).map(({ id }) => ({ id, from: ben.id, to: cy.id }));
+  await ana.post(`${path}/todos/assign`, { assignments });
+  assert.equal((await send(undoBetween(before, await ana.get(`${path}/snapshot`)))).status, 200);
+  assert.deepEqual(await todos(), held);
+  assert.deepEqual(await cy.get('/me/notifications'), []);
 });

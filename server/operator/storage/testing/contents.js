@@ -18,6 +18,7 @@ export async function fill(server) {
 
   const paths = [
     ...['/me', '/me/nudges', '/me/notifications', `${path}/snapshot`, `${path}/activity`],
+    `${path}/history`,
     ...[`/media/${key}`, `/media/${key}?size=thumbnail`],
   ];
   /** All that Ben's session reads from a server. */
