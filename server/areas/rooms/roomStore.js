@@ -45,6 +45,7 @@ function pairWithStored(before, put) {
 export function createRoomStore(database) {
   const states = new LRUCache({ maxSize: CACHED_RECORDS, sizeCalculation: weigh });
   const stamps = new WeakMap();
+  const loading = new Map();
   const listeners = [];
   const lockStamp = compileOnce((db, values) => database.locking(selectStamp(db, values)));
 
@@ -56,14 +57,24 @@ export function createRoomStore(database) {
 
   async function stateAt(stampRows, load) {
     const [row] = await stampRows;
-    return row && (states.get(row.stamp) ?? remember(await load()));
+    return row && (states.get(row.stamp) ?? remember(await load(row.stamp)));
+  }
+
+  // Readers who arrive together share one load, or each would hold its own copy of the room.
+  function loadOnce(roomId, stamp) {
+    if (!loading.has(stamp)) {
+      const load = database.snapshot((db) => loadRoom(db, roomId));
+      loading.set(
+        stamp,
+        load.finally(() => loading.delete(stamp)),
+      );
+    }
+    return loading.get(stamp);
   }
 
   /** The committed state, for anyone; undefined for an unknown room. Not inside a transaction. */
   const find = (roomId) =>
-    stateAt(readStamp(database.db, { roomId }), () =>
-      database.snapshot((db) => loadRoom(db, roomId)),
-    );
+    stateAt(readStamp(database.db, { roomId }), (stamp) => loadOnce(roomId, stamp));
 
   /** The same inside a transaction, which then holds the room until it ends. */
   const lock = (tx, roomId) => stateAt(lockStamp(tx.db, { roomId }), () => loadRoom(tx.db, roomId));
