@@ -32,13 +32,11 @@ export function cleanCategory(text, existing = []) {
   const phrase = cleanPhrase(text);
   if (!phrase) return null;
   const fits = (name) => fitsIn(name, TEXT_LIMITS.categoryName);
-  const name = [
-    phrase,
-    phrase.split(/ (?:and|&|for|of|the) |[,:(/]/)[0].trim(),
-    phrase.split(' ')[0],
-  ]
-    .filter(Boolean)
-    .find(fits);
+  const clause = phrase.split(/ (?:and|&|for|of|the) |[,:(/]/)[0].trim();
+  const words = clause.split(' ');
+  const starts = words.map((_, at) => words.slice(0, words.length - at).join(' '));
+  // A cut never ends in a little word such as "to" or "de".
+  const name = [phrase, ...starts.filter((start) => !/ \p{Ll}{1,3}$/u.test(start))].find(fits);
   if (!name) return null;
   const key = (other) => termsOf(other).join(' ') || comparable(other);
   return existing.find((other) => key(other) === key(name)) ?? name;

@@ -14,21 +14,28 @@ import {
 
 const MOST_LISTED = 6;
 
-const askFor = ({ goal, name, notes, planned = [], count }) =>
+const askFor = ({ goal, name, notes, planned = [], later = [], count }) =>
   joinLines(
     goalLine(goal),
     listLine('Already planned', planned.slice(-MOST_LISTED)),
-    notesLine(notes),
+    later.length > 0 && `Not yet: ${later.map(quote).join(', ')}`,
     `Write ${count} new to-dos for this part only: ${quote(name)}`,
+    notesLine(notes),
   );
 
 const SHOWN = [
   {
     plan: `Study the [mosses] of [Hollin Wood]
+    Outline: Agree on a question about the mosses | small all; Write the two-page outline with 5 sources | medium`,
+    notes: 'An outline (two pages, 5 sources) is due on ….',
+    later: ['Field report'],
+  },
+  {
+    plan: `Study the [mosses] of [Hollin Wood]
     Field report: Photograph mosses at 12 sites | large; Identify the species with a key | medium; Write the 1,500-word field report with a map | large`,
     notes:
       'Photograph mosses at 12 sites or more. The field report (1,500 words, with a map) is due on …. Late work loses marks.',
-    planned: [{ title: 'Get a permit for the wood' }],
+    planned: [{ title: 'Write the two-page outline with 5 sources' }],
   },
   {
     plan: `Design a [ferry] terminal
@@ -51,12 +58,13 @@ const EXAMPLES = SHOWN.map(({ plan: { goal, stages }, ...about }) => {
 const numbersIn = (text) =>
   (text.match(/\d[\d,.]*\d|\d/g) ?? []).map((n) => n.replace(/[,.]/g, ''));
 
-export function onePart(planning, { name, category = name, notes, count, span }) {
+export function onePart(planning, { name, category = name, span, ...part }) {
   const { task, draft } = planning;
+  const { count } = part;
   const own = task.work.filter((todo) => todo.category === category);
   const planned = [...task.work.filter((todo) => !own.includes(todo)), ...draft.todos, ...own];
   const ask = joinLines(
-    askFor({ goal: task.goal, name, notes, planned, count }),
+    askFor({ goal: task.goal, name, planned, ...part }),
     closingLines(planning),
   );
   draft.distrust(
