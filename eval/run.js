@@ -1,98 +1,76 @@
-// Runs the real server and model on the eval's goals, and prints every plan and the figures.
+// Runs the real server and model on labelled inputs, and prints every answer and the figures.
 // AI_MODEL, AI_URL and MODELS_DIR apply as usual.
 //
-//   npm run eval -- [--set tuning|held-out] [--threads N] [--match REGEXP]
-import os from 'node:os';
-import { setTimeout as sleep } from 'node:timers/promises';
+//   npm run eval -- [goals] [briefs] [wishes] [additions] [speed]
+//     --every N       only every Nth input
+//     --threads N     for the embedded model
+//     --answers FILE  keep the answers; those already there are scored again without the model
+import { appendFileSync, existsSync, readFileSync } from 'node:fs';
 import { parseArgs } from 'node:util';
-import { askForSuggestions } from '../server/areas/ai/testing/askForSuggestions.js';
-import { createRoom } from '../server/testing/people.js';
-import { startTestServer } from '../server/testing/startTestServer.js';
-import { HELD_OUT_GOALS } from './heldOutGoals.js';
-import { percentile, scorePlan, summarise } from './scoring.js';
-import { TUNING_GOALS } from './tuningGoals.js';
+import { additions } from './parts/additions.js';
+import { briefs } from './parts/briefs.js';
+import { goals } from './parts/goals.js';
+import { speed } from './parts/speed.js';
+import { wishes } from './parts/wishes.js';
+import { startPlanner } from './startPlanner.js';
 
-const SETS = { tuning: TUNING_GOALS, 'held-out': HELD_OUT_GOALS };
-const PERIOD = { today: '2027-03-01', startDate: '2027-03-01', endDate: '2027-04-30' };
-const PROBE_EVERY_MS = 100;
+// A part is { inputs, request(input), stopsAt?(input), judge(input, answer), summarise(results) }.
+const PARTS = { goals, briefs, wishes, additions, speed };
 
 const text = { type: 'string' };
-const { values: options } = parseArgs({ options: { set: text, threads: text, match: text } });
+const { values: options, positionals } = parseArgs({
+  options: { every: { ...text, default: '1' }, threads: text, answers: text },
+  allowPositionals: true,
+});
 
-/** Reads and writes in a room, as a teammate would, until `work` is done. */
-async function probeDuring(work, { person, room, todo }, latencies) {
-  let isDone = false;
-  work.finally(() => (isDone = true));
-  const calls = [
-    () => person.get(`/rooms/${room.id}/todos`),
-    () => person.patch(`/todos/${todo.id}`, { memo: `Note ${latencies.length}` }),
-  ];
-  while (await sleep(PROBE_EVERY_MS).then(() => !isDone)) {
-    const start = performance.now();
-    await calls[latencies.length % calls.length]();
-    latencies.push(performance.now() - start);
+function readAnswers(file) {
+  const lines = file && existsSync(file) ? readFileSync(file, 'utf8').trim().split('\n') : [];
+  return new Map(lines.filter(Boolean).map((line) => JSON.parse(line)));
+}
+
+const kept = readAnswers(options.answers);
+let planner;
+
+async function answerFor(name, part, input) {
+  const request = part.request(input);
+  const key = JSON.stringify([name, request]);
+  if (kept.has(key)) return kept.get(key);
+  planner ??= await startPlanner(options.threads && Number(options.threads));
+  const answer = await planner.ask(request, part.stopsAt?.(input));
+  if (options.answers) appendFileSync(options.answers, `${JSON.stringify([key, answer])}\n`);
+  return answer;
+}
+
+function print({ goal, steer }, { wish, deadlines, todos, refusal }, marks) {
+  console.log(`\n${goal}${steer ? ` + "${steer}" → ${JSON.stringify(wish)}` : ''}`);
+  for (const { name, dueDate, dateChoices } of deadlines) {
+    console.log(
+      `  ${dueDate ?? Object.values(dateChoices).join(' or ')} is the deadline of ${name}`,
+    );
   }
-  return work;
+  for (const { dueDate, category, title, size, everyone, repeat } of todos) {
+    const proposed = [size, everyone && 'everyone', repeat && JSON.stringify(repeat)];
+    console.log(`  ${dueDate} ${category}: ${title} (${proposed.filter(Boolean).join(', ')})`);
+  }
+  console.log(`  ${refusal?.reason ?? refusal?.message ?? ''}${JSON.stringify(marks)}`);
 }
 
-async function runGoal(labelled, person) {
-  const start = performance.now();
-  let firstMs;
-  const onTodo = () => (firstMs ??= performance.now() - start);
-  const answer = await askForSuggestions(
-    server.url,
-    person,
-    { goal: labelled.goal, ...PERIOD },
-    onTodo,
-  );
-  const marks = labelled.vague ? {} : scorePlan(labelled, answer.todos, PERIOD);
-  return { ...labelled, ...answer, ...marks, firstMs, wholeMs: performance.now() - start };
-}
-
-function printPlan({ goal, todos, refusal, coverage, wholeMs }) {
-  console.log(`\n${goal}`);
-  for (const { dueDate, category, title } of todos)
-    console.log(`  ${dueDate} ${category}: ${title}`);
-  if (refusal) return console.log(`  ${refusal.reason ?? refusal.message}`);
-  console.log(`  (${Math.round(coverage * 100)}% of key steps, ${(wholeMs / 1000).toFixed(1)} s)`);
-}
-
-const { AI_MODEL, AI_URL, MODELS_DIR } = process.env;
-const server = await startTestServer(
-  { AI_MODEL, AI_URL, MODELS_DIR },
-  { aiEmbedded: { maxThreads: options.threads && Number(options.threads) } },
-);
 try {
-  const person = await server.signUp('Eval');
-  const room = await createRoom([person]);
-  const teammate = {
-    person,
-    room,
-    todo: await person.post(`/rooms/${room.id}/todos`, { title: 'Probe' }),
-  };
-  let status;
-  do status = await sleep(1000).then(() => person.get('/ai/status'));
-  while (status.state === 'downloading');
-  if (status.state !== 'ready') throw new Error(`The model is ${status.state}.`);
-
-  const tables = [];
-  for (const name of options.set ? [options.set] : Object.keys(SETS)) {
-    const goals = SETS[name].filter(({ goal }) => new RegExp(options.match ?? '', 'i').test(goal));
+  const rows = [];
+  for (const name of positionals.length > 0 ? positionals : Object.keys(PARTS)) {
+    const part = PARTS[name];
+    if (!part) throw new Error(`The parts are ${Object.keys(PARTS).join(', ')}.`);
     const results = [];
-    const latencies = [];
-    for (const goal of goals) {
-      results.push(await probeDuring(runGoal(goal, person), teammate, latencies));
-      printPlan(results.at(-1));
+    for (const input of part.inputs.filter((_, at) => at % Number(options.every) === 0)) {
+      const answer = await answerFor(name, part, input);
+      const marks = part.judge(input, answer);
+      print(part.request(input), answer, marks);
+      results.push({ input, answer, ...marks });
     }
-    const p95 = `${percentile(latencies, 0.95)?.toFixed(1)} ms`;
-    tables.push([name, [...summarise(results, status), ["Other routes' p95 meanwhile", p95]]]);
+    rows.push(...part.summarise(results));
   }
-
-  console.log(`\n${status.model} on ${os.availableParallelism()} cores of ${os.cpus()[0].model}`);
-  for (const [name, rows] of tables) {
-    console.log(`\n${name}`);
-    for (const [measure, figure] of rows) console.log(`  ${measure.padEnd(40)}${figure}`);
-  }
+  console.log(`\n${planner?.description ?? `From ${options.answers}`}`);
+  for (const [measure, figure] of rows) console.log(`  ${measure.padEnd(48)}${figure}`);
 } finally {
-  await server.close();
+  await planner?.close();
 }

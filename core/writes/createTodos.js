@@ -6,7 +6,7 @@ import { shareWithEveryone } from './everyone.js';
 import { idTaken } from './records.js';
 import { newTodo } from './todoRecord.js';
 
-function withNamedCategories(items, { state, roomId, deriveId }) {
+function withNamedCategories(items, { state, body, roomId, deriveId }) {
   const categories = [...state.categories];
   function findOrAdd(name) {
     const existing = categories.find((other) => comparable(other.name) === comparable(name));
@@ -17,6 +17,7 @@ function withNamedCategories(items, { state, roomId, deriveId }) {
   const placed = items.map((item) =>
     item.category && !item.categoryId ? { ...item, categoryId: findOrAdd(item.category).id } : item,
   );
+  for (const { name, dueDate } of body.categories ?? []) if (dueDate) findOrAdd(name);
   return { placed, categories };
 }
 

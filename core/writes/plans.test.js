@@ -26,6 +26,14 @@ test('starting takes a to-do that nobody has, keeps its first time, and is not h
   assert.equal(room.state.todos[0].startedAt, null);
 });
 
+test('a deadline with no to-dos yet still becomes a category', () => {
+  const room = march();
+  const categories = [{ name: 'Talk', dueDate: '2027-03-20' }];
+  room.write('Ann', 'todo.createMany', undefined, { todos: [], categories });
+  const { name, dueDate } = room.state.categories.at(-1);
+  assert.deepEqual([{ name, dueDate }], categories);
+});
+
 test('a batch gives deadlines to its categories, but moves none', () => {
   const room = march();
   room.write('Ann', 'category.create', 'draft', { name: 'Draft', dueDate: '2027-03-10' });

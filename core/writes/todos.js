@@ -13,6 +13,7 @@ import { createTodos } from './createTodos.js';
 import { editTodo } from './editTodo.js';
 import { emptyCopyFor } from './everyone.js';
 import { collectionWrites, findRecord, requireUnusedId } from './records.js';
+import { createOrReplace } from './replaceTodo.js';
 import { assign } from './todoRecord.js';
 
 const NOUN = 'to-do';
@@ -59,10 +60,10 @@ export const todoWrites = {
     path: '/rooms/:roomId/todos/batch',
     summary: 'Add many to-dos, with their categories and deadlines',
     collection: 'todos',
-    schema: record({ todos: newTodoList.required(), categories: deadlineList }),
+    schema: record({ todos: newTodoList.required(), categories: deadlineList, replaces: id() }),
     creates: true,
     many: true,
-    apply: (context) => createTodos(context.body.todos, context),
+    apply: createOrReplace,
   },
   'todo.assignMany': {
     method: 'POST',

@@ -99,13 +99,14 @@ test(
 
 test('a PDF’s broken lines are joined, and a date’s full stop ends no sentence', async () => {
   const text =
-    'Each team must survey 50 people, and the report is due on\n15 Feb. 2027 at noon. Ask Dr. Lee.';
+    'Each team must survey 50 people, and the report is due on\n15 Feb. 2027 at noon. Ask Dr. Lee by 2 March. Thanks.';
   const sentences = await readSentences(text, { today, language: 'English' });
   assert.deepEqual(
     sentences.map((sentence) => sentence.text),
     [
       'Each team must survey 50 people, and the report is due on 15 Feb. 2027 at noon.',
-      'Ask Dr. Lee.',
+      'Ask Dr. Lee by 2 March.',
+      'Thanks.',
     ],
   );
 });

@@ -9,7 +9,7 @@ import { examplesOf, joinLines, quote } from '../forms.js';
 const MOST_DATES_READ = 40;
 const MOST_DEADLINES = 20;
 const LETTERS_AROUND = 90;
-const LETTERS_OF_A_LABEL = 12;
+const FEW_LETTERS = 24;
 
 const DUE = ['submission', 'exam', 'presentation', 'event'];
 const NOT_DUE = ['lesson', 'holiday', 'opening', 'feedback', 'news', 'history'];
@@ -25,7 +25,7 @@ const askAbout = (heading, marked) =>
 const INSTRUCTION =
   "Name what happens on the date in [[ ]] in one to three words, in the text's own language. Then " +
   'give its kind: submission (students hand work in), exam, presentation (students present), event ' +
-  "(the team's own big day), lesson (a class, workshop, meeting or office hours), holiday, opening " +
+  "(the team's own big day), lesson (a class, talk, workshop, meeting or office hours), holiday, opening " +
   '(something starts), feedback (marks or results come), news (something is published) or history.';
 
 const EXAMPLES = examplesOf(
@@ -41,14 +41,28 @@ const EXAMPLES = examplesOf(
     ['Fechas', 'La prueba escrita será el [[8 de junio]].', 'Prueba escrita', 'exam'],
     ['Schedule', '[[May 3]] Soils and water', 'Soils and water', 'lesson'],
     ['', 'Put on a summer concert on [[14 August]]', 'Concert', 'event'],
+    ['', '企業の方の講演会は[[6月9日]]です。', '講演会', 'lesson'],
+    ['', '기획안 마감: [[5월 7일]]', '기획안', 'submission'],
     ['', '题目将于[[6月2日]]公布。', '题目公布', 'news'],
     ['', '申込書は[[7月4日]]までに提出すること。', '申込書', 'submission'],
   ].map(([heading, marked, ...answers]) => [askAbout(heading, marked), ...answers]),
 );
 
-/** The words before and after a date, cut at a space where there are many. */
-function wordsAround({ text }, { start, end }) {
-  const [before, after] = [text.slice(0, start), text.slice(end)];
+/** The words before and after a date, without the clauses of the sentence's other dates. */
+function clauseAround({ text, dates }, date) {
+  const at = dates.indexOf(date);
+  const [previous, next] = [dates[at - 1], dates[at + 1]];
+  const whole = [text.slice(0, date.start), text.slice(date.end)];
+  const since = previous && /[,;，；、] ?(.*)$/.exec(text.slice(previous.end, date.start))?.[1];
+  const until = next && /^(.*)[,;，；、]/.exec(text.slice(date.end, next.start))?.[1];
+  const own = [since ?? whole[0], until ?? whole[1]];
+  // In "quizzes on 2 May, 9 May and 16 May" a date has no words of its own.
+  return /\p{L}{4}|[^\p{sc=Latin}\P{L}]{2}/u.test(own.join(' ')) ? own : whole;
+}
+
+/** Many words are cut, at a space if there is one. */
+function wordsAround(sentence, date) {
+  const [before, after] = clauseAround(sentence, date);
   return [
     before.length > LETTERS_AROUND
       ? before.slice(-LETTERS_AROUND).replace(/^\S{0,20} /, '')
@@ -64,7 +78,9 @@ function describeDate(sentence, date, previous) {
   const spelled = sentence.text.slice(date.start, date.end);
   // "It is due on 4 May" leans on the sentence before it.
   const leans =
-    previous?.line === sentence.line && (before + after).length < LETTERS_OF_A_LABEL * 3;
+    previous?.line === sentence.line &&
+    previous.dates.length === 0 &&
+    (before + after).length < FEW_LETTERS;
   const lead = leans ? `${firstCharacters(previous.text, LETTERS_AROUND)} ` : '';
   return {
     ask: askAbout(sentence.heading, `${lead}${before}[[${spelled}]]${after}`),

@@ -6,7 +6,7 @@ const HEADING_LETTERS = 60;
 const WORK_WITHOUT_PAUSE_MS = 4;
 // A PDF breaks its lines in mid-sentence.
 const WRAPPED =
-  /(?<=.{40}[^.:!?。\n])\n(?=\p{Ll})|(?<=.{40}(?: \p{Ll}{1,6}|,))\n(?=[\p{L}\d])|(?<=.{60} \d\d?)\n(?=\p{L})/gu;
+  /(?<=.{40}[^.:!?。\n])\n(?=\p{Ll})|(?<=.{40}(?: (?:on|by|of|the|is|due|until|before|and|am|bis|zum|den|el|del?|le)|,))\n(?=[\p{L}\d])|(?<=.{60} \d\d?)\n(?=\p{L})/gu;
 const SENTENCE_END =
   /[。！？]|(?<!\b(?:Dr|Prof|Mr|Mr?s|No|pp?|e\.g|i\.e|ca|z\. ?B|bzw|min|max)|^\W*\d+)[.!?](?= +[^\p{Ll} ])/gu;
 const LIST_MARK = /^[\s\-*•·●○■▪#|]+/;

@@ -84,7 +84,7 @@ function chronoDates(text, locale) {
       const lead = words.search(/[\p{L}\p{N}]/u);
       return {
         start: index + lead,
-        end: index + words.length,
+        end: index + words.replace(/(?<=\p{L})\.$/u, '').length,
         month,
         day,
         ...(hasYear && { year }),

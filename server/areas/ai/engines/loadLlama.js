@@ -8,7 +8,7 @@ import {
 import { watchFreeCores } from './watchFreeCores.js';
 
 // These forms have a cache to themselves, so that others never push their examples out.
-const CACHE_TOKENS = { plan: 3072, language: 768, deadline: 1280, sameWork: 768, other: 2560 };
+const CACHE_TOKENS = { plan: 3072, language: 768, deadline: 1536, sameWork: 768, other: 3072 };
 // A prompt is read in pieces, so that a cancellation is noticed within one of them.
 const READ_TOKENS = 48;
 // Memory bandwidth, not arithmetic, is the limit beyond this.

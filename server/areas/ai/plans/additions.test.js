@@ -17,7 +17,7 @@ const lastAsk = (model) => model.requests.at(-1).messages.at(-1).content;
 
 test('more suggestions are the missing work, each dated before the to-do that needs it', async (t) => {
   const { ana, ask, model, server } = await startWithModel(t, {
-    ...writing('Interview five users', 'Write the app and database', 'Test with beta users'),
+    ...writing('Interview five users', 'Write the app and database', '', 'Test with beta users'),
     sameWork: ['Write the app and database'],
   });
   const room = await createRoom([ana], { ...PERIOD, todos: APP_PLAN });
@@ -60,8 +60,12 @@ test('additions are never due in the past, and have no date once the room has en
   const room = await createRoom([ana], { ...PERIOD, todos: APP_PLAN });
   const datesOn = async (today) =>
     (await ask({ roomId: room.id, today })).todos.map((todo) => todo.dueDate);
-  assert.deepEqual(await datesOn('2027-02-26'), ['2027-02-26', '2027-02-26', '2027-03-02']);
-  assert.deepEqual(await datesOn('2027-03-20'), [null, null, null]);
+  assert.deepEqual(await datesOn('2027-02-26'), [
+    ...Array(3).fill('2027-02-26'),
+    '2027-03-02',
+    '2027-03-02',
+  ]);
+  assert.deepEqual(await datesOn('2027-03-20'), Array(5).fill(null));
 });
 
 test('with only repeats to offer, the answer says that nothing is new', async (t) => {

@@ -1,10 +1,11 @@
 import { termsOf } from '../../../../core/suggestions/terms.js';
-import { examplesOf, quote } from '../forms.js';
+import { examplesOf } from '../forms.js';
+import { shortTitle } from './forms/common.js';
 
 const MOST_ASKED_ABOUT = 2;
 const FIELDS = [{ label: 'Same work:', choices: ['yes', 'no'] }];
 
-const pair = (planned, added) => `Planned: ${quote(planned)}\nNew: ${quote(added)}`;
+const pair = (planned, added) => `Planned: ${shortTitle(planned)}\nNew: ${shortTitle(added)}`;
 
 const EXAMPLES = examplesOf(
   FIELDS,

@@ -5,7 +5,7 @@ import { askLanguage } from '../askLanguage.js';
 import { findDeadlines } from '../briefs/deadlines.js';
 import { notesOnAll, notesOnEach } from '../briefs/notes.js';
 import { readSentences } from '../briefs/sentences.js';
-import { ENGLISH, languageOf } from '../language.js';
+import { languageOf } from '../language.js';
 import { createDraft } from './draft.js';
 import { missingWork } from './forms/missingWork.js';
 import { onePart } from './forms/onePart.js';
@@ -72,12 +72,12 @@ function askedPart(planning) {
 /** Each form is made when its turn comes, so that it knows what the earlier ones added. */
 function* formsFor(planning) {
   const { task, wish, deadlines, sentences } = planning;
-  const notes = () => task.brief && notesOnAll(sentences, NOTES_BYTES.whole);
+  const notes = (bytes = NOTES_BYTES.part) => task.brief && notesOnAll(sentences, bytes);
   if (task.todo) yield steps(planning);
   else if (task.part) yield onePart(planning, askedPart(planning));
   else if (task.brief && deadlines.length > (hasPlan(task) ? 0 : 1)) {
     for (const part of partsForDeadlines(planning)) yield onePart(planning, part);
-  } else if (!hasPlan(task)) yield wholePlan(planning, notes());
+  } else if (!hasPlan(task)) yield wholePlan(planning, notes(NOTES_BYTES.whole));
   else if (wish.add) yield onePart(planning, topicPart(planning, partSize(wish), notes()));
   else yield missingWork(planning, notes());
 }
@@ -99,9 +99,9 @@ async function sentencesOf(task, language, ask) {
  */
 export async function writePlan(task, { ask, known, onEvent = () => {} }) {
   const isAdapted = !task.todo && !task.part;
-  const asWritten = isAdapted && languageOf(task.goal) !== ENGLISH && closestPlan(task.goal);
-  const hasOwnWorkedPlan = asWritten && languageOf(asWritten.goal) === languageOf(task.goal);
-  const translate = isAdapted && !hasOwnWorkedPlan && !task.brief && known?.length !== 1;
+  // The library is in English and Korean. A goal in another language finds its kind through English.
+  const translate =
+    isAdapted && !task.brief && languageOf(task.goal).name !== 'Korean' && known?.length !== 1;
   const { language, inEnglish } = await askLanguage(task.ownWords, { ask, known, translate });
   const closest = isAdapted ? closestPlan(inEnglish ?? task.goal) : undefined;
 

@@ -26,6 +26,12 @@ export const GENERAL_PLANS = [
   Share: Back up the files in two places | small; Send the album to the family | small`,
 ].map(readPlan);
 
+/** Without an example of its own, a model's Korean is stiff and strays from the goal. */
+export const GENERAL_IN_KOREAN = readPlan(`[동네 책방] 지도 만들기
+  조사: 소개할 동네 책방 고르기 | small all; 책방 주인 인터뷰하기 | medium; 사진 찍기 | medium
+  제작: 소개 글 쓰기 | large; 지도 그리기 | large; 틀린 정보 고치기 | small
+  배포: 인쇄 맡기기 | small; 동네 책방 지도 나눠 주기 | medium all`);
+
 export const shortTitle = (title) => quote(firstBytes(title, TITLE_BYTES));
 export const goalLine = (goal) => `Goal: ${quote(firstBytes(goal, GOAL_BYTES))}`;
 export const notesLine = (notes) => notes && `The brief says: ${quote(notes)}`;

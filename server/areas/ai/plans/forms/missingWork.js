@@ -1,6 +1,6 @@
 // Asked for "more", a small model writes the plan again. So it is asked what is still needed before
 // particular to-dos, which also gives each answer its category and date.
-import { addDays, daysBetween } from '../../../../../core/dates.js';
+import { daysBetween } from '../../../../../core/dates.js';
 import { dayAt, spanBefore } from '../../../../../core/suggestions/dueDates.js';
 import { joinLines } from '../../forms.js';
 import {
@@ -41,9 +41,8 @@ function exampleOf({ goal, stages }) {
   return { ask: askFor({ goal, done: [first], open }), lines };
 }
 
-/** `count` of the items, evenly spread and ending with the last. */
+/** `count` of the items, evenly spread and ending with the last. Few items come more than once. */
 function spread(items, count) {
-  if (items.length <= count) return items;
   return Array.from(
     { length: count },
     (_, at) => items[Math.ceil(((at + 1) * items.length) / count) - 1],
@@ -60,8 +59,7 @@ function inOrder(todos, span) {
 }
 
 function stopsShort(open, span) {
-  if (open.length === 0) return true;
-  if (!span) return false;
+  if (!span || open.every(({ dueDate }) => !dueDate)) return true;
   const daysAfter = daysBetween(open.at(-1).day, span.last);
   return daysAfter > daysBetween(span.first, span.last) * SHARE_LEFT_FOR_MORE;
 }
@@ -76,7 +74,7 @@ export function missingWork(planning, notes) {
   );
   const count = wish.shorter ? ADDITIONS.shorter : ADDITIONS.usual;
   const isShort = stopsShort(open, span);
-  const anchors = spread(open, isShort ? Math.floor(count / 2) : count);
+  const anchors = spread(open, Math.min(open.length * 2, isShort ? Math.floor(count / 2) : count));
   const days = open.map(({ day }) => day);
 
   const fields = anchors.map((anchor) => {
@@ -84,15 +82,15 @@ export function missingWork(planning, notes) {
     const place = () => ({ category: anchor.category, dueDate: gap && dayAt(gap, 0.5) });
     return draft.todo({ ...before(anchor), place });
   });
-  const later = isShort ? count - anchors.length : Number(open.every(({ dueDate }) => !dueDate));
+  const later = isShort ? count - anchors.length : 0;
   const { category, day } = open.at(-1) ?? done.at(-1);
-  const rest = span && spanBefore(span.last, [day && addDays(day, isShort ? 0 : -1)], span.first);
+  const rest = span && spanBefore(span.last, [day], span.first);
   for (let at = 1; at <= later; at += 1) {
     const place = () => ({ category, dueDate: rest && dayAt(rest, at / later) });
     fields.push(draft.todo({ ...AFTERWARDS, place }));
   }
 
-  const listed = spread(open, LISTED_TODOS.open);
+  const listed = spread(open, Math.min(open.length, LISTED_TODOS.open));
   const ask = joinLines(
     askFor({ goal: task.goal, done, open: listed, notes }),
     closingLines(planning),

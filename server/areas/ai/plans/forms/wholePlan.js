@@ -8,6 +8,7 @@ import { isRuledOut } from '../wish.js';
 import {
   closingLines,
   exampleLine,
+  GENERAL_IN_KOREAN,
   GENERAL_PLANS,
   goalLine,
   INSTRUCTION,
@@ -93,7 +94,8 @@ function placersFor(outline, { task, deadlines }) {
 
 export function wholePlan(planning, notes) {
   const { task, draft, wish, language, closest } = planning;
-  const outline = outlineFor(planning, closest ?? GENERAL_PLANS.at(-1));
+  const nearest = closest ?? (language.name === 'Korean' ? GENERAL_IN_KOREAN : undefined);
+  const outline = outlineFor(planning, nearest ?? GENERAL_PLANS.at(-1));
   const placers = placersFor(outline, planning);
   const named = outline.flatMap(({ name }) => name ?? []);
   let category;
@@ -121,10 +123,10 @@ export function wholePlan(planning, notes) {
     closest && 'Adapt the last plan to this goal.',
     closingLines(planning),
   );
-  draft.distrust([...GENERAL_PLANS, closest ?? []].flat(), `${ask} ${planning.inEnglish ?? ''}`);
+  draft.distrust([...GENERAL_PLANS, nearest ?? []].flat(), `${ask} ${planning.inEnglish ?? ''}`);
   const isWanted = (title) =>
     !isRuledOut(wish, title, ENGLISH) && !isRuledOut(wish, title, language);
   const examples = GENERAL_PLANS.map((plan) => exampleOf(plan));
-  if (closest) examples.push(exampleOf(closest, isWanted));
+  if (nearest) examples.push(exampleOf(nearest, isWanted));
   return { name: 'plan', instruction: INSTRUCTION, examples, ask, fields, temperature: 0.2 };
 }
