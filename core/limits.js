@@ -28,6 +28,7 @@ export const TEXT_MEGABYTES_PER_ROOM = 50;
 export const MEMBERS_PER_ROOM = 20;
 export const ROOMS_PER_USER = 100;
 export const PHOTOS_PER_TODO = 4;
+export const EVENTS_PER_SERIES = 53;
 export const TODOS_PER_REQUEST = 200;
 export const FILL_IN_DAYS = 7;
 export const ROUTINE_DAYS_PER_REQUEST = 62;

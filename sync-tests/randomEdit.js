@@ -38,6 +38,15 @@ function routineEdits(state, { pick, word }) {
   ];
 }
 
+function eventEdits({ events }, { pick, word, date }) {
+  const repeatUntil = pick([null, addDays(date, 21)]);
+  const create = ['event.create', { body: { title: word, date, allDay: true, repeatUntil } }];
+  const id = pick(events)?.id;
+  if (!id) return [create];
+  const edit = ['event.update', { id, body: { title: word, date, andFollowing: true } }];
+  return [create, pick([edit, edit, ['event.removeFollowing', { id }]])];
+}
+
 /** [type, target] for something that a member looking at `state` might do. */
 export function randomEdit(state, { pick, word, site }) {
   const todo = pick(state.todos);
@@ -54,7 +63,7 @@ export function randomEdit(state, { pick, word, site }) {
     ],
     ['category.create', { body: { name: word } }],
     ['category.remove', { id: categoryId }],
-    ['event.create', { body: { title: word, date, allDay: true } }],
+    ...eventEdits(state, { pick, word, date }),
     ['room.update', { body: pick([{ name: word }, { endDate: date }]) }],
     ['member.setAway', { body: { awayUntil: pick([null, date]) } }],
     ['me.update', { body: { displayName: word } }],

@@ -1,4 +1,5 @@
-import { TEXT_LIMITS } from '../limits.js';
+import { addDays, daysBetween, isDate } from '../dates.js';
+import { EVENTS_PER_SERIES, TEXT_LIMITS } from '../limits.js';
 import {
   cleaned,
   date,
@@ -9,6 +10,7 @@ import {
   paragraphs,
   record,
   rule,
+  writersCalendar,
 } from './fields.js';
 
 const time = rule(
@@ -23,6 +25,7 @@ const eventFields = record({
   allDay: flag(),
   startTime: time,
   endTime: time,
+  timeZone: writersCalendar().timeZone,
   note: paragraphs(TEXT_LIMITS.eventNote),
 });
 
@@ -40,7 +43,22 @@ export const eventSchema = eventFields.shape({
   ),
 });
 
-export const newEventSchema = eventSchema.shape({ id: id() });
+/** The last date of the longest series that can begin on `first`. */
+export const lastRepeatOf = (first) => addDays(first, 7 * (EVENTS_PER_SERIES - 1));
+
+export const weeklyDates = (first, until) =>
+  Array.from({ length: Math.floor(daysBetween(first, until) / 7) + 1 }, (_, week) =>
+    addDays(first, 7 * week),
+  );
+
+const repeatUntil = rule(
+  date().nullable(),
+  'Choose a date from the event’s own to a year after it.',
+  (until, { parent: { date: first } }) =>
+    !isDate(first) || (first <= until && until < addDays(lastRepeatOf(first), 7)),
+);
+
+export const newEventSchema = eventSchema.shape({ id: id(), repeatUntil });
 export const eventEditSchema = eventFields
   .partial()
-  .shape({ baseNote: earlierParagraphs(TEXT_LIMITS.eventNote) });
+  .shape({ baseNote: earlierParagraphs(TEXT_LIMITS.eventNote), andFollowing: flag() });

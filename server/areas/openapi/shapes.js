@@ -114,6 +114,8 @@ export const SHAPES = {
     allDay: flag,
     startTime: orNull(text),
     endTime: orNull(text),
+    timeZone: orNull(text),
+    seriesId: orNull(id),
     note: text,
     createdBy: id,
   }),

@@ -21,6 +21,7 @@ const PHRASES = {
   'todo.createMany': 'Add to-dos',
   'todo.assignMany': 'Assign to-dos',
   'todo.takeCopy': 'Take a to-do',
+  'event.removeFollowing': 'Delete the weekly event',
   'media.upload': 'Upload a photo',
   'me.update': 'Edit your profile',
   'inquiry.create': 'Send your message',

@@ -36,8 +36,9 @@ const RULES = [
   {
     collection: 'events',
     type: 'event_created',
-    when: isNew,
-    text: (event) => `scheduled “${event.title}”`,
+    // A weekly series is one entry, that of its first event.
+    when: (stored, { id, seriesId }) => !stored && (seriesId ?? id) === id,
+    text: ({ title, seriesId }) => `scheduled “${title}”${seriesId ? ' every week' : ''}`,
   },
   {
     collection: 'resources',
