@@ -124,7 +124,7 @@ async function assertAppliedOnceOrVisible(server, writes, before, after) {
   let refused = 0;
   for (const { key, type, id, device } of writes) {
     const isShown = device.select(selectRefusedWrites).some((write) => write.key === key);
-    const wasDeletedFirst = type.endsWith('.remove') && !remaining.has(id);
+    const wasDeletedFirst = type.includes('.remove') && !remaining.has(id);
     assert.ok(applied.has(key) ? !isShown : isShown || wasDeletedFirst, `${type} ${key}`);
     refused += isShown;
   }
