@@ -1,5 +1,6 @@
 // One person's days of one routine. Days are numbers here, as a year of a full room has 36,500.
-import { dayNumber, weekdayOf } from '../dates.js';
+import { dayNumber, daysBetween, weekdayOf } from '../dates.js';
+import { FILL_IN_DAYS } from '../limits.js';
 import { memoizeByObject } from '../memoize.js';
 import { byId } from '../roomState.js';
 import { dateFor, staysOf } from './attendance.js';
@@ -91,4 +92,10 @@ export function describeDay(days, date, today) {
     hasNote,
     hasPhoto,
   };
+}
+
+/** Whether the app lets its owner change a day that describeDay gave. */
+export function isChangeable({ date, state, isTheirs, isScheduled }, today) {
+  const isInReach = date <= today && daysBetween(date, today) <= FILL_IN_DAYS;
+  return isInReach && (isScheduled || (isTheirs && state === 'done'));
 }

@@ -1,5 +1,7 @@
-import { WEEKDAYS } from '../dates.js';
+import { shortDate, weekdayName, WEEKDAYS } from '../dates.js';
+import { membersOf } from '../roomState.js';
 import { plural } from '../text.js';
+import { includes, lastDayOf, phaseOf } from './schedule.js';
 
 const NAMED_DAYS = { 1234567: 'Every day', 12345: 'Weekdays', 67: 'Weekends' };
 const NAMED_TIMES = { 1: 'Once', 2: 'Twice' };
@@ -43,3 +45,48 @@ const DAY_STATES = {
 /** For what describeDay gives. */
 export const dayStateLabel = ({ state, isFilledIn }) =>
   isFilledIn ? 'Done, filled in later' : DAY_STATES[state];
+
+export const dayLabel = (date, today) =>
+  date === today ? 'Today' : `${weekdayName(date)} ${shortDate(date, today)}`;
+
+/** A cell of the grid, for a screen reader: "Mon 1 Mar, Done, with a photo". */
+export function spokenDay(day, today) {
+  const extras = [day.hasNote && 'with a note', day.hasPhoto && 'with a photo'];
+  return [dayLabel(day.date, today), dayStateLabel(day), ...extras].filter(Boolean).join(', ');
+}
+
+const joined = (...facts) => facts.filter(Boolean).join(' · ');
+
+/** "Starts 8 Mar" or "Ended", and null while it runs. */
+export function phaseLabel(routine, room, today) {
+  const labels = { before: `Starts ${shortDate(routine.startDate, today)}`, ended: 'Ended' };
+  return labels[phaseOf(routine, room, today)] ?? null;
+}
+
+/** "Weekdays · Everyone · 1 Mar to 23 May · With a photo". */
+export function termsLabel(routine, state, today) {
+  const names = membersOf(state).flatMap((each) =>
+    includes(routine, each.id) ? each.displayName : [],
+  );
+  const dates = [routine.startDate, lastDayOf(routine, state.room)];
+  return joined(
+    scheduleLabel(routine),
+    routine.memberIds ? names.join(', ') : 'Everyone',
+    dates[0] <= dates[1] && dates.map((date) => shortDate(date, today)).join(' to '),
+    routine.wantsPhoto && 'With a photo',
+  );
+}
+
+/** The line under a routine's title, from what routineOn gives. It leads with kept. */
+export function factsOfDay({ routine, line, date, state, isTheirs, hasPhoto }, room) {
+  const today = {
+    done: routine.wantsPhoto && !hasPhoto && 'Add a photo',
+    skipped: 'Skipped today',
+    away: 'You are away',
+  };
+  return joined(
+    line.due > 0 && keptLabel(line),
+    phaseLabel(routine, room, date) ?? (!isTheirs && 'For others'),
+    today[state] || weekLabel(line) || scheduleLabel(routine),
+  );
+}

@@ -31,6 +31,15 @@ export function phaseOf(routine, room, today) {
   return today <= lastDayOf(routine, room) ? 'before' : 'ended';
 }
 
+/** The first and the last date that there is anything to show for. */
+export function shownSpanOf(routine, room, today) {
+  const ends = allTerms(routine, room).map(({ lastDay, until }) =>
+    until < lastDay ? until : lastDay,
+  );
+  const last = [ends.sort().at(-1), today].sort()[0];
+  return [routine.startDate, last < routine.startDate ? routine.startDate : last];
+}
+
 /** The first day that is not yet past for any member, which is where new terms begin. */
 export function firstDayOfChange(state, now, writersToday) {
   // A write may have waited for days.

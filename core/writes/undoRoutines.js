@@ -18,10 +18,13 @@ const FIELDS = [
 const isSame = (a, b) => String(a) === String(b);
 const pick = (routine, fields) => Object.fromEntries(fields.map((each) => [each, routine[each]]));
 
+export const changedRoutineFields = (was, left) =>
+  FIELDS.filter((field) => !isSame(was[field], left[field]));
+
 function editSteps(before, after) {
   return after.routines.flatMap((left) => {
     const was = byId(before.routines).get(left.id) ?? left;
-    const changed = FIELDS.filter((field) => !isSame(was[field], left[field]));
+    const changed = changedRoutineFields(was, left);
     if (changed.length === 0) return [];
     return { id: left.id, left: pick(left, changed), was: pick(was, changed) };
   });

@@ -54,6 +54,7 @@ export { default as PlaneIcon } from 'lucide-react-native/icons/plane';
 export { default as PlayIcon } from 'lucide-react-native/icons/play';
 export { default as PlusIcon } from 'lucide-react-native/icons/plus';
 export { default as RefreshCwIcon } from 'lucide-react-native/icons/refresh-cw';
+export { default as RepeatIcon } from 'lucide-react-native/icons/repeat';
 export { default as ScaleIcon } from 'lucide-react-native/icons/scale';
 export { default as SendIcon } from 'lucide-react-native/icons/send';
 export { default as ShareIcon } from 'lucide-react-native/icons/share-2';

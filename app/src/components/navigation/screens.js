@@ -17,6 +17,7 @@ import { progressScreens } from '../progress/screens.js';
 import ResourcesScreen from '../resources/ResourcesScreen.js';
 import { resourcesScreens } from '../resources/screens.js';
 import { roomScreens } from '../rooms/screens.js';
+import { routineScreens } from '../routines/screens.js';
 import { todosScreens } from '../todos/screens.js';
 import TodosScreen from '../todos/list/TodosScreen.js';
 
@@ -51,6 +52,7 @@ export const STACK_SCREENS = [
   { name: 'Account', component: MyScreen, title: 'My', path: 'account', needsRoom: false },
   ...progressScreens,
   ...todosScreens,
+  ...routineScreens,
   ...historyScreens,
   ...resourcesScreens,
   ...myScreens,

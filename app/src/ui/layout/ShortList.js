@@ -5,7 +5,8 @@ const NEXT_PAGE = 50;
 
 /** The `first` few items, drawn by `children(item, index)`, and a button for more. */
 export default function ShortList({ items, first, children }) {
-  const [shown, setShown] = useState(first);
+  const [more, setMore] = useState(0);
+  const shown = first + more;
   const hidden = items.length - shown;
   return (
     <>
@@ -15,7 +16,7 @@ export default function ShortList({ items, first, children }) {
           small
           variant="plain"
           title={`Show ${Math.min(hidden, NEXT_PAGE)} more`}
-          onPress={() => setShown(shown + NEXT_PAGE)}
+          onPress={() => setMore(more + NEXT_PAGE)}
         />
       )}
     </>

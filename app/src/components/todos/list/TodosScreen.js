@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useCallback, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { useSelector } from 'react-redux';
+import { selectHasRoutines } from '../../../store/routineSelectors.js';
 import { selectHasTodos } from '../../../store/todoSelectors.js';
 import Button from '../../../ui/Button.js';
 import EmptyState from '../../../ui/feedback/EmptyState.js';
@@ -11,6 +12,7 @@ import Screen from '../../../ui/layout/Screen.js';
 import TextTabs from '../../../ui/TextTabs.js';
 import { spacing } from '../../../ui/theme.js';
 import { showToast } from '../../../ui/feedback/toast.js';
+import RoutineList from '../../routines/RoutineList.js';
 import CategoryActions from './CategoryActions.js';
 import CategoryNameSheet from './CategoryNameSheet.js';
 import CopiesOffer from './CopiesOffer.js';
@@ -32,7 +34,7 @@ const NOTHING_HERE = {
 
 export default function TodosScreen() {
   const navigation = useNavigation();
-  const hasTodos = useSelector(selectHasTodos);
+  const isEmpty = useSelector((state) => !selectHasTodos(state) && !selectHasRoutines(state));
   const [filter, setFilter] = useState('all');
   const [sheet, setSheet] = useState(null);
   const close = () => setSheet(null);
@@ -50,7 +52,7 @@ export default function TodosScreen() {
   const newCategory = (
     <Button
       small
-      variant={hasTodos ? 'secondary' : 'plain'}
+      variant={isEmpty ? 'plain' : 'secondary'}
       title="Add category"
       icon={FolderPlusIcon}
       onPress={() => setSheet({ newCategory: true })}
@@ -83,8 +85,9 @@ export default function TodosScreen() {
   );
   const header = (
     <>
-      {filter === 'all' && (hasTodos ? tools : welcome)}
+      {filter === 'all' && (isEmpty ? welcome : tools)}
       <CopiesOffer />
+      {(filter === 'all' || filter === 'mine') && <RoutineList onlyMine={filter === 'mine'} />}
     </>
   );
   const nothingHere = (

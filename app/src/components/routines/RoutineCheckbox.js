@@ -1,0 +1,14 @@
+import InstantCheckbox from '../shared/InstantCheckbox.js';
+import { useMyRoutineDay } from './useMyRoutineDay.js';
+
+/** `day` is what selectMyRoutineToday gives. */
+export default function RoutineCheckbox({ day, ...checkboxProps }) {
+  const { set } = useMyRoutineDay(day.routine, day.date);
+  return (
+    <InstantCheckbox
+      checked={day.state === 'done'}
+      onChange={(isDone) => set({ state: isDone ? 'done' : 'open' })}
+      {...checkboxProps}
+    />
+  );
+}

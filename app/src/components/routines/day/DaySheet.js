@@ -1,0 +1,26 @@
+import { useSelector } from 'react-redux';
+import { dayLabel, dayStateLabel } from '../../../../../core/routines/routineWords.js';
+import { selectToday } from '../../../store/deviceSlice.js';
+import { selectName } from '../../../store/roomSelectors.js';
+import AppText from '../../../ui/AppText.js';
+import Sheet from '../../../ui/overlays/Sheet.js';
+import DayPhoto from './DayPhoto.js';
+import MissingNote from './MissingNote.js';
+import { useDayNote } from './useDayNote.js';
+
+/** Someone's day, to look at. `day` is what describeDay gives. */
+export default function DaySheet({ routine, userId, day, onClose }) {
+  const name = useSelector((state) => selectName(state, userId));
+  const today = useSelector(selectToday);
+  const { note, photoKey, isMissing, ...loading } = useDayNote(routine, userId, day.date);
+  const subtitle = `${dayLabel(day.date, today)} · ${dayStateLabel(day)}`;
+
+  return (
+    <Sheet title={name} subtitle={subtitle} onClose={onClose}>
+      {isMissing && <MissingNote {...loading} />}
+      {photoKey && <DayPhoto photoKey={photoKey} width="60%" />}
+      <AppText selectable>{note}</AppText>
+      {!day.hasNote && !day.hasPhoto && <AppText tone="muted">No note or photo.</AppText>}
+    </Sheet>
+  );
+}
