@@ -8,28 +8,32 @@ export const HISTORY_PAGE_SIZE = 50;
 const TODO_FIELDS = ['assigneeId', ...SHARED_FIELDS, 'status'];
 const ROOM_FIELDS = ['startDate', 'endDate'];
 
-const BLANK = {
-  todoId: null,
-  categoryId: null,
-  ownerId: null,
-  from: null,
-  to: null,
-  doneAt: null,
-  forEveryone: false,
-  isEcho: false,
-};
+// Written out, because spreading defaults is slow enough to show in the cost of a tick.
+const newLine = (title, field, parts) => ({
+  title,
+  field,
+  todoId: parts.todoId ?? null,
+  categoryId: parts.categoryId ?? null,
+  ownerId: parts.ownerId ?? null,
+  from: parts.from ?? null,
+  to: parts.to ?? null,
+  doneAt: parts.doneAt ?? null,
+  forEveryone: parts.forEveryone ?? false,
+  isEcho: parts.isEcho ?? false,
+});
 
 const valueOf = (todo, field) => (field === 'assigneeId' ? assigneeOf(todo) : todo[field]);
 
-const lineAbout = (todo, field, more) => ({
-  ...BLANK,
-  todoId: todo.id,
-  title: todo.title,
-  ownerId: ownerOf(todo),
-  forEveryone: Boolean(todo.groupId),
-  field,
-  ...more,
-});
+const lineAbout = (todo, field, { from, to, doneAt, isEcho, ownerId = ownerOf(todo) }) =>
+  newLine(todo.title, field, {
+    todoId: todo.id,
+    forEveryone: Boolean(todo.groupId),
+    ownerId,
+    from,
+    to,
+    doneAt,
+    isEcho,
+  });
 
 const tickLine = (todo) =>
   lineAbout(todo, 'status', { from: 'open', to: 'done', doneAt: todo.doneAt });
@@ -88,18 +92,14 @@ function deadlineLines(before, { put = {}, remove = {} }) {
   const removed = (remove.categories ?? []).map((id) => ({ ...stored.get(id), dueDate: null }));
   return [...(put.categories ?? []), ...removed].flatMap(({ id, name, dueDate: to }) => {
     const from = stored.get(id)?.dueDate ?? null;
-    return from === to ? [] : { ...BLANK, categoryId: id, title: name, field: 'dueDate', from, to };
+    return from === to ? [] : newLine(name, 'dueDate', { categoryId: id, from, to });
   });
 }
 
 function periodLines({ room: stored }, { room = stored }) {
-  return ROOM_FIELDS.filter((field) => stored && stored[field] !== room[field]).map((field) => ({
-    ...BLANK,
-    title: room.name,
-    field,
-    from: stored[field],
-    to: room[field],
-  }));
+  return ROOM_FIELDS.filter((field) => stored && stored[field] !== room[field]).map((field) =>
+    newLine(room.name, field, { from: stored[field], to: room[field] }),
+  );
 }
 
 /** What a change adds to the history, less who made it and when. No line holds a memo or a name. */

@@ -22,12 +22,12 @@ async function requireAllowance(tx, roomId, lines, cause) {
 /** Runs inside every change to a room. `at` strictly increases, so paging by it loses nothing. */
 export async function keepHistory(tx, { before, state, change, actorId, cause = null }, settings) {
   const roomId = state.room.id;
-  const lines = historyLines(before, { ...change, cause });
+  const lines = historyLines(before, { cause, ...change });
   if (settings.rateLimits) await requireAllowance(tx, roomId, lines, cause);
   const last = lastTimes.get(before) ?? (await lastLineTime(tx.db, roomId));
   const first = Math.max(Date.parse(tx.now), last + 1);
   const rows = lines.map((line, index) =>
-    toRow({ ...line, roomId, actorId, cause, at: new Date(first + index).toISOString() }),
+    toRow({ roomId, actorId, cause, at: new Date(first + index).toISOString(), ...line }),
   );
   await insertRows(tx.db, 'history', rows);
   lastTimes.set(state, rows.length > 0 ? first + rows.length - 1 : last);
