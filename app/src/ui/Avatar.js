@@ -1,5 +1,5 @@
 import { Image, StyleSheet, View } from 'react-native';
-import { splitGraphemes } from 'unicode-segmenter/grapheme';
+import { initialsOf } from '../../../core/shortNames.js';
 import AppText from './AppText.js';
 import { UserIcon } from './icons.js';
 import { radius } from './theme.js';
@@ -13,7 +13,8 @@ function colorOf(id, avatarColors) {
 /** Silent to screen readers unless it has a `label`. With no name it stands for nobody. */
 export default function Avatar({ id, name, imageSource, size = 36, label, style }) {
   const { avatarColors, colors } = useTheme();
-  const [initial] = splitGraphemes(name ?? '');
+  const initial = initialsOf(name ?? '');
+  const fontSize = size * (initial.length > 1 ? 0.36 : 0.44);
   const access = label
     ? { accessible: true, role: 'img', 'aria-label': label }
     : { 'aria-hidden': true };
@@ -21,8 +22,8 @@ export default function Avatar({ id, name, imageSource, size = 36, label, style 
   return (
     <View {...access} style={[styles.disc, { width: size, height: size, backgroundColor }, style]}>
       {initial ? (
-        <AppText bold allowFontScaling={false} style={{ fontSize: size * 0.44, lineHeight: size }}>
-          {initial.toUpperCase()}
+        <AppText bold allowFontScaling={false} style={{ fontSize, lineHeight: size }}>
+          {initial}
         </AppText>
       ) : (
         <UserIcon size={size * 0.55} color={colors.outline} />

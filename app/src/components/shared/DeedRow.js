@@ -10,7 +10,17 @@ import { themed } from '../../ui/useTheme.js';
 import PersonAvatar from './PersonAvatar.js';
 
 /** Who did what and when, as one row of a card. It opens its to-do while that exists. */
-export default function DeedRow({ actorId, deed, mark, when, todoId, isFirst, isLast, testID }) {
+export default function DeedRow({
+  actorId,
+  deed,
+  mark,
+  when,
+  todoId,
+  isFirst,
+  isLast,
+  testID,
+  right,
+}) {
   const styles = useStyles();
   const navigation = useNavigation();
   const name = useSelector((state) => selectName(state, actorId));
@@ -33,6 +43,7 @@ export default function DeedRow({ actorId, deed, mark, when, todoId, isFirst, is
         </AppText>
         <IconText {...mark}>{when}</IconText>
       </View>
+      {right}
     </Container>
   );
 }

@@ -2,8 +2,10 @@ import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { shallowEqual, useSelector } from 'react-redux';
 import { percentLabel } from '../../../../../core/progress/percent.js';
+import { shortName } from '../../../../../core/shortNames.js';
 import { selectToday } from '../../../store/deviceSlice.js';
 import { selectMemberProgress } from '../../../store/progressSelectors.js';
+import { selectMembers } from '../../../store/roomSelectors.js';
 import AppText from '../../../ui/AppText.js';
 import { radius, spacing } from '../../../ui/theme.js';
 import { themed, useTheme } from '../../../ui/useTheme.js';
@@ -13,6 +15,8 @@ import PersonRing from '../PersonRing.js';
 
 export const RING_SIZE = 54;
 const NUDGE_ACTIONS = [{ name: 'longpress', label: 'Nudge' }];
+
+const selectNames = (state) => selectMembers(state).map(({ displayName }) => displayName);
 
 function WordMark({ tone, word, style }) {
   const { tones } = useTheme();
@@ -32,6 +36,7 @@ function MemberChip({ userId, onPress, onNudge, style }) {
   const selectMember = (state) => selectMemberProgress(state, undefined, userId);
   const member = useSelector(selectMember, shallowEqual);
   const today = useSelector(selectToday);
+  const names = useSelector(selectNames, shallowEqual);
   if (!member) return null;
 
   const handleNudge = onNudge && (() => onNudge(userId));
@@ -55,7 +60,7 @@ function MemberChip({ userId, onPress, onNudge, style }) {
         {marks[1] && <WordMark {...marks[1]} style={styles.secondMark} />}
       </View>
       <AppText variant="meta" numberOfLines={1} style={styles.name}>
-        {member.displayName}
+        {shortName(member.displayName, names)}
       </AppText>
       <AppText variant="label" bold>
         {rate}
