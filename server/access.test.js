@@ -65,6 +65,7 @@ function valuesFor({ ids, mate, routine }) {
     reply: 'need_help',
     url: unusedLink(server),
     todos: [{ id: randomUUID(), title: 'Title' }],
+    moves: [{ id: ids.todos, from: mate.id, to: null, fromDate: null, toDate: null }],
     assignments: [{ id: ids.todos, from: mate.id, to: null }],
   };
   return { references, all: { ...plain, ...references } };

@@ -71,6 +71,8 @@ export function randomEdit(state, { pick, word, site }) {
     ...routineEdits(state, { pick, word }),
   ];
   if (!todo) return pick(always);
+  const to = pick(membersOf(state)).id;
+  const move = { id: todo.id, from: todo.assigneeId, to, fromDate: todo.dueDate, toDate: date };
   return pick([
     ...always,
     editTodo({ status: 'done' }),
@@ -85,6 +87,7 @@ export function randomEdit(state, { pick, word, site }) {
       'todo.assignMany',
       { body: { assignments: [{ id: todo.id, from: todo.assigneeId, to: null }] } },
     ],
+    ['room.replan', { body: { moves: [move] } }],
     ['todo.remove', { id: todo.id }],
   ]);
 }

@@ -8,6 +8,7 @@ import { derivedId } from './derivedId.js';
 import { eventWrites } from './events.js';
 import { linkWrites } from './links.js';
 import { membershipWrites } from './membership.js';
+import { replanWrites } from './replan.js';
 import { roomWrites } from './rooms.js';
 import { requireSpace } from './roomSpace.js';
 import { keepRoutinesPast, routineWrites } from './routines.js';
@@ -26,6 +27,7 @@ export const ROOM_WRITES = {
   ...eventWrites,
   ...routineWrites,
   ...linkWrites,
+  ...replanWrites,
   ...undoWrites,
 };
 

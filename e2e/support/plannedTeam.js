@@ -18,6 +18,11 @@ export async function startPlannedTeam(t, period = PERIOD) {
     ben,
     room,
     clock: product.clock,
+    async join(name) {
+      const person = await product.signUp(name);
+      await person.post('/rooms/join', { code: room.inviteCode });
+      return person;
+    },
     add(howMany, fields) {
       const todos = Array.from({ length: howMany }, () => ({
         title: `Task ${++count}`,

@@ -6,6 +6,7 @@ import { inviteReducer } from './inviteSlice.js';
 import { notificationsReducer } from './notifications/notificationsSlice.js';
 import { olderNotesReducer } from './olderNotesSlice.js';
 import { outboxReducer } from './outbox/outboxSlice.js';
+import { replanReducer } from './replanSlice.js';
 import { roomsReducer } from './roomsSlice.js';
 import { signedIn, signedOut } from './sessionEvents.js';
 import { sessionReducer } from './sessionSlice.js';
@@ -21,6 +22,7 @@ const combined = combineReducers({
   olderNotes: olderNotesReducer,
   outbox: outboxReducer,
   drafts: draftsReducer,
+  replan: replanReducer,
   notifications: notificationsReducer,
 });
 

@@ -5,6 +5,7 @@ import { selectNow } from '../../store/deviceSlice.js';
 import { selectName } from '../../store/roomSelectors.js';
 import { selectUserId } from '../../store/sessionSlice.js';
 import {
+  CalendarClockIcon,
   CalendarIcon,
   CircleCheckIcon,
   HandIcon,
@@ -21,6 +22,7 @@ const MARKS = {
   todo_done: { icon: CircleCheckIcon, tone: 'success' },
   event_created: { icon: CalendarIcon },
   resource_added: { icon: LinkIcon },
+  replanned: { icon: CalendarClockIcon },
   nudge: { icon: HandIcon },
 };
 // For a kind of entry that is newer than this app.

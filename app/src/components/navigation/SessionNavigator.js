@@ -13,6 +13,7 @@ import { coverLastTap } from '../../ui/overlays/lastTap.js';
 import { themed } from '../../ui/useTheme.js';
 import LastMemberQuestion from '../my/LastMemberQuestion.js';
 import NotificationHost from '../notifications/NotificationHost.js';
+import ReplanHost from '../progress/replan/ReplanHost.js';
 import ShareHost from '../resources/share/ShareHost.js';
 import { createLinking, stackAt } from './linking.js';
 import RoomHeader from './RoomHeader.js';
@@ -104,6 +105,7 @@ export default function SessionNavigator({ initialState }) {
       </Stack.Navigator>
       {userId && <NotificationHost key={userId} />}
       <LastMemberQuestion />
+      <ReplanHost />
       <ShareHost />
     </NavigationContainer>
   );

@@ -5,6 +5,7 @@ import { isAwayOn } from '../../../../core/progress/presence.js';
 import { selectToday } from '../../store/deviceSlice.js';
 import { selectRecord } from '../../store/roomSelectors.js';
 import { selectUserId } from '../../store/sessionSlice.js';
+import { useReplan } from '../shared/useReplan.js';
 import { useSave } from '../shared/useSave.js';
 import AppText from '../../ui/AppText.js';
 import Button from '../../ui/Button.js';
@@ -19,6 +20,7 @@ function selectAwayUntil(state) {
 
 export default function AwayControl() {
   const save = useSave();
+  const replan = useReplan();
   const until = useSelector(selectAwayUntil);
   const [isChoosing, setIsChoosing] = useState(false);
   const setAway = (awayUntil) => save('member.setAway', { body: { awayUntil } });
@@ -42,7 +44,11 @@ export default function AwayControl() {
         While you’re away, this room doesn’t count you as quiet.
       </AppText>
       {isChoosing && (
-        <AwaySheet value={until} onPick={setAway} onClose={() => setIsChoosing(false)} />
+        <AwaySheet
+          value={until}
+          onPick={(date) => setAway(date) && replan.offer()}
+          onClose={() => setIsChoosing(false)}
+        />
       )}
     </>
   );

@@ -14,6 +14,7 @@ const VERBS = { create: 'Add', update: 'Edit', remove: 'Delete' };
 const PHRASES = {
   'room.create': 'Create room',
   'room.leave': 'Leave room',
+  'room.replan': 'Re-plan',
   'room.undo': 'Undo',
   'member.setAway': 'Change your time away',
   'member.setTimeZone': 'Set your time zone',

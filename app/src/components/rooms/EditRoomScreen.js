@@ -1,19 +1,24 @@
 import { useState } from 'react';
 import { useSelector } from 'react-redux';
 import { selectRoom } from '../../store/roomSelectors.js';
+import { useReplan } from '../shared/useReplan.js';
 import { useSave } from '../shared/useSave.js';
 import { changedFields } from '../../utils/changedFields.js';
 import RoomForm from './RoomForm.js';
 
 export default function EditRoomScreen({ navigation }) {
   const save = useSave();
+  const replan = useReplan();
   const { id, name, goal, startDate, endDate } = useSelector(selectRoom) ?? {};
   const [roomId] = useState(id);
   const [opened] = useState({ name, goal, startDate, endDate });
 
   function handleSave(values, setErrors) {
     const body = changedFields(opened, values);
-    return Object.keys(body).length === 0 || save('room.update', { roomId, body }, setErrors);
+    if (Object.keys(body).length === 0) return true;
+    const write = save('room.update', { roomId, body }, setErrors);
+    if (write && body.endDate) replan.offer({ categoryId: null, from: endDate, to: body.endDate });
+    return write;
   }
 
   return (

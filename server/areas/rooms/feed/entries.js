@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { copiesIn } from '../../../../core/copies.js';
+import { plural } from '../../../../core/text.js';
 
 // The text holds no names: readers look them up by id, so a deleted account leaves none behind.
 
@@ -16,6 +17,12 @@ function describeNewTodos(todos, before) {
       ? `added ${distinct} to-dos`
       : `added “${title}”${groupId && todos.length > 1 ? ' for everyone' : ''}`;
   return [{ type: 'todo_created', targetId: distinct > 1 ? null : id, text }];
+}
+
+function describeReplan(todos) {
+  const count = new Set(todos.map(([, todo]) => todo.groupId ?? todo.id)).size;
+  const text = `re-planned ${count > 0 ? plural(count, 'to-do') : 'the dates'}`;
+  return { type: 'replanned', targetId: null, text };
 }
 
 const isNew = (stored) => !stored;
@@ -51,6 +58,7 @@ const RULES = [
 /** What the feed says about a change, from its [stored, new] record pairs. */
 export function describeChange(before, replaced, cause) {
   if (cause === 'undo') return [];
+  if (cause === 'replan') return [describeReplan(replaced.todos)];
   const entries = RULES.flatMap(({ collection, type, when, text }) =>
     replaced[collection]
       .filter(([stored, record]) => when(stored, record))

@@ -1,4 +1,5 @@
 import { useDeferredValue } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { useSelector } from 'react-redux';
 import { forecastSentence } from '../../../../../core/progress/forecastWords.js';
 import { attentionLabel, loadLabel } from '../../../../../core/progress/standingWords.js';
@@ -9,8 +10,10 @@ import { ChartLineIcon } from '../../../ui/icons.js';
 import Card from '../../../ui/layout/Card.js';
 import Screen from '../../../ui/layout/Screen.js';
 import Section from '../../../ui/layout/Section.js';
+import { spacing } from '../../../ui/theme.js';
 import { useOpenTodos } from '../../shared/useOpenTodos.js';
 import Headline from '../Headline.js';
+import ReplanRow from '../replan/ReplanRow.js';
 import CategoriesCard from './CategoriesCard.js';
 import ForecastCard from './ForecastCard.js';
 import LoadCard from './LoadCard.js';
@@ -30,14 +33,21 @@ export default function TeamScreen() {
 
   return (
     <Screen>
-      <Card>
-        {team.total > 0 ? (
-          <Headline progress={progress} />
-        ) : (
-          <EmptyState icon={ChartLineIcon} title="No to-dos yet" text={forecastSentence(progress)}>
-            <Button title="Plan the work" onPress={openTodos} />
-          </EmptyState>
-        )}
+      <Card flush>
+        <View style={styles.headline}>
+          {team.total > 0 ? (
+            <Headline progress={progress} />
+          ) : (
+            <EmptyState
+              icon={ChartLineIcon}
+              title="No to-dos yet"
+              text={forecastSentence(progress)}
+            >
+              <Button title="Plan the work" onPress={openTodos} />
+            </EmptyState>
+          )}
+        </View>
+        <ReplanRow />
       </Card>
       {isOver && <WrapUpButtons progress={progress} />}
       <Section title="People" detail={attentionLabel(members)}>
@@ -62,3 +72,7 @@ export default function TeamScreen() {
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  headline: { paddingHorizontal: spacing.card, paddingVertical: spacing.md },
+});

@@ -6,6 +6,7 @@ import { plural } from '../../../../../core/text.js';
 import { selectToday } from '../../../store/deviceSlice.js';
 import { selectRecord, selectRoomState } from '../../../store/roomSelectors.js';
 import { selectTodosIn } from '../../../store/todoSelectors.js';
+import { useReplan } from '../../shared/useReplan.js';
 import { useSave } from '../../shared/useSave.js';
 import { useSaveWithUndo } from '../../shared/useSaveWithUndo.js';
 import { FlagIcon, FlagOffIcon, PencilIcon, TrashIcon } from '../../../ui/icons.js';
@@ -20,6 +21,7 @@ import { useLastSeen } from '../../shared/useLastSeen.js';
 export default function CategoryActions({ categoryId, onClose }) {
   const save = useSave();
   const saveWithUndo = useSaveWithUndo();
+  const replan = useReplan();
   const [step, setStep] = useState('menu');
   const category = useLastSeen(
     useSelector((state) => selectRecord(state, 'categories', categoryId)),
@@ -35,7 +37,8 @@ export default function CategoryActions({ categoryId, onClose }) {
   function handlePick(date) {
     if (date === dueDate) return;
     const text = deadlineNote(roomState, { id: categoryId, dueDate: date }, today);
-    setDeadline(date, { title: `${name} is due on ${longDate(date, today)}`, text });
+    const write = setDeadline(date, { title: `${name} is due on ${longDate(date, today)}`, text });
+    if (write) replan.offer({ categoryId, from: dueDate, to: date });
   }
   function handleRemoveDeadline() {
     onClose();
