@@ -1,7 +1,17 @@
 // What home shows of a user's nudges in one room. `nudges` is oldest first.
 import { isDone } from '../progress/todoFacts.js';
 import { byId, isMember } from '../roomState.js';
-import { hoursAfter, isWaiting, LATELY_HOURS, retryAtOf } from './rules.js';
+import { openPromises } from './promises.js';
+import {
+  FOLLOW_UP_HOURS,
+  hoursAfter,
+  isWaiting,
+  LATELY_HOURS,
+  replyNow,
+  retryAtOf,
+  routineMarkOf,
+  subjectIdOf,
+} from './rules.js';
 
 /** The newest nudge for each value of `party`, which is 'fromId' or 'toId'. */
 export function latestBy(party, nudges) {
@@ -20,12 +30,17 @@ export function waitingFor(userId, nudges, state) {
     });
 }
 
-export function sentBy(userId, nudges, state) {
+/** The latest to each person, for three days after its last news or while its promise is open. */
+export function sentBy(userId, nudges, state, now) {
   const sent = nudges.filter(
     ({ roomId, fromId }) => fromId === userId && roomId === state.room?.id,
   );
+  const since = hoursAfter(now, -FOLLOW_UP_HOURS);
+  const promises = openPromises(sent, state);
+  const isFollowed = (nudge) =>
+    (nudge.keptAt ?? nudge.repliedAt ?? nudge.createdAt) > since || promises.includes(nudge);
   return latestBy('toId', sent).filter(
-    ({ dismissed, toId }) => !dismissed && isMember(state, toId),
+    (nudge) => !nudge.dismissed && isMember(state, nudge.toId) && isFollowed(nudge),
   );
 }
 
@@ -42,14 +57,20 @@ export function nextTryAt(fromId, toId, nudges, now) {
 
 /**
  * What came of a nudge: its `todo` if it has one, how many of the person's to-dos are `doneSince`,
- * and a `stage`: sent, a reply, taken (the to-do is someone else's now) or done.
+ * its `answer` as replyNow gives it, and a `stage`: sent, that answer, taken (the to-do is someone
+ * else's now) or done.
  */
-export function outcomeOf(nudge, { todos }) {
-  const { toId, createdAt, reply } = nudge;
-  const todo = byId(todos).get(nudge.helpTodoId ?? nudge.todoId);
+export function outcomeOf(nudge, state, today) {
+  const { toId, createdAt, routineId } = nudge;
+  const todo = byId(state.todos).get(subjectIdOf(nudge));
   const isDoneSince = (each) => each.assigneeId === toId && each.doneAt > createdAt;
-  const doneSince = todo ? 0 : todos.filter(isDoneSince).length;
-  if (todo && isDone(todo)) return { stage: 'done', todo, doneSince };
-  if (todo?.assigneeId && todo.assigneeId !== toId) return { stage: 'taken', todo, doneSince };
-  return { stage: reply ?? 'sent', todo, doneSince };
+  const doneSince = todo || routineId ? 0 : state.todos.filter(isDoneSince).length;
+  const answer = replyNow(nudge, state, today);
+  const isFinished =
+    routineId && !nudge.helpTodoId
+      ? ['done', 'filledIn'].includes(routineMarkOf(nudge, state))
+      : todo && isDone(todo);
+  const isTaken = todo?.assigneeId && todo.assigneeId !== toId;
+  const stage = (isFinished && 'done') || (isTaken && 'taken') || (answer.reply ?? 'sent');
+  return { stage, todo, doneSince, answer };
 }

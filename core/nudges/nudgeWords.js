@@ -1,5 +1,7 @@
 import { lightFormat } from 'date-fns/lightFormat';
-import { dateOf, shortDate } from '../dates.js';
+import { addDays, dateOf, shortDate } from '../dates.js';
+import { ownTimes } from '../events/ownTimes.js';
+import { nameOf } from '../roomState.js';
 import { firstCharacters } from '../text.js';
 
 /** The first is the default. */
@@ -7,6 +9,12 @@ export const PRESETS = [
   { title: 'Check in', message: 'How is it going? No pressure, just checking in.' },
   { title: 'Cheer on', message: 'You’ve got this! We’re cheering for you.' },
   { title: 'Offer help', message: 'Need a hand? I’m happy to help.' },
+];
+
+/** For several people at once. */
+export const REMINDER_PRESETS = [
+  { title: 'Reminder', message: 'A friendly reminder: this one is still open.' },
+  ...PRESETS.slice(1),
 ];
 
 export const WITHOUT_WORDS = 'Just checking in.';
@@ -22,10 +30,38 @@ export function quoted(title) {
 const lines = (...parts) => parts.filter(Boolean).join('\n');
 const about = (todoTitle) => todoTitle && `About ${quoted(todoTitle)}`;
 
-export function replyHeadline(name, { reply, until }, today) {
+/** "today", "tomorrow" or "by 14 Apr". */
+export const byWhen = (by, today) =>
+  ({ [today]: 'today', [addDays(today, 1)]: 'tomorrow' })[by] ?? `by ${shortDate(by, today)}`;
+
+/** "Ana", "Ana and Ben", "Ana, Ben and Cy", or with more than `most`, "Ana, Ben and 3 others". */
+export function nameList(names, most = 3) {
+  const shown =
+    names.length > most
+      ? [...names.slice(0, most - 1), `${names.length - most + 1} others`]
+      : names;
+  return [shown.slice(0, -1).join(', '), shown.at(-1)].filter(Boolean).join(' and ');
+}
+
+const REPLIES = {
+  on_it: 'is on it',
+  need_help: 'could use a hand',
+  managing: 'can manage now',
+  back: 'is back',
+};
+
+export function replyHeadline(name, { reply, until, by }, today) {
   if (reply === 'away') return `${name} is away until ${shortDate(until, today)}`;
-  if (reply === 'need_help') return `${name} could use a hand`;
-  return reply === 'on_it' ? `${name} is on it` : `${name} replied`;
+  return by ? `${name} will do it ${byWhen(by, today)}` : `${name} ${REPLIES[reply] ?? 'replied'}`;
+}
+
+/** For either of its two people. */
+export function promiseSentence({ fromId, toId, by }, viewerId, state, today) {
+  const who =
+    toId === viewerId
+      ? `You promised ${nameOf(state, fromId)}`
+      : `${nameOf(state, toId)} promised you`;
+  return `${who} to do it ${byWhen(by, today)}`;
 }
 
 /** Rounded up, so that the minute named is never too early. */
@@ -41,19 +77,32 @@ export function chatMessage({ message, roomId }, todoTitle, baseUrl) {
 }
 
 const PUSH_WORDS = {
-  nudge: ({ fromName, message, todoTitle }) => [
+  nudge: ({ fromName, message, todoTitle, routineTitle }) => [
     `${fromName} nudged you`,
-    lines(message ?? WITHOUT_WORDS, about(todoTitle)),
+    lines(message ?? WITHOUT_WORDS, about(todoTitle ?? routineTitle)),
   ],
-  nudge_reply: (push, today) => [replyHeadline(push.fromName, push, today), about(push.todoTitle)],
+  // It stays in the tray past midnight, so it names the date and not "tomorrow".
+  nudge_reply: ({ fromName, by, todoTitle, ...push }, today) => [
+    by ? `${fromName} will do it by ${shortDate(by, today)}` : replyHeadline(fromName, push, today),
+    about(todoTitle),
+  ],
+  promise_kept: ({ fromName, todoTitle, isInTime }) => [
+    isInTime ? `${fromName} kept the promise` : `${fromName} got it done`,
+    todoTitle,
+  ],
+  help: ({ fromName, todoTitle }) => [`${fromName} could use a hand`, about(todoTitle)],
+  help_taken: ({ holderName, todoTitle }) => [`${holderName} took it over for you`, todoTitle],
   assigned: ({ fromName, count, todoTitle }) =>
     count === 1
       ? [`${fromName} gave you a to-do`, todoTitle]
       : [`${fromName} gave you ${count} to-dos`, `${quoted(todoTitle)} and ${count - 1} more`],
-  event: ({ fromName, eventTitle, date, startTime }, today) => [
-    `${fromName} added an event`,
-    `${eventTitle}, ${shortDate(date, today)}${startTime ? ` at ${startTime}` : ''}`,
-  ],
+  event(push, today) {
+    const { date, startTime } = ownTimes(push);
+    return [
+      `${push.fromName} added an event`,
+      `${push.eventTitle}, ${shortDate(date, today)}${startTime ? ` at ${startTime}` : ''}`,
+    ];
+  },
   test: () => ['Notifications work', 'This is how your team will reach you.'],
 };
 

@@ -46,7 +46,9 @@ test("a reply answers that sender's earlier nudges, but not later ones or anyone
 test('the sender is told only what happened, and who did it', () => {
   function told(fields, ...todos) {
     const [sent, state] = [nudge({ repliedAt: LATER, ...fields }), room(...todos)];
-    return Object.values(outcomeWords(sent, outcomeOf(sent, state), state, LATER)).join(' / ');
+    return Object.values(
+      outcomeWords(sent, outcomeOf(sent, state, '2027-04-09'), state, LATER),
+    ).join(' / ');
   }
   const before = done({ id: 'old', doneAt: '2027-04-08T12:00:00.000Z' });
   assert.equal(told({}, before), 'You nudged Ben / Sent 1 hour ago');
@@ -55,7 +57,14 @@ test('the sender is told only what happened, and who did it', () => {
     'Ben is on it / Replied just now · 1 to-do done since',
   );
   const help = { reply: 'need_help', helpTodoId: 'slides' };
-  assert.match(told(help, todo()), /^Ben could use a hand/);
+  assert.match(told(help, todo({ needsHelp: true })), /^Ben could use a hand/);
+  assert.match(told(help, todo({ needsHelp: false })), /^Ben can manage now/);
+  assert.match(told({ reply: 'away', until: '2027-04-12' }), /^Ben is back/);
+  const promise = (by) => ({ reply: 'on_it', promiseTodoId: 'slides', by });
+  assert.match(told(promise('2027-04-20'), todo()), /^Ben will do it by 20 Apr/);
+  assert.match(told(promise('2027-04-07'), todo()), /^Ben promised it by 7 Apr/);
+  assert.match(told(promise('2027-04-20'), done()), /^Ben kept the promise/);
+  assert.match(told(promise('2027-04-07'), done()), /^Ben got it done/);
   assert.match(told(help, todo({ assigneeId: 'Ana' })), /^You took it over/);
   assert.match(told(help, done({ doneBy: 'Cy' })), /^Cy got it done/);
 });

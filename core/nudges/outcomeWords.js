@@ -1,21 +1,29 @@
 import { timeAgo } from '../dateLabels.js';
-import { dateOf } from '../dates.js';
+import { dateOf, shortDate } from '../dates.js';
 import { nameOf } from '../roomState.js';
 import { plural } from '../text.js';
 import { replyHeadline } from './nudgeWords.js';
+import { wasKeptInTime } from './promises.js';
 
 /** What the sender reads. It claims nothing about delivery or reading, which nobody knows. */
-export function outcomeWords(nudge, { stage, todo, doneSince }, state, now) {
+export function outcomeWords(nudge, { stage, todo, doneSince, answer }, state, now) {
   const name = nameOf(state, nudge.toId);
   const who = (id) => (id === nudge.fromId ? 'You' : nameOf(state, id));
   const sent = `Sent ${timeAgo(nudge.createdAt, now)}`;
   const afterNudge = `You nudged ${name} ${timeAgo(nudge.createdAt, now)}`;
-  if (stage === 'done') return { title: `${who(todo.doneBy)} got it done`, detail: afterNudge };
+  if (wasKeptInTime(nudge, state)) return { title: `${name} kept the promise`, detail: afterNudge };
+  if (stage === 'done') {
+    return { title: `${todo ? who(todo.doneBy) : name} got it done`, detail: afterNudge };
+  }
   if (stage === 'taken')
     return { title: `${who(todo.assigneeId)} took it over`, detail: afterNudge };
 
   const since = doneSince > 0 ? ` · ${plural(doneSince, 'to-do')} done since` : '';
   if (stage === 'sent') return { title: `You nudged ${name}`, detail: sent + since };
-  const title = replyHeadline(name, nudge, dateOf(now));
+  const today = dateOf(now);
+  const title =
+    answer.by < today
+      ? `${name} promised it by ${shortDate(answer.by, today)}`
+      : replyHeadline(name, answer, today);
   return { title, detail: `Replied ${timeAgo(nudge.repliedAt, now)}${since}` };
 }

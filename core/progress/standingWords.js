@@ -27,7 +27,7 @@ export const loadLabel = ({ open, hoursOpen }, { usesSizes }) =>
 
 export const awayLabel = ({ awayUntil }, today) => `Away until ${shortDate(awayUntil, today)}`;
 
-const silenceLabel = ({ quietDays }) => `No activity for ${plural(quietDays, 'day')}`;
+export const silenceLabel = ({ quietDays }) => `No activity for ${plural(quietDays, 'day')}`;
 
 export const activeLabel = (member, now) =>
   member.quiet ? silenceLabel(member) : `Active ${timeAgo(member.lastActiveAt, now)}`;
@@ -81,10 +81,6 @@ export function roomStanding(progress) {
   const factsOf = { behind: behindFacts, atRisk: riskFacts, onTrack };
   return { title: STATUS_NAMES[team.status], facts: factsOf[team.status](progress) };
 }
-
-/** Why a quiet member might welcome a nudge: "No activity for 4 days, 2 overdue". */
-export const quietReason = (member) =>
-  silenceLabel(member) + (member.overdue > 0 ? `, ${member.overdue} overdue` : '');
 
 function riskReason({ risk, riskHours, riskDate, runningOut, away, routines }, { today }) {
   if (risk === 'routine') return routineRiskReason(routines.atRisk);

@@ -1,6 +1,7 @@
 // What one room holds for one person on one date of this device's calendar.
 import { addDays, startOfDate } from '../dates.js';
 import { eventsOn } from '../events/ownTimes.js';
+import { promisedDays } from '../nudges/promises.js';
 import { dueDayOf, soonestFirst } from '../progress/dueDay.js';
 import { isDone, ownerOf } from '../progress/todoFacts.js';
 import { routinesOn } from '../routines/routinesOn.js';
@@ -15,19 +16,33 @@ const itemFor = (kind, { id, roomId, title }, facts) => ({
   ...facts,
 });
 
-function todoItem(state, todo, date) {
+/** `wantedDay` is the earlier of its due day and any day for which it was promised. */
+function todoItem(state, todo, date, promisedDay = null) {
   const dueDay = dueDayOf(state, todo);
-  const isLeft = !isDone(todo) && dueDay <= date;
-  return itemFor('todo', todo, { todo, dueDay, isDone: isDone(todo), isLeft });
+  const wantedDay = promisedDay && promisedDay < dueDay ? promisedDay : dueDay;
+  const isLeft = !isDone(todo) && wantedDay <= date;
+  return itemFor('todo', todo, {
+    todo,
+    dueDay,
+    promisedDay,
+    wantedDay,
+    isDone: isDone(todo),
+    isLeft,
+  });
 }
 
-/** `due` is what is overdue, due on the date or finished on it; `later` is the first of the rest. */
-export function todoItems(state, userId, date) {
+export const byWantedDay = (a, b) => (a.wantedDay > b.wantedDay) - (a.wantedDay < b.wantedDay);
+
+/** `due` is what is due or promised by the date, or finished on it; `later` is the first of the rest. */
+export function todoItems(state, userId, date, nudges) {
   const dayStart = startOfDate(date).toISOString();
+  const promised = promisedDays(userId, nudges, state);
   const mine = state.todos.filter(
     (todo) => ownerOf(todo) === userId && (!isDone(todo) || todo.doneAt >= dayStart),
   );
-  const items = soonestFirst(state, mine).map((todo) => todoItem(state, todo, date));
+  const items = soonestFirst(state, mine)
+    .map((todo) => todoItem(state, todo, date, promised.get(todo.id)))
+    .sort(byWantedDay);
   const isDue = (item) => item.isDone || item.isLeft;
   return { due: items.filter(isDue), later: items.find((item) => !isDue(item)) };
 }

@@ -1,22 +1,20 @@
-// A person's day: what is overdue or due, their routines, and the events. The date may be a later
+// A person's day: what is overdue, due or promised, their routines, and the events. The date may be a later
 // one, for which it assumes that nothing more gets done.
-import { eventItems, routineItems, todoItems } from './items.js';
+import { byWantedDay, eventItems, routineItems, todoItems } from './items.js';
 
 const KINDS = ['todo', 'routine', 'event'];
-
-const byDueDay = (a, b) => (a.dueDay > b.dueDay) - (a.dueDay < b.dueDay);
 
 const inOrder = (a, b) =>
   a.isDone - b.isDone ||
   KINDS.indexOf(a.kind) - KINDS.indexOf(b.kind) ||
-  (a.kind === 'event' ? a.own.startsAt - b.own.startsAt : byDueDay(a, b));
+  (a.kind === 'event' ? a.own.startsAt - b.own.startsAt : byWantedDay(a, b));
 
 function dayFrom(items, later) {
   const done = items.filter(({ isDone }) => isDone).length;
   const left = items.filter(({ isLeft }) => isLeft).length;
   return {
     items: items.sort(inOrder),
-    next: (left === 0 && later.filter(Boolean).sort(byDueDay)[0]) || null,
+    next: (left === 0 && later.filter(Boolean).sort(byWantedDay)[0]) || null,
     done,
     left,
     isFinished: done > 0 && left === 0,
@@ -25,17 +23,17 @@ function dayFrom(items, later) {
 
 /**
  * { items, next, done, left, isFinished } in one room. An item `isLeft` while the day still asks
- * for it. With none left, `next` is the to-do that is due soonest.
+ * for it. With none left, `next` is the to-do that is due soonest. `nudges` hold the user's promises.
  */
-export function todayIn(state, userId, date) {
-  const { due, later } = todoItems(state, userId, date);
+export function todayIn(state, userId, date, nudges = []) {
+  const { due, later } = todoItems(state, userId, date, nudges);
   const items = [...due, ...routineItems(state, userId, date), ...eventItems(state, date)];
   return dayFrom(items, [later]);
 }
 
 /**
  * The same over many rooms. What is left in an ended room shows only in that room. `dayIn` may
- * stand in for todayIn, to remember its results.
+ * stand in for todayIn, to add the nudges and remember its results.
  */
 export function todayAcross(states, userId, date, dayIn = todayIn) {
   const hasEnded = ({ room }) => room.endDate < date;

@@ -131,3 +131,18 @@ test('a to-do moves to tomorrow only if it would then be due tomorrow', () => {
   const movable = room.state.todos.filter((todo) => canMoveToTomorrow(room.state, todo, WEDNESDAY));
   assert.deepEqual(titles({ items: movable }), ['Late']);
 });
+
+test('a promise brings its to-do into the day, and leaves its due day alone', () => {
+  const { room, add } = start();
+  add('Sooner', '2027-04-20');
+  const promiseTodoId = add('Promised', '2027-04-28');
+  const promise = { roomId: 'room', fromId: 'Ben', toId: 'Ann', promiseTodoId, by: THURSDAY };
+  const day = (date) => todayIn(room.state, 'Ann', date, [promise]);
+  assert.deepEqual([titles(day(WEDNESDAY)), day(WEDNESDAY).next.title], [[], 'Promised']);
+  const [{ title, dueDay, promisedDay, isLeft }] = day(THURSDAY).items;
+  assert.deepEqual(
+    [title, dueDay, promisedDay, isLeft],
+    ['Promised', '2027-04-28', THURSDAY, true],
+  );
+  assert.deepEqual(titles(day('2027-04-21')), ['Promised', 'Sooner']);
+});

@@ -2,7 +2,7 @@
 export const NEW_ID = '11111111-2222-4333-8444-555555555555';
 
 const IMAGE_FIELD = /Keys?$/;
-const PERSON_FIELD = /^(assigneeId|toId|from|to)$/;
+const PERSON_FIELD = /^(assigneeId|toIds?|userId|from|to)$/;
 
 /** The id in a furnished room that a field or a part of a path such as `todoId` or `todos` means. */
 export function idFor(name, { ids, mate }) {

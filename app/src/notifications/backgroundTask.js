@@ -3,11 +3,22 @@ import { defineTask } from 'expo-task-manager';
 import { createDeviceServices } from '../services/deviceServices.js';
 import { deliverInbox } from './deliverPushes.js';
 import { pushGateway } from './pushGateway.js';
-import { raise } from './systemTray';
+import { raise, withdraw } from './systemTray';
 
 const TASK = 'collect-notifications';
 // The shortest that Android allows. iOS picks its own times.
 const INTERVAL_MINUTES = 15;
+
+/** Takes back nudges that were answered on another device, or have cleared themselves. */
+async function withdrawAnswered(api) {
+  const nudges = await api.get('/me/nudges');
+  const waiting = nudges.filter(
+    ({ reply, dismissed, clearedAt }) => !reply && !dismissed && !clearedAt,
+  );
+  await withdraw(
+    ({ type, nudgeId }) => type === 'nudge' && !waiting.some(({ id }) => id === nudgeId),
+  );
+}
 
 async function collect(services) {
   const loadToken = async () => (await services.savedSession.load())?.token;
@@ -18,6 +29,7 @@ async function collect(services) {
     show: raise,
     isAllowed: async () => (await loadToken()) === token,
   });
+  await pushGateway.inTurn(() => withdrawAnswered(services.api));
 }
 
 // At module scope, because the system starts the task without rendering the app.

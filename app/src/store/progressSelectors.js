@@ -26,11 +26,6 @@ export function selectMemberProgress(state, roomId, userId) {
   return selectProgress(state, roomId)?.members.find(({ id }) => id === userId);
 }
 
-/** The longest silence first. */
-export const selectQuietMembers = createSelector([selectProgress], (progress) =>
-  (progress?.members ?? []).filter(({ quiet }) => quiet).sort((a, b) => b.quietDays - a.quietDays),
-);
-
 export const selectRoomTodos = (state) => selectRoomState(state).todos;
 
 export const selectBurnUp = createSelector(

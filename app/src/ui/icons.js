@@ -49,6 +49,7 @@ export { default as ListTreeIcon } from 'lucide-react-native/icons/list-tree';
 export { default as LogOutIcon } from 'lucide-react-native/icons/log-out';
 export { default as MessageCircleIcon } from 'lucide-react-native/icons/message-circle';
 export { default as MoonIcon } from 'lucide-react-native/icons/moon';
+export { default as PartyPopperIcon } from 'lucide-react-native/icons/party-popper';
 export { default as PencilIcon } from 'lucide-react-native/icons/pencil';
 export { default as PlaneIcon } from 'lucide-react-native/icons/plane';
 export { default as PlayIcon } from 'lucide-react-native/icons/play';

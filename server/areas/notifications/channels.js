@@ -1,6 +1,6 @@
 export const userChannel = (userId) => `user/${userId}`;
 
-/** A user's pushes, a `card` for each new or changed nudge, and a `room` for each changed room. */
+/** A user's pushes, with each new or changed nudge (`card`), `cheer`, `mutes` and `room`. */
 export const cardsChannel = (userId) => `${userChannel(userId)}/cards`;
 
 export function publishPush(tx, userId, push) {
@@ -9,10 +9,8 @@ export function publishPush(tx, userId, push) {
   }
 }
 
-export function publishCard(tx, userId, nudge) {
-  tx.publish({ channel: cardsChannel(userId), events: [['card', nudge]] });
+export function publishToApp(tx, userId, name, data) {
+  tx.publish({ channel: cardsChannel(userId), events: [[name, data]] });
 }
 
-export function publishRevision(tx, userId, signal) {
-  tx.publish({ channel: cardsChannel(userId), events: [['room', signal]] });
-}
+export const publishRevision = (tx, userId, signal) => publishToApp(tx, userId, 'room', signal);

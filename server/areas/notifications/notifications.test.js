@@ -27,6 +27,42 @@ test('a push is streamed, kept until its owner acknowledges it, and named when r
   assert.deepEqual(await inboxOf(ben), []);
 });
 
+const signInAgain = async ({ email }) =>
+  apiClient(
+    server.url,
+    (await server.guest.post('/auth/email', { email, password: PASSWORD })).token,
+  );
+
+async function show(device) {
+  const pushes = await inboxOf(device);
+  await device.post('/me/notifications/ack', { ids: pushes.map(({ id }) => id) });
+  return pushes.map(({ type }) => type);
+}
+
+test('each device is told once, unless the nudge was answered meanwhile', async () => {
+  const { ben: laptop, cy, nudge } = await startTeam(server);
+  const phone = await signInAgain(laptop);
+  await nudge();
+  assert.deepEqual([await show(laptop), await show(laptop)], [['nudge'], []]);
+  assert.deepEqual([await show(phone), await show(phone)], [['nudge'], []]);
+  const kept = server.app.database.db.selectFrom('notifications').select('id');
+  assert.deepEqual(await kept.where('userId', '=', laptop.id).execute(), []);
+
+  const second = await nudge({}, cy);
+  await show(laptop);
+  await laptop.post(`/nudges/${second.id}/reply`, { reply: 'on_it' });
+  assert.deepEqual(await show(phone), []);
+});
+
+test('a new sign-in gets only what no device has shown', async () => {
+  const { ana, ben, path, nudge } = await startTeam(server);
+  await signInAgain(ben);
+  await nudge();
+  await show(ben);
+  await ana.post(`${path}/events`, EVENT);
+  assert.deepEqual(await show(await signInAgain(ben)), ['event']);
+});
+
 test('many to-dos make one push for each person, and none for whoever gave them', async () => {
   const { ana, ben, cy, path } = await startTeam(server);
   const todos = [ana, ben, ben, ben].map(({ id }, n) => ({ title: `Part ${n}`, assigneeId: id }));

@@ -1,5 +1,7 @@
+import { isAwayOn } from '../../../core/progress/presence.js';
 import { isDone } from '../../../core/progress/todoFacts.js';
 import { membersOf } from '../../../core/roomState.js';
+import { dateFor } from '../../../core/routines/attendance.js';
 import { notify, removeFromInbox } from './inbox.js';
 
 /** One piece of news for each person, however many to-dos they were given. */
@@ -20,14 +22,34 @@ function newEvent(events, state) {
   return membersOf(state).map(({ id }) => ({ type: 'event', userId: id, targetIds: [event.id] }));
 }
 
+/** A request for help is news to every teammate who is not away. */
+export const callForHelp = (todoId, state, now) =>
+  membersOf(state)
+    .filter((member) => !isAwayOn(member, dateFor(member, now, 'UTC')))
+    .map(({ id }) => ({ type: 'help', userId: id, targetIds: [todoId] }));
+
+function helpNews(todos, state, now) {
+  return todos.flatMap(([stored, todo]) => {
+    if (!stored?.needsHelp) return todo.needsHelp ? callForHelp(todo.id, state, now) : [];
+    if (!stored.assigneeId || todo.assigneeId === stored.assigneeId) return [];
+    return { type: 'help_taken', userId: stored.assigneeId, targetIds: [todo.id] };
+  });
+}
+
 /** Runs inside every change to a room. */
 export async function notifyOfChange(tx, { state, replaced, actorId, cause }) {
   // Getting back what one had a moment ago is no news.
   if (cause === 'undo') return;
+  // A reply to a nudge chooses for itself whom it tells.
+  if (cause === 'reply') return;
   for (const [stored, person] of replaced.people) {
     const isLeaving = person.leftAt && !stored?.leftAt;
     if (isLeaving) await removeFromInbox(tx, person.id, 'roomId', [state.room.id]);
   }
-  const news = [...assignments(replaced.todos), ...newEvent(replaced.events, state)];
+  const news = [
+    ...assignments(replaced.todos),
+    ...helpNews(replaced.todos, state, tx.now),
+    ...newEvent(replaced.events, state),
+  ];
   await notify(tx, state, actorId, news);
 }

@@ -6,13 +6,17 @@ import { subscribe } from '../accounts/auth/subscribe.js';
 import { currentRevisions } from '../rooms/queries.js';
 import { writeHandler } from '../rooms/writes/writeHandler.js';
 import { cardsChannel, userChannel } from './channels.js';
-import { readInbox, removeFromInbox } from './inbox.js';
+import { readInbox } from './inbox.js';
+import { acknowledge } from './receipts.js';
 import { notifyOfChange } from './roomNews.js';
 import { signalRoomChanges } from './roomSignals.js';
 
 const TOKENS_PER_SESSION = 20;
 
-const INBOX = { summary: 'Pushes not yet acknowledged', answer: listOf(ref('Push')) };
+const INBOX = {
+  summary: 'Pushes that this session has not acknowledged',
+  answer: listOf(ref('Push')),
+};
 const FEED = {
   summary: 'Your pushes, as they happen',
   querystring: record({ cards: choice('true') }),
@@ -31,11 +35,6 @@ async function registerToken(tx, { sessionId, body: { token } }) {
   return {};
 }
 
-async function acknowledge(tx, { user, body }) {
-  await removeFromInbox(tx, user.id, 'id', body.ids);
-  return {};
-}
-
 export default async function notificationRoutes(app) {
   app.rooms.onChange(notifyOfChange);
   signalRoomChanges(app);
@@ -48,7 +47,7 @@ export default async function notificationRoutes(app) {
   );
   post('/me/notifications/ack', { summary: 'Acknowledge pushes', body: ackSchema }, acknowledge);
 
-  app.get('/me/notifications', { schema: INBOX }, ({ user }) => readInbox(app, user.id));
+  app.get('/me/notifications', { schema: INBOX }, (request) => readInbox(app, request));
 
   app.get('/me/feed', { exposeHeadRoute: false, schema: FEED }, async (request, reply) => {
     const { id } = request.user;

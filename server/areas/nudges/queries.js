@@ -1,14 +1,28 @@
-import { FOLLOW_UP_HOURS, hoursAfter, LATELY_HOURS } from '../../../core/nudges/rules.js';
+import { hoursAfter, LATELY_HOURS, UNANSWERED_HOURS } from '../../../core/nudges/rules.js';
+import { isMember } from '../../../core/roomState.js';
+import { compileOnce } from '../../platform/db/compileOnce.js';
+import { publishToApp } from '../notifications/channels.js';
 
 const selectNudges = (db) => db.selectFrom('nudges').selectAll();
 
 export const findNudge = (db, id) => selectNudges(db).where('id', '=', id).executeTakeFirst();
 
+const selectLastTime = compileOnce((db, pair) =>
+  db
+    .selectFrom('nudges')
+    .select((eb) => eb.fn.max('createdAt').as('createdAt'))
+    .where((eb) => eb.and(pair)),
+);
+
 /** In any room. */
-export function lastNudgeBetween(db, fromId, toId) {
-  const query = selectNudges(db).where((eb) => eb.and({ fromId, toId }));
-  return query.orderBy('createdAt', 'desc').limit(1).executeTakeFirst();
+export async function lastNudgeBetween(db, fromId, toId) {
+  const [last] = await selectLastTime(db, { fromId, toId });
+  return last.createdAt && last;
 }
+
+export const insertNudge = compileOnce((db, row) =>
+  db.insertInto('nudges').values(row).returningAll(),
+);
 
 export function updateNudge(tx, id, fields) {
   return tx.db.updateTable('nudges').set(fields).where('id', '=', id).execute();
@@ -26,16 +40,34 @@ export async function dismissEarlier(tx, { roomId, fromId, toId, createdAt }) {
   return rows.map(({ id }) => id);
 }
 
-/** In these rooms: those that wait for the user, those they sent lately, and everyone's of today. */
+// A kept promise opens again when its to-do is unticked.
+const isOpenPromise = (eb) =>
+  eb('clearedAt', 'is', null).and(
+    eb.exists(
+      eb
+        .selectFrom('todos')
+        .select('todos.id')
+        .whereRef('todos.id', '=', 'nudges.promiseTodoId')
+        .where('status', '=', 'open'),
+    ),
+  );
+
+/** In these rooms: the user's waiting nudges, open promises and recent ones, and everyone's of today. */
 export async function listNudges(db, userId, roomIds, now) {
   if (roomIds.length === 0) return [];
-  const followedSince = hoursAfter(now, -FOLLOW_UP_HOURS);
+  const since = hoursAfter(now, -UNANSWERED_HOURS);
   return selectNudges(db)
     .where('roomId', 'in', roomIds)
     .where((eb) =>
       eb.or([
-        eb.and({ toId: userId, reply: null, recipientDismissedAt: null }),
-        eb('fromId', '=', userId).and(eb.fn.coalesce('repliedAt', 'createdAt'), '>', followedSince),
+        eb.and({ toId: userId, reply: null, recipientDismissedAt: null, clearedAt: null }),
+        eb('fromId', '=', userId).and(
+          eb.fn.coalesce('keptAt', 'repliedAt', 'createdAt'),
+          '>',
+          since,
+        ),
+        eb.or({ fromId: userId, toId: userId }).and(isOpenPromise(eb)),
+        eb('toId', '=', userId).and('keptAt', '>', since),
         eb('createdAt', '>', hoursAfter(now, -LATELY_HOURS)),
       ]),
     )
@@ -44,10 +76,22 @@ export async function listNudges(db, userId, roomIds, now) {
     .execute();
 }
 
-/** The Nudge of the API. Others see what the feed shows, and neither of the two the other's dismissal. */
-export function nudgeView({ senderDismissedAt, recipientDismissedAt, ...nudge }, viewerId) {
+/** The Nudge of the API. Others see what the feed shows, and the sender no dismissal and no mute. */
+export function nudgeView(row, viewerId) {
+  const { senderDismissedAt, recipientDismissedAt, mutedAt, markedAt, ...nudge } = row;
   const { id, roomId, fromId, toId, createdAt } = nudge;
   if (viewerId === fromId) return { ...nudge, dismissed: Boolean(senderDismissedAt) };
-  if (viewerId === toId) return { ...nudge, dismissed: Boolean(recipientDismissedAt) };
-  return { id, roomId, fromId, toId, createdAt };
+  if (viewerId !== toId) return { id, roomId, fromId, toId, createdAt };
+  const message = mutedAt ? null : nudge.message;
+  return { ...nudge, message, dismissed: Boolean(recipientDismissedAt) };
+}
+
+export const publishCard = (tx, userId, nudge) =>
+  publishToApp(tx, userId, 'card', nudgeView(nudge, userId));
+
+/** To those of its two people who are still in the room. */
+export function publishToBoth(tx, nudge, state) {
+  for (const userId of [nudge.fromId, nudge.toId]) {
+    if (isMember(state, userId)) publishCard(tx, userId, nudge);
+  }
 }

@@ -82,13 +82,17 @@ test('real answers have the described status and fields', async () => {
   const folder = await add('folders', { name: 'Papers' });
   await add('resources', { folderId: folder.id, url: `${server.url}/health` });
   const nudge = await add('nudges', { toId: ben.id });
-  await call('POST', '/nudges/{id}/reply', { reply: 'on_it' }, nudge.id, ben);
+  await call('POST', '/nudges/{id}/reply', { reply: 'on_it', by: room.endDate }, nudge.id, ben);
+  await add('nudges/batch', { toIds: [ben.id] });
+  await call('POST', '/rooms/{roomId}/cheers', { todoId: todo.id }, undefined, ben);
+  await call('POST', '/me/mutes', { userId: ben.id, muted: false });
   await call('POST', '/nudges/{id}/dismiss', undefined, nudge.id, ben);
   await call('PATCH', '/rooms/{roomId}/me', { awayUntil: null });
   await call('POST', '/inquiries', { message: 'Hello', appVersion: '1' });
   await call('GET', '/invites/{code}', undefined, room.inviteCode);
   for (const [path, { get }] of Object.entries(paths)) {
-    const isPlain = /^\/(rooms|me$|me\/nudges|health|ai)/.test(path) && !path.endsWith('/feed');
+    const isPlain =
+      /^\/(rooms|me$|me\/(nudges|cheers|mutes)|health|ai)/.test(path) && !path.endsWith('/feed');
     if (get && isPlain) await call('GET', path);
   }
   await call('DELETE', '/todos/{id}', undefined, todo.id);

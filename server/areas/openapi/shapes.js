@@ -13,6 +13,7 @@ import {
   ref,
   text,
 } from '../../platform/http/jsonTypes.js';
+import { TOGGLES } from '../notifications/pushView.js';
 import { recordShape } from '../rooms/views.js';
 
 const byCollection = (itemOf) =>
@@ -180,11 +181,26 @@ export const SHAPES = {
     repliedAt: orNull(instant),
     until: orNull(date),
     helpTodoId: orNull(id),
+    routineId: orNull(id),
+    date: orNull(date),
+    by: orNull(date),
+    promiseTodoId: orNull(id),
+    keptAt: orNull(instant),
+    clearedAt: orNull(instant),
     dismissed: flag,
+  }),
+  Cheer: inRoom({
+    fromId: id,
+    toId: id,
+    targetId: id,
+    date: orNull(date),
+    createdAt: instant,
+    seenAt: orNull(instant),
   }),
   Push: {
     ...inRoom({
-      type: oneOf('nudge', 'nudge_reply', 'assigned', 'event'),
+      type: oneOf(...Object.keys(TOGGLES)),
+      revision: integer,
       roomName: text,
       fromId: id,
       fromName: text,

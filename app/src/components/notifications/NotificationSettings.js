@@ -11,10 +11,15 @@ import ListRow from '../../ui/layout/ListRow.js';
 import Section from '../../ui/layout/Section.js';
 import SwitchRow from '../../ui/SwitchRow.js';
 import { spacing } from '../../ui/theme.js';
+import MutedCard from './MutedCard.js';
 import { usePermission } from './usePermission.js';
 
 const TOGGLES = {
-  nudge: { icon: HandIcon, title: 'Nudges', subtitle: 'Teammates can’t see this setting.' },
+  nudge: {
+    icon: HandIcon,
+    title: 'Nudges',
+    subtitle: 'Also replies and calls for help. Teammates can’t see this setting.',
+  },
   assigned: { icon: UserCheckIcon, title: 'Assigned to me' },
   event: { icon: CalendarIcon, title: 'Events' },
 };
@@ -64,6 +69,7 @@ export default function NotificationSettings() {
           />
         )}
       </Card>
+      <MutedCard />
     </Section>
   );
 }

@@ -1,12 +1,19 @@
 import { useNavigation } from '@react-navigation/native';
 import { useCallback, useEffect, useState } from 'react';
 import { useDispatch } from 'react-redux';
+import { ownTimes } from '../../../../core/events/ownTimes.js';
 import { openRoomOf } from '../../store/notifications/nudgeActions.js';
 import { showToast } from '../../ui/feedback/toast.js';
 import { askBeforeLeaving } from '../../ui/forms/unsavedInput.js';
 
-function placeOf({ type, count, date }, todo) {
-  if (type === 'event') return { tab: { screen: 'Calendar', params: { date } } };
+// Their card is on home, which `shownAt` brings into view.
+const ON_HOME = ['nudge', 'nudge_reply', 'promise_kept'];
+
+function placeOf(push, todo) {
+  const { type, count } = push;
+  if (type === 'event')
+    return { tab: { screen: 'Calendar', params: { date: ownTimes(push).date } } };
+  if (ON_HOME.includes(type)) return { tab: { screen: 'Home', params: { shownAt: Date.now() } } };
   const screen = type === 'assigned' ? 'Todos' : 'Home';
   return { tab: { screen }, todoId: count > 1 ? undefined : todo?.id };
 }

@@ -4,31 +4,18 @@ import { startCollecting, stopCollecting } from '../../notifications/backgroundT
 import { pushGateway } from '../../notifications/pushGateway.js';
 import { withdraw } from '../../notifications/systemTray';
 import { reportError } from '../../services/crashReports';
-import { selectAllWaitingNudges, selectNudges } from '../../store/notifications/nudgeSelectors.js';
-import { selectRoomState } from '../../store/roomSelectors.js';
-import { selectToken, selectUserId } from '../../store/sessionSlice.js';
-
-/** As text, so that it compares by value. A to-do not fetched yet does not make its nudge stale. */
-function selectSettledIds(state) {
-  const waiting = selectAllWaitingNudges(state);
-  const isKnown = ({ roomId, createdAt }) =>
-    selectRoomState(state, roomId).room?.lastActivityAt >= createdAt;
-  return selectNudges(state)
-    .filter((nudge) => nudge.toId === selectUserId(state))
-    .filter((nudge) => isKnown(nudge) && !waiting.includes(nudge))
-    .map(({ id }) => id)
-    .join();
-}
+import { selectIsOutdated, selectTrayNews } from '../../store/notifications/traySelectors.js';
+import { selectToken } from '../../store/sessionSlice.js';
 
 /** Runs the background task while signed in, and takes back notifications that no longer hold. */
 export function useTrayUpkeep() {
   const store = useStore();
   const token = useSelector(selectToken);
-  const settledIds = useSelector(selectSettledIds);
+  const news = useSelector(selectTrayNews);
 
   useEffect(() => {
-    if (settledIds) withdraw(({ nudgeId }) => settledIds.includes(nudgeId)).catch(reportError);
-  }, [settledIds]);
+    withdraw((push) => selectIsOutdated(store.getState(), push)).catch(reportError);
+  }, [store, news]);
 
   useEffect(() => {
     if (!token) return;

@@ -28,6 +28,9 @@ const PHRASES = {
   'inquiry.create': 'Send your message',
   'nudge.reply': 'Answer a nudge',
   'nudge.dismiss': 'Dismiss a nudge',
+  'cheer.give': 'Cheer a teammate',
+  'cheer.see': 'Dismiss cheers',
+  'mute.set': 'Mute or unmute a teammate',
 };
 
 const TYPED_FIELDS = ['displayName', 'name', 'title', 'goal', 'url', 'memo', 'note', 'message'];

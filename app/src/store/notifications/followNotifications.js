@@ -4,7 +4,7 @@ import { closeGapBefore, refreshRoomList, refreshRooms } from '../sync/catchUp.j
 import { followStream } from '../sync/followStream.js';
 import { keepTrying } from '../sync/keepTrying.js';
 import { onAbort, runWhile } from '../sync/watch.js';
-import { nudgeStored, pushTokenMade } from './notificationsSlice.js';
+import { cheerStored, listLoaded, nudgeStored, pushTokenMade } from './notificationsSlice.js';
 import { ignoreRefusal, refreshNudges } from './nudgeActions.js';
 
 async function registerDevice({ store, services: { api, pushGateway, newId } }) {
@@ -29,6 +29,11 @@ function holdStream(session, turn) {
   const inBackground = (action) =>
     void keepTrying(session.pacer, turn, () => store.dispatch(action));
 
+  function share(action) {
+    store.dispatch(action);
+    tabs.tellOthers('nudges');
+  }
+
   // A catch-up that fails ends the stream, to be tried again. Other events do not hold it up.
   const handlers = {
     ready({ rooms }) {
@@ -38,10 +43,9 @@ function holdStream(session, turn) {
       tabs.tellOthers('rooms');
       return Promise.all([store.dispatch(refreshNudges()), catchUp()]);
     },
-    card(nudge) {
-      tabs.tellOthers('nudges');
-      store.dispatch(nudgeStored(nudge));
-    },
+    card: (nudge) => share(nudgeStored(nudge)),
+    cheer: (cheer) => share(cheerStored(cheer)),
+    mutes: ({ userIds }) => share(listLoaded({ name: 'mutedIds', list: userIds })),
     room(news) {
       tabs.tellOthers('rooms');
       inBackground(closeGapBefore(news, turn));

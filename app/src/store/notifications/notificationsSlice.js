@@ -1,24 +1,34 @@
 import { createSlice } from '@reduxjs/toolkit';
+import { withSeen } from '../outbox/nudgeWrites.js';
 import { writeConfirmed } from '../outbox/outboxSlice.js';
 import { signedIn } from '../sessionEvents.js';
 
 // `prompt` is 'asked' or 'declined' once notifications were offered on this device.
 // `skipped` has, for each teammate, the date on which the suggestion to nudge them was put off.
-const initialState = { nudges: [], pushToken: null, prompt: null, skipped: {} };
+const initialState = {
+  nudges: [],
+  cheers: [],
+  mutedIds: [],
+  pushToken: null,
+  prompt: null,
+  skipped: {},
+};
 
-function store({ nudges }, nudge) {
-  const index = nudges.findIndex(({ id }) => id === nudge.id);
-  nudges[index < 0 ? nudges.length : index] = nudge;
+function store(records, record) {
+  const index = records.findIndex(({ id }) => id === record.id);
+  records[index < 0 ? records.length : index] = record;
 }
 
 const slice = createSlice({
   name: 'notifications',
   initialState,
   reducers: {
-    nudgesLoaded(state, { payload: nudges }) {
-      state.nudges = nudges;
+    /** Replaces `nudges`, `cheers` or `mutedIds`. */
+    listLoaded(state, { payload: { name, list } }) {
+      state[name] = list;
     },
-    nudgeStored: (state, { payload: nudge }) => store(state, nudge),
+    nudgeStored: (state, { payload: nudge }) => store(state.nudges, nudge),
+    cheerStored: (state, { payload: cheer }) => store(state.cheers, cheer),
     pushTokenMade(state, { payload: token }) {
       state.pushToken = token;
     },
@@ -35,13 +45,22 @@ const slice = createSlice({
         ...initialState,
         ...cache.notifications,
       }))
-      .addCase(writeConfirmed, (state, { payload: { nudge } }) => {
-        if (nudge) store(state, nudge);
+      .addCase(writeConfirmed, (state, { payload: { write, nudge, cheers, mutedIds } }) => {
+        if (nudge) store(state.nudges, nudge);
+        cheers?.forEach((cheer) => store(state.cheers, cheer));
+        if (mutedIds) state.mutedIds = mutedIds;
+        if (write.type === 'cheer.see') state.cheers = withSeen(state.cheers, write);
       }),
 });
 
 export const notificationsReducer = slice.reducer;
-export const { nudgesLoaded, nudgeStored, pushTokenMade, promptAnswered, suggestionSkipped } =
-  slice.actions;
+export const {
+  listLoaded,
+  nudgeStored,
+  cheerStored,
+  pushTokenMade,
+  promptAnswered,
+  suggestionSkipped,
+} = slice.actions;
 
 export const selectPrompt = (state) => state.notifications.prompt;

@@ -1,29 +1,58 @@
 import { createSelector } from '@reduxjs/toolkit';
 import { nextTryAt, nudgedLately, sentBy, waitingFor } from '../../../../core/nudges/cards.js';
+import { openPromises, promiseOffer } from '../../../../core/nudges/promises.js';
 import { openTodosOf } from '../../../../core/nudges/rules.js';
+import { suggestNudges } from '../../../../core/nudges/suggestions.js';
+import { theRest } from '../../../../core/nudges/theRest.js';
 import { selectNow, selectToday } from '../deviceSlice.js';
 import { nudgeWrites } from '../outbox/nudgeWrites.js';
 import { selectPendingWrites } from '../outbox/outboxSlice.js';
-import { selectQuietMembers } from '../progressSelectors.js';
+import { selectProgress } from '../progressSelectors.js';
 import { selectCurrentRoomId, selectRoomList, selectRoomState } from '../roomSelectors.js';
 import { selectUserId } from '../sessionSlice.js';
 
-function withAnswer(nudges, { type, id, body }) {
-  if (!nudgeWrites[type]) return nudges;
-  const answer = nudgeWrites[type].preview(body);
-  return nudges.map((nudge) => (nudge.id === id ? { ...nudge, ...answer } : nudge));
+function withAnswer(nudges, write) {
+  const answer = nudgeWrites[write.type]?.preview?.(write);
+  if (!answer) return nudges;
+  return nudges.map((nudge) => (nudge.id === write.id ? { ...nudge, ...answer } : nudge));
 }
+
+const withMute = (mutedIds, { type, body }) =>
+  type === 'mute.set'
+    ? [...mutedIds.filter((id) => id !== body.userId), ...(body.muted ? [body.userId] : [])]
+    : mutedIds;
+
+export const selectMutedIds = createSelector(
+  [(state) => state.notifications.mutedIds, selectPendingWrites],
+  (mutedIds, pending) => pending.reduce(withMute, mutedIds),
+);
 
 /** Of all rooms, oldest first, with waiting answers on top. */
 export const selectNudges = createSelector(
-  [(state) => state.notifications.nudges, selectPendingWrites],
-  (nudges, pending) => pending.reduce(withAnswer, nudges),
+  [(state) => state.notifications.nudges, selectPendingWrites, selectMutedIds],
+  (stored, pending, mutedIds) => {
+    const nudges = pending.reduce(withAnswer, stored);
+    if (mutedIds.length === 0) return nudges;
+    return nudges.map((nudge) =>
+      mutedIds.includes(nudge.fromId) ? { ...nudge, dismissed: true } : nudge,
+    );
+  },
 );
 
 const inOpenRoom = [selectUserId, selectNudges, (state) => selectRoomState(state)];
 
 export const selectWaitingNudges = createSelector(inOpenRoom, waitingFor);
-export const selectSentNudges = createSelector(inOpenRoom, sentBy);
+export const selectSentNudges = createSelector([...inOpenRoom, selectNow], sentBy);
+/** { nudges, todo } after a plain On it, while a date can be added in one tap. */
+export const selectPromiseOffer = createSelector([...inOpenRoom, selectNow], promiseOffer);
+
+const selectOpenPromises = createSelector(inOpenRoom.slice(1), openPromises);
+
+/** The open promise about a to-do that the user made or was given, the earliest if several. */
+export const selectPromiseAbout = (state, todoId) =>
+  selectOpenPromises(state)
+    .filter(({ promiseTodoId }) => promiseTodoId === todoId)
+    .sort((a, b) => a.by.localeCompare(b.by))[0];
 
 export const selectAllWaitingNudges = createSelector(
   [selectUserId, selectNudges, selectRoomList],
@@ -47,17 +76,33 @@ export function selectOthersNudge(state, toId) {
   );
 }
 
-/** The longest silent teammate whom nobody has nudged lately. */
-export function selectSuggestedMember(state) {
-  return selectQuietMembers(state).find(
-    ({ id }) =>
-      id !== selectUserId(state) &&
-      state.notifications.skipped[id] !== selectToday(state) &&
-      nudgedLately(id, selectNudges(state), selectNow(state)).length === 0,
+const selectSuggestions = createSelector(
+  [...inOpenRoom, (state) => selectProgress(state), selectNow],
+  (userId, nudges, room, progress, now) =>
+    progress ? suggestNudges(userId, nudges, room, progress, now) : [],
+);
+
+/** The nudge that would help most, of those not put off today. See suggestNudges. */
+export const selectSuggestedMember = (state) =>
+  selectSuggestions(state).find(
+    ({ member }) => state.notifications.skipped[member.id] !== selectToday(state),
   );
-}
 
 export const selectOpenTodosOf = createSelector(
   [(state) => selectRoomState(state), (_, userId) => userId],
   openTodosOf,
+);
+
+/** Takes a `todoId` and a `routineId`, one of them undefined. */
+export const selectTheRest = createSelector(
+  [...inOpenRoom, selectNow, selectToday, (_, todoId) => todoId, (_, __, routineId) => routineId],
+  (userId, nudges, room, now, today, todoId, routineId) =>
+    theRest(userId, nudges, room, now, today, { todoId, routineId }),
+);
+
+/** Those whom one of the user's rooms can name. */
+export const selectMutedPeople = createSelector([selectMutedIds, selectRoomList], (ids, rooms) =>
+  ids.flatMap(
+    (id) => rooms.flatMap(({ people }) => people).find((person) => person.id === id) ?? [],
+  ),
 );

@@ -14,14 +14,29 @@ export async function fill(server) {
   }
   await ana.post(`${path}/events`, { title: 'Meet', date: '2027-04-09', allDay: true });
   await ana.post(`${path}/nudges`, { toId: ben.id, message: 'How is it going?' });
+  const { id: todoId } = await ben.post(`${path}/todos`, { title: 'Cheered', assigneeId: ben.id });
+  await ben.patch(`/todos/${todoId}`, { status: 'done' });
+  await ana.post(`${path}/cheers`, { todoId });
+  const promised = await ana.post(`${path}/todos`, { title: 'Promised', assigneeId: ana.id });
+  const nudge = await ben.post(`${path}/nudges`, { toId: ana.id, todoId: promised.id });
+  await ana.post(`/nudges/${nudge.id}/reply`, { reply: 'on_it', by: '2099-01-01' });
+  await ana.post('/me/mutes', { userId: ben.id, muted: true });
   await ben.post('/me/push-tokens', { token: 'device-1' });
 
   const paths = [
-    ...['/me', '/me/nudges', '/me/notifications', `${path}/snapshot`, `${path}/activity`],
+    ...[
+      '/me',
+      '/me/nudges',
+      '/me/cheers',
+      '/me/notifications',
+      `${path}/snapshot`,
+      `${path}/activity`,
+    ],
     `${path}/history`,
     ...[`/media/${key}`, `/media/${key}?size=thumbnail`],
   ];
-  /** All that Ben's session reads from a server. */
-  const readFrom = (other) => Promise.all(paths.map((each) => other.as(ben).get(each)));
+  /** All that Ben's session reads from a server, and whom Ana has muted. */
+  const readFrom = (other) =>
+    Promise.all([...paths.map((each) => other.as(ben).get(each)), other.as(ana).get('/me/mutes')]);
   return { ana, ben, path, readFrom };
 }

@@ -2,6 +2,7 @@ import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSelector } from 'react-redux';
 import { timeAgo } from '../../../../../core/dateLabels.js';
+import { nameList } from '../../../../../core/nudges/nudgeWords.js';
 import { nameOf } from '../../../../../core/roomState.js';
 import { selectNow } from '../../../store/deviceSlice.js';
 import { selectRoomState } from '../../../store/roomSelectors.js';
@@ -14,15 +15,11 @@ import { themed } from '../../../ui/useTheme.js';
 import PersonAvatar from '../../shared/PersonAvatar.js';
 import CardHeading from '../../../ui/layout/CardHeading.js';
 import ReplyButtons from './ReplyButtons.js';
+import RoutineLink from './RoutineLink.js';
 import TodoLink from './TodoLink.js';
 import WordsBubble from './WordsBubble.js';
 
 const SHOWN_AT_FIRST = 2;
-
-function headline([first, ...others]) {
-  if (others.length === 0) return `${first} nudged you`;
-  return `${first} and ${others.length === 1 ? others[0] : `${others.length} others`} nudged you`;
-}
 
 /** All the nudges that wait in this room, newest first, as one card. */
 export default function ReceivedCard({ nudges, onChangeHelp }) {
@@ -39,18 +36,22 @@ export default function ReceivedCard({ nudges, onChangeHelp }) {
     <Card testID="received-nudges" style={styles.card}>
       <CardHeading
         left={<PersonAvatar userId={senderIds[0]} size={40} />}
-        title={headline(senderIds.map((id) => nameOf(room, id)))}
+        title={`${nameList(
+          senderIds.map((id) => nameOf(room, id)),
+          2,
+        )} nudged you`}
         detail={isSingle ? timeAgo(nudges[0].createdAt, now) : 'One reply answers them all'}
         dismissLabel="Dismiss without replying"
         onDismiss={() => nudges.forEach(({ id }) => save('nudge.dismiss', { id }))}
       />
-      {shown.map(({ id, fromId, message, todoId, createdAt }) => (
+      {shown.map(({ id, fromId, message, todoId, routineId, createdAt }) => (
         <View key={id} style={styles.nudge}>
           <AppText variant="meta" tone="muted">
             {isSingle ? null : `${nameOf(room, fromId)}, ${timeAgo(createdAt, now)}`}
           </AppText>
           <WordsBubble message={message} />
           <TodoLink todoId={todoId} />
+          <RoutineLink routineId={routineId} />
         </View>
       ))}
       {shown.length < nudges.length && (

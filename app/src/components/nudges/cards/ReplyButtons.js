@@ -9,6 +9,7 @@ import Button from '../../../ui/Button.js';
 import { HandHelpingIcon, PlaneIcon, ThumbsUpIcon } from '../../../ui/icons.js';
 import Row from '../../../ui/layout/Row.js';
 import AwaySheet from '../AwaySheet.js';
+import OpenTodoSheet from '../send/OpenTodoSheet.js';
 import { useReplies } from './useReplies.js';
 
 export default function ReplyButtons({ nudges, onChangeHelp }) {
@@ -16,19 +17,27 @@ export default function ReplyButtons({ nudges, onChangeHelp }) {
   const today = useSelector(selectToday);
   const myTodos = useSelector((state) => selectOpenTodosOf(state, nudges[0].toId));
   const [isChoosingDate, setIsChoosingDate] = useState(false);
+  const [isChoosingTodo, setIsChoosingTodo] = useState(false);
+  const namedId = nudges.find(({ todoId }) => todoId)?.todoId;
 
-  function handleNeedHelp() {
-    const namedId = nudges.find(({ todoId }) => todoId)?.todoId;
-    const todo = myTodos.find(({ id }) => id === namedId) ?? myTodos[0];
+  function askForHelp(todoId) {
+    const todo = myTodos.find(({ id }) => id === todoId);
     const change = { label: 'Change', onPress: () => onChangeHelp({ nudges, todoId: todo.id }) };
     reply(
       nudges,
       { reply: 'need_help', todoId: todo?.id },
       {
         text: todo && `${quoted(todo.title)} is marked as needing help.`,
-        action: myTodos.length > 1 ? change : undefined,
+        action: todo && myTodos.length > 1 ? change : undefined,
       },
     );
+  }
+
+  // The whole team hears of it, so with several to-dos nothing is marked on a guess.
+  function handleNeedHelp() {
+    if (nudges.every(({ routineId }) => routineId)) askForHelp();
+    else if (myTodos.length > 1) setIsChoosingTodo(true);
+    else askForHelp(myTodos[0]?.id);
   }
 
   function handleAway(until) {
@@ -52,6 +61,16 @@ export default function ReplyButtons({ nudges, onChangeHelp }) {
         title="Away until…"
         onPress={() => setIsChoosingDate(true)}
       />
+      {isChoosingTodo && (
+        <OpenTodoSheet
+          title="Where do you need help?"
+          subtitle="Your teammates are told, and one of them can take it over."
+          userId={nudges[0].toId}
+          firstId={namedId}
+          onSelect={askForHelp}
+          onClose={() => setIsChoosingTodo(false)}
+        />
+      )}
       {isChoosingDate && <AwaySheet onPick={handleAway} onClose={() => setIsChoosingDate(false)} />}
     </Row>
   );

@@ -1,4 +1,5 @@
 import { useDispatch, useSelector } from 'react-redux';
+import { dateOf } from '../../../../../core/dates.js';
 import { outcomeOf } from '../../../../../core/nudges/cards.js';
 import { outcomeWords } from '../../../../../core/nudges/outcomeWords.js';
 import { selectNow } from '../../../store/deviceSlice.js';
@@ -12,6 +13,7 @@ import { shareText } from '../../../ui/sharing/shareText';
 import TakeButton from '../../shared/TakeButton.js';
 import PersonAvatar from '../../shared/PersonAvatar.js';
 import CardHeading from '../../../ui/layout/CardHeading.js';
+import RoutineLink from './RoutineLink.js';
 import TodoLink from './TodoLink.js';
 
 export default function SentCard({ nudge }) {
@@ -19,7 +21,7 @@ export default function SentCard({ nudge }) {
   const save = useSave();
   const now = useSelector(selectNow);
   const room = useSelector((state) => selectRoomState(state));
-  const outcome = outcomeOf(nudge, room);
+  const outcome = outcomeOf(nudge, room, dateOf(now));
   const { stage, todo, doneSince } = outcome;
   const { title, detail } = outcomeWords(nudge, outcome, room, now);
   const faceId = { done: todo?.doneBy, taken: todo?.assigneeId }[stage] ?? nudge.toId;
@@ -33,8 +35,8 @@ export default function SentCard({ nudge }) {
         dismissLabel={`Dismiss: ${title}`}
         onDismiss={() => save('nudge.dismiss', { id: nudge.id })}
       />
-      <TodoLink todoId={todo?.id} />
-      {stage === 'need_help' && todo?.needsHelp && <TakeButton todo={todo} />}
+      {todo ? <TodoLink todoId={todo.id} /> : <RoutineLink routineId={nudge.routineId} />}
+      {stage === 'need_help' && todo && <TakeButton todo={todo} />}
       {stage === 'sent' && doneSince === 0 && (
         <Button
           small

@@ -1,5 +1,4 @@
 import { useDispatch, useSelector } from 'react-redux';
-import { quietReason } from '../../../../../core/progress/standingWords.js';
 import { selectToday } from '../../../store/deviceSlice.js';
 import { suggestionSkipped } from '../../../store/notifications/notificationsSlice.js';
 import Button from '../../../ui/Button.js';
@@ -8,16 +7,18 @@ import { HandIcon } from '../../../ui/icons.js';
 import PersonAvatar from '../../shared/PersonAvatar.js';
 import CardHeading from '../../../ui/layout/CardHeading.js';
 
-export default function SuggestionCard({ member, onNudge }) {
+export default function SuggestionCard({ member: suggestion, onNudge }) {
   const dispatch = useDispatch();
   const today = useSelector(selectToday);
-  const { id: userId, displayName } = member;
+  const { member, why } = suggestion;
+  const { id: userId, displayName: name } = member;
+
   return (
     <Card testID="nudge-suggestion">
       <CardHeading
         left={<PersonAvatar userId={userId} size={40} />}
-        title={`Check in with ${displayName}?`}
-        detail={quietReason(member)}
+        title={`Check in with ${name}?`}
+        detail={why}
         dismissLabel="Not today"
         onDismiss={() => dispatch(suggestionSkipped({ userId, today }))}
       />
@@ -25,7 +26,7 @@ export default function SuggestionCard({ member, onNudge }) {
         small
         variant="secondary"
         icon={HandIcon}
-        title={`Nudge ${displayName}`}
+        title={`Nudge ${name}`}
         onPress={() => onNudge(userId)}
       />
     </Card>

@@ -6,20 +6,21 @@ import SelectField from '../../../ui/forms/SelectField.js';
 import { useChoiceField } from '../../../ui/forms/useChoiceField.js';
 import OpenTodoSheet from './OpenTodoSheet.js';
 
-export default function AboutTodoField({ toId }) {
+export default function AboutTodoField({ toId, routineId }) {
   const { value, disabled, onChange } = useChoiceField('aboutId');
   const hasOpenTodos = useSelector((state) => selectOpenTodosOf(state, toId).length > 0);
   const title = useSelector((state) => selectRecord(state, 'todos', value)?.title);
+  const routine = useSelector((state) => selectRecord(state, 'routines', routineId)?.title);
   const [isChoosing, setIsChoosing] = useState(false);
-  if (!hasOpenTodos && !value) return null;
+  if (!hasOpenTodos && !value && !routine) return null;
 
   return (
     <>
       <SelectField
-        label="About a to-do"
+        label={routine ? 'About' : 'About a to-do'}
         text={value && (title ?? 'A deleted to-do')}
-        placeholder="None in particular"
-        disabled={disabled}
+        placeholder={routine ? `The routine “${routine}”` : 'None in particular'}
+        disabled={disabled || (!hasOpenTodos && !value)}
         onPress={() => setIsChoosing(true)}
         onClear={() => onChange(null)}
       />

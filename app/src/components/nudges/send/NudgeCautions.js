@@ -8,11 +8,17 @@ import { selectName, selectRecord } from '../../../store/roomSelectors.js';
 import Banner from '../../../ui/feedback/Banner.js';
 import { HandIcon, HourglassIcon, PlaneIcon, WifiOffIcon } from '../../../ui/icons.js';
 
+export function OfflineCaution() {
+  if (useSelector(selectIsOnline)) return null;
+  return (
+    <Banner tone="warning" icon={WifiOffIcon} text="You’re offline. A nudge needs a connection." />
+  );
+}
+
 /** What is worth knowing before sending, so that people do not pile on. */
 export default function NudgeCautions({ toId }) {
   const now = useSelector(selectNow);
   const today = useSelector(selectToday);
-  const isOnline = useSelector(selectIsOnline);
   const person = useSelector((state) => selectRecord(state, 'people', toId));
   const retryAt = useSelector((state) => selectNextTryAt(state, toId));
   const other = useSelector((state) => selectOthersNudge(state, toId));
@@ -21,7 +27,6 @@ export default function NudgeCautions({ toId }) {
 
   const { displayName: name, awayUntil: until } = person;
   const cautions = [
-    [!isOnline && 'You’re offline. A nudge needs a connection.', WifiOffIcon],
     [retryAt && `You nudged ${name} lately. ${retrySentence(retryAt, today)}`, HourglassIcon],
     [
       isAwayOn(person, today) && `${replyHeadline(name, { reply: 'away', until }, today)}.`,
@@ -29,7 +34,12 @@ export default function NudgeCautions({ toId }) {
     ],
     [other && `${otherName} nudged ${name} ${timeAgo(other.createdAt, now)}.`, HandIcon],
   ];
-  return cautions.map(
-    ([text, icon]) => text && <Banner key={text} tone="warning" icon={icon} text={text} />,
+  return (
+    <>
+      <OfflineCaution />
+      {cautions.map(
+        ([text, icon]) => text && <Banner key={text} tone="warning" icon={icon} text={text} />,
+      )}
+    </>
   );
 }

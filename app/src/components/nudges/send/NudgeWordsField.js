@@ -1,6 +1,5 @@
 import { StyleSheet, View } from 'react-native';
 import { TEXT_LIMITS } from '../../../../../core/limits.js';
-import { PRESETS } from '../../../../../core/nudges/nudgeWords.js';
 import Chip from '../../../ui/Chip.js';
 import FormTextField from '../../../ui/forms/FormTextField.js';
 import { useChoiceField } from '../../../ui/forms/useChoiceField.js';
@@ -8,14 +7,14 @@ import Row from '../../../ui/layout/Row.js';
 import { spacing, type } from '../../../ui/theme.js';
 import WordsBubble from '../cards/WordsBubble.js';
 
-const CHOICES = [...PRESETS, { title: 'My own words', message: null }];
+const OWN_WORDS = { title: 'My own words', message: null };
 
-export default function NudgeWordsField() {
+export default function NudgeWordsField({ presets }) {
   const { value: preset, disabled, onChange } = useChoiceField('preset');
   return (
     <>
       <Row wrap style={styles.choices}>
-        {CHOICES.map(({ title, message }) => (
+        {[...presets, OWN_WORDS].map(({ title, message }) => (
           <Chip
             key={title}
             title={title}

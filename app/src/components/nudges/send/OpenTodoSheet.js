@@ -9,11 +9,12 @@ import OptionSheet from '../../../ui/overlays/OptionSheet.js';
 const MOST_SHOWN = 50;
 
 /** A choice among a person's most pressing open to-dos, shown while mounted. */
-export default function OpenTodoSheet({ userId, ...sheetProps }) {
+export default function OpenTodoSheet({ userId, firstId, ...sheetProps }) {
   const today = useSelector(selectToday);
   const todos = useSelector((state) => selectOpenTodosOf(state, userId));
   const roomState = useSelector(selectRoomState);
-  const options = todos.slice(0, MOST_SHOWN).map((todo) => {
+  const ordered = [...todos].sort((a, b) => (b.id === firstId) - (a.id === firstId));
+  const options = ordered.slice(0, MOST_SHOWN).map((todo) => {
     const dueDay = namedDueDay(roomState, todo, today);
     return { value: todo.id, title: todo.title, subtitle: dueDay && dueLabel(dueDay, today) };
   });
