@@ -19,7 +19,7 @@ async function start(t, { events = [], ...device }) {
     await waitUntil(async () => holds(await ben.get(path)));
     return ben.get(path);
   }
-  return { page, ben, path, stored };
+  return { product, page, ben, path, stored };
 }
 
 const strip = (page) => page.getByRole('region', { name: 'This week' });
@@ -130,4 +130,67 @@ test("edits made offline arrive later, and keep a teammate's edit of another fie
   await page.context().setOffline(false);
   const [edited] = await stored((all) => all.length === 2);
   assert.deepEqual([edited.note, edited.endTime], ['Room 4', '19:45']);
+});
+
+test('a weekly call reads in each member’s own time, and changes from one week on', async (t) => {
+  const device = { path: '/app/calendar', now: `${FRIDAY}T10:00Z` };
+  const { product, page, ben, stored } = await start(t, { ...device, timezoneId: 'Asia/Seoul' });
+  await button(page, 'Add event').click();
+  await field(page, 'Title').fill('Call');
+  await pickTime(page, 'Start', '19:00');
+  await page.getByRole('switch', { name: 'Repeat weekly' }).click();
+  await page.getByRole('button', { name: /^Until:/ }).click();
+  const picker = page.getByRole('dialog').last();
+  while (!(await picker.getByTestId('day-2027-04-30').count())) {
+    await button(picker, 'Previous month').click();
+  }
+  await picker.getByTestId('day-2027-04-30').click();
+  await seeText(page, '4 events');
+  await button(page, 'Save').click();
+  await seeText(page, '19:00–20:00 · Weekly');
+
+  const berlin = await product.open(ben, { ...device, timezoneId: 'Europe/Berlin' });
+  await berlin.getByTestId('day-2027-04-16').click();
+  await berlin.getByText('19:00–20:00 in Seoul · 12:00–13:00 your time · Weekly').click();
+  await button(berlin, 'All that follow too').click();
+  await assertAccessible(berlin);
+  await pickTime(berlin, 'Start', '20:00');
+  await seeText(berlin, 'These are the times in Seoul. That is 13:00–14:00 your time.');
+  await button(berlin, 'Save').click();
+  await berlin.getByTestId('day-2027-04-23').click();
+  await berlin.getByRole('button', { name: /^Call/ }).click();
+  await button(berlin, 'All that follow too').click();
+  await button(berlin, 'Delete these events').click();
+  await button(berlin, 'Delete').click();
+
+  const left = await stored((events) => events.length === 2);
+  assert.deepEqual(
+    left.map(({ date, startTime, timeZone }) => `${date} ${startTime} ${timeZone}`),
+    ['2027-04-09 19:00 Asia/Seoul', '2027-04-16 20:00 Asia/Seoul'],
+  );
+  await tab(berlin, 'Home').click();
+  await seeText(berlin, 'Ana scheduled “Call” every week');
+  assert.equal(await berlin.getByText(/scheduled/).count(), 1);
+});
+
+test('an event that runs to midnight is offered 23:59', async (t) => {
+  const { page } = await start(t, { path: '/app/calendar' });
+  await button(page, 'Add event').click();
+  await field(page, 'Title').fill('Night shift');
+  await pickTime(page, 'Start', '22:00');
+  await pickTime(page, 'End', '00:00');
+  await button(page, 'End at 23:59').click();
+  await button(page, 'Save').click();
+  await seeText(page, '22:00–23:59');
+});
+
+test('This week brings back this month, wherever the calendar was paged to', async (t) => {
+  const { page } = await start(t, {});
+  for (let round = 0; round < 2; round += 1) {
+    await button(page, 'This week, open the calendar').click();
+    await seeText(page, 'April 2027');
+    await button(page, 'Next month').click();
+    await seeText(page, 'May 2027');
+    await tab(page, 'Home').click();
+  }
 });

@@ -1,19 +1,17 @@
+import { createSelector } from '@reduxjs/toolkit';
+import { eventsByDate } from '../../../core/events/ownTimes.js';
 import { memoizeByObject } from '../../../core/memoize.js';
 import { gather } from '../../../core/progress/gather.js';
+import { followingEvents } from '../../../core/writes/events.js';
 import { selectRoomState } from './roomSelectors.js';
 
-const startOf = ({ startTime }) => startTime ?? '';
+const selectEvents = (state) => selectRoomState(state).events;
 
-const groupByDate = memoizeByObject((events) => {
-  const days = {};
-  for (const event of [...events].sort((a, b) => startOf(a).localeCompare(startOf(b)))) {
-    (days[event.date] ??= []).push(event);
-  }
-  return days;
-});
+/** From each date of this device that has events to its [{ event, own }], in order. */
+export const selectEventsByDate = createSelector([selectEvents], eventsByDate);
 
-/** From each date that has events to those events: all-day ones first, then by their start. */
-export const selectEventsByDate = (state) => groupByDate(selectRoomState(state).events);
+export const selectHasFollowing = (state, event) =>
+  followingEvents(selectEvents(state), event).length > 0;
 
 const groupByDeadline = memoizeByObject((categories) => {
   const withDeadlines = categories.filter(({ dueDate }) => dueDate);

@@ -41,7 +41,14 @@ export default function CalendarScreen({ route, navigation }) {
   return (
     <Screen edges={[]}>
       <Card flush style={isNarrow && styles.fullWidth}>
-        <MonthGrid value={date} today={today} marks={marks} flags={flags} onChange={handleSelect} />
+        <MonthGrid
+          value={date}
+          today={today}
+          marks={marks}
+          flags={flags}
+          askedFor={route.params}
+          onChange={handleSelect}
+        />
       </Card>
       <SectionHeader
         title={`${weekdayName(date)} ${longDate(date, today)}`}
@@ -50,7 +57,7 @@ export default function CalendarScreen({ route, navigation }) {
         }
       />
       {date in deadlinesByDate && <DayDeadlines date={date} />}
-      {events.map((event) => (
+      {events.map(({ event }) => (
         <EventCard key={event.id} event={event} onPress={() => setEdited(event)} />
       ))}
       {events.length === 0 && !(date in deadlinesByDate) && (

@@ -1,13 +1,19 @@
 import { useFormikContext } from 'formik';
 import { StyleSheet } from 'react-native';
+import { ownTimeLabel } from '../../../../core/events/ownTimes.js';
+import { placeOf } from '../../../../core/timeZones.js';
+import AppText from '../../ui/AppText.js';
+import Banner from '../../ui/feedback/Banner.js';
 import FormTimeField from '../../ui/forms/FormTimeField.js';
 import Row from '../../ui/layout/Row.js';
 import SwitchRow from '../../ui/SwitchRow.js';
 import { spacing } from '../../ui/theme.js';
-import { endAfterMove } from './eventTimes.js';
+import { END_OF_DAY, endAfterMove, runsPastMidnight } from './eventTimes.js';
 
-export default function EventTimeFields() {
+/** The times are those of `timeZone`, which is the maker's. */
+export default function EventTimeFields({ timeZone }) {
   const { values, setValues, setFieldValue } = useFormikContext();
+  const ownTime = !values.allDay && ownTimeLabel({ ...values, timeZone });
 
   function handleStartChange(startTime) {
     setValues({ ...values, startTime, endTime: endAfterMove(values, startTime) });
@@ -31,6 +37,20 @@ export default function EventTimeFields() {
           />
           <FormTimeField name="endTime" label="End" style={styles.time} />
         </Row>
+      )}
+      {!values.allDay && runsPastMidnight(values) && (
+        <Banner
+          text="An event ends on the day it starts."
+          action={{
+            label: `End at ${END_OF_DAY}`,
+            onPress: () => setFieldValue('endTime', END_OF_DAY),
+          }}
+        />
+      )}
+      {ownTime && (
+        <AppText variant="meta" tone="muted">
+          {`These are the times in ${placeOf(timeZone)}. That is ${ownTime}.`}
+        </AppText>
       )}
     </>
   );

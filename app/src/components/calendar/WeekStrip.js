@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { StyleSheet, View } from 'react-native';
 import { useSelector } from 'react-redux';
 import { longDate, weekdayName, weekOf } from '../../../../core/dates.js';
+import { timeLabel } from '../../../../core/events/ownTimes.js';
 import { selectDeadlinesByDate, selectEventsByDate } from '../../store/calendarSelectors.js';
 import { selectToday } from '../../store/deviceSlice.js';
 import AppText from '../../ui/AppText.js';
@@ -11,12 +12,11 @@ import DayMarks from '../../ui/pickers/DayMarks.js';
 import { radius, sizes, spacing } from '../../ui/theme.js';
 import { themed, useTheme } from '../../ui/useTheme.js';
 import Touchable from '../../ui/Touchable.js';
-import { timeLabel } from './eventTimes.js';
 
 const SHOWN_PER_DAY = 3;
 
 const deadlineEntry = ({ id, name }) => ({ id, title: name, when: 'Deadline', isDeadline: true });
-const eventEntry = (event) => ({ ...event, when: event.startTime ?? 'All day' });
+const eventEntry = ({ event, own }) => ({ ...event, when: own.startTime ?? 'All day' });
 
 function Day({ date, isToday, hasEvents, hasDeadline }) {
   const { colors } = useTheme();

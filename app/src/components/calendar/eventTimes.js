@@ -8,8 +8,11 @@ function minutesOf(time) {
   return hour * 60 + minute;
 }
 
-export const timeLabel = ({ allDay, startTime, endTime }) =>
-  allDay ? 'All day' : `${startTime}–${endTime}`;
+export const END_OF_DAY = '23:59';
+
+/** An end in the small hours, after a later start, was meant for the next day. */
+export const runsPastMidnight = ({ startTime, endTime }) =>
+  endTime < '06:00' && endTime < startTime && startTime < END_OF_DAY;
 
 /** Where the end goes when the start moves: the event keeps its length, within the day. */
 export function endAfterMove({ startTime, endTime }, newStart) {

@@ -13,6 +13,7 @@ import { openingDate } from './openingDate.js';
 /**
  * `marks` maps a date to the words for its dot ("2 events"), and `flags` to those for its flag.
  * `sixWeeks` keeps one height for every month, so that the arrows of a sheet stay under the finger.
+ * A new `askedFor` brings back the value's month.
  */
 export default function MonthGrid({
   value,
@@ -22,11 +23,12 @@ export default function MonthGrid({
   marks,
   flags,
   sixWeeks,
+  askedFor = value,
   onChange,
 }) {
-  // Paging lasts until the value changes; then the grid follows the value again.
+  // Paging lasts until a date is asked for anew; then the grid follows the value again.
   const [paged, setPaged] = useState(null);
-  if (paged && paged.from !== value) setPaged(null);
+  if (paged && paged.from !== askedFor) setPaged(null);
   const month = paged?.month ?? firstOfMonth(openingDate({ value, today, min, max }));
   const weeks = monthWeeks(month).filter((week) => sixWeeks || week.some(Boolean));
 
@@ -37,7 +39,7 @@ export default function MonthGrid({
           icon={ChevronLeftIcon}
           label="Previous month"
           disabled={Boolean(min) && month <= min}
-          onPress={() => setPaged({ from: value, month: monthBefore(month) })}
+          onPress={() => setPaged({ from: askedFor, month: monthBefore(month) })}
         />
         <AppText variant="heading" aria-live="polite" center style={styles.cell}>
           {monthTitle(month)}
@@ -46,7 +48,7 @@ export default function MonthGrid({
           icon={ChevronRightIcon}
           label="Next month"
           disabled={Boolean(max) && monthAfter(month) > max}
-          onPress={() => setPaged({ from: value, month: monthAfter(month) })}
+          onPress={() => setPaged({ from: askedFor, month: monthAfter(month) })}
         />
       </Row>
       <Row aria-hidden gap={0} style={styles.weekdays}>
