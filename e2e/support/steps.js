@@ -22,3 +22,13 @@ export function waitUntilStored(page, text) {
     text,
   );
 }
+
+/** Starts counting a page's taps, and gives the function that reads the count. */
+export async function countTaps(page) {
+  const count = await page.evaluateHandle(() => {
+    const taps = { soFar: 0 };
+    globalThis.addEventListener('pointerdown', () => (taps.soFar += 1), { capture: true });
+    return taps;
+  });
+  return () => count.evaluate(({ soFar }) => soFar);
+}

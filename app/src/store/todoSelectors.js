@@ -1,10 +1,11 @@
 import { createSelector } from '@reduxjs/toolkit';
 import { copiesIn, copyOf, NO_WORK } from '../../../core/copies.js';
 import { memoizeByObject } from '../../../core/memoize.js';
+import { soonestFirst } from '../../../core/progress/dueDay.js';
 import { isDone, ownerOf } from '../../../core/progress/todoFacts.js';
 import { EVERYONE } from '../../../core/schemas/todo.js';
 import { selectRoomTodos } from './progressSelectors.js';
-import { selectCategories, selectMembers, selectRecord } from './roomSelectors.js';
+import { selectCategories, selectMembers, selectRecord, selectRoomState } from './roomSelectors.js';
 import { selectUserId } from './sessionSlice.js';
 
 const NONE = [];
@@ -64,6 +65,22 @@ export const selectOfferedTodoIds = createSelector(
       .map(({ id }) => id),
 );
 
+/** A Map from each to-do to its rank: open ones first, soonest due first. Copies share a place. */
+export const selectPlaces = createSelector([selectRoomState, selectListedTodos], (room, listed) => {
+  const byDue = soonestFirst(room, listed);
+  const places = new Map();
+  [...byDue.filter((todo) => !isDone(todo)), ...byDue.filter(isDone)].forEach(
+    ({ id, groupId }, place) => places.set(id, place).set(groupId ?? id, place),
+  );
+  return places;
+});
+
+/** What was added after the places were settled comes last, by the field that it was typed in. */
+function inPlaces(todos, places) {
+  const placeOf = ({ id, groupId }) => places.get(id) ?? places.get(groupId) ?? places.size;
+  return todos.sort((a, b) => placeOf(a) - placeOf(b));
+}
+
 const MATCHES = {
   all: () => true,
   mine: (todo, myId) => todo.assigneeId === myId,
@@ -85,15 +102,16 @@ export const selectListKeys = createSelector(
     selectUserId,
     (_, filter) => filter,
     (_, __, foldedIds) => foldedIds,
+    (_, __, ___, places) => places,
   ],
-  (categories, todosByCategory, myId, filter, foldedIds) => {
+  (categories, todosByCategory, myId, filter, foldedIds, places) => {
     const keys = [];
     for (const { id } of categories) {
       const todos = (todosByCategory.get(id) ?? NONE).filter((todo) => MATCHES[filter](todo, myId));
       if (todos.length === 0 && filter !== 'all') continue;
       keys.push(HEAD + id);
       if (foldedIds.includes(id)) continue;
-      for (const todo of todos) keys.push(todo.id);
+      for (const todo of inPlaces(todos, places)) keys.push(todo.id);
       keys.push(FOOT + id);
     }
     return keys;

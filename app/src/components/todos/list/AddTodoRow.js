@@ -5,17 +5,22 @@ import { selectRecord } from '../../../store/roomSelectors.js';
 import { useSave } from '../../shared/useSave.js';
 import AppText from '../../../ui/AppText.js';
 import Button from '../../../ui/Button.js';
-import { PlusIcon } from '../../../ui/icons.js';
+import IconButton from '../../../ui/IconButton.js';
+import { PlusIcon, XIcon } from '../../../ui/icons.js';
 import { sizes, spacing, type } from '../../../ui/theme.js';
 import { themed, useTheme } from '../../../ui/useTheme.js';
 import { showToast } from '../../../ui/feedback/toast.js';
+import AddChoices from './AddChoices.js';
 import { useDraft } from './useDraft.js';
 import { useGroupCard } from './groupCard.js';
 import { GROWS, returnKeyProps } from '../growingInput.js';
 import { readTitles } from './typedTitles.js';
 
-/** `onTyping` gets this row's view while its field has the focus, and null afterwards. */
-function AddTodoRow({ categoryId, assigneeId, onTyping }) {
+/**
+ * `onTyping` gets this row's view while its field has the focus, and null afterwards. The row stays
+ * open after that, so that a tap further down does not land on what has moved up.
+ */
+function AddTodoRow({ categoryId, isOpen, choices, asksWho, onOpen, onChoose, onTyping }) {
   const groupCard = useGroupCard();
   const { colors } = useTheme();
   const styles = useStyles();
@@ -29,7 +34,7 @@ function AddTodoRow({ categoryId, assigneeId, onTyping }) {
 
   function handleAdd() {
     if (titles.length === 0 || error) return;
-    const todos = titles.map((title) => ({ title, categoryId, assigneeId }));
+    const todos = titles.map((title) => ({ title, categoryId, ...choices }));
     const write =
       todos.length > 1
         ? save('todo.createMany', { body: { todos } })
@@ -46,11 +51,17 @@ function AddTodoRow({ categoryId, assigneeId, onTyping }) {
 
   function handleFocusChange(hasFocus) {
     setFocused(hasFocus);
+    if (hasFocus) onOpen(categoryId);
     onTyping(hasFocus ? row.current : null);
   }
 
+  function handleClose() {
+    input.current.blur();
+    onOpen(null);
+  }
+
   return (
-    <View ref={row} style={[groupCard.cell, groupCard.bottom, focused && styles.focused]}>
+    <View ref={row} style={[groupCard.cell, groupCard.bottom, isOpen && styles.open]}>
       <View style={styles.line}>
         <TextInput
           ref={input}
@@ -78,10 +89,23 @@ function AddTodoRow({ categoryId, assigneeId, onTyping }) {
             style={styles.add}
           />
         )}
+        {titles.length === 0 && isOpen && (
+          <IconButton
+            icon={XIcon}
+            size={18}
+            color={colors.muted}
+            label="Stop adding"
+            onPress={handleClose}
+            style={styles.add}
+          />
+        )}
       </View>
       <AppText role="alert" variant="meta" tone="danger" style={styles.error}>
         {error}
       </AppText>
+      {isOpen && (
+        <AddChoices categoryId={categoryId} {...choices} asksWho={asksWho} onChoose={onChoose} />
+      )}
     </View>
   );
 }
@@ -92,7 +116,7 @@ const TEXT_INSET = 50;
 
 const useStyles = themed(({ colors }) =>
   StyleSheet.create({
-    focused: { backgroundColor: colors.tint },
+    open: { backgroundColor: colors.tint },
     line: { flexDirection: 'row', alignItems: 'flex-end' },
     plus: { position: 'absolute', top: spacing.lg, left: spacing.lg, pointerEvents: 'none' },
     input: {

@@ -1,9 +1,10 @@
 import { useCallback, useMemo, useRef, useState } from 'react';
 import { FlatList, StyleSheet, View } from 'react-native';
-import { shallowEqual, useSelector } from 'react-redux';
+import { shallowEqual, useSelector, useStore } from 'react-redux';
 import { selectUserId } from '../../../store/sessionSlice.js';
-import { FOOT, HEAD, selectListKeys } from '../../../store/todoSelectors.js';
+import { FOOT, HEAD, selectListKeys, selectPlaces } from '../../../store/todoSelectors.js';
 import { spacing } from '../../../ui/theme.js';
+import { useSettled } from '../../shared/useSettled.js';
 import AddTodoRow from './AddTodoRow.js';
 import CategoryHeader from './CategoryHeader.js';
 import { useGroupCard } from './groupCard.js';
@@ -11,6 +12,7 @@ import TodoRow from './TodoRow.js';
 import { useKeepInView } from './useKeepInView.js';
 
 const keyOf = (key) => key;
+const NO_CHOICES = { assigneeId: null, dueDate: null, size: null };
 
 // A FlatList that grows drops its last cells for a moment, which would take the focus from an add
 // field near the end. The bottom margin is made of cells, so that those are the ones dropped.
@@ -19,13 +21,26 @@ const MARGIN_KEYS = Array.from({ length: spacing.xl }, (_, index) => MARGIN + in
 
 export default function TodoList({ filter, onOpen, onAssign, onCategoryOptions, ...listProps }) {
   const groupCard = useGroupCard();
+  const store = useStore();
   const myId = useSelector(selectUserId);
   const [foldedIds, setFoldedIds] = useState([]);
-  const keys = useSelector((state) => selectListKeys(state, filter, foldedIds), shallowEqual);
+  const [places] = useSettled(() => selectPlaces(store.getState()), filter);
+  const [addingTo, setAddingTo] = useState(null);
+  const [chosen, setChosen] = useState(NO_CHOICES);
+  const keys = useSelector(
+    (state) => selectListKeys(state, filter, foldedIds, places),
+    shallowEqual,
+  );
   const cells = useMemo(() => (keys.length > 0 ? keys.concat(MARGIN_KEYS) : keys), [keys]);
   const list = useRef(null);
   const { onTyping, onScroll, reveal } = useKeepInView(list);
 
+  // Under a filter, a new to-do is one that the filter shows.
+  const choices = useMemo(
+    () => (filter === 'all' ? chosen : { ...chosen, assigneeId: filter === 'mine' ? myId : null }),
+    [chosen, filter, myId],
+  );
+  const handleChoose = useCallback((choice) => setChosen((was) => ({ ...was, ...choice })), []);
   const handleFold = useCallback(
     (id) => setFoldedIds((ids) => (ids.includes(id) ? ids.filter((x) => x !== id) : [...ids, id])),
     [],
@@ -52,12 +67,28 @@ export default function TodoList({ filter, onOpen, onAssign, onCategoryOptions, 
       return (
         <AddTodoRow
           categoryId={key.slice(FOOT.length)}
-          assigneeId={filter === 'mine' ? myId : null}
+          isOpen={key === FOOT + addingTo}
+          choices={choices}
+          asksWho={filter === 'all'}
+          onOpen={setAddingTo}
+          onChoose={handleChoose}
           onTyping={onTyping}
         />
       );
     },
-    [filter, foldedIds, groupCard, myId, handleFold, onAssign, onCategoryOptions, onOpen, onTyping],
+    [
+      addingTo,
+      choices,
+      filter,
+      foldedIds,
+      groupCard,
+      handleChoose,
+      handleFold,
+      onAssign,
+      onCategoryOptions,
+      onOpen,
+      onTyping,
+    ],
   );
 
   return (
