@@ -103,3 +103,25 @@ test('an entry opens its to-do while that exists, and outlives its author', asyn
   assert.equal(await page.getByRole('button', { name: /added “Read”/ }).count(), 0);
   assert.equal(await page.getByTestId('feed-entry').getByText(/Ben/).count(), 0);
 });
+
+test('old entries stay put while new ones come', async (t) => {
+  const { product, ana, addTodo } = await start(t);
+  await addSteps(addTodo, 1, 28);
+  const page = await product.open(ana);
+  await seeText(page, 'Ben added “Step 28”');
+  const old = page.getByText('Ben added “Step 12”');
+  const read = async () => (await old.count()) > 0 && (await old.boundingBox()).y;
+  while (!((await read()) < 400 && (await read()))) {
+    await page.getByTestId('home').evaluate((list) => (list.scrollTop += 200));
+    await page.waitForTimeout(150);
+  }
+  // Measured within the list, which Chromium would hold in place, but Safari and phones do not.
+  const feedTop = async () => (await button(page, 'History').boundingBox()).y;
+  const before = (await read()) - (await feedTop());
+
+  await addSteps(addTodo, 29, 31);
+  await button(page, 'Show new activity: 3').waitFor();
+  assert.equal((await read()) - (await feedTop()), before);
+  await button(page, 'Show new activity: 3').click();
+  await seeText(page, 'Ben added “Step 31”');
+});

@@ -1,26 +1,27 @@
 import { useScrollToTop } from '@react-navigation/native';
 import { useCallback, useRef } from 'react';
-import { FlatList, StyleSheet } from 'react-native';
+import { FlatList, StyleSheet, View } from 'react-native';
 import { shallowEqual, useSelector } from 'react-redux';
 import { selectTrueActivity } from '../../store/feedSelectors.js';
 import { selectFeed } from '../../store/feedSlice.js';
+import Button from '../../ui/Button.js';
 import Screen from '../../ui/layout/Screen.js';
 import { spacing } from '../../ui/theme.js';
 import FeedFooter from './FeedFooter.js';
 import FeedRow from './FeedRow.js';
 import HomeSummary from './HomeSummary.js';
+import { useHeldFeed } from './useHeldFeed.js';
 import { useOlderActivity } from './useOlderActivity.js';
-
-const SUMMARY = <HomeSummary />;
 
 export default function HomeScreen() {
   const feed = useSelector(selectFeed);
   const items = useSelector(selectTrueActivity, shallowEqual);
   const { hasFailed, loadOlder } = useOlderActivity();
   const list = useRef(null);
+  const { rows, newCount, onScroll, onHeaderLayout, showNew } = useHeldFeed(items, list);
   useScrollToTop(list);
 
-  const oldest = feed?.hasOlder ? null : items?.at(-1);
+  const oldest = feed?.hasOlder ? null : rows?.at(-1);
   const renderItem = useCallback(
     ({ item, index }) => <FeedRow entry={item} isFirst={index === 0} isLast={item === oldest} />,
     [oldest],
@@ -31,11 +32,13 @@ export default function HomeScreen() {
       <FlatList
         ref={list}
         testID="home"
-        data={items}
+        data={rows}
         renderItem={renderItem}
         // Keeps `renderItem` as it is, so that a new page redraws none of the rows before it.
         strictMode
-        ListHeaderComponent={SUMMARY}
+        ListHeaderComponent={<HomeSummary onLayout={onHeaderLayout} />}
+        onScroll={onScroll}
+        scrollEventThrottle={50}
         ListFooterComponent={<FeedFooter feed={feed} hasFailed={hasFailed} onRetry={loadOlder} />}
         onEndReached={hasFailed ? undefined : loadOlder}
         onEndReachedThreshold={0.5}
@@ -47,10 +50,21 @@ export default function HomeScreen() {
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={styles.content}
       />
+      {newCount > 0 && (
+        <View style={styles.news}>
+          <Button
+            small
+            title={`${newCount} new`}
+            label={`Show new activity: ${newCount}`}
+            onPress={showNew}
+          />
+        </View>
+      )}
     </Screen>
   );
 }
 
 const styles = StyleSheet.create({
   content: { padding: spacing.lg },
+  news: { position: 'absolute', top: spacing.sm, alignSelf: 'center' },
 });

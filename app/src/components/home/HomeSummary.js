@@ -1,19 +1,23 @@
 import { useNavigation } from '@react-navigation/native';
-import { useCallback, useState } from 'react';
+import { memo, useCallback, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSelector } from 'react-redux';
 import { selectRoomState } from '../../store/roomSelectors.js';
 import Button from '../../ui/Button.js';
 import { HistoryIcon } from '../../ui/icons.js';
+import Card from '../../ui/layout/Card.js';
 import SectionHeader from '../../ui/layout/SectionHeader.js';
 import { spacing } from '../../ui/theme.js';
 import WeekStrip from '../calendar/WeekStrip.js';
 import NudgeCards from '../nudges/cards/NudgeCards.js';
 import MemberRow from '../progress/home/MemberRow.js';
-import TeamProgressCard from '../progress/home/TeamProgressCard.js';
+import OutlookCard from '../progress/home/OutlookCard.js';
+import TeamStanding from '../progress/home/TeamStanding.js';
 import InviteSheet from '../rooms/InviteSheet.js';
+import OtherRoomsRow from '../today/OtherRoomsRow.js';
+import TodayCard from '../today/TodayCard.js';
 import FirstStepsCard from './FirstStepsCard.js';
-import GoalCard from './GoalCard.js';
+import GoalHeading from './GoalHeading.js';
 
 // Someone who has begun ticking things off alone needs no introduction.
 function selectIsNew(state) {
@@ -22,21 +26,30 @@ function selectIsNew(state) {
 }
 
 /** All of home that stands above the feed. */
-export default function HomeSummary() {
+function HomeSummary({ onLayout }) {
   const navigation = useNavigation();
   const isNew = useSelector(selectIsNew);
   const hasTodos = useSelector((state) => selectRoomState(state).todos.length > 0);
+  const hasBegun = useSelector(
+    (state) => hasTodos || !isNew || selectRoomState(state).routines.length > 0,
+  );
   const [isInviting, setIsInviting] = useState(false);
   const handleInvite = useCallback(() => setIsInviting(true), []);
+  const firstSteps = <FirstStepsCard hasTodos={hasTodos} onInvite={handleInvite} />;
 
   return (
-    <View style={styles.summary}>
-      <GoalCard />
-      <NudgeCards>
-        {isNew && <FirstStepsCard hasTodos={hasTodos} onInvite={handleInvite} />}
+    <View style={styles.summary} onLayout={onLayout}>
+      <GoalHeading />
+      <Card flush>
         <MemberRow onInvite={handleInvite} />
-        {(hasTodos || !isNew) && <TeamProgressCard />}
-      </NudgeCards>
+        {hasBegun && <TeamStanding />}
+      </Card>
+      {!hasBegun && firstSteps}
+      <TodayCard>
+        <OtherRoomsRow />
+      </TodayCard>
+      {hasBegun && isNew ? firstSteps : <NudgeCards />}
+      {hasBegun && <OutlookCard />}
       <WeekStrip />
       <SectionHeader
         title="Activity"
@@ -54,6 +67,8 @@ export default function HomeSummary() {
     </View>
   );
 }
+
+export default memo(HomeSummary);
 
 const styles = StyleSheet.create({
   summary: { gap: spacing.gap },

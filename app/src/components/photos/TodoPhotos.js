@@ -1,8 +1,7 @@
 import { useState } from 'react';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
-import { useDispatch, useSelector } from 'react-redux';
+import { useSelector } from 'react-redux';
 import { PHOTOS_PER_TODO } from '../../../../core/limits.js';
-import { queueImage } from '../../store/mediaUploads.js';
 import { selectRecord } from '../../store/roomSelectors.js';
 import { useSave } from '../shared/useSave.js';
 import Card from '../../ui/layout/Card.js';
@@ -15,26 +14,22 @@ import Touchable from '../../ui/Touchable.js';
 import PhotoPicker from './PhotoPicker.js';
 import PhotoTile from './PhotoTile.js';
 import PhotoViewerModal from './PhotoViewerModal.js';
+import { useAddPhoto } from './useAddPhoto.js';
 
 const SLOTS = Array.from({ length: PHOTOS_PER_TODO }, (_, index) => index);
 
 export default function TodoPhotos({ todoId }) {
   const { colors } = useTheme();
   const styles = useStyles();
-  const dispatch = useDispatch();
+  const addPhoto = useAddPhoto();
   const save = useSave();
   const todo = useSelector((state) => selectRecord(state, 'todos', todoId));
   const [shownKey, setShownKey] = useState(null);
   if (!todo) return null;
 
   const { roomId, photoKeys } = todo;
-  // Keys are added and removed one by one, so that teammates' photos are never overwritten.
-  const edit = (body) => save('todo.update', { roomId, id: todoId, body });
-
-  async function handlePick(uri) {
-    const upload = await dispatch(queueImage(uri));
-    edit({ addPhotoKeys: [upload.id] });
-  }
+  const handleRemove = (key) =>
+    save('todo.update', { roomId, id: todoId, body: { removePhotoKeys: [key] } });
 
   function renderSlot(index, { openMenu, isBusy }) {
     const key = photoKeys[index];
@@ -67,7 +62,11 @@ export default function TodoPhotos({ todoId }) {
         detail={`${photoKeys.length} of ${PHOTOS_PER_TODO}`}
         style={styles.header}
       />
-      <PhotoPicker title="Add photo" limit={PHOTOS_PER_TODO - photoKeys.length} onPick={handlePick}>
+      <PhotoPicker
+        title="Add photo"
+        limit={PHOTOS_PER_TODO - photoKeys.length}
+        onPick={(uri) => addPhoto(todo, uri)}
+      >
         {(picker) => (
           <Row>
             {SLOTS.map((index) => (
@@ -83,7 +82,7 @@ export default function TodoPhotos({ todoId }) {
           photoKeys={photoKeys}
           photoKey={shownKey}
           onShow={setShownKey}
-          onRemove={(key) => edit({ removePhotoKeys: [key] })}
+          onRemove={handleRemove}
           onClose={() => setShownKey(null)}
         />
       )}

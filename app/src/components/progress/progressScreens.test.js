@@ -9,7 +9,8 @@ import { roomOpened } from '../../store/roomsSlice.js';
 import { selectRoomsLoaded } from '../../store/roomSelectors.js';
 import MemberRow from './home/MemberRow.js';
 import { progressScreens } from './screens.js';
-import TeamProgressCard from './home/TeamProgressCard.js';
+import OutlookCard from './home/OutlookCard.js';
+import TeamStanding from './home/TeamStanding.js';
 
 const Stack = createStackNavigator();
 const dateIn = (days) => addDays(dateOf(Date.now()), days);
@@ -19,7 +20,8 @@ function Home() {
   return (
     <>
       <MemberRow onInvite={onInvite} />
-      <TeamProgressCard />
+      <TeamStanding />
+      <OutlookCard />
     </>
   );
 }

@@ -12,12 +12,14 @@ import { CloudOffIcon, FlagIcon } from '../../ui/icons.js';
 import Row from '../../ui/layout/Row.js';
 import Screen from '../../ui/layout/Screen.js';
 import { spacing } from '../../ui/theme.js';
+import TodayCard from '../today/TodayCard.js';
 import { selectListedRooms } from './listedRooms.js';
 import RoomCard from './RoomCard.js';
 import RoomsLoading from './RoomsLoading.js';
 
 // Only the open room has a stream, so the list asks again while it is in view.
 const REFRESH_MS = 10_000;
+const TODAY = <TodayCard everywhere />;
 
 function NoRooms() {
   const isLoaded = useSelector(selectRoomsLoaded);
@@ -82,6 +84,8 @@ export default function RoomListScreen({ navigation }) {
       <FlatList
         data={rooms}
         renderItem={({ item }) => <RoomCard room={item} onPress={() => handleOpen(item.id)} />}
+        ListHeaderComponent={rooms.length > 0 ? TODAY : null}
+        initialNumToRender={3}
         ListEmptyComponent={NoRooms}
         contentContainerStyle={[styles.list, rooms.length === 0 && styles.empty]}
       />

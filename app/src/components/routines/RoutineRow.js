@@ -64,7 +64,7 @@ function RoutineRow({ roomId, routineId, roomName, divider }) {
           {routine.title}
         </AppText>
         <AppText variant="meta" tone="muted">
-          {roomName ? `${roomName} · ${facts}` : facts}
+          {roomName ? `${facts} · ${roomName}` : facts}
         </AppText>
       </Touchable>
       {isTickable && <DayButton day={day} onPress={() => setOpenDate(day.date)} />}

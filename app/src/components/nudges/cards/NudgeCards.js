@@ -14,10 +14,10 @@ import SuggestionCard from './SuggestionCard.js';
 import { useReplies } from './useReplies.js';
 
 /**
- * A nudge that waits for an answer comes before `children`, and the other cards after them.
+ * The one place on Home where something is asked, one card at a time.
  * The sheets live here because the cards that open them can go while they are open.
  */
-export default function NudgeCards({ children }) {
+export default function NudgeCards() {
   const reply = useReplies();
   const waiting = useSelector(selectWaitingNudges);
   const sent = useSelector(selectSentNudges);
@@ -25,16 +25,16 @@ export default function NudgeCards({ children }) {
   const [nudgedId, setNudgedId] = useState(null);
   const [help, setHelp] = useState(null);
 
+  function firstCard() {
+    if (waiting.length > 0) return <ReceivedCard nudges={waiting} onChangeHelp={setHelp} />;
+    const outcome = sent.findLast((nudge) => nudge.reply) ?? sent.at(-1);
+    if (outcome) return <SentCard key={outcome.id} nudge={outcome} />;
+    return quiet ? <SuggestionCard member={quiet} onNudge={setNudgedId} /> : <PermissionCard />;
+  }
+
   return (
     <>
-      {waiting.length > 0 && <ReceivedCard nudges={waiting} onChangeHelp={setHelp} />}
-      {children}
-      {sent.map((nudge) => (
-        <SentCard key={nudge.id} nudge={nudge} />
-      ))}
-      {/* Home asks one thing at a time. */}
-      {waiting.length === 0 &&
-        (quiet ? <SuggestionCard member={quiet} onNudge={setNudgedId} /> : <PermissionCard />)}
+      {firstCard()}
       {nudgedId && <NudgeSheet toId={nudgedId} onClose={() => setNudgedId(null)} />}
       {help && (
         <OpenTodoSheet

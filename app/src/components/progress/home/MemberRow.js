@@ -4,7 +4,6 @@ import { shallowEqual, useSelector } from 'react-redux';
 import { selectMembers } from '../../../store/roomSelectors.js';
 import { selectUserId } from '../../../store/sessionSlice.js';
 import AppText from '../../../ui/AppText.js';
-import Card from '../../../ui/layout/Card.js';
 import { UserPlusIcon } from '../../../ui/icons.js';
 import { radius, sizes, spacing } from '../../../ui/theme.js';
 import { themed, useTheme } from '../../../ui/useTheme.js';
@@ -36,7 +35,7 @@ export default function MemberRow({ onInvite }) {
   const place = useMemo(() => [styles.place, { minWidth }], [styles, minWidth]);
 
   return (
-    <Card flush testID="member-row">
+    <View testID="member-row">
       <ScrollView
         horizontal
         showsHorizontalScrollIndicator={false}
@@ -61,7 +60,7 @@ export default function MemberRow({ onInvite }) {
         </Touchable>
       </ScrollView>
       {nudgedId && <NudgeSheet toId={nudgedId} onClose={() => setNudgedId(null)} />}
-    </Card>
+    </View>
   );
 }
 

@@ -5,19 +5,12 @@ import { dueLabel } from '../../../../../core/dateLabels.js';
 import { isWorthSplitting } from '../../../../../core/progress/splitEvenly.js';
 import { selectDueDay, selectNextStep } from '../../../store/progressSelectors.js';
 import { selectName } from '../../../store/roomSelectors.js';
-import {
-  HandHelpingIcon,
-  ListPlusIcon,
-  ScaleIcon,
-  TargetIcon,
-  UserCheckIcon,
-} from '../../../ui/icons.js';
+import { HandHelpingIcon, ListPlusIcon, ScaleIcon, UserCheckIcon } from '../../../ui/icons.js';
 import ListRow from '../../../ui/layout/ListRow.js';
 import SplitSheet from '../team/SplitSheet.js';
 import { useOpenTodos } from '../../shared/useOpenTodos.js';
 
 const STEP_LOOKS = {
-  mine: { icon: TargetIcon, why: () => 'Next for you' },
   help: { icon: HandHelpingIcon, why: (name) => `${name} asked for help` },
   take: { icon: UserCheckIcon, why: () => 'Nobody has this yet' },
 };
@@ -52,7 +45,8 @@ export default function NextStepRow({ progress }) {
       <ListRow divider chevron icon={ListPlusIcon} title="Plan the work" onPress={openTodos} />
     );
   }
-  if (!step) return null;
+  // My own next to-do is in Today.
+  if (!step || step.kind === 'mine') return null;
   if (step.kind === 'take' && isWorthSplitting(progress))
     return <ShareOutRow count={unassigned.open} />;
 

@@ -21,6 +21,7 @@ import Row from '../../../ui/layout/Row.js';
 import { spacing } from '../../../ui/theme.js';
 import { useTheme } from '../../../ui/useTheme.js';
 import NudgeButton from '../../nudges/send/NudgeButton.js';
+import PhotoThumbnail from '../../photos/PhotoThumbnail.js';
 import { HELP_MARK, STARTED_MARK } from '../../shared/marks.js';
 import TakeButton from '../../shared/TakeButton.js';
 
@@ -57,6 +58,7 @@ function WorkRow({ todo, today, divider, onMore }) {
         left={isDone(todo) && <CircleCheckIcon size={20} color={colors.success} />}
         title={title}
         subtitle={facts.filter(Boolean).join(' · ')}
+        right={isDone(todo) && <PhotoThumbnail photoKey={todo.photoKeys.at(-1)} size={44} />}
         action={!isDone(todo) && actions}
         onPress={() => navigation.navigate('TodoDetail', { todoId: id })}
       />

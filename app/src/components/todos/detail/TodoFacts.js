@@ -4,10 +4,12 @@ import { useSelector } from 'react-redux';
 import { dueLabel } from '../../../../../core/dateLabels.js';
 import { hoursLabel, hoursOf } from '../../../../../core/progress/sizes.js';
 import { isDone, isOverdue, isStarted } from '../../../../../core/progress/todoFacts.js';
+import { plural } from '../../../../../core/text.js';
 import { selectCopies } from '../../../store/todoSelectors.js';
 import AppText from '../../../ui/AppText.js';
 import Badge from '../../../ui/feedback/Badge.js';
-import { StickyNoteIcon } from '../../../ui/icons.js';
+import { ImageIcon, StickyNoteIcon } from '../../../ui/icons.js';
+import IconText from '../../../ui/IconText.js';
 import { spacing } from '../../../ui/theme.js';
 import { useTheme } from '../../../ui/useTheme.js';
 import { HELP_MARK, STARTED_MARK } from '../../shared/marks.js';
@@ -26,6 +28,12 @@ export default function TodoFacts({ todo, today, dueDay }) {
   const count = useSelector((state) => groupId && selectEveryoneCount(state, groupId));
   const needsHelp = useSelector((state) =>
     groupId ? selectCopies(state, groupId).some((copy) => copy.needsHelp) : todo.needsHelp,
+  );
+  const othersPhotos = useSelector((state) =>
+    selectCopies(state, groupId).reduce(
+      (sum, copy) => sum + copy.photoKeys.length,
+      -todo.photoKeys.length,
+    ),
   );
   // A tick keeps the line, so that the rows below stay under the thumb.
   const due = isDone(todo) ? (dueDay || startedAt) && 'Done' : dueDay && dueLabel(dueDay, today);
@@ -50,6 +58,9 @@ export default function TodoFacts({ todo, today, dueDay }) {
             </Fragment>
           ))}
         </AppText>
+      )}
+      {othersPhotos > 0 && (
+        <IconText icon={ImageIcon}>{`${plural(othersPhotos, 'photo')} from teammates`}</IconText>
       )}
       {memo !== '' && <StickyNoteIcon size={14} color={colors.muted} />}
       {needsHelp && <Badge {...HELP_MARK} />}

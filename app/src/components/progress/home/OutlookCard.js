@@ -1,0 +1,41 @@
+import { StyleSheet, View } from 'react-native';
+import { useSelector } from 'react-redux';
+import { nextDeadline } from '../../../../../core/progress/deadlines.js';
+import { forecastSentence } from '../../../../../core/progress/forecastWords.js';
+import { selectProgress } from '../../../store/progressSelectors.js';
+import AppText from '../../../ui/AppText.js';
+import Card from '../../../ui/layout/Card.js';
+import { spacing } from '../../../ui/theme.js';
+import DeadlineRow from '../../shared/DeadlineRow.js';
+import ReplanRow from '../replan/ReplanRow.js';
+import WorkAgainstTime from '../WorkAgainstTime.js';
+import WrapUpButtons, { isWrappingUp } from '../wrapUp/WrapUpButtons.js';
+import NextStepRow from './NextStepRow.js';
+
+export default function OutlookCard() {
+  const progress = useSelector(selectProgress);
+  if (!progress) return null;
+  const deadline = nextDeadline(progress);
+
+  return (
+    <Card flush>
+      <View style={styles.pace}>
+        <AppText variant="heading" heading={2}>
+          Outlook
+        </AppText>
+        <WorkAgainstTime progress={progress} />
+        <AppText variant="meta" tone="muted">
+          {forecastSentence(progress)}
+        </AppText>
+        {isWrappingUp(progress) && <WrapUpButtons progress={progress} />}
+      </View>
+      <ReplanRow />
+      {deadline && <DeadlineRow divider deadline={deadline} />}
+      <NextStepRow progress={progress} />
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  pace: { gap: spacing.sm, paddingHorizontal: spacing.card, paddingVertical: spacing.gap },
+});

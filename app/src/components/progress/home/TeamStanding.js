@@ -1,0 +1,60 @@
+import { useNavigation } from '@react-navigation/native';
+import { StyleSheet, View } from 'react-native';
+import { shallowEqual, useSelector } from 'react-redux';
+import { roomStanding } from '../../../../../core/progress/standingWords.js';
+import { selectProgress } from '../../../store/progressSelectors.js';
+import AppText from '../../../ui/AppText.js';
+import Badge from '../../../ui/feedback/Badge.js';
+import { ChevronRightIcon } from '../../../ui/icons.js';
+import { sizes, spacing } from '../../../ui/theme.js';
+import Touchable from '../../../ui/Touchable.js';
+import { themed, useTheme } from '../../../ui/useTheme.js';
+import { roomMark } from '../../shared/marks.js';
+
+function selectStanding(state) {
+  const progress = selectProgress(state);
+  return progress && { ...roomMark(progress), facts: roomStanding(progress).facts };
+}
+
+/** How the team stands, in one row under its members. */
+export default function TeamStanding() {
+  const { colors } = useTheme();
+  const styles = useStyles();
+  const navigation = useNavigation();
+  const standing = useSelector(selectStanding, shallowEqual);
+  if (!standing) return null;
+  const { facts, ...mark } = standing;
+
+  return (
+    <Touchable onPress={() => navigation.navigate('Team')} style={styles.row}>
+      <View style={styles.words}>
+        <AppText variant="label" bold>
+          Team progress
+        </AppText>
+        <AppText variant="meta" tone="muted">
+          {facts}
+        </AppText>
+      </View>
+      <Badge {...mark} style={styles.badge} />
+      <ChevronRightIcon size={20} color={colors.outline} />
+    </Touchable>
+  );
+}
+
+const useStyles = themed(({ colors }) =>
+  StyleSheet.create({
+    row: {
+      flexDirection: 'row',
+      alignItems: 'center',
+      gap: spacing.xs,
+      minHeight: sizes.button,
+      paddingTop: spacing.sm,
+      paddingBottom: spacing.xs,
+      paddingHorizontal: spacing.card,
+      borderTopWidth: StyleSheet.hairlineWidth,
+      borderTopColor: colors.border,
+    },
+    words: { flex: 1 },
+    badge: { maxWidth: '45%' },
+  }),
+);

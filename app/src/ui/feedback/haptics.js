@@ -1,0 +1,3 @@
+import { impactAsync, ImpactFeedbackStyle } from 'expo-haptics';
+
+export const tapGently = () => impactAsync(ImpactFeedbackStyle.Soft);

@@ -1,0 +1,2 @@
+// A browser can only buzz, which is not gentle.
+export function tapGently() {}

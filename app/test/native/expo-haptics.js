@@ -1,0 +1,2 @@
+export const ImpactFeedbackStyle = { Soft: 'soft' };
+export const impactAsync = jest.fn(async () => {});
