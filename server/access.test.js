@@ -20,6 +20,7 @@ const PUBLIC = [
   'GET /app',
   'GET /app/*',
   'GET /assets/*',
+  'GET /calendars/:secret/goalrooms.ics',
   'GET /favicon.ico',
   'GET /health',
   'GET /icon-192.png',

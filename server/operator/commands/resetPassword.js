@@ -4,6 +4,7 @@ import { INVITE_ALPHABET } from '../../../core/inviteCode.js';
 import { email, newPassword } from '../../../core/schemas/account.js';
 import { emailSubject, hashPassword } from '../../areas/accounts/auth/emailAccounts.js';
 import { endSessions } from '../../areas/accounts/auth/sessions.js';
+import { removeAddress } from '../../areas/calendar/addresses.js';
 import { withInstallation } from '../storage/databases.js';
 import { findUserBySubject } from '../../areas/accounts/users/queries.js';
 
@@ -30,6 +31,7 @@ export default async function resetPassword(settings, [typedAddress], { stdin })
     if (!user) throw new Error(`No account signs in with ${address} and a password.`);
     await db.updateTable('users').set({ passwordHash }).where('id', '=', user.id).execute();
     await endSessions({ db, publish: (message) => messages.push(message) }, user.id);
+    await removeAddress(db, user.id);
   }
   await withInstallation(settings, ({ commit }) => commit(change, messages));
   console.log(`${address} is signed out everywhere.`);

@@ -31,7 +31,7 @@ function PasswordSheet({ onClose }) {
   return (
     <FormSheet
       title="Change password"
-      subtitle="Your other devices will be signed out."
+      subtitle="Your other devices will be signed out, and My calendar’s address will end."
       busyTitle="Saving…"
       initialValues={{ password: '', newPassword: '' }}
       validationSchema={passwordChangeSchema}

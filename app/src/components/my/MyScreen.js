@@ -12,6 +12,7 @@ import NotificationSettings from '../notifications/NotificationSettings.js';
 import ChangePasswordRow from './ChangePasswordRow.js';
 import DeleteAccountCard from './DeleteAccountCard.js';
 import LeaveRoomRow from './LeaveRoomRow.js';
+import MyCalendarRow from './MyCalendarRow.js';
 import ProfileCard from './ProfileCard.js';
 import SignOutRow from './SignOutRow.js';
 import ThemeCard from './ThemeCard.js';
@@ -26,6 +27,9 @@ export default function MyScreen({ navigation }) {
     <Screen edges={isTab ? [] : ['bottom']}>
       <ProfileCard />
       <NotificationSettings />
+      <Card flush>
+        <MyCalendarRow />
+      </Card>
       <ThemeCard />
       <Card flush>
         <ListRow

@@ -1,5 +1,6 @@
 import { verify } from '@node-rs/argon2';
 import { invalid } from '../../../../core/refusal.js';
+import { removeAddress } from '../../calendar/addresses.js';
 import { writeHandler } from '../../rooms/writes/writeHandler.js';
 import { hashPassword } from './emailAccounts.js';
 import { endSessions } from './sessions.js';
@@ -19,6 +20,8 @@ async function replaceHash(tx, { user, sessionId }, { checked, passwordHash }) {
   for (const { id } of await sessions.where('id', '!=', sessionId).execute()) {
     await endSessions(tx, user.id, id);
   }
+  // Whoever knew the old password may have made it.
+  await removeAddress(tx.db, user.id);
   return {};
 }
 

@@ -1,0 +1,25 @@
+// A calendar address's id is the hash of its secret, so a copy of the database opens no calendar.
+import { createHash, createHmac, randomBytes } from 'node:crypto';
+
+const idOf = (secret) => createHash('sha256').update(secret).digest('base64url');
+
+/** With an Idempotency-Key it follows from the session's token, so a repeat needs nothing stored. */
+export function secretFor({ headers }) {
+  const seed = headers['idempotency-key'] || randomBytes(32);
+  return createHmac('sha256', headers.authorization).update(seed).digest('base64url');
+}
+
+export const removeAddress = (db, userId) =>
+  db.deleteFrom('calendarAddresses').where('userId', '=', userId).execute();
+
+export async function replaceAddress({ db, now }, userId, secret) {
+  await removeAddress(db, userId);
+  const address = { id: idOf(secret), userId, createdAt: now };
+  await db.insertInto('calendarAddresses').values(address).execute();
+}
+
+const findBy = (db, column, value) =>
+  db.selectFrom('calendarAddresses').selectAll().where(column, '=', value).executeTakeFirst();
+
+export const addressOfUser = (db, userId) => findBy(db, 'userId', userId);
+export const addressWithSecret = (db, secret) => findBy(db, 'id', idOf(secret));
