@@ -35,8 +35,10 @@ export async function checkImage(bytes) {
 
 /** { full, thumbnail }: upright JPEGs without metadata, of an image that has been checked. */
 export async function encodeImage(bytes) {
+  // An interlaced image is decoded whole, so reading it in strips would only add their cache.
+  const sequentialRead = !(await sharp(bytes).metadata()).isProgressive;
   // Some phones write JPEGs with harmless flaws, at which sharp's default would stop.
-  const upright = sharp(bytes, { autoOrient: true, failOn: 'error' });
+  const upright = sharp(bytes, { autoOrient: true, failOn: 'error', sequentialRead });
   const opaque = upright.flatten({ background: 'white' });
   const full = await toJpeg(opaque, longEdge, 'inside').catch(refuseUnreadable);
   return { full, thumbnail: await toJpeg(sharp(full), THUMBNAIL_EDGE, 'cover') };
