@@ -1,5 +1,5 @@
 // One write can rewrite a whole room, and everyone waits while it does. Counting requests misses
-// that, so writes are also paced by how much they change.
+// that, so writes are also paced by how much they send and change.
 import { setTimeout as sleep } from 'node:timers/promises';
 import { LRUCache } from 'lru-cache';
 import { Refusal } from '../../../../core/refusal.js';
@@ -8,6 +8,13 @@ import { recordBytes } from '../../../../core/roomSize.js';
 const PACE = { bytesPerSecond: 4e6, burstBytes: 20e6, longestWaitMs: 15_000 };
 // Storing a record takes about as long as storing this much text.
 const RECORD_BYTES = 1000;
+// A body costs time to read even when it is refused. A small one is left to the rate limits.
+const SMALL_BODY = 16_000;
+
+function weighBody({ headers, routeOptions }) {
+  const length = headers['content-type']?.includes('json') ? Number(headers['content-length']) : 0;
+  return length > SMALL_BODY ? Math.min(length, routeOptions.bodyLimit) : 0;
+}
 
 function weigh({ put, remove }) {
   const records = Object.values(put).flat();
@@ -22,23 +29,30 @@ export function paceWrites(app) {
   const { bytesPerSecond, burstBytes, longestWaitMs } = { ...PACE, ...app.settings.pace };
   const inMs = (bytes) => (bytes / bytesPerSecond) * 1000;
   const paidUpAt = new LRUCache({ max: 10_000 });
-  const owedMs = (userId) => Math.max(0, (paidUpAt.get(userId) ?? 0) - performance.now());
-  const waitMs = (userId) => owedMs(userId) - inMs(burstBytes);
+  const owedMs = (payer) => Math.max(0, (paidUpAt.get(payer) ?? 0) - performance.now());
+  const waitMs = (payer) => owedMs(payer) - inMs(burstBytes);
+  const charge = (payer, bytes) =>
+    paidUpAt.set(payer, performance.now() + owedMs(payer) + inMs(bytes));
 
-  function refuseIfFarAhead(userId) {
-    if (waitMs(userId) <= longestWaitMs) return;
-    throw new Refusal(429, 'too_often', 'This account is changing too much at once.');
+  function refuseIfFarAhead(payer) {
+    if (waitMs(payer) <= longestWaitMs) return;
+    throw new Refusal(429, 'too_often', 'Too much was sent at once. Try again in a minute.');
   }
 
   app.rooms.onChange((_, { change, actorId }) => {
-    if (actorId) paidUpAt.set(actorId, performance.now() + owedMs(actorId) + inMs(weigh(change)));
+    if (actorId) charge(actorId, weigh(change));
   });
 
   // Before the body is read, so that a waiting write holds no memory.
-  app.addHook('onRequest', async ({ user, method }) => {
-    if (!user || method === 'GET' || waitMs(user.id) <= 0) return;
-    refuseIfFarAhead(user.id);
-    await sleep(waitMs(user.id), null, { ref: false });
+  app.addHook('onRequest', async (request) => {
+    const bytes = weighBody(request);
+    // Signed out, only a large body waits, so that others at that address can still sign in.
+    const payer = request.user?.id ?? (bytes > 0 && request.ip);
+    if (!payer || request.method === 'GET') return;
+    refuseIfFarAhead(payer);
+    const wait = waitMs(payer);
+    if (bytes > 0) charge(payer, bytes);
+    if (wait > 0) await sleep(wait, null, { ref: false });
   });
 
   // Writes that arrive together all pass the hook before any has been weighed.
