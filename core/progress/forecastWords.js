@@ -1,4 +1,5 @@
 import { longDate } from '../dates.js';
+import { hasOnlyRoutines } from '../routines/routineProgress.js';
 import { plural } from '../text.js';
 import { DAYS_NEEDED, DONE_NEEDED } from './forecast.js';
 import { targetPace } from './paceWords.js';
@@ -15,8 +16,10 @@ function paceNeeded({ period, team }) {
 export function forecastSentence(progress) {
   const { forecast, period, team } = progress;
   const on = (date) => longDate(date, period.today);
+  if (hasOnlyRoutines(progress)) return 'Add to-dos to get a forecast';
   if (team.total === 0) return 'Add to-dos to see how the team stands';
-  if (team.open === 0) return 'Everything is done';
+  if (team.open === 0)
+    return team.routines.running > 0 ? 'Every to-do is done' : 'Everything is done';
   if (period.phase === 'ended') {
     return `The end date has passed with ${plural(team.open, 'to-do')} open`;
   }

@@ -1,6 +1,6 @@
 import { timeAgo } from '../dateLabels.js';
 import { shortDate } from '../dates.js';
-import { keptLabel, routineRiskReason } from '../routines/routineWords.js';
+import { routineRiskReason, routinesLabel } from '../routines/routineWords.js';
 import { plural } from '../text.js';
 import { HOURS_A_DAY, hoursLabel } from './sizes.js';
 
@@ -70,7 +70,7 @@ function riskFacts({ members }) {
 /** The room's standing, wherever it shows: { title: 'Behind', facts: '3 overdue · 2 people' }. */
 export function roomStanding(progress) {
   const { period, team } = progress;
-  const kept = team.routines.due > 0 ? `Routines: ${keptLabel(team.routines)}` : '';
+  const kept = team.routines.due > 0 ? routinesLabel(team.routines) : '';
   if (team.status === 'nothing')
     return { title: kept ? 'Routines ended' : 'No to-dos', facts: kept };
   if (team.status === 'done') return { title: STATUS_NAMES.done, facts: 'Nothing is open' };

@@ -42,16 +42,11 @@ export function withAway(person, awayUntil, today) {
   return { ...person, awayUntil, awaySpans };
 }
 
-/** The zone that is left is remembered only if it gave a date to a joining or to a new routine. */
+/** An earlier zone is remembered only while it gives the date of a joining or of a new routine. */
 export function inTimeZone(person, timeZone, { routines }, now) {
   if (!timeZone || timeZone === person.timeZone) return person;
-  const known = person.earlierZones ?? [];
-  const since = known.at(-1)?.[0] ?? '';
-  const dated = [person.joinedAt, ...routines.map(({ createdAt }) => createdAt)];
-  const isNeeded = person.timeZone && dated.some((instant) => instant >= since && instant < now);
-  return {
-    ...person,
-    timeZone,
-    earlierZones: isNeeded ? [...known, [now, person.timeZone]] : known,
-  };
+  const spans = person.timeZone ? [...person.earlierZones, [now, person.timeZone]] : [];
+  const instants = [person.joinedAt, ...routines.map(({ createdAt }) => createdAt)];
+  const used = instants.map((instant) => spans.find(([until]) => instant < until));
+  return { ...person, timeZone, earlierZones: spans.filter((span) => used.includes(span)) };
 }

@@ -49,6 +49,12 @@ export function entryOn(state, day) {
   return log ? entryAt(log, daysBetween(log.from, day.date)) : NO_ENTRY;
 }
 
+/** The ids of those who have done a routine's day. */
+export const whoDid = (state, routineId, date) =>
+  keeperIds(state, routineId).filter(
+    (userId) => entryOn(state, { routineId, userId, date }).isDone,
+  );
+
 /** The log that holds a day, with that day's entry replaced. */
 export function logWith(state, day, { mark, hasNote, hasPhoto }) {
   const { routineId, userId, date } = day;

@@ -1,5 +1,7 @@
 // What routines add to a room's progress. Each person's days end at their own midnight.
+import { addDays } from '../dates.js';
 import { memoizeLatest } from '../memoize.js';
+import { percentOf } from '../progress/percent.js';
 import { byId, membersOf } from '../roomState.js';
 import { dateFor, todayFor } from './attendance.js';
 import { routineLine } from './kept.js';
@@ -7,8 +9,18 @@ import { keeperIds } from './log.js';
 import { routinesOn } from './routinesOn.js';
 import { allTerms, includes, phaseOf } from './schedule.js';
 
+// Whoever asks the server may name any day as today, and each day until then takes time to count.
+const MOST_DAYS_AHEAD = 366;
+
 const sumOf = (lines, field) => lines.reduce((sum, line) => sum + line[field], 0);
-const totalsOf = (lines) => ({ kept: sumOf(lines, 'kept'), due: sumOf(lines, 'due') });
+
+function totalsOf(lines) {
+  const [kept, due] = [sumOf(lines, 'kept'), sumOf(lines, 'due')];
+  return { kept, due, percent: percentOf(kept, due) };
+}
+
+/** Whether a room stands by its routines alone. */
+export const hasOnlyRoutines = ({ team, routines }) => team.total === 0 && routines.length > 0;
 
 function routineFigures(state, routine, todays, period) {
   const terms = allTerms(routine, state.room);
@@ -47,7 +59,9 @@ function memberFigures(state, member, routines, today, { timeZone }) {
 }
 
 /** `routines`, each with a line for each of its `people`; `byMember`, a Map; and the totals. */
-export function routineProgress(state, now, period) {
+export function routineProgress(state, now, { today, timeZone }) {
+  const furthest = addDays(new Date(now).toISOString().slice(0, 10), MOST_DAYS_AHEAD);
+  const period = { timeZone, today: today < furthest ? today : furthest };
   const people = state.routines.length > 0 ? state.people : [];
   const todays = new Map(people.map((person) => [person.id, todayFor(person, now, period.today)]));
   const routines = state.routines.map((routine) => routineFigures(state, routine, todays, period));

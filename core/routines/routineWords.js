@@ -1,9 +1,20 @@
 import { shortDate, weekdayName, WEEKDAYS } from '../dates.js';
-import { membersOf } from '../roomState.js';
+import { membersOf, nameOf } from '../roomState.js';
 import { plural } from '../text.js';
 import { includes, lastDayOf, phaseOf } from './schedule.js';
 
-const NAMED_DAYS = { 1234567: 'Every day', 12345: 'Weekdays', 67: 'Weekends' };
+const NAMED_DAYS = {
+  1234567: 'Every day',
+  12345: 'Weekdays',
+  67: 'Weekends',
+  1: 'Mondays',
+  2: 'Tuesdays',
+  3: 'Wednesdays',
+  4: 'Thursdays',
+  5: 'Fridays',
+  6: 'Saturdays',
+  7: 'Sundays',
+};
 const NAMED_TIMES = { 1: 'Once', 2: 'Twice' };
 
 /** "Weekdays", "Mon, Wed, Fri" or "3 times a week". */
@@ -16,9 +27,11 @@ export function scheduleLabel({ weekdays, timesPerWeek }) {
 export const keptLabel = ({ kept, due }) =>
   due > 0 ? `${kept} of ${due} kept` : 'Nothing due yet';
 
-/** "5-day streak", or null until there are two in a row. */
+export const routinesLabel = (totals) => `Routines: ${keptLabel(totals)}`;
+
+/** "5 in a row" or "3 weeks in a row", or null until there are two. */
 export const streakLabel = ({ streak, streakUnit }) =>
-  streak > 1 ? `${streak}-${streakUnit} streak` : null;
+  streak > 1 ? `${streak} ${streakUnit === 'week' ? 'weeks ' : ''}in a row` : null;
 
 /** "2 of 3 this week", for a line of an n-times routine whose week asks for any. */
 export const weekLabel = ({ week }) =>
@@ -89,4 +102,28 @@ export function factsOfDay({ routine, line, date, state, isTheirs, hasPhoto }, r
     phaseLabel(routine, room, date) ?? (!isTheirs && 'For others'),
     today[state] || weekLabel(line) || scheduleLabel(routine),
   );
+}
+
+/** What stands beside one person's kept. */
+export const factsOfLine = (routine, line, room) =>
+  joined(
+    phaseLabel(routine, room, line.today),
+    weekLabel(line) ?? scheduleLabel(routine),
+    line.isRunning && streakLabel(line),
+  );
+
+/** For one of a room's `progress.routines`. */
+export function factsOfTeam({ routine, people, ...totals }, room, today) {
+  const atRisk = people.filter(({ risk }) => risk).length;
+  return joined(
+    keptLabel(totals),
+    phaseLabel(routine, room, today) ?? scheduleLabel(routine),
+    atRisk > 0 && `${atRisk} at risk`,
+  );
+}
+
+/** What follows the first name in the feed: "and 2 others did “Words”". */
+export function deedOfDay(state, { title }, otherIds) {
+  const others = otherIds.length === 1 ? nameOf(state, otherIds[0]) : `${otherIds.length} others`;
+  return `${otherIds.length > 0 ? `and ${others} ` : ''}did “${title}”`;
 }

@@ -19,7 +19,7 @@ test('a day is due once it is done, or past', () => {
   assert.deepEqual(room.does('Ann', 2, 3, 4, 7).figures('Ann'), [5, 6, 4]);
   assert.equal(room.week('Ann', 0), 'done missed done done done off off');
   assert.equal(keptLabel(room.kept('Ann')), '5 of 6 kept');
-  assert.equal(streakLabel(room.kept('Ann')), '4-day streak');
+  assert.equal(streakLabel(room.kept('Ann')), '4 in a row');
 });
 
 test('a skipped day, a day away and a day off neither count nor break a streak', () => {
@@ -85,7 +85,7 @@ test('n times a week counts weeks, and a shortened week asks for less', () => {
   room.on(7).away('Ann', 11);
   assert.equal(weekLabel(room.kept('Ann')), '0 of 1 this week');
   assert.deepEqual(room.does('Ann', 12).on(14).figures('Ann'), [5, 5, 2]);
-  assert.equal(streakLabel(room.kept('Ann')), '2-week streak');
+  assert.equal(streakLabel(room.kept('Ann')), '2 weeks in a row');
   assert.deepEqual(room.does('Ann', 14).on(21).figures('Ann'), [6, 8, 0]);
 });
 
@@ -183,6 +183,17 @@ test('Undo takes back a mark or an edit, unless it has been changed since', () =
   const unskip = undoOf(() => room.mark('Ann', 1, 'skipped'));
   room.mark('Ann', 1, 'done');
   assert.throws(unskip, /changed since/);
+});
+
+test('a person keeps only the earlier zones that date something', () => {
+  const room = routineRoom(daily);
+  for (let day = 1; day < 9; day += 1) {
+    room.on(day).write('Ann', 'routine.create', 'brief', { title: 'Brief', ...daily });
+    const timeZone = day % 2 ? 'Asia/Seoul' : 'UTC';
+    room.on(day + 1).write('Ann', 'member.setTimeZone', undefined, { timeZone });
+    room.write('Ann', 'routine.remove', 'brief');
+  }
+  assert.equal(room.line('Ann').earlierZones.length, 2);
 });
 
 test('a room holds a limited number of routines', () => {

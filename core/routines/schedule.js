@@ -1,9 +1,8 @@
 // A routine's terms are its weekdays or times a week, its people and its last day. Terms that no
 // longer hold stay in `earlierTerms`, each with the last date on which it did.
 import { addDays } from '../dates.js';
-import { membersOf } from '../roomState.js';
 import { datesOnEarth } from '../timeZones.js';
-import { todayFor } from './attendance.js';
+import { dateFor, todayFor } from './attendance.js';
 
 /** A routine never outlasts its room, and without an end of its own it follows the room's. */
 export const lastDayOf = ({ endDate }, room) =>
@@ -40,15 +39,14 @@ export function shownSpanOf(routine, room, today) {
   return [routine.startDate, last < routine.startDate ? routine.startDate : last];
 }
 
-/** The first day that is not yet past for any member, which is where new terms begin. */
+/** The first day that is not yet past for anyone, which is where new terms begin. */
 export function firstDayOfChange(state, now, writersToday) {
   // A write may have waited for days.
   const isCurrent = writersToday >= datesOnEarth(now).earliest;
   const elseToday = isCurrent ? writersToday : now.slice(0, 10);
-  return membersOf(state)
-    .map((member) => todayFor(member, now, elseToday))
-    .sort()
-    .at(-1);
+  const firstOpenDay = (person) =>
+    person.leftAt ? dateFor(person, person.leftAt, 'UTC') : todayFor(person, now, elseToday);
+  return state.people.map(firstOpenDay).sort().at(-1);
 }
 
 /** The `earlierTerms` of a routine whose terms, as they are in `room`, hold only before `day`. */

@@ -42,16 +42,17 @@ function notesLetGo(state, day) {
     .map((date) => noteIdOf({ ...day, date }));
 }
 
-/** Only the server has every note. It passes the day's as `storedNote`. */
-function editedNote({ state, body, storedNote }, day) {
+/** Only the server has every note. It passes the day's as `storedNote`, and can always compare. */
+function editedNote({ state, body, storedNote }, day, { hasNote }) {
   const id = noteIdOf(day);
   const known = storedNote ?? byId(state.routineNotes).get(id);
   const { note, photoKey } = known ?? NO_NOTE;
+  const baseNote = hasNote && !note ? undefined : body.baseNote;
   return {
     id,
     roomId: state.room.id,
     ...day,
-    note: editedText({ note }, 'note', body.note, known && body.baseNote, 'Another device'),
+    note: editedText({ note }, 'note', body.note, baseNote, 'Another device'),
     photoKey: 'photoKey' in body ? body.photoKey : photoKey,
   };
 }
@@ -72,7 +73,7 @@ export function setRoutineDay(context) {
   });
   if (!('note' in body || 'photoKey' in body)) return { put: { routineLogs: [log] } };
   return {
-    put: { routineLogs: [log], routineNotes: [editedNote(context, day)] },
+    put: { routineLogs: [log], routineNotes: [editedNote(context, day, entry)] },
     remove: { routineNotes: notesLetGo(state, day) },
   };
 }

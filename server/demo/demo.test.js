@@ -7,11 +7,11 @@ import { startTestServer } from '../testing/startTestServer.js';
 import { buildDemo } from './buildDemo.js';
 import { DEMO_PASSWORD, demoEmail, demoToken } from './seedDemo.js';
 
-test('the demo has someone ahead, someone behind and someone quiet, three weeks in', async (t) => {
+test('the demo has a project with someone ahead, behind and quiet, and a study group', async (t) => {
   const app = await buildDemo({ AI_MODEL: 'off' });
   t.after(() => app.close());
   const mina = apiClient(await app.listen({ port: 0, host: app.settings.host }), demoToken('Mina'));
-  const [me, [room]] = await Promise.all([mina.get('/me'), mina.get('/rooms')]);
+  const [me, [study, room]] = await Promise.all([mina.get('/me'), mina.get('/rooms')]);
 
   const { period, members, forecast } = roomProgress(
     await app.rooms.read(room.id, me.id),
@@ -31,6 +31,16 @@ test('the demo has someone ahead, someone behind and someone quiet, three weeks 
       ['Theo', 0, true],
     ],
   );
+
+  const group = roomProgress(await app.rooms.read(study.id, me.id), Date.now());
+  const [words] = group.routines;
+  assert.deepEqual([group.period.daysGone, group.routines.length], [28, 3]);
+  assert.deepEqual(
+    words.people.map(({ risk }) => risk),
+    [null, null, null, 'missedDays'],
+  );
+  assert.ok(words.people.every(({ kept }) => kept >= 7));
+
   const { user } = await mina.post('/auth/email', {
     email: demoEmail('Jonas'),
     password: DEMO_PASSWORD,

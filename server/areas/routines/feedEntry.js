@@ -1,13 +1,12 @@
 import { addDays } from '../../../core/dates.js';
-import { entryOn } from '../../../core/routines/log.js';
+import { whoDid } from '../../../core/routines/log.js';
 
 /**
  * A routine's day has one entry, made by its first tick. Readers take its people from the room, so
  * it stays true when others tick or untick.
  */
 export async function entriesForTick(db, state, routine, date) {
-  const hasTicked = ({ id }) => entryOn(state, { routineId: routine.id, userId: id, date }).isDone;
-  if (state.people.some(hasTicked)) return [];
+  if (whoDid(state, routine.id, date).length > 0) return [];
 
   const entry = { type: 'routine_day', targetId: routine.id, date };
   const earlier = await db

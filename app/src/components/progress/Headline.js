@@ -1,6 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import { percentLabel } from '../../../../core/progress/percent.js';
 import { doneLabel, roomStanding } from '../../../../core/progress/standingWords.js';
+import { hasOnlyRoutines } from '../../../../core/routines/routineProgress.js';
 import AppText from '../../ui/AppText.js';
 import ProgressRing from '../../ui/feedback/ProgressRing.js';
 import Row from '../../ui/layout/Row.js';
@@ -12,17 +13,19 @@ export default function Headline({ progress }) {
   const { team, period } = progress;
   const { title, facts } = roomStanding(progress);
   const { tone } = roomMark(progress);
+  const isKept = hasOnlyRoutines(progress);
+  const { percent } = isKept ? team.routines : team;
   return (
     <Row gap={spacing.card}>
       <ProgressRing
-        percent={team.percent}
+        percent={percent}
         size={68}
         thickness={6}
         tone={barTone(team)}
-        label="Work done"
+        label={isKept ? 'Days kept' : 'Work done'}
       >
         <AppText variant="label" bold maxFontSizeMultiplier={1.1}>
-          {percentLabel(team.percent)}
+          {percentLabel(percent)}
         </AppText>
       </ProgressRing>
       <View style={styles.words}>
@@ -31,7 +34,7 @@ export default function Headline({ progress }) {
         </AppText>
         <AppText variant="label">{facts}</AppText>
         <AppText variant="meta" tone="muted">
-          {`${doneLabel(team)} · ${period.percentGone}% of time gone`}
+          {`${isKept ? 'No to-dos' : doneLabel(team)} · ${period.percentGone}% of time gone`}
         </AppText>
       </View>
     </Row>

@@ -1,6 +1,8 @@
 import { StyleSheet, View } from 'react-native';
 import { useSelector } from 'react-redux';
 import { doneLabel, roomStanding } from '../../../../core/progress/standingWords.js';
+import { hasOnlyRoutines } from '../../../../core/routines/routineProgress.js';
+import { keptLabel } from '../../../../core/routines/routineWords.js';
 import { selectProgress } from '../../store/progressSelectors.js';
 import AppText from '../../ui/AppText.js';
 import Badge from '../../ui/feedback/Badge.js';
@@ -13,18 +15,20 @@ export default function RoomStanding({ roomId }) {
   const progress = useSelector((state) => selectProgress(state, roomId));
   if (!progress) return null;
   const { team } = progress;
+  const kept = hasOnlyRoutines(progress) && team.routines;
+  const { percent } = kept || team;
   const isSlipping = team.status === 'behind' || team.status === 'atRisk';
 
   return (
     <View style={styles.standing}>
       <Row wrap>
-        <AppText variant="heading">{`${team.percent ?? 0}%`}</AppText>
+        <AppText variant="heading">{`${percent ?? 0}%`}</AppText>
         <AppText variant="meta" tone="muted" style={styles.count}>
-          {team.total > 0 && doneLabel(team)}
+          {kept ? keptLabel(kept) : team.total > 0 && doneLabel(team)}
         </AppText>
         <Badge {...roomMark(progress)} />
       </Row>
-      <ProgressBar percent={team.percent} tone={barTone(team)} />
+      <ProgressBar percent={percent} tone={barTone(team)} />
       {isSlipping && <AppText variant="meta">{roomStanding(progress).facts}</AppText>}
     </View>
   );

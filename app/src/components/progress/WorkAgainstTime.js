@@ -1,4 +1,5 @@
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { hasOnlyRoutines } from '../../../../core/routines/routineProgress.js';
 import AppText from '../../ui/AppText.js';
 import ProgressBar from '../../ui/feedback/ProgressBar.js';
 import Row from '../../ui/layout/Row.js';
@@ -7,11 +8,15 @@ import { spacing } from '../../ui/theme.js';
 const NAME_WIDTH = 70;
 const PERCENT_WIDTH = 38;
 
-export default function WorkAgainstTime({ progress: { team, period } }) {
+export default function WorkAgainstTime({ progress }) {
+  const { team, period } = progress;
+  const [work, done] = hasOnlyRoutines(progress)
+    ? ['Days kept', team.routines]
+    : ['Work done', team];
   // The columns grow with the text, so that the two bars stay on one scale.
   const { fontScale } = useWindowDimensions();
   const bars = [
-    { name: 'Work done', percent: team.percent ?? 0, tone: 'brand' },
+    { name: work, percent: done.percent ?? 0, tone: 'brand' },
     { name: 'Time gone', percent: period.percentGone, tone: 'neutral' },
   ];
   return (

@@ -9,7 +9,7 @@ import Touchable from '../../ui/Touchable.js';
 import { themed } from '../../ui/useTheme.js';
 import PersonAvatar from './PersonAvatar.js';
 
-/** Who did what and when, as one row of a card. It opens its to-do while that exists. */
+/** Who did what and when, as one row of a card. By default it opens its to-do while that exists. */
 export default function DeedRow({
   actorId,
   deed,
@@ -20,17 +20,20 @@ export default function DeedRow({
   isLast,
   testID,
   right,
+  onPress,
 }) {
   const styles = useStyles();
   const navigation = useNavigation();
   const name = useSelector((state) => selectName(state, actorId));
   const hasTodo = useSelector((state) => selectRecord(state, 'todos', todoId) !== undefined);
-  const Container = hasTodo ? Touchable : View;
+  const openTodo = hasTodo ? () => navigation.navigate('TodoDetail', { todoId }) : undefined;
+  const handlePress = onPress ?? openTodo;
+  const Container = handlePress ? Touchable : View;
 
   return (
     <Container
       testID={testID}
-      onPress={hasTodo ? () => navigation.navigate('TodoDetail', { todoId }) : undefined}
+      onPress={handlePress}
       style={[styles.row, isFirst ? styles.first : styles.divided, isLast && styles.last]}
     >
       <PersonAvatar userId={actorId} size={32} />

@@ -13,6 +13,11 @@ export async function fill(server) {
     await ana.post(`${path}/todos/batch`, { todos });
   }
   await ana.post(`${path}/events`, { title: 'Meet', date: '2027-04-09', allDay: true });
+  const { id, startDate: date } = await ana.post(`${path}/routines`, {
+    title: '단어',
+    weekdays: [1, 3],
+  });
+  await ben.post(`/routines/${id}/days`, { date, state: 'done', note: 'Unit 1', photoKey: key });
   await ana.post(`${path}/nudges`, { toId: ben.id, message: 'How is it going?' });
   const { id: todoId } = await ben.post(`${path}/todos`, { title: 'Cheered', assigneeId: ben.id });
   await ben.patch(`/todos/${todoId}`, { status: 'done' });
@@ -33,6 +38,7 @@ export async function fill(server) {
       `${path}/activity`,
     ],
     `${path}/history`,
+    `/routines/${id}/days?from=${date}&to=${date}`,
     ...[`/media/${key}`, `/media/${key}?size=thumbnail`],
   ];
   /** All that Ben's session reads from a server, and whom Ana has muted. */

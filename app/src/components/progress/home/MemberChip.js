@@ -11,6 +11,7 @@ import { radius, spacing } from '../../../ui/theme.js';
 import { themed, useTheme } from '../../../ui/useTheme.js';
 import Touchable from '../../../ui/Touchable.js';
 import { presenceMarks, statusMark } from '../../shared/marks.js';
+import DayMark from '../../routines/DayMark.js';
 import PersonRing from '../PersonRing.js';
 
 export const RING_SIZE = 54;
@@ -41,12 +42,17 @@ function MemberChip({ userId, onPress, onNudge, style }) {
 
   const handleNudge = onNudge && (() => onNudge(userId));
   const marks = [statusMark(member), ...presenceMarks(member, today)].filter(({ word }) => word);
+  const { isDoneToday } = member.routines;
+  const spokenMarks = [
+    ...marks.map(({ title }) => title),
+    ...(isDoneToday ? ['today’s routines done'] : []),
+  ];
   const rate = percentLabel(member.percent);
   const spokenRate = member.percent === null ? statusMark(member).title : rate;
 
   return (
     <Touchable
-      label={[member.displayName, spokenRate, ...marks.map(({ title }) => title)].join(', ')}
+      label={[member.displayName, spokenRate, ...spokenMarks].join(', ')}
       accessibilityHint="Invites a teammate"
       accessibilityActions={onNudge && NUDGE_ACTIONS}
       onAccessibilityAction={handleNudge}
@@ -56,6 +62,11 @@ function MemberChip({ userId, onPress, onNudge, style }) {
     >
       <View style={styles.ring}>
         <PersonRing line={member} size={RING_SIZE} />
+        {isDoneToday && (
+          <View style={styles.routines}>
+            <DayMark state="done" size={19} />
+          </View>
+        )}
         {marks[0] && <WordMark {...marks[0]} style={styles.firstMark} />}
         {marks[1] && <WordMark {...marks[1]} style={styles.secondMark} />}
       </View>
@@ -78,6 +89,14 @@ const useStyles = themed(({ colors }) =>
     mark: {
       position: 'absolute',
       paddingHorizontal: 6,
+      borderWidth: 1.5,
+      borderColor: colors.card,
+      borderRadius: radius.round,
+    },
+    routines: {
+      position: 'absolute',
+      top: 14,
+      right: -3,
       borderWidth: 1.5,
       borderColor: colors.card,
       borderRadius: radius.round,

@@ -8,6 +8,7 @@ import { DoorOpenIcon } from '../../../ui/icons.js';
 import Screen from '../../../ui/layout/Screen.js';
 import ActivityCard from './ActivityCard.js';
 import PersonCard from './PersonCard.js';
+import PersonRoutines from '../../routines/PersonRoutines.js';
 import { UNASSIGNED } from '../../shared/unassigned.js';
 import TodoActions from '../../todos/TodoActions.js';
 import WorkList from './WorkList.js';
@@ -31,6 +32,7 @@ function PersonPage({ line, progress }) {
     <Screen>
       <PersonCard line={line} progress={progress} />
       <WorkList title="Overdue" urgent todos={work.overdue} {...listProps} />
+      {showsAfter(work.overdue) && <PersonRoutines userId={id} progress={progress} />}
       {showsAfter(work.overdue) && (
         <WorkList title="Upcoming" todos={work.upcoming} {...listProps} />
       )}

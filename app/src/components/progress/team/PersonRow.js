@@ -4,6 +4,7 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSelector } from 'react-redux';
 import { percentLabel } from '../../../../../core/progress/percent.js';
 import { activeLabel } from '../../../../../core/progress/standingWords.js';
+import { routinesLabel } from '../../../../../core/routines/routineWords.js';
 import { selectNow } from '../../../store/deviceSlice.js';
 import { selectUserId } from '../../../store/sessionSlice.js';
 import AppText from '../../../ui/AppText.js';
@@ -55,6 +56,11 @@ function PersonRow({ line, mostHours, today, divider }) {
       >
         <MarkBadges line={line} today={today} style={styles.marks} />
         <CountsText line={line}>{doneThisWeek > 0 && ` · ${doneThisWeek} this week`}</CountsText>
+        {line.routines?.due > 0 && (
+          <AppText variant="meta" tone="muted">
+            {routinesLabel(line.routines)}
+          </AppText>
+        )}
         {mostHours && <HoursBar line={line} mostHours={mostHours} />}
       </ListRow>
     </View>

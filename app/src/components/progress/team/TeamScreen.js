@@ -11,6 +11,7 @@ import Card from '../../../ui/layout/Card.js';
 import Screen from '../../../ui/layout/Screen.js';
 import Section from '../../../ui/layout/Section.js';
 import { spacing } from '../../../ui/theme.js';
+import TeamRoutines from '../../routines/TeamRoutines.js';
 import { useOpenTodos } from '../../shared/useOpenTodos.js';
 import Headline from '../Headline.js';
 import ReplanRow from '../replan/ReplanRow.js';
@@ -35,7 +36,7 @@ export default function TeamScreen() {
     <Screen>
       <Card flush>
         <View style={styles.headline}>
-          {team.total > 0 ? (
+          {team.total > 0 || progress.routines.length > 0 ? (
             <Headline progress={progress} />
           ) : (
             <EmptyState
@@ -53,6 +54,7 @@ export default function TeamScreen() {
       <Section title="People" detail={attentionLabel(members)}>
         <PeopleCard progress={progress} limit={whole ? Infinity : PEOPLE_IN_FIRST_FRAME} />
       </Section>
+      {whole && <TeamRoutines progress={progress} />}
       {whole && team.total > 0 && (
         <Section title={isOver ? 'Over time' : 'Forecast'}>
           <ForecastCard progress={progress} />

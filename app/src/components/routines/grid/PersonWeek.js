@@ -28,7 +28,7 @@ function PersonWeek({ routine, line, dates, onOpen }) {
   function renderCell(date) {
     const day = describeDay(days, date, today);
     const isMine = isMe && isChangeable(day, today);
-    const opens = isMine || day.state === 'done' || day.state === 'skipped';
+    const opens = isMine || day.hasNote || day.hasPhoto || ['done', 'skipped'].includes(day.state);
     const label = `${name}, ${spokenDay(day, today)}`;
     const mark = <DayMark {...day} />;
     return opens ? (
