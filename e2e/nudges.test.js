@@ -4,7 +4,7 @@ import { addDays, DAY_MS, HOUR_MS } from '../core/dates.js';
 import { inboxOf, startTeam } from '../server/areas/nudges/testTeam.js';
 import { assertAccessible, longPress, seeText } from './support/page.js';
 import { startProduct } from './support/product.js';
-import { button } from './support/steps.js';
+import { button, tab } from './support/steps.js';
 
 const receivedCard = (page) => page.getByTestId('received-nudges');
 
@@ -48,8 +48,12 @@ test('quiet, suggested, nudged, Need help, taken over, done', async (t) => {
   clock.advance(4 * DAY_MS + HOUR_MS);
   const [anas, bens] = [await open(ana), await open(ben)];
 
-  await seeText(anas.getByTestId('nudge-suggestion'), 'No activity for 4 days, 2 overdue');
+  await seeText(
+    anas.getByTestId('nudge-suggestion'),
+    '2 to-dos are overdue. No activity for 4 days.',
+  );
   await button(anas, 'Nudge Ben').click();
+  await seeText(anas.getByRole('dialog'), 'Draw the map');
   await button(anas, 'Send nudge').click();
   const sent = anas.getByTestId('sent-nudge');
   await seeText(sent, 'You nudged Ben');
@@ -59,6 +63,7 @@ test('quiet, suggested, nudged, Need help, taken over, done', async (t) => {
   await seeText(receivedCard(bens), 'How is it going? No pressure, just checking in.');
   await assertAccessible(bens);
   await button(bens, 'Need help').click();
+  await bens.getByRole('dialog').getByText('Draw the map').click();
   await seeText(bens, '“Draw the map” is marked as needing help.');
   await button(bens, 'Change').click();
   await bens.getByRole('dialog').getByText('Count the fish').click();
@@ -82,7 +87,7 @@ test('quiet, suggested, nudged, Need help, taken over, done', async (t) => {
 
 test('own words are kept through an error and offline, and arrive as text', async (t) => {
   const { ana, ben, cy, open, addTodo, nudge } = await start(t);
-  const todo = await addTodo('Draw the map');
+  await addTodo('Draw the map');
   await nudge({}, cy);
   const page = await open(ana);
   await longPress(page.getByTestId('member-row').getByRole('button', { name: 'Ana' }));
@@ -115,7 +120,7 @@ test('own words are kept through an error and offline, and arrive as text', asyn
   await seeText(receivedCard(bens), message);
   await bens.getByText('2 new notifications').click();
   await bens.getByRole('dialog').getByText(message).click();
-  await bens.waitForURL(`**/${todo.id}`);
+  await seeText(receivedCard(bens), 'Draw the map');
 });
 
 test('Away stops a person counting as quiet, and ends on their own page', async (t) => {
@@ -174,4 +179,64 @@ test('the toggles in My are saved, and silence only the push', async (t) => {
   await page.getByRole('tab', { name: 'Home' }).click();
   await receivedCard(page).waitFor();
   assert.equal(await page.getByRole('alert').count(), 0);
+});
+
+test('the sender’s card follows I’m back and I can manage', async (t) => {
+  const { ana, ben, path, open, inDays, addTodo, nudge } = await start(t);
+  const todo = await addTodo('Draw the map');
+  const { id } = await nudge();
+  const card = (await open(ana)).getByTestId('sent-nudge');
+  await ben.post(`/nudges/${id}/reply`, { reply: 'away', until: inDays(3) });
+  await seeText(card, /Ben is away until/);
+  await ben.patch(`${path}/me`, { awayUntil: null });
+  await seeText(card, 'Ben is back');
+  await ben.post(`/nudges/${id}/reply`, { reply: 'need_help' });
+  await seeText(card, 'Ben could use a hand');
+  await ben.patch(`/todos/${todo.id}`, { needsHelp: false });
+  await seeText(card, 'Ben can manage now');
+});
+
+test('a nudge whose answer was lost is sent once when tried again', async (t) => {
+  const { ana, ben, open } = await start(t);
+  const page = await open(ana);
+  const loseAnswer = (route) => route.fetch().then(() => route.abort());
+  await page.route('**/rooms/*/nudges', loseAnswer, { times: 1 });
+  const sheet = await openSheetFor(page, 'Ben');
+  await button(sheet, 'Send nudge').click();
+  await seeText(sheet, 'Couldn’t send');
+  await button(sheet, 'Send nudge').click();
+  await seeText(page, 'Nudge sent to Ben');
+  assert.equal((await inboxOf(ben)).length, 1);
+});
+
+test('a tap on a nudge’s notification brings its words and replies into view', async (t) => {
+  const { ben, cy, open, inDays, addTodo, nudge } = await start(t);
+  const todos = [];
+  for (let count = 0; count < 25; count += 1)
+    todos.push(await addTodo(`Part ${count}`, { dueDate: inDays(0) }));
+  const page = await open(ben, { viewport: { width: 320, height: 568 } });
+  await page.getByTestId('feed-entry').first().scrollIntoViewIfNeeded();
+  const isInView = (locator) =>
+    locator.evaluate(
+      (element) =>
+        new Promise((resolve, reject) => {
+          setTimeout(reject, 10_000, new Error(`${element.textContent} is not in view`));
+          const notice = (entries) => entries.at(-1).intersectionRatio > 0.99 && resolve();
+          new globalThis.IntersectionObserver(notice, { threshold: 1 }).observe(element);
+        }),
+    );
+
+  for (const [from, name] of [
+    [undefined, 'Ana'],
+    [cy, 'Cy'],
+  ]) {
+    await nudge({ todoId: todos[0].id, message: `Words from ${name}` }, from);
+    await page.getByText(`${name} nudged you · Biology project`).click();
+    await isInView(receivedCard(page).getByText(`Words from ${name}`));
+    await isInView(button(page, 'Away until…'));
+    await button(page, 'Dismiss without replying').click();
+    await tab(page, 'Calendar').click();
+    // Or the two notifications would be gathered into one.
+    await page.clock.fastForward(5000);
+  }
 });

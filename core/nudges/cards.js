@@ -30,6 +30,8 @@ export function waitingFor(userId, nudges, state) {
     });
 }
 
+const newsAtOf = (nudge) => nudge.keptAt ?? nudge.repliedAt ?? nudge.createdAt;
+
 /** The latest to each person, for three days after its last news or while its promise is open. */
 export function sentBy(userId, nudges, state, now) {
   const sent = nudges.filter(
@@ -37,11 +39,25 @@ export function sentBy(userId, nudges, state, now) {
   );
   const since = hoursAfter(now, -FOLLOW_UP_HOURS);
   const promises = openPromises(sent, state);
-  const isFollowed = (nudge) =>
-    (nudge.keptAt ?? nudge.repliedAt ?? nudge.createdAt) > since || promises.includes(nudge);
+  const isFollowed = (nudge) => newsAtOf(nudge) > since || promises.includes(nudge);
   return latestBy('toId', sent).filter(
     (nudge) => !nudge.dismissed && isMember(state, nudge.toId) && isFollowed(nudge),
   );
+}
+
+/**
+ * Of what sentBy gives, the card to show: { nudges, newsAt, isFresh }, or null. It has the latest news, and
+ * with a reminder to several, all of them who have neither answered nor done it.
+ */
+export function latestSent(sent, state, now) {
+  const [latest] = [...sent].sort((a, b) => newsAtOf(b).localeCompare(newsAtOf(a)));
+  if (!latest) return null;
+  const together = latest.reply
+    ? [latest]
+    : sent.filter(({ reply, createdAt }) => !reply && createdAt === latest.createdAt);
+  const waiting = together.filter((nudge) => isWaiting(nudge, state));
+  const isFresh = newsAtOf(latest) > hoursAfter(now, -LATELY_HOURS);
+  return { nudges: waiting.length > 0 ? waiting : together, newsAt: newsAtOf(latest), isFresh };
 }
 
 export function nudgedLately(toId, nudges, now) {

@@ -2,8 +2,9 @@ import { timeAgo } from '../dateLabels.js';
 import { dateOf, shortDate } from '../dates.js';
 import { nameOf } from '../roomState.js';
 import { plural } from '../text.js';
-import { replyHeadline } from './nudgeWords.js';
+import { nameList, replyHeadline } from './nudgeWords.js';
 import { wasKeptInTime } from './promises.js';
+import { isWaiting } from './rules.js';
 
 /** What the sender reads. It claims nothing about delivery or reading, which nobody knows. */
 export function outcomeWords(nudge, { stage, todo, doneSince, answer }, state, now) {
@@ -27,3 +28,9 @@ export function outcomeWords(nudge, { stage, todo, doneSince, answer }, state, n
       : replyHeadline(name, answer, today);
   return { title, detail: `Replied ${timeAgo(nudge.repliedAt, now)}${since}` };
 }
+
+/** For nudges that went out together. */
+export const reminderWords = (nudges, state, now) => ({
+  title: `You reminded ${nameList(nudges.map(({ toId }) => nameOf(state, toId)))}`,
+  detail: `Sent ${timeAgo(nudges[0].createdAt, now)}${nudges.some((nudge) => isWaiting(nudge, state)) ? '' : ' · All settled'}`,
+});

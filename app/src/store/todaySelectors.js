@@ -2,20 +2,31 @@ import { createSelector } from '@reduxjs/toolkit';
 import { memoizeLatest } from '../../../core/memoize.js';
 import { todayAcross, todayIn } from '../../../core/today/today.js';
 import { selectToday } from './deviceSlice.js';
+import { selectNudges } from './notifications/nudgeSelectors.js';
 import { selectCurrentRoomId, selectRoomList, selectRoomState } from './roomSelectors.js';
 import { selectUserId } from './sessionSlice.js';
 
 // A tick works out its own room's day again, and no other's.
 const forRoom = memoizeLatest();
-const rememberedDayIn = (roomState, userId, date) =>
-  forRoom(roomState, 'day', [userId, date], () => todayIn(roomState, userId, date));
+const rememberedDayIn = (roomState, userId, date, promises) =>
+  forRoom(roomState, 'day', [userId, date, ...promises], () =>
+    todayIn(roomState, userId, date, promises),
+  );
+
+const selectPromises = createSelector([selectNudges], (nudges) => nudges.filter(({ by }) => by));
 
 export const selectTodayHere = (state) =>
-  rememberedDayIn(selectRoomState(state), selectUserId(state), selectToday(state));
+  rememberedDayIn(
+    selectRoomState(state),
+    selectUserId(state),
+    selectToday(state),
+    selectPromises(state),
+  );
 
 export const selectTodayEverywhere = createSelector(
-  [selectRoomList, selectUserId, selectToday],
-  (rooms, userId, date) => todayAcross(rooms, userId, date, rememberedDayIn),
+  [selectRoomList, selectUserId, selectToday, selectPromises],
+  (rooms, userId, date, promises) =>
+    todayAcross(rooms, userId, date, (room) => rememberedDayIn(room, userId, date, promises)),
 );
 
 /** How many things the other rooms hold today, in how many `rooms`, and the first one's `name`. */

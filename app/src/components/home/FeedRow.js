@@ -1,8 +1,10 @@
 import { memo } from 'react';
 import { useSelector } from 'react-redux';
 import { timeAgo } from '../../../../core/dateLabels.js';
+import { nameList } from '../../../../core/nudges/nudgeWords.js';
 import { selectNow } from '../../store/deviceSlice.js';
-import { selectName } from '../../store/roomSelectors.js';
+import { selectNudgedIds } from '../../store/feedSelectors.js';
+import { selectName, selectRecord } from '../../store/roomSelectors.js';
 import { selectUserId } from '../../store/sessionSlice.js';
 import {
   CalendarClockIcon,
@@ -14,6 +16,8 @@ import {
   ListPlusIcon,
   UserPlusIcon,
 } from '../../ui/icons.js';
+import CheerButton from '../nudges/CheerButton.js';
+import RoutineFeedRow from '../routines/RoutineFeedRow.js';
 import DeedRow from '../shared/DeedRow.js';
 
 const MARKS = {
@@ -28,14 +32,21 @@ const MARKS = {
 // For a kind of entry that is newer than this app.
 const PLAIN_MARK = { icon: InfoIcon };
 
-function selectDeed(state, { type, targetId, text }) {
-  if (type !== 'nudge') return text;
-  return `nudged ${targetId === selectUserId(state) ? 'you' : selectName(state, targetId)}`;
+function selectDeed(state, entry) {
+  if (entry.type !== 'nudge') return entry.text;
+  const myId = selectUserId(state);
+  const ids = selectNudgedIds(state, entry).sort((a, b) => (b === myId) - (a === myId));
+  return `nudged ${nameList(ids.map((id) => (id === myId ? 'you' : selectName(state, id))))}`;
 }
 
 function FeedRow({ entry, ...placeProps }) {
   const deed = useSelector((state) => selectDeed(state, entry));
+  const todoTitle = useSelector((state) => selectRecord(state, 'todos', entry.targetId)?.title);
   const when = useSelector((state) => timeAgo(entry.createdAt, selectNow(state)));
+  const routine = useSelector((state) => selectRecord(state, 'routines', entry.targetId));
+  if (entry.type === 'routine_day' && routine) {
+    return <RoutineFeedRow testID="feed-entry" entry={entry} routine={routine} {...placeProps} />;
+  }
   return (
     <DeedRow
       testID="feed-entry"
@@ -44,6 +55,11 @@ function FeedRow({ entry, ...placeProps }) {
       mark={MARKS[entry.type] ?? PLAIN_MARK}
       when={when}
       todoId={entry.targetId}
+      action={
+        entry.type === 'todo_done' && (
+          <CheerButton compact deed={{ todoId: entry.targetId }} subject={todoTitle} />
+        )
+      }
       {...placeProps}
     />
   );

@@ -21,6 +21,10 @@ export default function HomeScreen() {
   const { rows, newCount, onScroll, onHeaderLayout, showNew } = useHeldFeed(items, list);
   useScrollToTop(list);
 
+  const scrollTo = useCallback(
+    (offset) => list.current?.scrollToOffset({ offset, animated: false }),
+    [],
+  );
   const oldest = feed?.hasOlder ? null : rows?.at(-1);
   const renderItem = useCallback(
     ({ item, index }) => <FeedRow entry={item} isFirst={index === 0} isLast={item === oldest} />,
@@ -36,7 +40,7 @@ export default function HomeScreen() {
         renderItem={renderItem}
         // Keeps `renderItem` as it is, so that a new page redraws none of the rows before it.
         strictMode
-        ListHeaderComponent={<HomeSummary onLayout={onHeaderLayout} />}
+        ListHeaderComponent={<HomeSummary onLayout={onHeaderLayout} onScrollTo={scrollTo} />}
         onScroll={onScroll}
         scrollEventThrottle={50}
         ListFooterComponent={<FeedFooter feed={feed} hasFailed={hasFailed} onRetry={loadOlder} />}

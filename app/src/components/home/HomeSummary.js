@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { memo, useCallback, useState } from 'react';
+import { memo, useCallback, useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSelector } from 'react-redux';
 import { selectRoomState } from '../../store/roomSelectors.js';
@@ -18,6 +18,7 @@ import OtherRoomsRow from '../today/OtherRoomsRow.js';
 import TodayCard from '../today/TodayCard.js';
 import FirstStepsCard from './FirstStepsCard.js';
 import GoalHeading from './GoalHeading.js';
+import NudgeAnchor from './NudgeAnchor.js';
 
 // Someone who has begun ticking things off alone needs no introduction.
 function selectIsNew(state) {
@@ -26,7 +27,8 @@ function selectIsNew(state) {
 }
 
 /** All of home that stands above the feed. */
-function HomeSummary({ onLayout }) {
+function HomeSummary({ onLayout, onScrollTo }) {
+  const summary = useRef(null);
   const navigation = useNavigation();
   const isNew = useSelector(selectIsNew);
   const hasTodos = useSelector((state) => selectRoomState(state).todos.length > 0);
@@ -38,7 +40,7 @@ function HomeSummary({ onLayout }) {
   const firstSteps = <FirstStepsCard hasTodos={hasTodos} onInvite={handleInvite} />;
 
   return (
-    <View style={styles.summary} onLayout={onLayout}>
+    <View ref={summary} style={styles.summary} onLayout={onLayout}>
       <GoalHeading />
       <Card flush>
         <MemberRow onInvite={handleInvite} />
@@ -48,6 +50,7 @@ function HomeSummary({ onLayout }) {
       <TodayCard>
         <OtherRoomsRow />
       </TodayCard>
+      <NudgeAnchor within={summary} onScrollTo={onScrollTo} />
       {hasBegun && isNew ? firstSteps : <NudgeCards />}
       {hasBegun && <OutlookCard />}
       <WeekStrip />

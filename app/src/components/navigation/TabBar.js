@@ -1,12 +1,20 @@
 import { StyleSheet, View } from 'react-native';
+import { useSelector } from 'react-redux';
+import { selectWaitingNudges } from '../../store/notifications/nudgeSelectors.js';
 import AppText from '../../ui/AppText.js';
+import UnreadDot from '../../ui/feedback/UnreadDot.js';
 import { sizes } from '../../ui/theme.js';
 import { themed, useTheme } from '../../ui/useTheme.js';
 import Touchable from '../../ui/Touchable.js';
 
+const WAITING = 'A nudge is waiting';
+const DOT_ID = 'waiting-nudge';
+
 export default function TabBar({ state, descriptors, navigation, insets }) {
   const { colors } = useTheme();
   const styles = useStyles();
+  const isNudgeWaiting = useSelector((store) => selectWaitingNudges(store).length > 0);
+
   function handlePress({ key, name }) {
     // A list that is already in view hears this and scrolls to its top.
     navigation.emit({ type: 'tabPress', target: key, canPreventDefault: true });
@@ -18,10 +26,15 @@ export default function TabBar({ state, descriptors, navigation, insets }) {
       {state.routes.map((route, index) => {
         const { title, icon: Icon } = descriptors[route.key].options;
         const isShown = index === state.index;
+        const hasDot = isNudgeWaiting && route.name === 'Home';
         return (
           <Touchable
             key={route.key}
             role="tab"
+            label={title}
+            // Phones read the first and browsers the second.
+            accessibilityHint={hasDot ? WAITING : undefined}
+            aria-describedby={hasDot ? DOT_ID : undefined}
             aria-selected={isShown}
             style={styles.tab}
             onPress={() => handlePress(route)}
@@ -41,6 +54,7 @@ export default function TabBar({ state, descriptors, navigation, insets }) {
             >
               {title}
             </AppText>
+            {hasDot && <UnreadDot id={DOT_ID} label={WAITING} style={styles.dot} />}
           </Touchable>
         );
       })}
@@ -63,6 +77,7 @@ const useStyles = themed(({ colors }) =>
       justifyContent: 'center',
       gap: 2,
     },
+    dot: { position: 'absolute', top: 4, left: '50%', marginLeft: 5 },
     title: { fontSize: 11, lineHeight: 14 },
   }),
 );

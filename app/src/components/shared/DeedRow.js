@@ -9,7 +9,10 @@ import Touchable from '../../ui/Touchable.js';
 import { themed } from '../../ui/useTheme.js';
 import PersonAvatar from './PersonAvatar.js';
 
-/** Who did what and when, as one row of a card. By default it opens its to-do while that exists. */
+/**
+ * Who did what and when, as one row of a card. By default it opens its to-do while that exists.
+ * A control of its own goes in `action`, outside the row's target.
+ */
 export default function DeedRow({
   actorId,
   deed,
@@ -20,6 +23,7 @@ export default function DeedRow({
   isLast,
   testID,
   right,
+  action,
   onPress,
 }) {
   const styles = useStyles();
@@ -31,23 +35,25 @@ export default function DeedRow({
   const Container = handlePress ? Touchable : View;
 
   return (
-    <Container
+    <View
       testID={testID}
-      onPress={handlePress}
       style={[styles.row, isFirst ? styles.first : styles.divided, isLast && styles.last]}
     >
-      <PersonAvatar userId={actorId} size={32} />
-      <View style={styles.words}>
-        <AppText variant="label">
-          <AppText variant="label" bold>
-            {name}
+      <Container onPress={handlePress} style={styles.main}>
+        <PersonAvatar userId={actorId} size={32} />
+        <View style={styles.words}>
+          <AppText variant="label">
+            <AppText variant="label" bold>
+              {name}
+            </AppText>
+            {` ${deed}`}
           </AppText>
-          {` ${deed}`}
-        </AppText>
-        <IconText {...mark}>{when}</IconText>
-      </View>
-      {right}
-    </Container>
+          <IconText {...mark}>{when}</IconText>
+        </View>
+        {right}
+      </Container>
+      {action}
+    </View>
   );
 }
 
@@ -56,10 +62,17 @@ const useStyles = themed(({ colors }) =>
     row: {
       flexDirection: 'row',
       alignItems: 'center',
-      gap: spacing.md,
-      paddingHorizontal: spacing.card,
-      paddingVertical: spacing.gap,
+      paddingRight: spacing.sm,
       backgroundColor: colors.card,
+    },
+    main: {
+      flex: 1,
+      flexDirection: 'row',
+      alignItems: 'center',
+      gap: spacing.md,
+      paddingLeft: spacing.card,
+      paddingRight: spacing.sm,
+      paddingVertical: spacing.gap,
     },
     first: { borderTopLeftRadius: radius.card, borderTopRightRadius: radius.card },
     last: { borderBottomLeftRadius: radius.card, borderBottomRightRadius: radius.card },

@@ -12,9 +12,10 @@ import { useSteadyRows } from './useSteadyRows.js';
 
 const NEXT_PAGE = 20;
 
-function ItemRow({ item: { kind, roomId, todo, day, event }, namesRoom }) {
+function ItemRow({ item: { kind, roomId, todo, promisedDay, day, event }, namesRoom }) {
   const roomName = useSelector((state) => namesRoom && selectRoomState(state, roomId).room?.name);
-  if (kind === 'todo') return <TodayTodoRow todo={todo} roomName={roomName} />;
+  if (kind === 'todo')
+    return <TodayTodoRow todo={todo} promisedDay={promisedDay} roomName={roomName} />;
   if (kind === 'event') return <TodayEventRow event={event} roomName={roomName} />;
   return <RoutineRow divider roomId={roomId} routineId={day.routine.id} roomName={roomName} />;
 }

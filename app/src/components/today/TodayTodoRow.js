@@ -1,7 +1,7 @@
 import { memo } from 'react';
 import { useSelector } from 'react-redux';
 import { dueLabel } from '../../../../core/dateLabels.js';
-import { addDays } from '../../../../core/dates.js';
+import { addDays, shortDate } from '../../../../core/dates.js';
 import { PHOTOS_PER_TODO } from '../../../../core/limits.js';
 import { isDone, isOverdue } from '../../../../core/progress/todoFacts.js';
 import { canMoveToTomorrow } from '../../../../core/today/items.js';
@@ -15,13 +15,16 @@ import TodoCheckbox from '../todos/TodoCheckbox.js';
 import RowMenu from './RowMenu.js';
 import TodayRow from './TodayRow.js';
 
-function todoFacts(todo, dueDay, today) {
+function todoFacts(todo, dueDay, promisedDay, today) {
   if (isDone(todo)) return ['Done'];
-  const isLater = !dueDay || dueDay > today;
-  return [isLater && 'Next for you', dueDay && dueLabel(dueDay, today)];
+  const isLater = [dueDay, promisedDay].every((day) => !day || day > today);
+  const promised =
+    promisedDay &&
+    `Promised for ${promisedDay === today ? 'today' : shortDate(promisedDay, today)}`;
+  return [isLater && 'Next for you', promised, dueDay && dueLabel(dueDay, today)];
 }
 
-function TodayTodoRow({ todo, roomName }) {
+function TodayTodoRow({ todo, promisedDay, roomName }) {
   const addPhoto = useAddPhoto();
   const { moveDate } = useTodoActions();
   const today = useSelector(selectToday);
@@ -41,7 +44,7 @@ function TodayTodoRow({ todo, roomName }) {
   return (
     <TodayRow
       record={todo}
-      facts={todoFacts(todo, dueDay, today)}
+      facts={todoFacts(todo, dueDay, promisedDay, today)}
       tone={isOverdue(todo, today, dueDay) ? 'danger' : 'muted'}
       isDone={isDone(todo)}
       roomName={roomName}

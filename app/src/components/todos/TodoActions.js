@@ -3,11 +3,19 @@ import { useSelector } from 'react-redux';
 import { selectToday } from '../../store/deviceSlice.js';
 import { selectRecord } from '../../store/roomSelectors.js';
 import { selectUserId } from '../../store/sessionSlice.js';
-import { ArrowRightLeftIcon, CalendarClockIcon, HandIcon, UserCheckIcon } from '../../ui/icons.js';
+import {
+  ArrowRightLeftIcon,
+  CalendarClockIcon,
+  HandHelpingIcon,
+  HandIcon,
+  UserCheckIcon,
+} from '../../ui/icons.js';
 import ListRow from '../../ui/layout/ListRow.js';
+import { closeThen } from '../../ui/overlays/modalTurns.js';
 import Sheet from '../../ui/overlays/Sheet.js';
 import DatePickerModal from '../../ui/pickers/DatePickerModal';
 import NudgeSheet from '../nudges/send/NudgeSheet.js';
+import { useAskForHelp } from '../nudges/useAskForHelp.js';
 import { useTodoActions } from '../shared/useTodoActions.js';
 import TodoAssigneeSheet from './TodoAssigneeSheet.js';
 
@@ -20,6 +28,7 @@ export default function TodoActions({ todoId, onClose }) {
   const [step, setStep] = useState('menu');
   // Whose it was when the menu opened. If it changes hands under the menu, taking it says so.
   const [seen] = useState(todo);
+  const askForHelp = useAskForHelp(todo);
   if (!todo) return null;
   const { assigneeId, groupId } = todo;
 
@@ -65,6 +74,13 @@ export default function TodoActions({ todoId, onClose }) {
       />
       {isOthers && assigneeId && (
         <ListRow icon={HandIcon} title="Nudge about this" onPress={() => setStep('nudge')} />
+      )}
+      {askForHelp && (
+        <ListRow
+          icon={HandHelpingIcon}
+          title="Ask for help"
+          onPress={() => closeThen(onClose, askForHelp)}
+        />
       )}
     </Sheet>
   );

@@ -2,17 +2,26 @@ import assert from 'node:assert/strict';
 import { after, test } from 'node:test';
 import { setTimeout as sleep } from 'node:timers/promises';
 import { inboxOf, startTeam } from '../../../../server/areas/nudges/testTeam.js';
-import { createRoom } from '../../../../server/testing/people.js';
+import { createRoom, PASSWORD } from '../../../../server/testing/people.js';
 import { startTestServer } from '../../../../server/testing/startTestServer.js';
 import { deliverInbox } from '../../notifications/deliverPushes.js';
 import { createLocalPushGateway } from '../../notifications/localPushGateway.js';
-import { selectPendingWrites } from '../outbox/outboxSlice.js';
-import { selectRoomsLoaded } from '../roomSelectors.js';
+import { selectPendingWrites, selectRefusedWrites } from '../outbox/outboxSlice.js';
+import { selectRecord, selectRoomsLoaded } from '../roomSelectors.js';
 import { roomOpened } from '../roomsSlice.js';
 import { signOut } from '../sessionActions.js';
 import { startDevice } from '../testing/testDevice.js';
 import { sendNudge } from './nudgeActions.js';
-import { selectIsNudgeWaiting, selectSentNudges, selectWaitingNudges } from './nudgeSelectors.js';
+import { selectCheerState, selectUnseenCheers } from './cheerSelectors.js';
+import {
+  selectIsNudgeWaiting,
+  selectMutedIds,
+  selectPromiseAbout,
+  selectPromiseOffer,
+  selectSentNudges,
+  selectWaitingNudges,
+} from './nudgeSelectors.js';
+import { selectIsOutdated, selectTrayNews } from './traySelectors.js';
 
 const server = await startTestServer();
 after(() => server.close());
@@ -150,4 +159,97 @@ test('with nudges off the card still comes, silently, and clears with its to-do'
   device.save('todo.update', { id: todo.id, body: { status: 'done' } });
   assert.deepEqual(device.select(selectWaitingNudges), []);
   assert.deepEqual(device.shown, []);
+});
+
+const hasSentAll = (state) => selectPendingWrites(state).length === 0;
+
+test('both of a user’s devices are told, and an answer or a mute on one shows on the other', async (t) => {
+  const { ana, ben, room, nudge } = await startTeam(server);
+  const session = await server.guest.post('/auth/email', { email: ben.email, password: PASSWORD });
+  const [laptop, phone] = [
+    await openRoom(t, ben, room),
+    await openRoom(t, { ...ben, ...session }, room),
+  ];
+  phone.stop();
+  const { id } = await nudge();
+  await eventually(isInboxEmpty(ben));
+  await phone.restart();
+  await eventually(() => phone.shown.length > 0);
+  await phone.waitFor((state) => selectIsNudgeWaiting(state, room.id));
+  const isOutdated = (state) => selectIsOutdated(state, phone.shown[0]);
+  assert.deepEqual([laptop.shown.length, phone.select(isOutdated)], [1, false]);
+
+  laptop.save('nudge.reply', { id, body: { reply: 'on_it' } });
+  await phone.waitFor(isOutdated);
+  laptop.save('mute.set', { body: { userId: ana.id, muted: true } });
+  await phone.waitFor((state) => selectMutedIds(state).includes(ana.id));
+});
+
+test('a raised reply is taken back once its person is back, or can manage', async (t) => {
+  const { ana, ben, cy, room, path, addTodo, nudge } = await startTeam(server);
+  const todo = await addTodo('Slides');
+  const device = await openRoom(t, ana, room);
+  async function follow(answer, takeBack) {
+    const count = device.shown.length;
+    await answer();
+    await eventually(() => device.shown.length > count);
+    const push = device.shown.at(-1);
+    await device.waitFor((state) => state.rooms.byId[room.id].room.revision >= push.revision);
+    assert.equal(
+      device.select((state) => selectIsOutdated(state, push)),
+      false,
+    );
+    const news = device.select(selectTrayNews);
+    await takeBack();
+    await device.waitFor((state) => selectIsOutdated(state, push));
+    assert.notEqual(device.select(selectTrayNews), news);
+  }
+  const [first, second] = [await nudge(), await nudge({}, cy)];
+  const answer =
+    ({ id }, body) =>
+    () =>
+      ben.post(`/nudges/${id}/reply`, body);
+  const manage = () => ben.patch(`/todos/${todo.id}`, { needsHelp: false });
+  await follow(answer(first, { reply: 'away', until: '2099-01-01' }), () =>
+    ben.patch(`${path}/me`, { awayUntil: null }),
+  );
+  await follow(answer(first, { reply: 'need_help' }), manage);
+  await follow(answer(second, { reply: 'need_help' }), manage);
+});
+
+test('a promise, a cheer and a mute show at once offline, and then arrive', async (t) => {
+  const { ana, ben, cy, room, path, addTodo, nudge } = await startTeam(server);
+  const todo = await addTodo('Slides');
+  const [kept, undone] = await Promise.all(
+    ['Map', 'Poster'].map((title) => cy.post(`${path}/todos`, { title })),
+  );
+  for (const { id } of [kept, undone]) await cy.patch(`/todos/${id}`, { status: 'done' });
+  const { id } = await nudge({ todoId: todo.id });
+  const device = await openRoom(t, ben, room);
+  await device.waitFor(
+    (state) => selectWaitingNudges(state).length && selectRecord(state, 'todos', undone.id),
+  );
+  await cy.patch(`/todos/${undone.id}`, { status: 'open' });
+  await server.stop();
+
+  device.save('nudge.reply', { id, body: { reply: 'on_it' } });
+  assert.equal(device.select(selectPromiseOffer).todo.id, todo.id);
+  device.save('nudge.reply', { id, body: { reply: 'on_it', by: '2099-01-01', todoId: todo.id } });
+  for (const each of [kept, undone]) device.save('cheer.give', { body: { todoId: each.id } });
+  device.save('mute.set', { body: { userId: ana.id, muted: true } });
+  const shown = (state) => [
+    selectPromiseOffer(state),
+    selectPromiseAbout(state, todo.id)?.by,
+    selectCheerState(state, { todoId: kept.id }),
+    selectMutedIds(state),
+  ];
+  const expected = [null, '2099-01-01', 'given', [ana.id]];
+  assert.deepEqual(device.select(shown), expected);
+
+  await server.start();
+  await device.waitFor(hasSentAll);
+  assert.deepEqual([device.select(shown), device.select(selectRefusedWrites)], [expected, []]);
+  assert.equal((await ana.get('/me/nudges'))[0].by, '2099-01-01');
+  const cys = await openRoom(t, cy, room);
+  await cys.waitFor((state) => selectUnseenCheers(state).length === 1);
 });

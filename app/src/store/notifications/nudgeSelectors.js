@@ -1,5 +1,11 @@
 import { createSelector } from '@reduxjs/toolkit';
-import { nextTryAt, nudgedLately, sentBy, waitingFor } from '../../../../core/nudges/cards.js';
+import {
+  latestSent,
+  nextTryAt,
+  nudgedLately,
+  sentBy,
+  waitingFor,
+} from '../../../../core/nudges/cards.js';
 import { openPromises, promiseOffer } from '../../../../core/nudges/promises.js';
 import { openTodosOf } from '../../../../core/nudges/rules.js';
 import { suggestNudges } from '../../../../core/nudges/suggestions.js';
@@ -43,6 +49,10 @@ const inOpenRoom = [selectUserId, selectNudges, (state) => selectRoomState(state
 
 export const selectWaitingNudges = createSelector(inOpenRoom, waitingFor);
 export const selectSentNudges = createSelector([...inOpenRoom, selectNow], sentBy);
+export const selectLatestSent = createSelector(
+  [selectSentNudges, (state) => selectRoomState(state), selectNow],
+  latestSent,
+);
 /** { nudges, todo } after a plain On it, while a date can be added in one tap. */
 export const selectPromiseOffer = createSelector([...inOpenRoom, selectNow], promiseOffer);
 
@@ -83,7 +93,7 @@ const selectSuggestions = createSelector(
 );
 
 /** The nudge that would help most, of those not put off today. See suggestNudges. */
-export const selectSuggestedMember = (state) =>
+export const selectSuggestion = (state) =>
   selectSuggestions(state).find(
     ({ member }) => state.notifications.skipped[member.id] !== selectToday(state),
   );

@@ -3,10 +3,11 @@ import { radius } from '../theme.js';
 import { themed } from '../useTheme.js';
 
 /** `corner` pins it to the top right of its parent. */
-export default function UnreadDot({ label = 'Unread', corner, style }) {
+export default function UnreadDot({ id, label = 'Unread', corner, style }) {
   const styles = useStyles();
   return (
     <View
+      id={id}
       accessible
       role="img"
       aria-label={label}

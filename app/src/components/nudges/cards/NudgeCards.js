@@ -1,13 +1,17 @@
 import { useState } from 'react';
-import { useSelector } from 'react-redux';
+import { shallowEqual, useSelector } from 'react-redux';
+import { selectUnseenCheers } from '../../../store/notifications/cheerSelectors.js';
 import {
-  selectSentNudges,
-  selectSuggestedMember,
+  selectLatestSent,
+  selectPromiseOffer,
+  selectSuggestion,
   selectWaitingNudges,
 } from '../../../store/notifications/nudgeSelectors.js';
 import NudgeSheet from '../send/NudgeSheet.js';
 import OpenTodoSheet from '../send/OpenTodoSheet.js';
 import PermissionCard from '../../notifications/PermissionCard.js';
+import CheersCard from './CheersCard.js';
+import PromiseCard from './PromiseCard.js';
 import ReceivedCard from './ReceivedCard.js';
 import SentCard from './SentCard.js';
 import SuggestionCard from './SuggestionCard.js';
@@ -19,23 +23,32 @@ import { useReplies } from './useReplies.js';
  */
 export default function NudgeCards() {
   const reply = useReplies();
-  const waiting = useSelector(selectWaitingNudges);
-  const sent = useSelector(selectSentNudges);
-  const quiet = useSelector(selectSuggestedMember);
-  const [nudgedId, setNudgedId] = useState(null);
+  const waiting = useSelector(selectWaitingNudges, shallowEqual);
+  const offer = useSelector(selectPromiseOffer);
+  const sent = useSelector(selectLatestSent);
+  const cheers = useSelector(selectUnseenCheers, shallowEqual);
+  const suggestion = useSelector(selectSuggestion);
+  const [draft, setDraft] = useState(null);
   const [help, setHelp] = useState(null);
 
   function firstCard() {
     if (waiting.length > 0) return <ReceivedCard nudges={waiting} onChangeHelp={setHelp} />;
-    const outcome = sent.findLast((nudge) => nudge.reply) ?? sent.at(-1);
-    if (outcome) return <SentCard key={outcome.id} nudge={outcome} />;
-    return quiet ? <SuggestionCard member={quiet} onNudge={setNudgedId} /> : <PermissionCard />;
+    if (offer) return <PromiseCard key={offer.nudges[0].id} offer={offer} />;
+    const isCheerNewer =
+      cheers.length > 0 && !(sent?.isFresh && sent.newsAt > cheers.at(-1).createdAt);
+    if (isCheerNewer) return <CheersCard cheers={cheers} />;
+    if (sent && (sent.isFresh || !suggestion)) return <SentCard nudges={sent.nudges} />;
+    return suggestion ? (
+      <SuggestionCard suggestion={suggestion} onNudge={setDraft} />
+    ) : (
+      <PermissionCard />
+    );
   }
 
   return (
     <>
       {firstCard()}
-      {nudgedId && <NudgeSheet toId={nudgedId} onClose={() => setNudgedId(null)} />}
+      {draft && <NudgeSheet {...draft} onClose={() => setDraft(null)} />}
       {help && (
         <OpenTodoSheet
           title="Where do you need help?"

@@ -1,7 +1,7 @@
 import { useDispatch, useSelector } from 'react-redux';
 import { dateOf } from '../../../../../core/dates.js';
 import { outcomeOf } from '../../../../../core/nudges/cards.js';
-import { outcomeWords } from '../../../../../core/nudges/outcomeWords.js';
+import { outcomeWords, reminderWords } from '../../../../../core/nudges/outcomeWords.js';
 import { selectNow } from '../../../store/deviceSlice.js';
 import { chatMessageFor } from '../../../store/notifications/nudgeActions.js';
 import { selectRoomState } from '../../../store/roomSelectors.js';
@@ -16,14 +16,17 @@ import CardHeading from '../../../ui/layout/CardHeading.js';
 import RoutineLink from './RoutineLink.js';
 import TodoLink from './TodoLink.js';
 
-export default function SentCard({ nudge }) {
+/** `nudges` is one, or all that went out together and have had no news since. */
+export default function SentCard({ nudges }) {
+  const [nudge] = nudges;
   const dispatch = useDispatch();
   const save = useSave();
   const now = useSelector(selectNow);
   const room = useSelector((state) => selectRoomState(state));
   const outcome = outcomeOf(nudge, room, dateOf(now));
   const { stage, todo, doneSince } = outcome;
-  const { title, detail } = outcomeWords(nudge, outcome, room, now);
+  const { title, detail } =
+    nudges.length > 1 ? reminderWords(nudges, room, now) : outcomeWords(nudge, outcome, room, now);
   const faceId = { done: todo?.doneBy, taken: todo?.assigneeId }[stage] ?? nudge.toId;
 
   return (
@@ -33,7 +36,7 @@ export default function SentCard({ nudge }) {
         title={title}
         detail={detail}
         dismissLabel={`Dismiss: ${title}`}
-        onDismiss={() => save('nudge.dismiss', { id: nudge.id })}
+        onDismiss={() => nudges.forEach(({ id }) => save('nudge.dismiss', { id }))}
       />
       {todo ? <TodoLink todoId={todo.id} /> : <RoutineLink routineId={nudge.routineId} />}
       {stage === 'need_help' && todo && <TakeButton todo={todo} />}

@@ -3,9 +3,11 @@ import { useSelector } from 'react-redux';
 import { activityByDay, workOf } from '../../../../../core/progress/personWork.js';
 import { selectProgress } from '../../../store/progressSelectors.js';
 import { selectRoomState } from '../../../store/roomSelectors.js';
+import { selectUserId } from '../../../store/sessionSlice.js';
 import EmptyState from '../../../ui/feedback/EmptyState.js';
 import { DoorOpenIcon } from '../../../ui/icons.js';
 import Screen from '../../../ui/layout/Screen.js';
+import MuteRow from '../../nudges/MuteRow.js';
 import ActivityCard from './ActivityCard.js';
 import PersonCard from './PersonCard.js';
 import PersonRoutines from '../../routines/PersonRoutines.js';
@@ -17,6 +19,7 @@ const ROWS_THAT_FILL_A_PHONE = 8;
 
 function PersonPage({ line, progress }) {
   const roomState = useSelector(selectRoomState);
+  const myId = useSelector(selectUserId);
   const { todos } = roomState;
   const [chosenId, setChosenId] = useState(null);
   const { id = null } = line;
@@ -40,6 +43,7 @@ function PersonPage({ line, progress }) {
         <>
           {activity && <ActivityCard days={activity} />}
           <WorkList title="Done" todos={work.done} {...listProps} />
+          {id && id !== myId && !line.left && <MuteRow userId={id} />}
         </>
       )}
       {chosenId && (

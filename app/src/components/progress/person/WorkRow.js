@@ -20,6 +20,7 @@ import ListRow from '../../../ui/layout/ListRow.js';
 import Row from '../../../ui/layout/Row.js';
 import { spacing } from '../../../ui/theme.js';
 import { useTheme } from '../../../ui/useTheme.js';
+import CheerButton from '../../nudges/CheerButton.js';
 import NudgeButton from '../../nudges/send/NudgeButton.js';
 import PhotoThumbnail from '../../photos/PhotoThumbnail.js';
 import { HELP_MARK, STARTED_MARK } from '../../shared/marks.js';
@@ -59,7 +60,9 @@ function WorkRow({ todo, today, divider, onMore }) {
         title={title}
         subtitle={facts.filter(Boolean).join(' · ')}
         right={isDone(todo) && <PhotoThumbnail photoKey={todo.photoKeys.at(-1)} size={44} />}
-        action={!isDone(todo) && actions}
+        action={
+          isDone(todo) ? <CheerButton compact deed={{ todoId: id }} subject={title} /> : actions
+        }
         onPress={() => navigation.navigate('TodoDetail', { todoId: id })}
       />
       {needsHelp && (

@@ -12,6 +12,7 @@ import FormSheet from '../../../ui/forms/FormSheet.js';
 import FormTextField from '../../../ui/forms/FormTextField.js';
 import { CameraIcon } from '../../../ui/icons.js';
 import Row from '../../../ui/layout/Row.js';
+import CheeredBy from '../../nudges/CheeredBy.js';
 import PhotoPicker from '../../photos/PhotoPicker.js';
 import { useMyRoutineDay } from '../useMyRoutineDay.js';
 import DayPhoto from './DayPhoto.js';
@@ -61,6 +62,7 @@ export default function MyDaySheet({ routine, date, onClose }) {
     >
       {({ values }) => (
         <>
+          <CheeredBy targetId={routine.id} date={date} />
           {isMissing && <MissingNote {...loading} />}
           {photoKey && (
             <DayPhoto photoKey={photoKey} width={96} onRemove={() => set({ photoKey: null })} />

@@ -10,6 +10,7 @@ import { PencilIcon } from '../../../ui/icons.js';
 import Card from '../../../ui/layout/Card.js';
 import Row from '../../../ui/layout/Row.js';
 import { spacing } from '../../../ui/theme.js';
+import RemindRestButton from '../../nudges/send/RemindRestButton.js';
 import RoutineCheckbox from '../RoutineCheckbox.js';
 
 /** `figures` is what selectRoutineProgress gives. */
@@ -50,6 +51,7 @@ export default function RoutineCard({ figures, onEdit }) {
           </AppText>
         </RoutineCheckbox>
       )}
+      <RemindRestButton routineId={routine.id} title={routine.title} />
     </Card>
   );
 }

@@ -8,6 +8,7 @@ import AppText from '../../../ui/AppText.js';
 import Badge from '../../../ui/feedback/Badge.js';
 import Row from '../../../ui/layout/Row.js';
 import Sheet from '../../../ui/overlays/Sheet.js';
+import CheerButton from '../../nudges/CheerButton.js';
 import NudgeButton from '../../nudges/send/NudgeButton.js';
 import PhotoTile from '../../photos/PhotoTile.js';
 import PhotoViewerModal from '../../photos/PhotoViewerModal.js';
@@ -42,6 +43,7 @@ export default function CopySheet({ copy, mark, onClose }) {
         </Row>
       )}
       {memo === '' && photoKeys.length === 0 && <AppText tone="muted">No memo or photos.</AppText>}
+      <CheerButton deed={{ todoId: id }} subject={`${name}’s copy`} />
       {!isDone(copy) && <NudgeButton toId={assigneeId} todoId={id} />}
       {photoKeys.includes(shownKey) && (
         <PhotoViewerModal

@@ -16,6 +16,7 @@ import Card from '../../../ui/layout/Card.js';
 import ListRow from '../../../ui/layout/ListRow.js';
 import SectionHeader from '../../../ui/layout/SectionHeader.js';
 import { spacing } from '../../../ui/theme.js';
+import RemindRestButton from '../../nudges/send/RemindRestButton.js';
 import { selectEveryoneCount } from '../../shared/assignees.js';
 import { HELP_MARK } from '../../shared/marks.js';
 import PersonAvatar from '../../shared/PersonAvatar.js';
@@ -79,11 +80,13 @@ export default function EveryoneCard({ todo }) {
           onRead={() => setReadId(userId)}
         />
       ))}
+      <RemindRestButton todoId={todo.id} title={todo.title} style={styles.remind} />
       {read && <CopySheet copy={read} mark={markOf(read, today)} onClose={() => setReadId(null)} />}
     </Card>
   );
 }
 
 const styles = StyleSheet.create({
+  remind: { margin: spacing.card, marginTop: spacing.sm },
   header: { paddingHorizontal: spacing.card },
 });

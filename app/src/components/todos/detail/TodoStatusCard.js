@@ -13,10 +13,14 @@ import Badge from '../../../ui/feedback/Badge.js';
 import Button from '../../../ui/Button.js';
 import Card from '../../../ui/layout/Card.js';
 import Chip from '../../../ui/Chip.js';
-import { UsersIcon } from '../../../ui/icons.js';
+import { HandHelpingIcon, UsersIcon } from '../../../ui/icons.js';
 import Row from '../../../ui/layout/Row.js';
 import { spacing } from '../../../ui/theme.js';
+import CheerButton from '../../nudges/CheerButton.js';
+import CheeredBy from '../../nudges/CheeredBy.js';
+import PromiseNote from '../../nudges/PromiseNote.js';
 import NudgeButton from '../../nudges/send/NudgeButton.js';
+import { useAskForHelp } from '../../nudges/useAskForHelp.js';
 import { HELP_MARK, STARTED_MARK } from '../../shared/marks.js';
 import TakeButton from '../../shared/TakeButton.js';
 import { selectTickNote } from '../../shared/assignees.js';
@@ -26,6 +30,7 @@ import TodoCheckbox from '../TodoCheckbox.js';
 export default function TodoStatusCard({ todo, children }) {
   const { id, assigneeId, groupId, startedAt, needsHelp } = todo;
   const save = useSave();
+  const askForHelp = useAskForHelp(todo);
   const today = useSelector(selectToday);
   const myId = useSelector(selectUserId);
   const tickNote = useSelector((state) => selectTickNote(state, todo));
@@ -64,15 +69,31 @@ export default function TodoStatusCard({ todo, children }) {
           </Row>
         )}
       </Row>
+      <PromiseNote todoId={id} />
+      <CheeredBy targetId={id} />
+      <CheerButton deed={{ todoId: id }} subject={todo.title} />
       {canStart && (
-        <Chip
-          icon={STARTED_MARK.icon}
-          title={started || (isMine ? 'Start' : 'Take and start')}
-          selected={Boolean(started)}
-          onPress={() =>
-            save('todo.update', { id, body: { started: !started, ifHeldBy: assigneeOf(todo) } })
-          }
-        />
+        <Row wrap>
+          <Chip
+            icon={STARTED_MARK.icon}
+            title={started || (isMine ? 'Start' : 'Take and start')}
+            selected={Boolean(started)}
+            style={styles.grow}
+            onPress={() =>
+              save('todo.update', { id, body: { started: !started, ifHeldBy: assigneeOf(todo) } })
+            }
+          />
+          {askForHelp && (
+            <Button
+              small
+              variant="secondary"
+              icon={HandHelpingIcon}
+              title="Ask for help"
+              style={styles.grow}
+              onPress={askForHelp}
+            />
+          )}
+        </Row>
       )}
       {needsHelp && (
         <Row spread wrap>
@@ -95,5 +116,6 @@ export default function TodoStatusCard({ todo, children }) {
 
 const styles = StyleSheet.create({
   tick: { flexShrink: 1, marginLeft: -spacing.gap },
+  grow: { flexGrow: 1 },
   shrink: { flexShrink: 1 },
 });
