@@ -1,5 +1,6 @@
 // Calendar dates are 'YYYY-MM-DD' strings. Only dateOf and startOfDate touch a time zone.
 import { lightFormat } from 'date-fns/lightFormat';
+import { region } from './region.js';
 
 export const HOUR_MS = 60 * 60 * 1000;
 export const DAY_MS = 24 * HOUR_MS;
@@ -68,11 +69,14 @@ export function monthTitle(date) {
 }
 
 function spell(date, month, today = date) {
-  const year = date.slice(0, 4);
-  return `${Number(date.slice(8))} ${month}${today.startsWith(year) ? '' : ` ${year}`}`;
+  const [year, day] = [date.slice(0, 4), Number(date.slice(8))];
+  const withinYear = region.monthFirst ? `${month} ${day}` : `${day} ${month}`;
+  return today.startsWith(year)
+    ? withinYear
+    : `${withinYear}${region.monthFirst ? ',' : ''} ${year}`;
 }
 
-/** "9 April", with the year when it is not that of `today`. */
+/** "9 April" or "April 9", with the year when it is not that of `today`. */
 export function longDate(date, today) {
   return spell(date, monthName(date), today);
 }
@@ -80,3 +84,13 @@ export function longDate(date, today) {
 export function shortDate(date, today) {
   return spell(date, monthName(date).slice(0, 3), today);
 }
+
+/** An 'HH:mm' for people to read: "14:05" or "2:05 PM". */
+export function clockLabel(time) {
+  if (!region.hour12) return time;
+  const hour = Number(time.slice(0, 2));
+  return `${hour % 12 || 12}${time.slice(2)}\u00a0${hour < 12 ? 'AM' : 'PM'}`;
+}
+
+/** The same for what this device's clock shows at an instant. */
+export const clockLabelAt = (instant) => clockLabel(lightFormat(new Date(instant), 'HH:mm'));

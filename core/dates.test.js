@@ -1,8 +1,9 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { dDayLabel, dueLabel, timeAgo } from './dateLabels.js';
-import { dateOf, isDate, longDate, weekOf } from './dates.js';
+import { clockLabel, dateOf, isDate, longDate, shortDate, weekOf } from './dates.js';
 import { inTimeZone } from './progress/testRoom.js';
+import { region, setRegion } from './region.js';
 
 test('today is the date on the device, and a due date reads the same everywhere', () => {
   inTimeZone('Asia/Bangkok', () => {
@@ -42,4 +43,18 @@ test('past moments are told roughly', () => {
       ['just now', '45 min ago', '3 hours ago', 'yesterday', '4 days ago', '1 Apr'],
     );
   });
+});
+
+test('dates and times follow the region, and the week still starts on Monday', (t) => {
+  const before = { ...region };
+  t.after(() => setRegion(before));
+  const written = () => [
+    longDate('2027-04-09', '2027-01-01'),
+    shortDate('2028-04-09', '2027-01-01'),
+    ...['00:05', '12:00', '23:59'].map((time) => clockLabel(time).replace('\u00a0', ' ')),
+  ];
+  assert.deepEqual(written(), ['9 April', '9 Apr 2028', '00:05', '12:00', '23:59']);
+  setRegion({ monthFirst: true, hour12: true });
+  assert.deepEqual(written(), ['April 9', 'Apr 9, 2028', '12:05 AM', '12:00 PM', '11:59 PM']);
+  assert.equal(weekOf('2027-04-11')[0], '2027-04-05');
 });

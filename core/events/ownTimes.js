@@ -1,5 +1,5 @@
 // An event's date and times are those of its maker's zone. Without a zone they read alike everywhere.
-import { addDays, weekdayName } from '../dates.js';
+import { addDays, clockLabel, weekdayName } from '../dates.js';
 import { memoizeByObject } from '../memoize.js';
 import { gather } from '../progress/gather.js';
 import { clockIn, instantIn, placeOf } from '../timeZones.js';
@@ -23,7 +23,7 @@ export function ownTimes(event) {
   return known.get(offset);
 }
 
-const span = ({ startTime, endTime }) => `${startTime}–${endTime}`;
+const span = ({ startTime, endTime }) => `${clockLabel(startTime)}–${clockLabel(endTime)}`;
 
 /** "11:00–12:00 your time", or null where this device's clock reads as the event does. */
 export function ownTimeLabel(event) {

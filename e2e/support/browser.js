@@ -22,7 +22,7 @@ export async function openDevice(browser, url, { person, now, ...options } = {})
   const context = await browser.newContext({
     baseURL: url,
     viewport: PHONE,
-    locale: 'en-US',
+    locale: 'en-GB',
     timezoneId: 'UTC',
     reducedMotion: 'reduce',
     // A worker would answer for the app's files before a test's routes could.

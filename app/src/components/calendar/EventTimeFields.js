@@ -1,5 +1,6 @@
 import { useFormikContext } from 'formik';
 import { StyleSheet } from 'react-native';
+import { clockLabel } from '../../../../core/dates.js';
 import { ownTimeLabel } from '../../../../core/events/ownTimes.js';
 import { placeOf } from '../../../../core/timeZones.js';
 import AppText from '../../ui/AppText.js';
@@ -42,7 +43,7 @@ export default function EventTimeFields({ timeZone }) {
         <Banner
           text="An event ends on the day it starts."
           action={{
-            label: `End at ${END_OF_DAY}`,
+            label: `End at ${clockLabel(END_OF_DAY)}`,
             onPress: () => setFieldValue('endTime', END_OF_DAY),
           }}
         />

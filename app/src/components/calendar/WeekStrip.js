@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { StyleSheet, View } from 'react-native';
 import { useSelector } from 'react-redux';
-import { longDate, weekdayName, weekOf } from '../../../../core/dates.js';
+import { clockLabel, longDate, weekdayName, weekOf } from '../../../../core/dates.js';
 import { timeLabel } from '../../../../core/events/ownTimes.js';
 import { selectDeadlinesByDate, selectEventsByDate } from '../../store/calendarSelectors.js';
 import { selectToday } from '../../store/deviceSlice.js';
@@ -16,7 +16,10 @@ import Touchable from '../../ui/Touchable.js';
 const SHOWN_PER_DAY = 3;
 
 const deadlineEntry = ({ id, name }) => ({ id, title: name, when: 'Deadline', isDeadline: true });
-const eventEntry = ({ event, own }) => ({ ...event, when: own.startTime ?? 'All day' });
+const eventEntry = ({ event, own }) => ({
+  ...event,
+  when: own.startTime ? clockLabel(own.startTime) : 'All day',
+});
 
 function Day({ date, isToday, hasEvents, hasDeadline }) {
   const { colors } = useTheme();

@@ -1,4 +1,5 @@
 import { useState } from 'react';
+import { clockLabel } from '../../../../core/dates.js';
 import { ClockIcon } from '../icons.js';
 import TimePickerModal from '../pickers/TimePickerModal';
 import SelectField from './SelectField.js';
@@ -12,7 +13,7 @@ export default function TimeField({ label, value, onChange, ...fieldProps }) {
     <>
       <SelectField
         label={label}
-        text={value}
+        text={value && clockLabel(value)}
         icon={ClockIcon}
         onPress={() => setPicking(true)}
         {...fieldProps}

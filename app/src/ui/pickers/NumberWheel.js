@@ -15,7 +15,7 @@ const KEY_STEPS = {
 };
 
 /** A browser's wheel of the numbers below `count`. Scroll it, click a number or use the arrows. */
-export default function NumberWheel({ label, count, value, onChange }) {
+export default function NumberWheel({ label, count, value, nameOf = twoDigits, onChange }) {
   const id = useId();
   const wheel = useRef(null);
   const [openingValue] = useState(value);
@@ -67,7 +67,7 @@ export default function NumberWheel({ label, count, value, onChange }) {
             tone={number === value ? 'brand' : 'muted'}
             bold={number === value}
           >
-            {twoDigits(number)}
+            {nameOf(number)}
           </AppText>
         </Pressable>
       ))}
@@ -78,7 +78,7 @@ export default function NumberWheel({ label, count, value, onChange }) {
 const styles = StyleSheet.create({
   wheel: {
     flexGrow: 0,
-    width: 88,
+    width: 80,
     height: ROW * 5,
     scrollSnapType: 'y mandatory',
     maskImage: 'linear-gradient(transparent, black 35%, black 65%, transparent)',

@@ -1,3 +1,4 @@
+import { region } from '../../../../core/region.js';
 import { joinTime, splitTime } from './clockTime.js';
 import SystemPickerModal from './SystemPickerModal.js';
 
@@ -6,9 +7,9 @@ export default function TimePickerModal({ value, onPick, onClose }) {
     <SystemPickerModal
       mode="time"
       display="spinner"
-      // The app writes times on the 24-hour clock: Android reads the first, iOS the second.
-      is24Hour
-      locale="en_GB"
+      // The clock that the app writes times on: Android reads the first, iOS the second.
+      is24Hour={!region.hour12}
+      locale={region.hour12 ? 'en_US' : 'en_GB'}
       // A fixed day, since today may lack an hour when the clocks go forward.
       date={new Date(2020, 0, 15, ...splitTime(value))}
       onPick={(picked) => onPick(joinTime(picked.getHours(), picked.getMinutes()))}

@@ -1,5 +1,6 @@
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { region } from '../../../../core/region.js';
 import AppText from '../AppText.js';
 import Button from '../Button.js';
 import { closeThen } from '../overlays/modalTurns.js';
@@ -10,12 +11,16 @@ import { themed } from '../useTheme.js';
 import { joinTime, splitTime } from './clockTime.js';
 import NumberWheel from './NumberWheel.js';
 
+const HALVES = ['AM', 'PM'];
+
 export default function TimePickerModal({ title, value, onPick, onClose }) {
   const styles = useStyles();
   const [openingHour, openingMinute] = splitTime(value);
-  const [hour, setHour] = useState(openingHour);
+  const hoursOnWheel = region.hour12 ? 12 : 24;
+  const [hour, setHour] = useState(openingHour % hoursOnWheel);
+  const [half, setHalf] = useState(Math.floor(openingHour / hoursOnWheel));
   const [minute, setMinute] = useState(openingMinute);
-  const handleConfirm = () => closeThen(onClose, () => onPick(joinTime(hour, minute)));
+  const handleConfirm = () => closeThen(onClose, () => onPick(joinTime(half * 12 + hour, minute)));
 
   return (
     <Sheet
@@ -25,11 +30,26 @@ export default function TimePickerModal({ title, value, onPick, onClose }) {
     >
       <Row style={styles.wheels}>
         <View style={styles.band} />
-        <NumberWheel label="Hour" count={24} value={hour} onChange={setHour} />
+        <NumberWheel
+          label="Hour"
+          count={hoursOnWheel}
+          value={hour}
+          nameOf={region.hour12 ? (number) => String(number || 12) : undefined}
+          onChange={setHour}
+        />
         <AppText aria-hidden variant="header" tone="brand" bold>
           :
         </AppText>
         <NumberWheel label="Minute" count={60} value={minute} onChange={setMinute} />
+        {region.hour12 && (
+          <NumberWheel
+            label="AM or PM"
+            count={2}
+            value={half}
+            nameOf={(index) => HALVES[index]}
+            onChange={setHalf}
+          />
+        )}
       </Row>
     </Sheet>
   );
