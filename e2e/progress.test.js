@@ -43,7 +43,7 @@ test('deleting the last open to-do shows 100% on both devices without a refresh'
   for (const text of ['100%', 'All done']) await seeText(lineOf(anas, ben), text);
   await button(bens, 'Ben, 100%').waitFor();
   await seeText(bens, 'Everything is done');
-  await button(bens, 'Summary').click();
+  await button(bens, 'Report').click();
   for (const text of ['1 of 1 done (100%)', 'Task 1'])
     await seeText(bens.getByRole('dialog'), text);
   await assertAccessible(bens);

@@ -4,6 +4,7 @@ import { addDays } from '../core/dates.js';
 import { waitUntil } from '../server/areas/ai/testing/waitUntil.js';
 import { assertAccessible, seeText } from './support/page.js';
 import { buttonLike, openTeamView, startPlannedTeam } from './support/plannedTeam.js';
+import { tab } from './support/steps.js';
 
 const day = (offset) => addDays('2027-03-22', offset);
 const sheetIn = (page) => page.getByRole('dialog', { name: 'Re-plan' });
@@ -110,4 +111,19 @@ test('a leaver’s work is offered to the rest', async (t) => {
   await buttonLike(page, /^Re-plan.*Ben left 2 to-dos open/).click();
   await buttonLike(page, 'Apply 2 hand-overs').click();
   await storedWhen(team, (all) => all.every(({ assigneeId }) => assigneeId === team.ana.id));
+});
+
+test('a deadline opens its own category, far down a long list and under another filter', async (t) => {
+  const team = await startPlannedTeam(t);
+  for (let part = 1; part <= 25; part += 1) await team.add(3, { category: `Part ${part}` });
+  const path = `/rooms/${team.room.id}/categories`;
+  const { id } = await team.ana.post(path, { name: 'Slides', dueDate: day(3) });
+  await team.add(20, { categoryId: id });
+  const page = await team.openHome(team.ana);
+  await tab(page, 'To-dos').click();
+  await tab(page, 'Done').click();
+  await tab(page, 'Home').click();
+  await buttonLike(page, /^Slides · D-3/).click();
+  const first = page.getByText('Task 76', { exact: true }).filter({ visible: true }).last();
+  await waitUntil(async () => (await first.boundingBox()).y < 300);
 });

@@ -5,6 +5,7 @@ const forSignIn = (key) => (request) => !request.body?.create && key(request);
 const SIGN_IN = ['POST /auth/email'];
 const CALENDAR = ['GET /calendars/:secret/goalrooms.ics'];
 const INVITES = ['GET /invites/:code', 'POST /rooms/join', 'GET /join/:code', 'GET /join/:code/'];
+const REPORTS = ['', '.csv', '.json'].map((ending) => `GET /rooms/:roomId/report${ending}`);
 
 /** How often each thing may be asked for. `limitRates` explains the fields. */
 export const ALLOWANCES = [
@@ -32,6 +33,7 @@ export const ALLOWANCES = [
   { routes: INVITES, key: byAddress, counts: 404, max: 300, minutes: 10 },
   { routes: ['POST /ai/todos', 'POST /ai/brief'], key: byUser, max: 60, minutes: 10 },
   { routes: ['POST /ai/link-summary', 'POST /links/preview'], key: byUser, max: 60, minutes: 1 },
+  { routes: REPORTS, key: byUser, max: 60, minutes: 1 },
   { routes: ['POST /media'], key: byUser, max: 300, minutes: 10 },
   { routes: ['POST /me/calendar'], key: byUser, max: 20, minutes: 10 },
   { routes: CALENDAR, key: (request) => request.params.secret, max: 120, minutes: 10 },

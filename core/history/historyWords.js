@@ -66,6 +66,7 @@ export function whenOf({ at, doneAt, cause }, today) {
   const moment = (instant) =>
     `${shortDate(dateOf(instant), today)}, ${lightFormat(new Date(instant), 'HH:mm')}`;
   if (cause === 'undo') return `${moment(at)} · with Undo`;
+  if (cause === 'replan') return `${moment(at)} · in a re-plan`;
   const cameLate = doneAt && Date.parse(at) - Date.parse(doneAt) > HOUR_MS;
   return cameLate ? `Dated ${moment(doneAt)}\nReceived ${moment(at)}` : moment(at);
 }

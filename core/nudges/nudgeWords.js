@@ -96,6 +96,10 @@ const PUSH_WORDS = {
     count === 1
       ? [`${fromName} gave you a to-do`, todoTitle]
       : [`${fromName} gave you ${count} to-dos`, `${quoted(todoTitle)} and ${count - 1} more`],
+  replan: ({ fromName, count, todoTitle }) => [
+    `${fromName} re-planned the work`,
+    `${count === 1 ? `${quoted(todoTitle)} has` : `${count} of your to-dos have`} a new date or owner`,
+  ],
   event(push, today) {
     const { date, startTime } = ownTimes(push);
     return [

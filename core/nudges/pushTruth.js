@@ -54,6 +54,12 @@ export const PUSH_DETAILS = {
     return ids.length > 0 && { count: ids.length, ...aboutTodo(state, ids[0]) };
   },
 
+  // Whatever has been changed again since, or undone, is no longer this re-plan's news.
+  replan({ targetIds, createdAt }, state) {
+    const ids = targetIds.filter((id) => byId(state.todos).get(id)?.updatedAt === createdAt);
+    return ids.length > 0 && { count: ids.length, ...aboutTodo(state, ids[0]) };
+  },
+
   event({ targetIds }, state) {
     const event = byId(state.events).get(targetIds[0]);
     if (!event) return null;

@@ -14,11 +14,13 @@ function lastDayFor({ endDate }, todo, timeZone) {
   return addDays(endDate, Math.max(0, dayNumbering({ startDate: endDate, timeZone })(since)));
 }
 
+/** `limits` are { endDate, deadline }, as they are or as they once were. */
+export const dueDayUnder = (limits, todo, timeZone) =>
+  earlier(earlier(lastDayFor(limits, todo, timeZone), limits.deadline), todo.dueDate);
+
 /** The earliest of a to-do's own date, its category's deadline and the room's end. Never null. */
-export function dueDayOf(state, todo, timeZone) {
-  const lastDay = lastDayFor(state.room, todo, timeZone);
-  return earlier(earlier(lastDay, deadlineOf(state, todo)), todo.dueDate);
-}
+export const dueDayOf = (state, todo, timeZone) =>
+  dueDayUnder({ endDate: state.room.endDate, deadline: deadlineOf(state, todo) }, todo, timeZone);
 
 /** The due day to put on a screen: null where it is only the room's end, and that is yet to come. */
 export function namedDueDay(state, todo, today) {

@@ -3,7 +3,7 @@ import { test } from 'node:test';
 import { addDays } from '../dates.js';
 import { forecastSentence, rangeSentence } from './forecastWords.js';
 import { targetPace } from './paceWords.js';
-import { summaryOf, summaryText } from './summary.js';
+import { summaryOf, summaryText } from '../report/summary.js';
 import { testRoom } from './testRoom.js';
 
 const START = '2027-03-16';

@@ -10,7 +10,7 @@ import { workOf } from './personWork.js';
 import { hoursOf, totalHours } from './sizes.js';
 import { splitEvenly } from './splitEvenly.js';
 import { roomStanding, statusReason } from './standingWords.js';
-import { summaryOf, summaryText } from './summary.js';
+import { summaryOf, summaryText } from '../report/summary.js';
 import { inTimeZone, testRoom } from './testRoom.js';
 
 const NAMES = ['Ann', 'Ben', 'Cy', 'Dee'];

@@ -1,4 +1,5 @@
 // For tests: a room that is changed through the real writes, on a clock that the test moves.
+import { historyLines } from '../history/lines.js';
 import { applyChange, NO_ROOM } from '../roomState.js';
 import { decideWrite } from '../writes/catalog.js';
 import { joinRoom } from '../writes/membership.js';
@@ -11,20 +12,28 @@ export function testRoom({ startDate, endDate, members = ['Ann', 'Ben'], created
   let now = new Date(createdAt ?? `${startDate}T09:00`).toISOString();
   let serial = 0;
 
+  function commit(name, change) {
+    const { cause = null } = change;
+    for (const line of historyLines(room.state, change)) {
+      const at = Math.max(Date.parse(now), (Date.parse(room.history.at(-1)?.at) || 0) + 1);
+      room.history.push({ ...line, actorId: name, cause, at: new Date(at).toISOString() });
+    }
+    room.state = applyChange(room.state, change);
+  }
+
   const room = {
     state: NO_ROOM,
+    history: [],
     at(time) {
       now = new Date(time).toISOString();
       return room;
     },
     write(name, type, id, body) {
       const write = { type, key: `key-${serial++}`, roomId: 'room', id, body };
-      const change = decideWrite(room.state, write, { actor: actorNamed(name), now });
-      room.state = applyChange(room.state, change);
+      commit(name, decideWrite(room.state, write, { actor: actorNamed(name), now }));
     },
     join(name) {
-      const change = joinRoom({ state: room.state, actor: actorNamed(name), now });
-      room.state = applyChange(room.state, change);
+      commit(name, joinRoom({ state: room.state, actor: actorNamed(name), now }));
     },
     add: (count, fields) =>
       Array.from({ length: count }, () => {

@@ -5,7 +5,7 @@ import { burnUp } from './burnUp.js';
 import { dayInWords } from './chartWords.js';
 import { nextStep } from './nextStep.js';
 import { activityByDay, workOf } from './personWork.js';
-import { summaryOf, summaryText } from './summary.js';
+import { summaryOf, summaryText } from '../report/summary.js';
 import { testRoom } from './testRoom.js';
 
 const march = (members) => testRoom({ startDate: '2027-03-01', endDate: '2027-03-31', members });

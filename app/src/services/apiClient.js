@@ -49,14 +49,19 @@ export function createApiClient({ baseUrl, fetch, reportError }) {
   /**
    * With `outlivesSession`, the answer is awaited even if the session ends meanwhile.
    * With `token`, the call is made in that session instead of the current one.
+   * With `isFile`, the answer is text that our server marked with a Content-Disposition.
    */
   function request(
     method,
     path,
-    { body, headers, signal, outlivesSession, token, ...options } = {},
+    { body, headers, signal, outlivesSession, token, isFile, ...options } = {},
   ) {
     return attempt({ signal, outlivesSession, token }, async (controller, authorisation) => {
-      const { status, data } = await http.request({
+      const {
+        status,
+        data,
+        headers: answered,
+      } = await http.request({
         ...options,
         method,
         url: path,
@@ -64,7 +69,8 @@ export function createApiClient({ baseUrl, fetch, reportError }) {
         headers: { ...authorisation, ...headers },
         signal: controller.signal,
       });
-      const isOurs = status === 204 || typeof data === 'object';
+      const isOurs =
+        status === 204 || typeof data === 'object' || (isFile && answered['content-disposition']);
       // On a full disk `/health` fails too, yet rooms can still be read.
       if (isOurs && status === 507) listeners.onReachable(true);
       if (status >= 300 || !isOurs) throw refusalFrom(status, data);

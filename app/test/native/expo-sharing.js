@@ -6,3 +6,5 @@ export const getSharedPayloads = jest.fn(() => [...sharedPayloads]);
 export const clearSharedPayloads = jest.fn(() => {
   sharedPayloads.length = 0;
 });
+
+export const shareAsync = jest.fn(async () => {});

@@ -9,6 +9,7 @@ export const TOGGLES = {
   help: 'nudge',
   help_taken: 'nudge',
   assigned: 'assigned',
+  replan: 'assigned',
   event: 'event',
 };
 

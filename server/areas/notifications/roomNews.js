@@ -16,6 +16,15 @@ function assignments(todos) {
   return [...byPerson.values()];
 }
 
+/** One for each person who gained or lost a to-do, or whose dates moved. */
+function replanNews(todos, state) {
+  const open = todos.filter(([, todo]) => !isDone(todo));
+  return membersOf(state).map(({ id: userId }) => {
+    const theirs = open.filter((pair) => pair.some(({ assigneeId }) => assigneeId === userId));
+    return { type: 'replan', userId, targetIds: theirs.map(([, { id }]) => id) };
+  });
+}
+
 function newEvent(events, state) {
   const [, event] = events.find(([stored]) => !stored) ?? [];
   if (!event) return [];
@@ -42,6 +51,7 @@ export async function notifyOfChange(tx, { state, replaced, actorId, cause }) {
   if (cause === 'undo') return;
   // A reply to a nudge chooses for itself whom it tells.
   if (cause === 'reply') return;
+  if (cause === 'replan') return notify(tx, state, actorId, replanNews(replaced.todos, state));
   for (const [stored, person] of replaced.people) {
     const isLeaving = person.leftAt && !stored?.leftAt;
     if (isLeaving) await removeFromInbox(tx, person.id, 'roomId', [state.room.id]);

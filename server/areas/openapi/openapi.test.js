@@ -61,7 +61,7 @@ test('real answers have the described status and fields', async () => {
     const answer = await person.request(method, address.replace(/changes$/, '$&?since=0'), body);
     const described = paths[path][method.toLowerCase()].responses[answer.status];
     assert.ok(described, `${method} ${path} gave ${answer.status}`);
-    const schema = described.content?.['application/json'].schema;
+    const schema = described.content?.['application/json']?.schema;
     if (schema) assertFits(answer.body, schema, path);
     return answer.body;
   }

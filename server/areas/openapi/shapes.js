@@ -167,7 +167,7 @@ export const SHAPES = {
     to: orNull(text),
     ownerId: orNull(id),
     doneAt: orNull(instant),
-    cause: orNull(oneOf('join', 'leave', 'undo')),
+    cause: orNull(oneOf('join', 'leave', 'replan', 'undo')),
     forEveryone: flag,
     isEcho: flag,
   }),

@@ -14,7 +14,7 @@ function placeOf(push, todo) {
   if (type === 'event')
     return { tab: { screen: 'Calendar', params: { date: ownTimes(push).date } } };
   if (ON_HOME.includes(type)) return { tab: { screen: 'Home', params: { shownAt: Date.now() } } };
-  const screen = type === 'assigned' ? 'Todos' : 'Home';
+  const screen = type === 'assigned' || type === 'replan' ? 'Todos' : 'Home';
   return { tab: { screen }, todoId: count > 1 ? undefined : todo?.id };
 }
 

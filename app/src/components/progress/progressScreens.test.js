@@ -1,6 +1,9 @@
 import { NavigationContainer } from '@react-navigation/native';
 import { createStackNavigator } from '@react-navigation/stack';
 import { act, fireEvent, screen, waitFor, within } from '@testing-library/react-native';
+import { File } from 'expo-file-system';
+import { printAsync } from 'expo-print';
+import { shareAsync } from 'expo-sharing';
 import { Share } from 'react-native';
 import { addDays, dateOf } from '../../../../core/dates.js';
 import { createRoom } from '../../../../server/testing/people.js';
@@ -95,7 +98,35 @@ test("Split evenly levels the load, and the summary goes to the system's share s
   await pressText('Split evenly');
   await pressText('Assign 2 to-dos');
   await waitFor(() => expect(screen.queryByLabelText(/^Unassigned: /)).toBeNull());
-  await pressText('Summary');
-  await pressText('Share');
+  await pressText('Report');
+  await pressText('Share as text');
   expect(share.mock.calls[0][0].message).toContain('○ Print (Ana)');
+});
+
+test('the report is shared as a PDF and as CSV, and closing the print dialog is no failure', async () => {
+  await renderHome();
+  await pressText('Team progress');
+  await pressText('Report');
+  await screen.findByText('0 of 3 on time');
+  async function shared(title) {
+    shareAsync.mockClear();
+    await pressText(title);
+    await waitFor(() => expect(shareAsync).toHaveBeenCalled());
+    await waitFor(() => expect(screen.getByRole('button', { name: 'Print' })).toBeEnabled());
+    return new File(shareAsync.mock.calls[0][0]);
+  }
+  const pdf = await shared('Share as PDF');
+  expect(pdf.name).toMatch(/report.*\.pdf$/);
+  expect(await pdf.text()).toContain('Measure');
+  const csv = await shared('CSV');
+  expect([...(await csv.bytes()).slice(0, 4)]).toEqual([0xef, 0xbb, 0xbf, 0x22]);
+
+  printAsync.mockRejectedValueOnce({ code: 'ERR_PRINT_INCOMPLETE' });
+  await pressText('Print');
+  await waitFor(() => expect(printAsync).toHaveBeenCalled());
+  await waitFor(() => expect(screen.getByRole('button', { name: 'CSV' })).toBeEnabled());
+  expect(screen.queryByText('Couldn’t make the report')).toBeNull();
+  printAsync.mockRejectedValueOnce(new Error('No printer'));
+  await pressText('Print');
+  await screen.findByText('Couldn’t make the report');
 });

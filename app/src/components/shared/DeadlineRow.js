@@ -9,7 +9,7 @@ import { useOpenTodos } from './useOpenTodos.js';
 
 /** A deadline, with who still has work in it. */
 export default function DeadlineRow({ deadline, divider }) {
-  const openTodos = useOpenTodos();
+  const openTodos = useOpenTodos(deadline.id);
   const today = useSelector(selectToday);
   const holders = useSelector((state) =>
     holdersLabel(selectRoomState(state), deadline, selectUserId(state)),

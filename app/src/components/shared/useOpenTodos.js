@@ -1,7 +1,13 @@
 import { useNavigation } from '@react-navigation/native';
 
-/** Returns a function that goes to the To-dos tab, from a tab or from a screen above the tabs. */
-export function useOpenTodos() {
+/**
+ * Returns a function that goes to the To-dos tab, from a tab or from a screen above the tabs: to a
+ * category, if one is named.
+ */
+export function useOpenTodos(categoryId) {
   const navigation = useNavigation();
-  return () => navigation.navigate('Room', { screen: 'Todos' }, { pop: true });
+  return () => {
+    const params = categoryId && { categoryId, shownAt: Date.now() };
+    navigation.navigate('Room', { screen: 'Todos', params }, { pop: true });
+  };
 }

@@ -1,10 +1,9 @@
 import { readFileSync } from 'node:fs';
+import { escaped } from '../../../../core/html.js';
 
 export const ICON_PATH = '/invite-icon.png';
 
 const CSS = readFileSync(new URL('page.css', import.meta.url), 'utf8');
-
-const escaped = (text) => text.replace(/[&<>"']/g, (mark) => `&#${mark.charCodeAt(0)};`);
 
 const layout = ({ title, description, origin }, content) => `<!doctype html>
 <html lang="en">

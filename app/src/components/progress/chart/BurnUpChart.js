@@ -1,12 +1,12 @@
 import { memo, useMemo, useState } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
+import { chartGeometry } from '../../../../../core/progress/chartGeometry.js';
 import { chartInWords, dayInWords } from '../../../../../core/progress/chartWords.js';
 import AppText from '../../../ui/AppText.js';
 import Row from '../../../ui/layout/Row.js';
 import { sizes, spacing } from '../../../ui/theme.js';
 import BurnUpDrawing from './BurnUpDrawing.js';
-import { chartGeometry } from './chartGeometry.js';
 import { useChartLines } from './chartLines.js';
 
 const HEIGHT = 164;

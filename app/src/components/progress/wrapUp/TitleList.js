@@ -11,7 +11,7 @@ const AVATAR_SIZE = 32;
 const FIRST_PAGE = 6;
 
 /** A name, usually a person's, over to-dos for reading only. `items` are { id, title, note }. */
-export default function TitleList({ userId, name, detail, items }) {
+export default function TitleList({ userId, name, detail, record, items }) {
   const { colors } = useTheme();
   return (
     <View style={styles.list}>
@@ -30,6 +30,9 @@ export default function TitleList({ userId, name, detail, items }) {
           </AppText>
         </Row>
       </Row>
+      <AppText variant="meta" style={styles.item}>
+        {record}
+      </AppText>
       <ShortList items={items} first={FIRST_PAGE}>
         {({ id, title, note }) => (
           <Row key={id} style={styles.item}>

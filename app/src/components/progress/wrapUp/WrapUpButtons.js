@@ -4,12 +4,12 @@ import Button from '../../../ui/Button.js';
 import { CalendarPlusIcon, ShareIcon } from '../../../ui/icons.js';
 import Row from '../../../ui/layout/Row.js';
 import ExtendSheet from './ExtendSheet.js';
-import SummarySheet from './SummarySheet.js';
+import ReportSheet from './ReportSheet.js';
 
 export const isWrappingUp = ({ period, team }) =>
   period.phase === 'ended' || team.status === 'done';
 
-/** The summary, and once the end date has passed, the offer to extend. */
+/** The report, and once the end date has passed, the offer to extend. */
 export default function WrapUpButtons({ progress: { period, team }, style }) {
   const [sheet, setSheet] = useState(null);
   const close = () => setSheet(null);
@@ -18,7 +18,7 @@ export default function WrapUpButtons({ progress: { period, team }, style }) {
   return (
     <Row wrap style={style}>
       {team.total > 0 && (
-        <Button {...look} icon={ShareIcon} title="Summary" onPress={() => setSheet('summary')} />
+        <Button {...look} icon={ShareIcon} title="Report" onPress={() => setSheet('report')} />
       )}
       {period.phase === 'ended' && (
         <Button
@@ -28,7 +28,7 @@ export default function WrapUpButtons({ progress: { period, team }, style }) {
           onPress={() => setSheet('extend')}
         />
       )}
-      {sheet === 'summary' && <SummarySheet onClose={close} />}
+      {sheet === 'report' && <ReportSheet onClose={close} />}
       {sheet === 'extend' && <ExtendSheet onClose={close} />}
     </Row>
   );

@@ -1,6 +1,7 @@
 import { useCallback, useMemo, useRef, useState } from 'react';
 import { FlatList, StyleSheet, View } from 'react-native';
 import { shallowEqual, useSelector, useStore } from 'react-redux';
+import { selectCategories } from '../../../store/roomSelectors.js';
 import { selectUserId } from '../../../store/sessionSlice.js';
 import { FOOT, HEAD, selectListKeys, selectPlaces } from '../../../store/todoSelectors.js';
 import { spacing } from '../../../ui/theme.js';
@@ -10,6 +11,7 @@ import CategoryHeader from './CategoryHeader.js';
 import { useGroupCard } from './groupCard.js';
 import TodoRow from './TodoRow.js';
 import { useKeepInView } from './useKeepInView.js';
+import { useStartAt } from './useStartAt.js';
 
 const keyOf = (key) => key;
 const NO_CHOICES = { assigneeId: null, dueDate: null, size: null };
@@ -19,11 +21,27 @@ const NO_CHOICES = { assigneeId: null, dueDate: null, size: null };
 const MARGIN = 'margin:';
 const MARGIN_KEYS = Array.from({ length: spacing.xl }, (_, index) => MARGIN + index);
 
-export default function TodoList({ filter, onOpen, onAssign, onCategoryOptions, ...listProps }) {
+/** A list cannot jump over rows that it has not measured, so the categories above are folded. */
+function idsAbove(categories, categoryId) {
+  const ids = categories.map(({ id }) => id);
+  return ids.slice(0, Math.max(0, ids.indexOf(categoryId)));
+}
+
+/** It opens at the category `startId`, if one is given. */
+export default function TodoList({
+  filter,
+  startId,
+  onOpen,
+  onAssign,
+  onCategoryOptions,
+  ...listProps
+}) {
   const groupCard = useGroupCard();
   const store = useStore();
   const myId = useSelector(selectUserId);
-  const [foldedIds, setFoldedIds] = useState([]);
+  const [foldedIds, setFoldedIds] = useState(() =>
+    idsAbove(selectCategories(store.getState()), startId),
+  );
   const [places] = useSettled(() => selectPlaces(store.getState()), filter);
   const [addingTo, setAddingTo] = useState(null);
   const [chosen, setChosen] = useState(NO_CHOICES);
@@ -34,6 +52,7 @@ export default function TodoList({ filter, onOpen, onAssign, onCategoryOptions, 
   const cells = useMemo(() => (keys.length > 0 ? keys.concat(MARGIN_KEYS) : keys), [keys]);
   const list = useRef(null);
   const { onTyping, onScroll, reveal } = useKeepInView(list);
+  const handleScrollFailed = useStartAt(list, cells, startId && HEAD + startId);
 
   // Under a filter, a new to-do is one that the filter shows.
   const choices = useMemo(
@@ -109,6 +128,7 @@ export default function TodoList({ filter, onOpen, onAssign, onCategoryOptions, 
       keyboardShouldPersistTaps="handled"
       scrollEventThrottle={16}
       onScroll={onScroll}
+      onScrollToIndexFailed={handleScrollFailed}
       onLayout={reveal}
       onContentSizeChange={reveal}
       contentContainerStyle={styles.content}

@@ -32,10 +32,14 @@ const NOTHING_HERE = {
   done: { title: 'Nothing is done yet', text: 'Tick a to-do and it shows here.' },
 };
 
-export default function TodosScreen() {
+export default function TodosScreen({ route }) {
+  const { categoryId: startId, shownAt } = route.params ?? {};
   const navigation = useNavigation();
   const isEmpty = useSelector((state) => !selectHasTodos(state) && !selectHasRoutines(state));
-  const [filter, setFilter] = useState('all');
+  // Being sent to a category shows all of it, whichever filter was chosen before.
+  const [chosen, setChosen] = useState({ filter: 'all', shownAt });
+  const filter = chosen.shownAt === shownAt ? chosen.filter : 'all';
+  const setFilter = (value) => setChosen({ filter: value, shownAt });
   const [sheet, setSheet] = useState(null);
   const close = () => setSheet(null);
 
@@ -107,6 +111,8 @@ export default function TodosScreen() {
       />
 
       <TodoList
+        key={shownAt}
+        startId={startId}
         filter={filter}
         onOpen={handleOpen}
         onAssign={handleAssign}

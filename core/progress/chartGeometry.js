@@ -1,5 +1,5 @@
-import { daysBetween } from '../../../../../core/dates.js';
-import { isMissed } from '../../../../../core/progress/deadlines.js';
+import { daysBetween } from '../dates.js';
+import { isMissed } from './deadlines.js';
 
 // A day's place on the chart is its close, so the left edge is "day -1" and the lines start at 0.
 const MARGIN = { top: 22, right: 10, bottom: 22, left: 4 };

@@ -1,36 +1,41 @@
 import { StyleSheet, View } from 'react-native';
 import { useSelector } from 'react-redux';
-import { summaryOf, summaryText } from '../../../../../core/progress/summary.js';
+import { recordLabel } from '../../../../../core/report/reportWords.js';
+import { summaryOf, summaryText } from '../../../../../core/report/summary.js';
 import { selectProgress } from '../../../store/progressSelectors.js';
 import { selectRoomState } from '../../../store/roomSelectors.js';
-import Button from '../../../ui/Button.js';
-import { ShareIcon } from '../../../ui/icons.js';
 import Sheet from '../../../ui/overlays/Sheet.js';
-import { shareText } from '../../../ui/sharing/shareText';
 import { spacing } from '../../../ui/theme.js';
 import { themed } from '../../../ui/useTheme.js';
 import Headline from '../Headline.js';
+import ReportButtons from './ReportButtons.js';
 import TitleList from './TitleList.js';
+import { useReportFigures } from './useReportFigures.js';
 
-export default function SummarySheet({ onClose }) {
+export default function ReportSheet({ onClose }) {
   const styles = useStyles();
   const roomState = useSelector(selectRoomState);
   const progress = useSelector(selectProgress);
+  const figures = useReportFigures(roomState.room?.id);
   if (!progress) return null;
   const summary = summaryOf(roomState, progress);
-  const handleShare = () => shareText(summaryText(summary));
+  const people = summary.people.map((list) => {
+    const person = figures.find(({ id }) => id === list.userId);
+    return { ...list, record: person && recordLabel(person, progress) };
+  });
+  const getText = () => summaryText({ ...summary, people });
 
   return (
     <Sheet
       title="Who did what"
       subtitle={`${roomState.room.name} · ${summary.dates}`}
       onClose={onClose}
-      footer={<Button icon={ShareIcon} title="Share" onPress={handleShare} />}
+      footer={<ReportButtons room={roomState.room} getText={getText} />}
     >
       <View style={styles.outcome}>
         <Headline progress={progress} />
       </View>
-      {summary.people.map((list) => (
+      {people.map((list) => (
         <TitleList key={list.userId} {...list} />
       ))}
       {summary.open && <TitleList {...summary.open} />}

@@ -1,10 +1,10 @@
 import { dateOf, longDate, shortDate } from '../dates.js';
 import { nameOf } from '../roomState.js';
-import { forecastSentence } from './forecastWords.js';
-import { gather } from './gather.js';
-import { percentLabel } from './percent.js';
-import { doneLabel } from './standingWords.js';
-import { byDueDate, creditedTo, isDone } from './todoFacts.js';
+import { forecastSentence } from '../progress/forecastWords.js';
+import { gather } from '../progress/gather.js';
+import { percentLabel } from '../progress/percent.js';
+import { doneLabel } from '../progress/standingWords.js';
+import { byDueDate, creditedTo, isDone } from '../progress/todoFacts.js';
 
 // Keeps the text within what a messenger takes in one message, in all but the largest rooms.
 const TITLES_PER_LIST = 30;
@@ -56,16 +56,17 @@ export function summaryOf(state, progress) {
   };
 }
 
-function listText({ name, detail, items }, mark) {
+function listText({ name, detail, record, items }, mark) {
   const more = items.length - TITLES_PER_LIST;
   return [
     `${name}: ${detail}`,
+    ...(record ? [record] : []),
     ...items.slice(0, TITLES_PER_LIST).map(({ title, note }) => `${mark} ${title} (${note})`),
     ...(more > 0 ? [`… and ${more} more`] : []),
   ].join('\n');
 }
 
-/** A summary as plain text to share. */
+/** A summary as plain text to share. A person's list may have a `record`, from recordLabel. */
 export function summaryText({ title, dates, outcome, people, open }) {
   return [
     [title, dates, outcome].join('\n'),
