@@ -96,6 +96,10 @@ test('an n-times routine is on today’s list until its week is met', () => {
   assert.deepEqual([listed(0), listed(5)], [[['open', false]], [['open', true]]]);
   room.does('Ann', 0, 1);
   assert.deepEqual([listed(1), listed(2)], [[['done', false]], []]);
+  assert.deepEqual(
+    [room.on(7).away('Ann', 12).kept('Ann').week.target, listed(13)],
+    [0, [['open', false]]],
+  );
 });
 
 test('two missed days in a row put a member at risk, until the next tick', () => {

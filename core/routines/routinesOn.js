@@ -12,7 +12,9 @@ export function routineOn(state, routine, userId, today, elseZone) {
   return { ...day, routine, line, isNeeded };
 }
 
-const isAsked = ({ state, line }) => state === 'open' && (!line.week || line.week.needed > 0);
+// A week too short to ask for any day still offers one, so that a new routine shows at once.
+const isAsked = ({ state, line: { week } }) =>
+  state === 'open' && (!week || week.needed > 0 || week.done === 0);
 
 /** A person's routines for a day: those that it asks for, and those done or skipped on it. */
 export function routinesOn(state, userId, today, elseZone) {

@@ -23,10 +23,17 @@ import PersonRing from '../PersonRing.js';
 import SplitButton from '../team/SplitButton.js';
 import { UNASSIGNED, UNASSIGNED_NAME } from '../../shared/unassigned.js';
 
+function headlineOf(line) {
+  if (line.total > 0) return [percentLabel(line.percent), doneLabel(line)];
+  const { kept, due } = line.routines ?? {};
+  return due > 0 ? [`${kept} of ${due}`, 'kept'] : [percentLabel(null)];
+}
+
 export default function PersonCard({ line, progress: { period, unassigned, usesSizes } }) {
   const navigation = useNavigation();
   const now = useSelector(selectNow);
   const isMe = useSelector((state) => selectUserId(state) === line.id);
+  const [figure, caption] = headlineOf(line);
   const isHere = Boolean(line.id) && !line.left;
 
   return (
@@ -38,12 +45,10 @@ export default function PersonCard({ line, progress: { period, unassigned, usesS
             {line.displayName ?? UNASSIGNED_NAME}
           </AppText>
           <Row wrap style={styles.rate}>
-            <AppText variant="figure">{percentLabel(line.percent)}</AppText>
-            {line.total > 0 && (
-              <AppText variant="label" tone="muted">
-                {doneLabel(line)}
-              </AppText>
-            )}
+            <AppText variant="figure">{figure}</AppText>
+            <AppText variant="label" tone="muted">
+              {caption}
+            </AppText>
           </Row>
           {isHere && (
             <AppText variant="meta" tone="muted">
