@@ -1,4 +1,5 @@
 import { daysBetween } from '../dates.js';
+import { memoizeLatest } from '../memoize.js';
 import { isMember, membersOf, nameOf, sortCategories } from '../roomState.js';
 import { routineProgress } from '../routines/routineProgress.js';
 import { dueDayOf } from './dueDay.js';
@@ -39,16 +40,46 @@ const asTheRoomSawIt = (item) =>
     ? { ...item, firstDay: item.addedDay }
     : item;
 
-function categoryLines(state, work, period) {
-  const byCategory = gather(work, ({ todo }) => todo.categoryId);
+const NO_WORK = { work: [], tally: emptyTally(), holders: new Set() };
+
+function groupsOf(work, keyOf, period) {
+  const groupOf = (own) => ({
+    work: own,
+    tally: tallyOf(own, period),
+    holders: new Set(
+      own.filter(({ doneDay }) => doneDay === null).map(({ todo }) => todo.assigneeId),
+    ),
+  });
+  return new Map([...gather(work, keyOf)].map(([key, own]) => [key, groupOf(own)]));
+}
+
+function countWork(state, period) {
+  const work = workIn(state, period);
+  return {
+    byOwner: groupsOf(work, ({ todo }) => ownerOf(todo), period),
+    byCategory: groupsOf(work, ({ todo }) => todo.categoryId, period),
+    whole: tallyOf(work.map(asTheRoomSawIt), period),
+    usesSizes: state.todos.some(({ size }) => size),
+    forecast: forecastOf(work, period),
+  };
+}
+
+const forTodos = memoizeLatest();
+
+/** A nudge, an event, a routine's tick or a new minute changes no to-do, so the count is kept. */
+function countedWork(state, period, now) {
+  const { startDate, endDate, today, timeZone = new Date(now).getTimezoneOffset() } = period;
+  const inputs = [state.categories, startDate, endDate, today, timeZone];
+  return forTodos(state.todos, 'work', inputs, () => countWork(state, period));
+}
+
+function categoryLines(state, byCategory, period) {
   const lineIds = [...membersOf(state).map(({ id }) => id), null];
   return sortCategories(state.categories).map((category) => {
-    const own = byCategory.get(category.id) ?? [];
-    const open = own.filter(({ doneDay }) => doneDay === null);
-    const holders = new Set(open.map(({ todo }) => todo.assigneeId));
+    const { tally, holders } = byCategory.get(category.id) ?? NO_WORK;
     return {
       ...category,
-      ...standingOf(tallyOf(own, period), period),
+      ...standingOf(tally, period),
       holderIds: lineIds.filter((id) => holders.has(id)),
     };
   });
@@ -57,33 +88,26 @@ function categoryLines(state, work, period) {
 /** Every figure of a room at `now`. For `calendar`, see periodOf. */
 export function roomProgress(state, now, calendar) {
   const period = periodOf(state.room, now, calendar);
-  const work = workIn(state, period);
-  const byOwner = gather(work, ({ todo }) => ownerOf(todo));
-  const whole = tallyOf(work.map(asTheRoomSawIt), period);
+  const { byOwner, byCategory, whole, usesSizes, forecast } = countedWork(state, period, now);
   const { routines, byMember, totals } = routineProgress(state, now, period);
 
   const members = membersOf(state).map((member) => {
-    const own = byOwner.get(member.id) ?? [];
+    const { work, tally } = byOwner.get(member.id) ?? NO_WORK;
     const kept = byMember.get(member.id);
-    const standing = memberStanding(
-      { ...member, routines: kept },
-      tallyOf(own, period),
-      own,
-      period,
-    );
+    const standing = memberStanding({ ...member, routines: kept }, tally, work, period);
     const presence = presenceOf(member, standing.awaited > 0 || kept.isAwaited, period, now);
     return { ...member, ...standing, ...presence, routines: kept };
   });
   const leavers = [...byOwner]
     .filter(([id]) => id && !isMember(state, id))
-    .map(([id, own]) => ({
+    .map(([id, { tally }]) => ({
       id,
       displayName: nameOf(state, id),
       left: true,
-      ...standingOf(tallyOf(own, period), period),
+      ...standingOf(tally, period),
     }));
-  const unassigned = unassignedStanding(tallyOf(byOwner.get(null) ?? [], period), whole, period);
-  const categories = categoryLines(state, work, period);
+  const unassigned = unassignedStanding((byOwner.get(null) ?? NO_WORK).tally, whole, period);
+  const categories = categoryLines(state, byCategory, period);
 
   return {
     period,
@@ -94,7 +118,7 @@ export function roomProgress(state, now, calendar) {
     categories: categories.filter(({ total }) => total > 0),
     deadlines: categories.filter(({ dueDate }) => dueDate).sort(byDueDate),
     routines,
-    usesSizes: state.todos.some(({ size }) => size),
-    forecast: forecastOf(work, period),
+    usesSizes,
+    forecast,
   };
 }

@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { todoNeedingHelp } from '../nudges/rules.js';
+import { todoForReply } from '../nudges/rules.js';
 import { EVERYONE } from '../schemas/todo.js';
 import { deadlineLabel, deadlineNote, holdersLabel, nextDeadline } from './deadlines.js';
 import { dueDayOf, overrunNote } from './dueDay.js';
@@ -197,5 +197,5 @@ test('a call for help falls on the to-do whose deadline comes first', () => {
     assigneeId: 'Ben',
     categoryId: room.addCategory('Plan', '2027-03-10'),
   });
-  assert.equal(todoNeedingHelp(room.state, 'Ben').id, id);
+  assert.equal(todoForReply(room.state, 'Ben').id, id);
 });

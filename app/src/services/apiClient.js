@@ -18,7 +18,13 @@ function refusalFrom(status, data) {
 
 /** Calls to our server. Every failure is thrown as a Refusal; status 0 means it was not reached. */
 export function createApiClient({ baseUrl, fetch, reportError }) {
-  const http = axios.create({ baseURL: baseUrl, timeout: TIMEOUT_MS, validateStatus: null });
+  const http = axios.create({
+    baseURL: baseUrl,
+    timeout: TIMEOUT_MS,
+    validateStatus: null,
+    // We use no cookies, and a browser would hold each request for a frame to look for this one.
+    withXSRFToken: false,
+  });
   let session = { controller: new AbortController() };
   let listeners = { onReachable() {}, onUnauthorised() {} };
 

@@ -1,5 +1,7 @@
-import { useSelector } from 'react-redux';
+import { useSelector, useStore } from 'react-redux';
+import { isMember } from '../../../../core/roomState.js';
 import { selectCheerState } from '../../store/notifications/cheerSelectors.js';
+import { selectRoomState } from '../../store/roomSelectors.js';
 import Chip from '../../ui/Chip.js';
 import IconButton from '../../ui/IconButton.js';
 import { PartyPopperIcon } from '../../ui/icons.js';
@@ -12,9 +14,16 @@ import { useSave } from '../shared/useSave.js';
  */
 export default function CheerButton({ deed, subject, compact }) {
   const { colors } = useTheme();
+  const store = useStore();
   const save = useSave();
   const cheerState = useSelector((state) => selectCheerState(state, deed));
   if (!cheerState) return null;
+
+  function handleCheer() {
+    // Those who have left cannot be cheered, and may outnumber a request's limit.
+    const toIds = deed.toIds?.filter((id) => isMember(selectRoomState(store.getState()), id));
+    save('cheer.give', { body: { ...deed, toIds } });
+  }
 
   const isGiven = cheerState === 'given';
   const title = isGiven ? 'Cheered' : 'Cheer';
@@ -22,7 +31,7 @@ export default function CheerButton({ deed, subject, compact }) {
     icon: PartyPopperIcon,
     label: `${title}: ${subject}`,
     selected: isGiven,
-    onPress: () => isGiven || save('cheer.give', { body: deed }),
+    onPress: isGiven ? () => {} : handleCheer,
   };
   if (!compact) return <Chip title={title} {...buttonProps} />;
   return (

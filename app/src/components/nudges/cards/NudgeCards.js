@@ -27,7 +27,9 @@ export default function NudgeCards() {
   const offer = useSelector(selectPromiseOffer);
   const sent = useSelector(selectLatestSent);
   const cheers = useSelector(selectUnseenCheers, shallowEqual);
-  const suggestion = useSelector(selectSuggestion);
+  // Finding one reads every open to-do, so it is left until it could show.
+  const isPlaceTaken = waiting.length > 0 || offer || sent?.isFresh || cheers.length > 0;
+  const suggestion = useSelector((state) => !isPlaceTaken && selectSuggestion(state));
   const [draft, setDraft] = useState(null);
   const [help, setHelp] = useState(null);
 

@@ -1,11 +1,12 @@
+import { useFormikContext } from 'formik';
 import { memo, useState } from 'react';
 import { Keyboard } from 'react-native';
 import { nudgeSchema } from '../../../../../core/nudges/schemas.js';
 import { Refusal } from '../../../../../core/refusal.js';
 import { record } from '../../../../../core/schemas/fields.js';
 import { newId } from '../../../services/newId.js';
+import Button from '../../../ui/Button.js';
 import Form from '../../../ui/forms/Form.js';
-import SubmitButton from '../../../ui/forms/SubmitButton.js';
 import { SendIcon } from '../../../ui/icons.js';
 import Sheet from '../../../ui/overlays/Sheet.js';
 import NudgeWordsField from './NudgeWordsField.js';
@@ -20,12 +21,34 @@ const formSchema = record({
   }),
 });
 
-// Formik redraws twice before it submits, and the nudge would wait for the whole sheet each time.
+/** Formik would draw the busy sheet before it sends. Here the nudge leaves first, if it is valid. */
+function SendButton({ title, onSubmit }) {
+  const { values, isSubmitting, setSubmitting, submitForm } = useFormikContext();
+
+  function handlePress() {
+    if (!formSchema.isValidSync(values, { context: values })) return submitForm();
+    const sending = onSubmit(values);
+    setSubmitting(true);
+    return sending.finally(() => setSubmitting(false));
+  }
+  return (
+    <Button
+      icon={SendIcon}
+      title={title}
+      busy={isSubmitting}
+      busyTitle="Sending…"
+      onPress={handlePress}
+    />
+  );
+}
+
+// Typing redraws the field, and not the sheet around it.
 const Contents = memo(function Contents({
   presets,
   refusal,
   cautions,
-  submit,
+  sendTitle,
+  onSubmit,
   children,
   ...sheetProps
 }) {
@@ -35,7 +58,7 @@ const Contents = memo(function Contents({
       footer={
         <>
           {refusal && <RefusalBanner refusal={refusal} />}
-          <SubmitButton icon={SendIcon} busyTitle="Sending…" {...submit} />
+          <SendButton title={sendTitle} onSubmit={onSubmit} />
         </>
       }
     >
@@ -70,7 +93,12 @@ export default function NudgeForm({ aboutId = null, onSend, ...contents }) {
       onSubmit={handleSubmit}
     >
       {({ values }) => (
-        <Contents {...contents} refusal={refusal} dirty={Boolean(values.ownWords.trim())} />
+        <Contents
+          {...contents}
+          refusal={refusal}
+          onSubmit={handleSubmit}
+          dirty={Boolean(values.ownWords.trim())}
+        />
       )}
     </Form>
   );

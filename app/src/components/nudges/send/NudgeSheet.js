@@ -29,7 +29,7 @@ export default function NudgeSheet({ toId, todoId, routineId, onClose }) {
       presets={PRESETS}
       aboutId={isTodoOpen ? todoId : null}
       cautions={<NudgeCautions toId={toId} />}
-      submit={{ title: 'Send nudge' }}
+      sendTitle="Send nudge"
       onSend={handleSend}
       onClose={onClose}
     >

@@ -60,7 +60,7 @@ export default function RemindRestSheet({ todoId, routineId, title, onClose }) {
       subtitle={`Each gets a nudge of their own about ${quoted(title)}.`}
       presets={REMINDER_PRESETS}
       cautions={cautions}
-      submit={{ title: 'Send reminder' }}
+      sendTitle="Send reminder"
       onSend={handleSend}
       onClose={onClose}
     />

@@ -19,6 +19,11 @@ const NUDGE_ACTIONS = [{ name: 'longpress', label: 'Nudge' }];
 
 const selectNames = (state) => selectMembers(state).map(({ displayName }) => displayName);
 
+// Each change to the room makes a member's `routines` and their `lines` anew.
+const isSameLine = (a, b) =>
+  shallowEqual({ ...a, routines: null }, { ...b, routines: null }) &&
+  shallowEqual({ ...a?.routines, lines: null }, { ...b?.routines, lines: null });
+
 function WordMark({ tone, word, style }) {
   const { tones } = useTheme();
   const styles = useStyles();
@@ -35,7 +40,7 @@ function WordMark({ tone, word, style }) {
 function MemberChip({ userId, onPress, onNudge, style }) {
   const styles = useStyles();
   const selectMember = (state) => selectMemberProgress(state, undefined, userId);
-  const member = useSelector(selectMember, shallowEqual);
+  const member = useSelector(selectMember, isSameLine);
   const today = useSelector(selectToday);
   const names = useSelector(selectNames, shallowEqual);
   if (!member) return null;
