@@ -1,6 +1,7 @@
 import 'react-native-gesture-handler/jestSetup';
 import { setMaxListeners } from 'node:events';
 import { readFileSync } from 'node:fs';
+import { fileURLToPath } from 'node:url';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { configure } from '@testing-library/react-native';
 import { AppState, Platform } from 'react-native';
@@ -29,11 +30,14 @@ setMaxListeners(20);
 AppState.currentState = 'active';
 globalThis.fetch = fetch;
 
-// React Native uploads a `{ uri }` part from the phone's disk. Here each one is the app's icon.
+// React Native uploads a `{ uri }` part from the phone's disk. Here each image is the app's icon.
 globalThis.FormData = class extends FormData {
   append(field, value, ...rest) {
     if (!value?.uri) return super.append(field, value, ...rest);
-    const bytes = readFileSync(require.resolve('../assets/icon.png'));
+    const isImage = value.type.startsWith('image/');
+    const bytes = readFileSync(
+      isImage ? require.resolve('../assets/icon.png') : fileURLToPath(value.uri),
+    );
     return super.append(field, new Blob([bytes], { type: value.type }), value.name);
   }
 };

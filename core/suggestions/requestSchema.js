@@ -3,6 +3,8 @@ import { choice, date, id, line, list, paragraphs, record } from '../schemas/fie
 import { roomSchema } from '../schemas/room.js';
 
 export const MOST_SUGGESTIONS = 10;
+/** With this many to-dos there is a plan, and suggestions add to it. */
+export const FEWEST_TO_ADD_TO = 3;
 export const STEER_LENGTH = 80;
 export const MOST_AVOIDED = 100;
 export const BRIEF_LENGTH = 20_000;

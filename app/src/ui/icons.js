@@ -26,6 +26,7 @@ export { default as DownloadIcon } from 'lucide-react-native/icons/download';
 export { default as EllipsisIcon } from 'lucide-react-native/icons/ellipsis';
 export { default as EyeIcon } from 'lucide-react-native/icons/eye';
 export { default as EyeOffIcon } from 'lucide-react-native/icons/eye-off';
+export { default as FileTextIcon } from 'lucide-react-native/icons/file-text';
 export { default as FlagIcon } from 'lucide-react-native/icons/flag';
 export { default as FlagOffIcon } from 'lucide-react-native/icons/flag-off';
 export { default as FolderIcon } from 'lucide-react-native/icons/folder';

@@ -1,7 +1,9 @@
 import { useState } from 'react';
-import { useSelector } from 'react-redux';
+import { useDispatch, useSelector } from 'react-redux';
 import { selectToday } from '../../store/deviceSlice.js';
-import { useSave } from '../shared/useSave.js';
+import { NOTHING_KEPT } from '../../store/suggestions/review.js';
+import { createRoomWithPlan } from '../../store/suggestions/saving.js';
+import { unlessRefused } from '../shared/useSave.js';
 import RoomPlanCard from '../suggestions/RoomPlanCard.js';
 import { lastDayOf } from './periodPresets.js';
 import RoomForm from './RoomForm.js';
@@ -10,10 +12,10 @@ import { useEnterRoom } from './useEnterRoom.js';
 const USUAL_WEEKS = 4;
 
 export default function CreateRoomScreen() {
-  const save = useSave();
+  const dispatch = useDispatch();
   const enterRoom = useEnterRoom();
   const today = useSelector(selectToday);
-  const [todos, setTodos] = useState([]);
+  const [{ kept, hasInput }, setPlan] = useState({ kept: NOTHING_KEPT });
 
   return (
     <RoomForm
@@ -25,15 +27,17 @@ export default function CreateRoomScreen() {
       }}
       submitTitle="Create room"
       // The form has checked its own fields, so a refusal is about the plan and goes in a toast.
-      onSave={(values) => save('room.create', { body: { ...values, todos } })}
+      onSave={(values) => unlessRefused(() => dispatch(createRoomWithPlan(values, kept)))}
+      hasMore={hasInput}
       onSaved={(write) => enterRoom(write.id)}
     >
-      {({ goal, startDate, endDate }, scrollTo) => (
+      {({ values: { goal, startDate, endDate }, setFieldValue, scrollTo }) => (
         <RoomPlanCard
           goal={goal}
           startDate={startDate}
           endDate={endDate}
-          onChange={setTodos}
+          onChange={setPlan}
+          onEndChange={(date) => setFieldValue('endDate', date)}
           onReveal={scrollTo}
         />
       )}

@@ -22,9 +22,17 @@ const lengthOf = ({ startDate, endDate }) =>
 
 /**
  * `onSave(values, setErrors)` returns a result, or null to stay. `onSaved(result)` follows once
- * leaving no longer asks a question. `children(values, scrollTo)` draws more below the fields.
+ * leaving no longer asks a question. `children({ values, setFieldValue, scrollTo })` draws more below
+ * the fields, and `hasMore` says that it holds input of its own.
  */
-export default function RoomForm({ initialValues, submitTitle, onSave, onSaved, children }) {
+export default function RoomForm({
+  initialValues,
+  submitTitle,
+  onSave,
+  onSaved,
+  hasMore,
+  children,
+}) {
   const today = useSelector(selectToday);
   const [saved, setSaved] = useState(null);
   const scroller = useRef(null);
@@ -46,7 +54,7 @@ export default function RoomForm({ initialValues, submitTitle, onSave, onSaved, 
       validationSchema={roomSchema}
       onSubmit={async (values, { setErrors }) => setSaved(onSave(values, setErrors))}
     >
-      {({ values, dirty, submitForm }) => (
+      {({ values, dirty, submitForm, setFieldValue }) => (
         <Screen
           scrollRef={scroller}
           footer={
@@ -81,8 +89,12 @@ export default function RoomForm({ initialValues, submitTitle, onSave, onSaved, 
               hint={lengthOf(values)}
             />
           </Card>
-          {children?.(values, (y) => scroller.current?.scrollTo({ y }))}
-          <DiscardGuard dirty={dirty && !saved} />
+          {children?.({
+            values,
+            setFieldValue,
+            scrollTo: (y) => scroller.current?.scrollTo({ y }),
+          })}
+          <DiscardGuard dirty={(dirty || Boolean(hasMore)) && !saved} />
         </Screen>
       )}
     </Form>

@@ -1,72 +1,74 @@
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { groupByCategory } from '../../../../core/suggestions/groupByCategory.js';
-import { allTicked, isBusy, isChosen, itemSaved, itemTicked } from '../../store/suggestionPlan.js';
+import { plural } from '../../../../core/text.js';
+import { isBusy, isChosen, itemSaved } from '../../store/suggestions/plan.js';
+import { groupsOf } from '../../store/suggestions/review.js';
 import AppText from '../../ui/AppText.js';
-import Button from '../../ui/Button.js';
-import { CheckCheckIcon } from '../../ui/icons.js';
-import Row from '../../ui/layout/Row.js';
+import Banner from '../../ui/feedback/Banner.js';
 import { spacing } from '../../ui/theme.js';
-import { themed } from '../../ui/useTheme.js';
+import PlanGroup from './PlanGroup.js';
 import PlanStatus from './PlanStatus.js';
+import PlanTally from './PlanTally.js';
 import RetryControls from './RetryControls.js';
-import SuggestionRow from './SuggestionRow.js';
 import SuggestionSheet from './SuggestionSheet.js';
+import WishNote from './WishNote.js';
+
+const SMALL_MODEL =
+  'This server runs a small model. It writes only English, and often misreads briefs and wishes.';
 
 /**
  * The review list for a `usePlan`. `categories` names more places for the person's own to-dos, the
- * first being the usual one. `takers` maps an item's key to who would get it.
+ * first being the usual one. `share` says who would get them, as keptOf takes it. `children` go above
+ * the list.
  */
-export default function PlanReview({ plan, categories, takers }) {
-  const styles = useStyles();
-  const { items, status, today, endDate, change } = plan;
+export default function PlanReview({ plan, categories, share, children }) {
+  const { items, deadlines, status, request, today, endDate, change } = plan;
   const [editing, setEditing] = useState(null);
-  const groups = groupByCategory(items);
-  const tickedCount = items.filter(({ ticked }) => ticked).length;
-  const areAllTicked = tickedCount === items.length;
+  const groups = groupsOf(plan);
+  const isPartListed = deadlines.some(({ name }) => name === request?.part?.name);
+  const undated = deadlines.filter(({ dueDate }) => !dueDate);
+  const lacksDeadlines =
+    status.phase === 'done' && Boolean(plan.brief) && !request.part && deadlines.length === 0;
 
   return (
     <View style={styles.review}>
-      {items.length > 0 && (
-        <Row spread style={styles.tally}>
-          <AppText variant="label" tone="muted" aria-live="polite">
-            {tickedCount} of {items.length} ticked
-          </AppText>
-          <Button
-            small
-            variant="plain"
-            icon={areAllTicked ? undefined : CheckCheckIcon}
-            title={areAllTicked ? 'Untick all' : 'Tick all'}
-            onPress={() => change(allTicked(!areAllTicked))}
-            style={styles.tickAll}
-          />
-        </Row>
+      {children}
+      {lacksDeadlines && (
+        <Banner text="No deadline still to come was found in the brief, so the plan follows the room’s dates." />
       )}
-      {groups.map(({ name, todos }) => (
-        <View key={name}>
-          <AppText variant="label" tone="brand" bold heading={3} style={styles.category}>
-            {name}
-          </AppText>
-          {todos.map((item) => (
-            <SuggestionRow
-              key={item.key}
-              item={item}
-              takerId={takers?.get(item.key)}
-              today={today}
-              onTick={(ticked) => change(itemTicked({ key: item.key, ticked }))}
-              onEdit={() => setEditing({ ...item, category: name })}
-            />
-          ))}
-        </View>
+      {groups.length > 0 && <PlanTally plan={plan} />}
+      {undated.length > 0 && (
+        <Banner
+          tone="warning"
+          title="Choose a date below"
+          text={`Until then, ${undated.map(({ name }) => `“${name}”`).join(', ')} cannot be saved as a deadline.`}
+        />
+      )}
+      {groups.map((group) => (
+        <PlanGroup key={group.name} plan={plan} group={group} share={share} onEdit={setEditing} />
       ))}
-      <PlanStatus status={status} onStop={plan.stop} />
+      {plan.datesUnread > 0 && (
+        <Banner
+          tone="warning"
+          title={`${plural(plan.datesUnread, 'later date')} went unread`}
+          text="The brief has more than can be read at once. Add these, then plan from the rest of it."
+        />
+      )}
+      {plan.wish && <WishNote wish={plan.wish} steer={request.steer} />}
+      {!isPartListed && (
+        <PlanStatus status={status} isFromBrief={Boolean(plan.brief)} onStop={plan.stop} />
+      )}
       <RetryControls
         busy={isBusy(plan)}
-        steerable={!['off', 'missing'].includes(status.why)}
+        isFirst={!request}
+        steerable={Boolean(request) && !['off', 'missing'].includes(status.why)}
         hint={items.some(isChosen) ? 'Trying again keeps what you ticked or edited.' : undefined}
-        onAsk={plan.ask}
+        onAsk={(steer) => plan.ask({ steer: steer || undefined })}
         onAddOwn={() => setEditing({ title: '', dueDate: null, category: categories[0] })}
       />
+      <AppText variant="meta" tone="muted">
+        {plan.isModelSmall ? SMALL_MODEL : null}
+      </AppText>
       {editing && (
         <SuggestionSheet
           item={editing}
@@ -81,11 +83,6 @@ export default function PlanReview({ plan, categories, takers }) {
   );
 }
 
-const useStyles = themed(({ colors }) =>
-  StyleSheet.create({
-    review: { gap: spacing.md },
-    tally: { borderBottomWidth: StyleSheet.hairlineWidth, borderBottomColor: colors.border },
-    tickAll: { marginRight: -spacing.md },
-    category: { marginBottom: 2 },
-  }),
-);
+const styles = StyleSheet.create({
+  review: { gap: spacing.md },
+});

@@ -37,7 +37,7 @@ function waitingWords({ phase, position, progress }) {
 }
 
 /** What the request is doing, or why it failed. Nothing once it has ended well. */
-export default function PlanStatus({ status, onStop }) {
+export default function PlanStatus({ status, isFromBrief, onStop }) {
   const { colors } = useTheme();
   const styles = useStyles();
   const { phase, progress, code, why, text } = status;
@@ -47,11 +47,12 @@ export default function PlanStatus({ status, onStop }) {
   }
   if (phase === 'stopped') return <Banner text="Stopped before the plan was finished." />;
   if (phase === 'asking' || phase === 'writing') {
+    const firstStep = isFromBrief ? 'Reading your brief…' : 'Thinking about your goal…';
     return (
       <Row gap={spacing.gap} style={styles.working}>
         <ActivityIndicator aria-hidden color={colors.accent} />
         <AppText role="status" aria-live="polite" variant="label" tone="brand" style={styles.words}>
-          {phase === 'asking' ? 'Thinking about your goal…' : 'Writing suggestions…'}
+          {phase === 'asking' ? firstStep : 'Writing suggestions…'}
         </AppText>
         <Button small variant="plain" title="Stop" onPress={onStop} />
       </Row>

@@ -4,12 +4,12 @@ import { STEER_LENGTH } from '../../../../core/suggestions/requestSchema.js';
 import { cleanLine, fitsIn } from '../../../../core/text.js';
 import Button from '../../ui/Button.js';
 import TextField from '../../ui/forms/TextField.js';
-import { PlusIcon, RefreshCwIcon } from '../../ui/icons.js';
+import { PlusIcon, RefreshCwIcon, SparklesIcon } from '../../ui/icons.js';
 import Row from '../../ui/layout/Row.js';
 import { spacing } from '../../ui/theme.js';
 
 /** The steer and Try again, which wait while `busy`, and Add my own, which never does. */
-export default function RetryControls({ busy, steerable, hint, onAsk, onAddOwn }) {
+export default function RetryControls({ busy, isFirst, steerable, hint, onAsk, onAddOwn }) {
   const [typed, setTyped] = useState('');
   const steer = cleanLine(typed);
   const error = fitsIn(steer, STEER_LENGTH) ? null : `Use ${STEER_LENGTH} characters or fewer.`;
@@ -25,7 +25,7 @@ export default function RetryControls({ busy, steerable, hint, onAsk, onAddOwn }
       {!busy && steerable && (
         <TextField
           label="Ask for a change (optional)"
-          placeholder="e.g. more on the presentation"
+          placeholder="e.g. no slides, more on testing"
           value={typed}
           error={error}
           hint={hint}
@@ -39,8 +39,8 @@ export default function RetryControls({ busy, steerable, hint, onAsk, onAddOwn }
           <Button
             small
             variant="secondary"
-            icon={RefreshCwIcon}
-            title="Try again"
+            icon={isFirst ? SparklesIcon : RefreshCwIcon}
+            title={isFirst ? 'Suggest to-dos' : 'Try again'}
             onPress={handleAsk}
             style={styles.button}
           />

@@ -1,38 +1,47 @@
 import { useEffect, useEffectEvent, useMemo, useState } from 'react';
 import { Keyboard, StyleSheet } from 'react-native';
-import { cleanParagraphs, plural } from '../../../../core/text.js';
-import { isBusy } from '../../store/suggestionPlan.js';
+import { cleanParagraphs } from '../../../../core/text.js';
+import { isBusy } from '../../store/suggestions/plan.js';
+import { keptLabel, keptOf, lastDeadline } from '../../store/suggestions/review.js';
 import AppText from '../../ui/AppText.js';
 import Banner from '../../ui/feedback/Banner.js';
 import Button from '../../ui/Button.js';
 import Card from '../../ui/layout/Card.js';
 import { SparklesIcon } from '../../ui/icons.js';
 import { spacing } from '../../ui/theme.js';
+import BriefOffer from './brief/BriefOffer.js';
+import EndOffer from './deadlines/EndOffer.js';
 import PlanHeading from './PlanHeading.js';
 import PlanReview from './PlanReview.js';
 import ShareField from './ShareField.js';
-import { asNewTodo, usePlan } from './usePlan.js';
+import { usePlan } from './usePlan.js';
 
 const CATEGORIES = ['Uncategorised'];
 
 /**
- * The optional step of Create room. `onChange` gets the ticked to-dos, ready for `room.create`.
- * `onReveal` gets the place to scroll to while the card grows below the fold.
+ * The optional step of Create room. `onChange` gets what is `kept`, and whether the card `hasInput`
+ * to lose. `onReveal` gets the place to scroll to while the card grows below the fold.
  */
-export default function RoomPlanCard({ goal: typedGoal, startDate, endDate, onChange, onReveal }) {
+export default function RoomPlanCard({
+  goal: typedGoal,
+  startDate,
+  endDate,
+  onChange,
+  onEndChange,
+  onReveal,
+}) {
   const goal = cleanParagraphs(typedGoal ?? '');
   const plan = usePlan({ goal, startDate, endDate });
   const [assigneeId, setAssigneeId] = useState(null);
   const [isEarly, setIsEarly] = useState(false);
 
-  const todos = useMemo(
-    () => plan.items.filter(({ ticked }) => ticked).map((item) => asNewTodo(item, assigneeId)),
-    [plan.items, assigneeId],
-  );
+  const kept = useMemo(() => keptOf(plan.review, assigneeId), [plan.review, assigneeId]);
+  const label = keptLabel(kept);
+  const hasInput = Boolean(plan.brief || label);
   const report = useEffectEvent(onChange);
   useEffect(() => {
-    report(todos);
-  }, [todos]);
+    report({ kept, hasInput });
+  }, [kept, hasInput]);
 
   const missing = (!goal && 'Write the goal first.') || (!endDate && 'Choose the end date first.');
   function handleSuggest() {
@@ -58,25 +67,27 @@ export default function RoomPlanCard({ goal: typedGoal, startDate, endDate, onCh
         <AppText role="alert" variant="meta" tone="danger">
           {(isEarly && missing) || null}
         </AppText>
+        <BriefOffer plan={plan} />
       </Card>
     );
   }
 
   function handleLayout({ nativeEvent }) {
-    if (isBusy(plan) && todos.length === 0) onReveal?.(nativeEvent.layout.y - spacing.md);
+    const isUntouched = !label && !plan.request.part && !plan.dateOrder;
+    if (isBusy(plan) && isUntouched) onReveal?.(nativeEvent.layout.y - spacing.md);
   }
 
-  const isStale = goal !== '' && goal !== plan.request.goal && plan.items.length > 0;
-  const outcome =
-    todos.length > 0
-      ? `${plural(todos.length, 'to-do')} will be added with the room.`
-      : 'Tick the ones to keep, or create the room without any.';
+  const isListed = plan.items.length + plan.deadlines.length > 0;
+  const isStale = isListed && Boolean(goal && plan.request.goal) && goal !== plan.request.goal;
+  const outcome = label
+    ? `${label} will be added with the room.`
+    : 'Tick the ones to keep, or create the room without any.';
   return (
     // Keyed apart from the card above: the web watches only the layout of a view mounted with onLayout.
     <Card key="review" onLayout={handleLayout} style={styles.card}>
       <PlanHeading
         title="Start with a plan"
-        text={plan.items.length > 0 ? outcome : 'You can create the room now and ask again later.'}
+        text={isListed ? outcome : 'You can create the room now and ask again later.'}
       />
       {isStale && (
         <Banner
@@ -84,8 +95,19 @@ export default function RoomPlanCard({ goal: typedGoal, startDate, endDate, onCh
           action={{ label: 'Update', onPress: () => plan.ask() }}
         />
       )}
-      <PlanReview plan={plan} categories={CATEGORIES} />
-      {todos.length > 0 && <ShareField value={assigneeId} onChange={setAssigneeId} />}
+      <PlanReview plan={plan} categories={CATEGORIES} share={assigneeId}>
+        <BriefOffer plan={plan} />
+        <EndOffer
+          deadline={lastDeadline(plan.deadlines)}
+          startDate={startDate}
+          endDate={endDate}
+          today={plan.today}
+          onChange={onEndChange}
+        />
+      </PlanReview>
+      {plan.items.some(({ ticked }) => ticked) && (
+        <ShareField value={assigneeId} onChange={setAssigneeId} />
+      )}
     </Card>
   );
 }

@@ -1,49 +1,55 @@
 import { StyleSheet, View } from 'react-native';
 import { useSelector } from 'react-redux';
 import { dueLabel } from '../../../../core/dateLabels.js';
+import { EVERYONE } from '../../../../core/schemas/todo.js';
 import AppText from '../../ui/AppText.js';
 import Checkbox from '../../ui/Checkbox.js';
 import IconButton from '../../ui/IconButton.js';
 import { PencilIcon } from '../../ui/icons.js';
+import Row from '../../ui/layout/Row.js';
 import RiseView from '../../ui/overlays/RiseView.js';
 import { spacing } from '../../ui/theme.js';
 import { useTheme } from '../../ui/useTheme.js';
 import { selectAssigneeName } from '../shared/assignees.js';
+import Offers from './Offers.js';
 
-/** `takerId` is who would get it when the work is split. */
-export default function SuggestionRow({ item, takerId, today, onTick, onEdit }) {
+/** `takerId` is who would get it, where that needs saying. `onAccept` gets a chosen size or kind. */
+export default function SuggestionRow({ item, takerId, today, onTick, onAccept, onEdit }) {
   const { colors } = useTheme();
-  const { title, dueDate, source, ticked } = item;
+  const { title, dueDate, repeat, source, ticked } = item;
   const taker = useSelector((state) => takerId && selectAssigneeName(state, takerId));
-  const facts = [dueDate && dueLabel(dueDate, today), source === 'manual' && 'Your own'];
+  const when = repeat ? 'Until the room ends' : dueDate && dueLabel(dueDate, today);
   return (
     <RiseView style={styles.row}>
-      <Checkbox checked={ticked} onChange={onTick} style={styles.choice}>
-        <View style={styles.words}>
-          <AppText>{title}</AppText>
-          <View style={styles.facts}>
-            <AppText variant="meta" tone="muted">
-              {facts.filter(Boolean).join(' · ')}
-            </AppText>
-            <AppText variant="meta" tone="brand" bold>
-              {taker && `For ${taker}`}
-            </AppText>
+      <Row gap={0}>
+        <Checkbox checked={ticked} onChange={onTick} style={styles.choice}>
+          <View style={styles.words}>
+            <AppText>{title}</AppText>
+            <View style={styles.facts}>
+              <AppText variant="meta" tone="muted">
+                {[when, source === 'manual' && 'Your own'].filter(Boolean).join(' · ')}
+              </AppText>
+              <AppText variant="meta" tone="brand" bold>
+                {taker && `For ${takerId === EVERYONE ? 'everyone' : taker}`}
+              </AppText>
+            </View>
           </View>
-        </View>
-      </Checkbox>
-      <IconButton
-        icon={PencilIcon}
-        size={18}
-        color={colors.muted}
-        label={`Edit ${title}`}
-        onPress={onEdit}
-      />
+        </Checkbox>
+        <IconButton
+          icon={PencilIcon}
+          size={18}
+          color={colors.muted}
+          label={`Edit ${title}`}
+          onPress={onEdit}
+        />
+      </Row>
+      <Offers item={item} onAccept={onAccept} />
     </RiseView>
   );
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center', marginHorizontal: -spacing.gap },
+  row: { marginHorizontal: -spacing.gap },
   choice: { flex: 1 },
   words: { flex: 1, paddingVertical: 6, paddingLeft: 2 },
   facts: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.sm },

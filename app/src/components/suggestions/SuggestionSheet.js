@@ -1,17 +1,45 @@
+import { StyleSheet } from 'react-native';
+import { scheduleLabel } from '../../../../core/routines/routineWords.js';
 import { todoSchema } from '../../../../core/schemas/todo.js';
 import ChipGroup from '../../ui/forms/ChipGroup.js';
 import FormDateField from '../../ui/forms/FormDateField.js';
 import FormSheet from '../../ui/forms/FormSheet.js';
 import FormTextField from '../../ui/forms/FormTextField.js';
+import { UsersIcon } from '../../ui/icons.js';
+import SwitchRow from '../../ui/SwitchRow.js';
+import { spacing } from '../../ui/theme.js';
 import { duePresets } from '../shared/duePresets.js';
+import SizeField from '../shared/SizeField.js';
+
+const ONCE = 'Just once';
+const USUAL_SCHEDULES = [
+  { weekdays: [1, 2, 3, 4, 5, 6, 7] },
+  { timesPerWeek: 3 },
+  { timesPerWeek: 1 },
+];
+
+const labelOf = (repeat) => (repeat ? scheduleLabel(repeat) : ONCE);
+const asOptions = (names) => names.map((name) => ({ value: name, title: name }));
 
 /** Edits an item of the list, or a new one of the person's own, which has no key yet. */
 export default function SuggestionSheet({ item, categories, today, endDate, onSave, onClose }) {
-  const { title, dueDate, category } = item;
+  const { title, dueDate, category, size = null, everyone = false, repeat, offer, stored } = item;
+  const initialValues = { title, dueDate, category, size, everyone, often: labelOf(repeat) };
+  const schedules = new Map(
+    [null, ...USUAL_SCHEDULES, offer?.repeat, repeat].map((each) => [labelOf(each), each ?? null]),
+  );
 
-  async function handleSubmit(values) {
-    const span = values.dueDate === dueDate ? item.span : null;
-    onSave({ ...item, ...values, title: todoSchema.fields.title.cast(values.title), span });
+  async function handleSubmit({ often, ...values }) {
+    // Moving it to another category keeps the date that was shown.
+    const isDateOwn = values.dueDate !== dueDate || values.category !== category;
+    onSave({
+      ...stored,
+      ...values,
+      title: todoSchema.fields.title.cast(values.title),
+      repeat: schedules.get(often),
+      size: values.size === size ? stored?.size : values.size,
+      ...(stored && (isDateOwn ? { basis: null } : { dueDate: stored.dueDate })),
+    });
     onClose();
   }
 
@@ -19,7 +47,7 @@ export default function SuggestionSheet({ item, categories, today, endDate, onSa
     <FormSheet
       title={item.key ? 'Edit suggestion' : 'Add my own'}
       submitTitle={item.key ? 'Save' : 'Add to the list'}
-      initialValues={{ title, dueDate, category }}
+      initialValues={initialValues}
       validationSchema={todoSchema}
       onSubmit={handleSubmit}
       onClose={onClose}
@@ -27,23 +55,46 @@ export default function SuggestionSheet({ item, categories, today, endDate, onSa
       {({ values, setFieldValue }) => (
         <>
           <FormTextField name="title" label="Title" autoFocus={!item.key} submits eager />
-          <FormDateField
-            name="dueDate"
-            label="Due date"
-            today={today}
-            presets={duePresets(today, endDate)}
-            clearable
+          <ChipGroup
+            label="How often"
+            options={asOptions([...schedules.keys()])}
+            value={values.often}
+            hint={values.often === ONCE ? undefined : 'A routine, which runs until the room ends.'}
+            onChange={(often) => setFieldValue('often', often)}
           />
-          {categories.length > 1 && (
-            <ChipGroup
-              label="Category"
-              options={categories.map((name) => ({ value: name, title: name }))}
-              value={values.category}
-              onChange={(name) => setFieldValue('category', name)}
-            />
+          {values.often === ONCE && (
+            <>
+              <FormDateField
+                name="dueDate"
+                label="Due date"
+                today={today}
+                presets={duePresets(today, endDate)}
+                clearable
+              />
+              <SizeField value={values.size} onChange={(next) => setFieldValue('size', next)} />
+              <SwitchRow
+                icon={UsersIcon}
+                title="Everyone does it"
+                value={values.everyone}
+                onChange={(next) => setFieldValue('everyone', next)}
+                style={styles.everyone}
+              />
+              {categories.length > 1 && (
+                <ChipGroup
+                  label="Category"
+                  options={asOptions(categories)}
+                  value={values.category}
+                  onChange={(name) => setFieldValue('category', name)}
+                />
+              )}
+            </>
           )}
         </>
       )}
     </FormSheet>
   );
 }
+
+const styles = StyleSheet.create({
+  everyone: { marginHorizontal: -spacing.card, marginVertical: -spacing.xs },
+});

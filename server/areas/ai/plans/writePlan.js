@@ -1,5 +1,5 @@
 import { spanBefore } from '../../../../core/suggestions/dueDates.js';
-import { MOST_SUGGESTIONS } from '../../../../core/suggestions/requestSchema.js';
+import { FEWEST_TO_ADD_TO, MOST_SUGGESTIONS } from '../../../../core/suggestions/requestSchema.js';
 import { AiUnavailableError } from '../AiUnavailableError.js';
 import { askLanguage } from '../askLanguage.js';
 import { findDeadlines } from '../briefs/deadlines.js';
@@ -16,7 +16,6 @@ import { NO_WISH, understandWish } from './wish.js';
 import { closestPlan } from './workedPlans.js';
 
 const FEWEST_IN_A_PLAN = 5;
-const FEWEST_TO_ADD_TO = 3;
 const IN_A_PART = { usual: 5, shorter: 3 };
 const TOPIC_TODOS = 2;
 const NOTES_BYTES = { whole: 1400, part: 700 };
