@@ -91,6 +91,8 @@ test('a photo ticks the day, and a teammate’s Home shows it in one entry', asy
   await named(home, /^Team progress/).click();
   await seeText(home, 'Routines: 2 of 2 kept');
   await assertAccessible(home);
+  await button(home, 'Report').click();
+  await home.getByRole('dialog').waitFor();
 });
 
 test('a tick at 23:59 without a connection counts for its own day next morning', async (t) => {

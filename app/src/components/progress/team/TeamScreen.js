@@ -19,7 +19,7 @@ import CategoriesCard from './CategoriesCard.js';
 import ForecastCard from './ForecastCard.js';
 import LoadCard from './LoadCard.js';
 import PeopleCard from './PeopleCard.js';
-import WrapUpButtons, { isWrappingUp } from '../wrapUp/WrapUpButtons.js';
+import WrapUpButtons, { hasWork, isWrappingUp } from '../wrapUp/WrapUpButtons.js';
 
 const PEOPLE_IN_FIRST_FRAME = 5;
 
@@ -36,7 +36,7 @@ export default function TeamScreen() {
     <Screen>
       <Card flush>
         <View style={styles.headline}>
-          {team.total > 0 || progress.routines.length > 0 ? (
+          {hasWork(progress) ? (
             <Headline progress={progress} />
           ) : (
             <EmptyState
@@ -70,7 +70,7 @@ export default function TeamScreen() {
           <LoadCard progress={progress} />
         </Section>
       )}
-      {whole && !isOver && team.total > 0 && <WrapUpButtons progress={progress} />}
+      {whole && !isOver && hasWork(progress) && <WrapUpButtons progress={progress} />}
     </Screen>
   );
 }

@@ -9,18 +9,20 @@ import ReportSheet from './ReportSheet.js';
 export const isWrappingUp = ({ period, team }) =>
   period.phase === 'ended' || team.status === 'done';
 
+export const hasWork = ({ team, routines }) => team.total > 0 || routines.length > 0;
+
 /** The report, and once the end date has passed, the offer to extend. */
-export default function WrapUpButtons({ progress: { period, team }, style }) {
+export default function WrapUpButtons({ progress, style }) {
   const [sheet, setSheet] = useState(null);
   const close = () => setSheet(null);
   const look = { small: true, variant: 'secondary', style: styles.button };
 
   return (
     <Row wrap style={style}>
-      {team.total > 0 && (
+      {hasWork(progress) && (
         <Button {...look} icon={ShareIcon} title="Report" onPress={() => setSheet('report')} />
       )}
-      {period.phase === 'ended' && (
+      {progress.period.phase === 'ended' && (
         <Button
           {...look}
           icon={CalendarPlusIcon}
