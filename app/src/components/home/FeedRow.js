@@ -17,6 +17,7 @@ import {
   UserPlusIcon,
 } from '../../ui/icons.js';
 import CheerButton from '../nudges/CheerButton.js';
+import PhotoThumbnail from '../photos/PhotoThumbnail.js';
 import RoutineFeedRow from '../routines/RoutineFeedRow.js';
 import DeedRow from '../shared/DeedRow.js';
 
@@ -39,10 +40,15 @@ function selectDeed(state, entry) {
   return `nudged ${nameList(ids.map((id) => (id === myId ? 'you' : selectName(state, id))))}`;
 }
 
+// Read from the to-do, since an entry never changes and its photo may come later.
+const selectProof = (state, { type, targetId }) =>
+  type === 'todo_done' ? selectRecord(state, 'todos', targetId)?.photoKeys.at(-1) : undefined;
+
 function FeedRow({ entry, ...placeProps }) {
   const deed = useSelector((state) => selectDeed(state, entry));
   const todoTitle = useSelector((state) => selectRecord(state, 'todos', entry.targetId)?.title);
   const when = useSelector((state) => timeAgo(entry.createdAt, selectNow(state)));
+  const photoKey = useSelector((state) => selectProof(state, entry));
   const routine = useSelector((state) => selectRecord(state, 'routines', entry.targetId));
   if (entry.type === 'routine_day' && routine) {
     return <RoutineFeedRow testID="feed-entry" entry={entry} routine={routine} {...placeProps} />;
@@ -55,6 +61,7 @@ function FeedRow({ entry, ...placeProps }) {
       mark={MARKS[entry.type] ?? PLAIN_MARK}
       when={when}
       todoId={entry.targetId}
+      right={<PhotoThumbnail photoKey={photoKey} size={56} />}
       action={
         entry.type === 'todo_done' && (
           <CheerButton compact deed={{ todoId: entry.targetId }} subject={todoTitle} />
