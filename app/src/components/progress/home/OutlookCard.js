@@ -1,3 +1,4 @@
+import { memo, useDeferredValue } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSelector } from 'react-redux';
 import { nextDeadline } from '../../../../../core/progress/deadlines.js';
@@ -12,9 +13,7 @@ import WorkAgainstTime from '../WorkAgainstTime.js';
 import WrapUpButtons, { isWrappingUp } from '../wrapUp/WrapUpButtons.js';
 import NextStepRow from './NextStepRow.js';
 
-export default function OutlookCard() {
-  const progress = useSelector(selectProgress);
-  if (!progress) return null;
+const Outlook = memo(function Outlook({ progress }) {
   const deadline = nextDeadline(progress);
 
   return (
@@ -34,6 +33,12 @@ export default function OutlookCard() {
       <NextStepRow progress={progress} />
     </Card>
   );
+});
+
+// It lies below Today, so a tick there is drawn first.
+export default function OutlookCard() {
+  const progress = useDeferredValue(useSelector(selectProgress));
+  return progress && <Outlook progress={progress} />;
 }
 
 const styles = StyleSheet.create({
