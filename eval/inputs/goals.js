@@ -1,4 +1,4 @@
-// Model-labelled, and written after the prompts were fixed. A plan must keep at least half of the
+// Model-labelled, and never used to tune a prompt. A plan must keep at least half of the
 // `specifics`, and `steps` are those of a sound plan. Each is a pattern that one title must match.
 const labelled = (isNewKind) => (language, goal, specifics, steps) => ({
   language,

@@ -31,7 +31,7 @@ const INSTRUCTION =
 const EXAMPLES = examplesOf(
   FIELDS,
   [
-    ['', 'The outline is due on 2 May and the essay on [[30 May]].', 'Essay', 'submission'],
+    ['', 'Our radio play: script due [[30 May]]', 'Script', 'submission'],
     ['Key dates', 'Library workshop: [[Oct 6]]', 'Library workshop', 'lesson'],
     ['Part 2: Prototype', 'Due: [[Friday, June 9]] at 5pm', 'Prototype', 'submission'],
     ['', 'Marks will be returned by [[12 June]].', 'Marks', 'feedback'],

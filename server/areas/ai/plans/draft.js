@@ -27,10 +27,8 @@ export function createDraft({ task, language, wish, ask, onTodo }) {
   const headings = [];
   const stray = new Set();
 
-  async function holdsNewDate(title) {
-    const dates = await spelledDates(title, language.name);
-    return dates.some(({ start, end }) => !task.goal.includes(title.slice(start, end)));
-  }
+  // A date in a title is either made up or goes stale when its deadline is moved.
+  const holdsDate = async (title) => (await spelledDates(title, language.name)).length > 0;
 
   async function faultIn(title) {
     if (!title) return 'malformed';
@@ -38,8 +36,7 @@ export function createDraft({ task, language, wish, ask, onTodo }) {
     if (language === ENGLISH && !title.includes(' ')) return 'malformed';
     if (knownExactly.has(title.toLowerCase())) return 'repeat';
     if (taken.some((other) => saysTheSame(title, other))) return 'repeat';
-    if (termsOf(title).some((term) => stray.has(term)) || (await holdsNewDate(title)))
-      return 'stray';
+    if (termsOf(title).some((term) => stray.has(term)) || (await holdsDate(title))) return 'stray';
     if (isRuledOut(wish, title, language)) return 'unwanted';
     return (await repeatsExisting(title)) ? 'repeat' : null;
   }

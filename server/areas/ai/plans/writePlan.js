@@ -4,7 +4,7 @@ import { AiUnavailableError } from '../AiUnavailableError.js';
 import { askLanguage } from '../askLanguage.js';
 import { findDeadlines } from '../briefs/deadlines.js';
 import { notesOnAll, notesOnEach } from '../briefs/notes.js';
-import { readSentences } from '../briefs/sentences.js';
+import { readSentences, withoutDates } from '../briefs/sentences.js';
 import { languageOf } from '../language.js';
 import { createDraft } from './draft.js';
 import { missingWork } from './forms/missingWork.js';
@@ -81,15 +81,17 @@ function* formsFor(planning) {
   else yield missingWork(planning, notes());
 }
 
-/** The sentences of the goal and the brief. A plan under way has its goal's deadlines already. */
-async function sentencesOf(task, language, ask) {
+/** The goal without its dates, and the sentences to plan from. A plan under way has its goal's deadlines. */
+async function readTexts(task, language, ask) {
   const read = (text, { name }) => readSentences(text, { ...task, language: name });
-  if (task.todo) return [];
+  const ofGoal = await read(task.goal, language);
+  const goal = ofGoal.map(withoutDates).join(' ');
   const hasOwnGoal = task.ownWords !== task.brief;
-  const inGoal = hasOwnGoal && !hasPlan(task) ? await read(task.goal, language) : [];
-  if (!task.brief) return inGoal;
+  const dated = hasOwnGoal && !hasPlan(task) ? ofGoal.filter(({ dates }) => dates[0]) : [];
+  if (task.todo) return { goal, sentences: [] };
+  if (!task.brief) return { goal, sentences: dated };
   const ofBrief = hasOwnGoal ? (await askLanguage(task.brief, { ask })).language : language;
-  return [...inGoal.filter(({ dates }) => dates[0]), ...(await read(task.brief, ofBrief))];
+  return { goal, sentences: [...dated, ...(await read(task.brief, ofBrief))] };
 }
 
 /**
@@ -107,7 +109,7 @@ export async function writePlan(task, { ask, known, onEvent = () => {} }) {
   const wish = task.steer ? await understandWish(task.steer, ask) : NO_WISH;
   if (task.steer) onEvent('wish', wish);
 
-  const sentences = await sentencesOf(task, language, ask);
+  const { goal, sentences } = await readTexts(task, language, ask);
   const announced = [];
   const { deadlines, datesUnread } = await findDeadlines(task.part ? [] : sentences, {
     ask,
@@ -117,7 +119,16 @@ export async function writePlan(task, { ask, known, onEvent = () => {} }) {
   });
 
   const draft = createDraft({ task, language, wish, ask, onTodo: (todo) => onEvent('todo', todo) });
-  const planning = { task, language, inEnglish, closest, wish, sentences, deadlines, draft };
+  const planning = {
+    task: { ...task, goal },
+    language,
+    inEnglish,
+    closest,
+    wish,
+    sentences,
+    deadlines,
+    draft,
+  };
   for (const form of formsFor(planning)) await ask(form);
 
   const { todos, faults } = draft;

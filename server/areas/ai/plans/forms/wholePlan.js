@@ -27,7 +27,9 @@ const SHARE_LEFT_FOR_MORE = 0.25;
 // is what makes a plan reach the goal's last step.
 function stageLabel(at, count, goal) {
   if (at < count - 1) return at === 0 ? 'First stage:' : 'Next stage:';
-  return `Last stage, reaching ${shortTitle(goal)}:`;
+  return goal
+    ? `Last stage, reaching ${shortTitle(goal)}:`
+    : 'Last stage, once those are handed in:';
 }
 const FINALLY = { label: 'Last to-do:' };
 
@@ -98,11 +100,12 @@ export function wholePlan(planning, notes) {
   const outline = outlineFor(planning, nearest ?? GENERAL_PLANS.at(-1));
   const placers = placersFor(outline, planning);
   const named = outline.flatMap(({ name }) => name ?? []);
+  const goesOn = planning.deadlines.length > 0 && !outline.at(-1).deadline;
   let category;
   const enter = (name) => (category = name);
 
   const fields = outline.flatMap(({ name, count }, at) => {
-    const label = stageLabel(at, outline.length, task.goal);
+    const label = stageLabel(at, outline.length, goesOn ? null : task.goal);
     const isLast = (line) => at === outline.length - 1 && line === count - 1;
     return [
       name
