@@ -3,7 +3,7 @@
 //
 //   npm run eval -- [goals] [briefs] [wishes] [additions] [speed]
 //     --every N       only every Nth input
-//     --threads N     for the embedded model
+//     --threads N     for the embedded model, in place of the cores that are free
 //     --answers FILE  keep the answers; those already there are scored again without the model
 import { appendFileSync, existsSync, readFileSync } from 'node:fs';
 import { parseArgs } from 'node:util';

@@ -7,13 +7,13 @@ import { startTestServer } from '../server/testing/startTestServer.js';
 const PROBE_EVERY_MS = 100;
 
 /** The real server, once its model is ready. */
-export async function startPlanner(maxThreads) {
+export async function startPlanner(fixedThreads) {
   const { AI_MODEL, AI_URL, MODELS_DIR } = process.env;
   // A slow machine should show in the times, and not as a poorer model or a missing plan.
   const aiLimits = { trialMs: 900_000, lastTrialMs: 900_000, jobMs: 900_000 };
   const server = await startTestServer(
     { AI_MODEL, AI_URL, MODELS_DIR, RATE_LIMITS: 'off' },
-    { aiLimits, aiEmbedded: { maxThreads } },
+    { aiLimits, aiEmbedded: { fixedThreads } },
   );
   const person = await server.signUp('Eval');
   const room = await createRoom([person]);

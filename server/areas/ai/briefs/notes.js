@@ -9,7 +9,8 @@ const NOT_A_QUANTITY =
   /\d+ ?[%％]|\d+[:.]\d\d|\d+ ?[ap]m\b|\b[A-Z]{2,} ?\d+|\b20\d\d\b|\S+@\S+|^\W*\d+[.)]/g;
 
 const hasQuantity = (sentence) =>
-  !sentence.isHeading && /\d/.test(withoutDates(sentence).replace(NOT_A_QUANTITY, ''));
+  !sentence.isHeading &&
+  /\d/.test(withoutDates(sentence).slice(0, SENTENCE_BYTES).replace(NOT_A_QUANTITY, ''));
 
 /** The best sentences that fit, in the text's order. */
 function fit(scored, bytes) {
@@ -36,13 +37,13 @@ export function notesOnAll(sentences, bytes) {
 }
 
 /** How surely a sentence is about a deadline; 0 if nothing says so. */
-function closeness(sentence, terms, deadline) {
+function closeness(sentence, { terms, headingTerms }, deadline) {
   if (deadline.sentences.includes(sentence)) return 4;
   if (sentence.dates.length > 0) return 0;
-  const named = termsOf(deadline.name);
+  const { named } = deadline;
   const share = named.filter((term) => terms.has(term)).length / (named.length || 1);
   const isBeside = deadline.sentences.some(({ line }) => line === sentence.line);
-  const isUnder = termsOf(sentence.heading).some((term) => named.includes(term));
+  const isUnder = headingTerms.some((term) => named.includes(term));
   return Math.max(share >= 0.5 ? 1 + share : 0, isBeside ? 1.7 : 0, isUnder ? 2.5 : 0);
 }
 
@@ -52,9 +53,13 @@ function closeness(sentence, terms, deadline) {
  */
 export function notesOnEach(sentences, deadlines, bytes) {
   const scored = deadlines.map(() => []);
+  const withTerms = deadlines.map((deadline) => ({ ...deadline, named: termsOf(deadline.name) }));
   for (const sentence of sentences.filter(({ isHeading }) => !isHeading)) {
     const terms = new Set(termsOf(sentence.text));
-    const scores = deadlines.map((deadline) => closeness(sentence, terms, deadline));
+    const headingTerms = termsOf(sentence.heading);
+    const scores = withTerms.map((deadline) =>
+      closeness(sentence, { terms, headingTerms }, deadline),
+    );
     const best = Math.max(...scores);
     const isCounted = hasQuantity(sentence);
     const entry = { sentence, score: best + (isCounted ? 2 : 0), isCounted };

@@ -77,6 +77,16 @@ test('dates in the goal are its deadlines, and the plan goes on to the room’s 
   );
 });
 
+test('a date that is the goal’s subject stays in the prompt and the to-dos', async (t) => {
+  const todos = ['Read about 14 July 1789', 'Finish by 2 March'];
+  const { ask } = await startWithModel(t, { plan: [{ name: 'Read', todos }] });
+  const answer = await ask({ goal: 'Write about 14 July 1789', ...PERIOD });
+  assert.deepEqual(
+    answer.todos.map(({ title }) => title),
+    [todos[0]],
+  );
+});
+
 test('a brief needs no goal, and its one deadline ends a whole plan', async (t) => {
   const { ask, model } = await startWithModel(t, { plan, deadlines });
   const brief = 'River project\nSurvey 50 people. The report is due 9 February.';

@@ -3,12 +3,15 @@ import { settleDates } from './settleDates.js';
 import { spelledDates, weekdayBeside } from './spelledDates.js';
 
 const HEADING_LETTERS = 60;
+// Far more than a brief's 20,000 characters make. They bound the work on a text that is no brief.
+const MOST_SENTENCES = 1000;
+const MOST_DATES_IN_A_LINE = 200;
 const WORK_WITHOUT_PAUSE_MS = 4;
 // A PDF breaks its lines in mid-sentence.
 const WRAPPED =
   /(?<=.{40}[^.:!?。\n])\n(?=\p{Ll})|(?<=.{40}(?: (?:on|by|of|the|is|due|until|before|and|am|bis|zum|den|el|del?|le)|,))\n(?=[\p{L}\d])|(?<=.{60} \d\d?)\n(?=\p{L})/gu;
 const SENTENCE_END =
-  /[。！？]|(?<!\b(?:Dr|Prof|Mr|Mr?s|No|pp?|e\.g|i\.e|ca|z\. ?B|bzw|min|max)|^\W*\d+)[.!?](?= +[^\p{Ll} ])/gu;
+  /[。！？]|[.!?](?= [^\p{Ll}])(?<!(?:\b(?:Dr|Prof|Mr|Mr?s|No|pp?|e\.g|i\.e|ca|z\. ?B|bzw|min|max)|^\W{0,4}\d\d?).)/gu;
 const LIST_MARK = /^[\s\-*•·●○■▪#|]+/;
 
 /** Lets other requests in, once this work has held the event loop for a moment. */
@@ -22,9 +25,11 @@ function createPause() {
 }
 
 function splitLine(line, dates) {
-  const ends = [...line.matchAll(SENTENCE_END)]
-    .map(({ index }) => index + 1)
-    .filter((end) => !dates.some((date) => date.start < end && end <= date.end));
+  const isInDate = new Uint8Array(line.length);
+  for (const { start, end } of dates) isInDate.fill(1, start, end);
+  const ends = [...line.matchAll(SENTENCE_END)].flatMap(({ index }) =>
+    isInDate[index] ? [] : index + 1,
+  );
   return [0, ...ends].map((from, at) => {
     const to = ends[at] ?? line.length;
     const start = from + (LIST_MARK.exec(line.slice(from, to))?.[0].length ?? 0);
@@ -49,9 +54,14 @@ export async function readSentences(text, options) {
   const sentences = [];
   let heading = '';
   for (const [number, line] of lines.split('\n').filter(Boolean).entries()) {
+    if (sentences.length >= MOST_SENTENCES) break;
     const spelled = await spelledDates(line, options.language, pause);
-    const dates = spelled.map((date) => ({ ...date, weekday: weekdayBeside(date, line) }));
-    const parts = splitLine(line, dates).filter((sentence) => sentence.text);
+    const dates = spelled
+      .slice(0, MOST_DATES_IN_A_LINE)
+      .map((date) => ({ ...date, weekday: weekdayBeside(date, line) }));
+    const parts = splitLine(line, dates)
+      .filter((sentence) => sentence.text)
+      .slice(0, MOST_SENTENCES);
     const isHeading =
       dates.length === 0 && line.length <= HEADING_LETTERS && !/[.!?。]$|^[-*•]|: ./.test(line);
     if (isHeading) heading = line.replace(LIST_MARK, '');

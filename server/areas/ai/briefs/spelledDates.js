@@ -1,6 +1,5 @@
 // Finds what is spelled as a date in one line: [{ start, end, year?, ...reading }]. The
 // reading is { month, day }, or for bare numbers { numbers: [3, 4] }, whose order is settled later.
-import * as chrono from 'chrono-node';
 
 const LOCALES = {
   Arabic: 'ar',
@@ -68,28 +67,26 @@ function numericDates(text, language) {
   return [...yearFirst, ...others];
 }
 
-function chronoDates(text, locale) {
-  return chrono[locale].casual
-    .parse(text, REFERENCE)
-    .flatMap(({ index, text: words, start, end }) => {
-      const found = end?.isCertain('day') ? end : start;
-      const [year, month, day] = ['year', 'month', 'day'].map((part) => found.get(part));
-      // What is certain of "tomorrow" or "in 3 days" comes from the reference day, and moves with it.
-      const [again] = chrono[locale].casual.parse(words, new Date(2032, 1, 9));
-      const isSpelled = found.isCertain('day') && found.isCertain('month');
-      const moved = again && (again.end?.isCertain('day') ? again.end : again.start);
-      if (!isSpelled || moved?.get('day') !== day || moved.get('month') !== month) return [];
-      const hasYear =
-        found.isCertain('year') && /\d{4}|年/.test(words) && moved.get('year') === year;
-      const lead = words.search(/[\p{L}\p{N}]/u);
-      return {
-        start: index + lead,
-        end: index + words.replace(/(?<=\p{L})\.$/u, '').length,
-        month,
-        day,
-        ...(hasYear && { year }),
-      };
-    });
+async function chronoDates(text, locale) {
+  const { casual } = await import(`chrono-node/${locale}`);
+  return casual.parse(text, REFERENCE).flatMap(({ index, text: words, start, end }) => {
+    const found = end?.isCertain('day') ? end : start;
+    const [year, month, day] = ['year', 'month', 'day'].map((part) => found.get(part));
+    // What is certain of "tomorrow" or "in 3 days" comes from the reference day, and moves with it.
+    const [again] = casual.parse(words, new Date(2032, 1, 9));
+    const isSpelled = found.isCertain('day') && found.isCertain('month');
+    const moved = again && (again.end?.isCertain('day') ? again.end : again.start);
+    if (!isSpelled || moved?.get('day') !== day || moved.get('month') !== month) return [];
+    const hasYear = found.isCertain('year') && /\d{4}|年/.test(words) && moved.get('year') === year;
+    const lead = words.search(/[\p{L}\p{N}]/u);
+    return {
+      start: index + lead,
+      end: index + words.replace(/(?<=\p{L})\.$/u, '').length,
+      month,
+      day,
+      ...(hasYear && { year }),
+    };
+  });
 }
 
 /** "15. ledna", in a language that chrono lacks. */
@@ -106,7 +103,7 @@ function namedMonthDates(text, locale) {
 
 const blank = (text) => '_'.repeat(text.length);
 
-function datesInWindow(text, language) {
+async function datesInWindow(text, language) {
   if (!/[\d０-９月]/.test(text)) return [];
   const bare = numericDates(text, language);
   let worded = NOT_DAYS.reduce((left, pattern) => left.replace(pattern, blank), text);
@@ -116,10 +113,8 @@ function datesInWindow(text, language) {
   worded = worded.replace(/(?<=\d\.? (?:de |of )?\p{L}{3,10}\.?,?) (?=\d\d?(?!\d))/gu, '|');
   const locales = ['en', LOCALES[language], /월/.test(text) && 'ko'];
   if (/月/.test(text)) locales.push('ja', 'zh');
-  return locales
-    .filter(Boolean)
-    .flatMap((locale) => (chrono[locale] ? chronoDates : namedMonthDates)(worded, locale))
-    .concat(bare);
+  const read = (locale) => (locale === 'cs' ? namedMonthDates : chronoDates)(worded, locale);
+  return [...(await Promise.all(locales.filter(Boolean).map(read))).flat(), ...bare];
 }
 
 /** Of a span such as "3–5 March", the last day counts. */
@@ -143,7 +138,7 @@ export async function spelledDates(line, language, pause) {
   const dates = [];
   for (let from = 0; from < line.length; from += WINDOW) {
     const offset = Math.max(0, from - OVERLAP);
-    const found = datesInWindow(line.slice(offset, from + WINDOW + OVERLAP), language)
+    const found = (await datesInWindow(line.slice(offset, from + WINDOW + OVERLAP), language))
       .map((date) => ({ ...date, start: date.start + offset, end: date.end + offset }))
       .filter(({ start }) => start >= from && start < from + WINDOW);
     dates.push(...found);

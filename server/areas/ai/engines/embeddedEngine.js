@@ -57,7 +57,7 @@ function startChild(program, { onProgress, log }) {
 export function createEmbeddedEngine({
   model,
   modelsDir,
-  maxThreads,
+  fixedThreads,
   log,
   onProgress,
   program = MODEL_PROCESS,
@@ -72,7 +72,7 @@ export function createEmbeddedEngine({
     if (loading) return loading;
     child = startChild(program, { onProgress, log });
     child.exited.then(() => (loading = undefined));
-    loading = child.call('load', { model, modelsDir, maxThreads }).catch(async (error) => {
+    loading = child.call('load', { model, modelsDir, fixedThreads }).catch(async (error) => {
       await child.stop();
       throw error;
     });

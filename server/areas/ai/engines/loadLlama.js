@@ -21,16 +21,17 @@ function toChatItem({ role, content }) {
 }
 
 /** Loads a GGUF file and returns the function that writes a line with it, one at a time. */
-export async function loadLlama(modelPath, { maxThreads = MOST_USEFUL_THREADS, onWarning }) {
+export async function loadLlama(modelPath, { fixedThreads, onWarning }) {
   const llama = await getLlama({
     build: 'never',
     logLevel: 'error',
     logger: (_level, message) => onWarning(message.trim()),
   });
   const model = await llama.loadModel({ modelPath });
-  const threads = Math.min(maxThreads, llama.cpuMathCores, os.availableParallelism());
+  const threads =
+    fixedThreads ?? Math.min(MOST_USEFUL_THREADS, llama.cpuMathCores, os.availableParallelism());
   llama.maxThreads = threads;
-  watchFreeCores((free) => (llama.maxThreads = Math.min(threads, free)));
+  if (!fixedThreads) watchFreeCores((free) => (llama.maxThreads = Math.min(threads, free)));
   const caches = new Map();
   async function cacheFor(form) {
     const name = Object.hasOwn(CACHE_TOKENS, form) ? form : 'other';

@@ -10,7 +10,7 @@ let write;
 let current;
 
 const calls = {
-  async load({ model, modelsDir, maxThreads }) {
+  async load({ model, modelsDir, fixedThreads }) {
     const { fetchModel } = await import('../models/fetchModel.js');
     let percent;
     const file = await fetchModel(model, modelsDir, (progress) => {
@@ -20,7 +20,7 @@ const calls = {
     });
     const { loadLlama } = await import('./loadLlama.js');
     write = await loadLlama(file, {
-      maxThreads,
+      fixedThreads,
       onWarning: (warning) => tell({ warning }),
     });
   },

@@ -27,8 +27,11 @@ export function createDraft({ task, language, wish, ask, onTodo }) {
   const headings = [];
   const stray = new Set();
 
-  // A date in a title is either made up or goes stale when its deadline is moved.
-  const holdsDate = async (title) => (await spelledDates(title, language.name)).length > 0;
+  // A date in a title is made up, or goes stale when its deadline moves, unless it is the goal's subject.
+  async function holdsDate(title) {
+    const dates = await spelledDates(title, language.name);
+    return dates.some(({ start, end }) => !task.goal.includes(title.slice(start, end)));
+  }
 
   async function faultIn(title) {
     if (!title) return 'malformed';

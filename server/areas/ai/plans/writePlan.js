@@ -118,9 +118,11 @@ export async function writePlan(task, { ask, known, onEvent = () => {} }) {
     onDeadline: (deadline) => onEvent('deadline', announced[announced.push(deadline) - 1]),
   });
 
-  const draft = createDraft({ task, language, wish, ask, onTodo: (todo) => onEvent('todo', todo) });
+  const toPlan = deadlines.length > 0 ? { ...task, goal } : task;
+  const onTodo = (todo) => onEvent('todo', todo);
+  const draft = createDraft({ task: toPlan, language, wish, ask, onTodo });
   const planning = {
-    task: { ...task, goal },
+    task: toPlan,
     language,
     inEnglish,
     closest,
