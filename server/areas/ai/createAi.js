@@ -5,7 +5,7 @@ import { languageOf } from './language.js';
 import { writeLinkSummary } from './linkSummary.js';
 import { languagesOf } from './models/catalogue.js';
 import { supplyEmbedded, supplyRemote } from './modelSupply.js';
-import { writePlan } from './plans/writePlan.js';
+import { readExamples, writePlan } from './plans/writePlan.js';
 
 const LIMITS = {
   longestLine: 5,
@@ -56,6 +56,12 @@ export function createAi({ settings, log }) {
       log.warn(`AI: ${error.message}`);
       throw new AiUnavailableError('failed');
     });
+  }
+
+  if (!settings.aiUrl) {
+    // A failure here is logged, and costs only the first request's time.
+    const warmUp = async () => run(readExamples, '', { background: true });
+    listeners.push(() => warmUp().catch(() => {}));
   }
 
   return {

@@ -8,7 +8,14 @@ import {
 import { watchFreeCores } from './watchFreeCores.js';
 
 // These forms have a cache to themselves, so that others never push their examples out.
-const CACHE_TOKENS = { plan: 3072, language: 768, deadline: 1536, sameWork: 768, other: 3072 };
+const CACHE_TOKENS = {
+  plan: 3072,
+  language: 768,
+  wish: 1024,
+  deadline: 1536,
+  sameWork: 768,
+  other: 3072,
+};
 // A prompt is read in pieces, so that a cancellation is noticed within one of them.
 const READ_TOKENS = 48;
 // Memory bandwidth, not arithmetic, is the limit beyond this.
@@ -38,6 +45,8 @@ export async function loadLlama(modelPath, { fixedThreads, onWarning }) {
     if (caches.has(name)) return caches.get(name);
     const context = await model.createContext({
       contextSize: CACHE_TOKENS[name],
+      // On a processor it is slower than plain attention, and more so the longer the prompt.
+      flashAttention: Boolean(llama.gpu),
       batchSize: READ_TOKENS * 2,
       threads: { ideal: threads, min: 1 },
     });

@@ -153,3 +153,12 @@ export async function requireTrialPlan(engine, signal) {
   const { todos } = await writePlan(task, { ask: (form) => engine.fill(form, { signal }) });
   if (todos.length < FEWEST_IN_A_PLAN) throw new Error('Its trial plan was too short');
 }
+
+/** Leaves the examples of the small questions in the model's caches, for the first team to ask. */
+export async function readExamples({ ask }) {
+  const today = '2027-01-01';
+  const sentences = await readSentences('The essay is due on 2 May.', { today });
+  await findDeadlines(sentences, { ask, today, categories: [], onDeadline() {} });
+  await askLanguage('Marathon laufen', { ask });
+  await understandWish('no posters', ask);
+}
