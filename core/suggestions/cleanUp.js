@@ -34,9 +34,11 @@ export function cleanCategory(text, existing = []) {
   const fits = (name) => fitsIn(name, TEXT_LIMITS.categoryName);
   const clause = phrase.split(/ (?:and|&|for|of|the) |[,:(/]/)[0].trim();
   const words = clause.split(' ');
-  const starts = words.map((_, at) => words.slice(0, words.length - at).join(' '));
-  // A cut never ends in a little word such as "to" or "de".
-  const name = [phrase, ...starts.filter((start) => !/ \p{Ll}{1,3}$/u.test(start))].find(fits);
+  const starts = words.slice(1).map((_, at) => words.slice(0, words.length - at).join(' '));
+  // A cut never ends in a little word such as "to" or "de". Of single words, the longest says most.
+  const cuts = starts.filter((start) => !/ \p{Ll}{1,3}$/u.test(start));
+  const longestFirst = words.map(capitalise).sort((a, b) => b.length - a.length);
+  const name = [phrase, ...cuts, ...longestFirst].find(fits);
   if (!name) return null;
   const key = (other) => termsOf(other).join(' ') || comparable(other);
   return existing.find((other) => key(other) === key(name)) ?? name;

@@ -9,10 +9,15 @@ import { examplesOf, joinLines, quote } from '../forms.js';
 const MOST_DATES_READ = 40;
 const MOST_DEADLINES = 20;
 const LETTERS_AROUND = 90;
-const FEW_LETTERS = 24;
+const BYTES_OF_A_LABEL = 16;
 
-const DUE = ['submission', 'exam', 'presentation', 'event'];
-const NOT_DUE = ['lesson', 'holiday', 'opening', 'feedback', 'news', 'history'];
+// A model that finds no fitting word picks one at random, so there are many.
+const DUE = ['deadline', 'exam', 'presentation', 'review', 'competition', 'performance'];
+const NOT_DUE = `lecture workshop meeting session visit holiday start results announcement delivery
+  other`.split(/\s+/);
+
+// A team's own workshop or trip is what it works towards.
+const NOT_DUE_IN_A_GOAL = ['start', 'holiday'];
 
 const FIELDS = [
   { label: 'Name:', tokens: 24 },
@@ -24,28 +29,26 @@ const askAbout = (heading, marked) =>
 
 const INSTRUCTION =
   "Name what happens on the date in [[ ]] in one to three words, in the text's own language. Then " +
-  'give its kind: submission (students hand work in), exam, presentation (students present), event ' +
-  "(the team's own big day), lesson (a class, talk, workshop, meeting or office hours), holiday, opening " +
-  '(something starts), feedback (marks or results come), news (something is published) or history.';
+  `give its kind, one of: ${[...DUE, ...NOT_DUE].join(', ')}.`;
 
 const EXAMPLES = examplesOf(
   FIELDS,
   [
-    ['', 'Our radio play: script due [[30 May]]', 'Script', 'submission'],
-    ['Key dates', 'Library workshop: [[Oct 6]]', 'Library workshop', 'lesson'],
-    ['Part 2: Prototype', 'Due: [[Friday, June 9]] at 5pm', 'Prototype', 'submission'],
-    ['', 'Marks will be returned by [[12 June]].', 'Marks', 'feedback'],
-    ['', '중간 발표는 [[10월 21일]]에 합니다.', '중간 발표', 'presentation'],
-    ['', 'Entries open on [[1 July]] and close on 20 July.', 'Entries open', 'opening'],
-    ['', 'Am [[3. Oktober]] fällt das Seminar aus.', 'Kein Seminar', 'holiday'],
-    ['Fechas', 'La prueba escrita será el [[8 de junio]].', 'Prueba escrita', 'exam'],
-    ['Schedule', '[[May 3]] Soils and water', 'Soils and water', 'lesson'],
-    ['', 'Put on a summer concert on [[14 August]]', 'Concert', 'event'],
-    ['', '企業の方の講演会は[[6月9日]]です。', '講演会', 'lesson'],
-    ['', '기획안 마감: [[5월 7일]]', '기획안', 'submission'],
-    ['', '题目将于[[6月2日]]公布。', '题目公布', 'news'],
-    ['', '申込書は[[7月4日]]までに提出すること。', '申込書', 'submission'],
-  ].map(([heading, marked, ...answers]) => [askAbout(heading, marked), ...answers]),
+    ['Our radio play: script due [[30 May]]', 'Script', 'deadline'],
+    ['There is an optional library clinic on [[Oct 6]].', 'Library clinic', 'session'],
+    ['Due: [[Friday, June 9]] at 5pm', 'Prototype', 'deadline', 'Part 2: Prototype'],
+    ['We will tell the winners on [[12 June]].', 'Winners', 'results'],
+    ['중간 발표는 [[10월 21일]]에 합니다.', '중간 발표', 'presentation'],
+    ['Entries open on … and close on [[20 July]].', 'Entries', 'deadline'],
+    ['Fieldwork begins [[1 July]].', 'Fieldwork', 'start'],
+    ['Am [[3. Oktober]] fällt das Seminar aus.', 'Kein Seminar', 'holiday'],
+    ['La prueba escrita será el [[8 de junio]].', 'Prueba escrita', 'exam'],
+    ['Week 3 [[May 3]] Soils and water', 'Soils and water', 'lecture'],
+    ['Week 9 [[June 14]] Team talks', 'Team talks', 'presentation'],
+    ['企業の方の講演は[[6月9日]]です。', '講演', 'lecture'],
+    ['기획안 마감: [[5월 7일]]', '기획안', 'deadline'],
+    ['题目将于[[6月2日]]公布。', '题目', 'announcement'],
+  ].map(([marked, name, kind, heading]) => [askAbout(heading, marked), name, kind]),
 );
 
 /** The words before and after a date, without the clauses of the sentence's other dates. */
@@ -76,14 +79,17 @@ function wordsAround(sentence, date) {
 function describeDate(sentence, date, previous) {
   const [before, after] = wordsAround(sentence, date);
   const spelled = sentence.text.slice(date.start, date.end);
-  // "It is due on 4 May" leans on the sentence before it.
-  const leans =
-    previous?.line === sentence.line &&
-    previous.dates.length === 0 &&
-    (before + after).length < FEW_LETTERS;
+  // "It is due on 4 May" takes its subject from the sentence or heading before it.
+  const isBare = Buffer.byteLength((before + after).replace(/\P{L}/gu, '')) <= BYTES_OF_A_LABEL;
+  const leans = isBare && previous?.line === sentence.line && previous.dates.length === 0;
   const lead = leans ? `${firstCharacters(previous.text, LETTERS_AROUND)} ` : '';
+  const marked = sentence.dates
+    .map(({ start, end }) => sentence.text.slice(start, end))
+    .filter((other) => other !== spelled)
+    .reduce((text, other) => text.replace(other, '…'), `${before}\0${after}`)
+    .replace('\0', () => `[[${spelled}]]`);
   return {
-    ask: askAbout(sentence.heading, `${lead}${before}[[${spelled}]]${after}`),
+    ask: askAbout(isBare && sentence.heading, lead + marked),
     quote: firstCharacters(before + spelled + after, QUOTE_LENGTH),
   };
 }
@@ -137,7 +143,8 @@ export async function findDeadlines(sentences, { ask, today, categories, onDeadl
       fields: [{ ...FIELDS[0], keep: (text) => nameFrom(text, categories) }, FIELDS[1]],
       ...question,
     });
-    if (!name || !DUE.includes(kind)) continue;
+    if (!name || !(DUE.includes(kind) || (sentence.isOfGoal && !NOT_DUE_IN_A_GOAL.includes(kind))))
+      continue;
     const known = deadlines.find((deadline) => isMentionOf(deadline, name, date));
     known?.sentences.push(sentence);
     if (known) continue;

@@ -63,7 +63,7 @@ export async function readSentences(text, options) {
       .filter((sentence) => sentence.text)
       .slice(0, MOST_SENTENCES);
     const isHeading =
-      dates.length === 0 && line.length <= HEADING_LETTERS && !/[.!?。]$|^[-*•]|: ./.test(line);
+      dates.length === 0 && line.length <= HEADING_LETTERS && !/[.!?。]$|^[-*•]/.test(line);
     if (isHeading) heading = line.replace(LIST_MARK, '');
     sentences.push(...parts.map((part) => ({ ...part, line: number, heading, isHeading })));
   }

@@ -87,7 +87,10 @@ async function readTexts(task, language, ask) {
   const ofGoal = await read(task.goal, language);
   const goal = ofGoal.map(withoutDates).join(' ');
   const hasOwnGoal = task.ownWords !== task.brief;
-  const dated = hasOwnGoal && !hasPlan(task) ? ofGoal.filter(({ dates }) => dates[0]) : [];
+  const dated =
+    hasOwnGoal && !hasPlan(task)
+      ? ofGoal.flatMap((sentence) => (sentence.dates[0] ? { ...sentence, isOfGoal: true } : []))
+      : [];
   if (task.todo) return { goal, sentences: [] };
   if (!task.brief) return { goal, sentences: dated };
   const ofBrief = hasOwnGoal ? (await askLanguage(task.brief, { ask })).language : language;
