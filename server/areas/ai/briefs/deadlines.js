@@ -12,8 +12,16 @@ const LETTERS_AROUND = 90;
 const BYTES_OF_A_LABEL = 16;
 
 // A model that finds no fitting word picks one at random, so there are many.
-const DUE = ['deadline', 'exam', 'presentation', 'review', 'competition', 'performance'];
-const NOT_DUE = `lecture workshop meeting session visit holiday start results announcement delivery
+const DUE = [
+  'deadline',
+  'milestone',
+  'exam',
+  'presentation',
+  'review',
+  'competition',
+  'performance',
+];
+const NOT_DUE = `lecture workshop meeting session visit holiday start results announcement shipping
   other`.split(/\s+/);
 
 // A team's own workshop or trip is what it works towards.

@@ -123,3 +123,14 @@ test('a to-do’s steps are smaller than it, in its category, due by its date an
   const otherRoom = await createRoom([ana]);
   assert.equal((await ask({ roomId: otherRoom.id, todoId })).refusal.code, 'not_found');
 });
+
+test('steps are in their to-do’s language, whatever the goal’s', async (t) => {
+  const { ana, ask } = await startWithModel(t, writing('목차 짜기', 'Draw the charts'));
+  const room = await createRoom([ana], { todos: [{ title: '슬라이드 만들기' }] });
+  const [{ id: todoId }] = await ana.get(`/rooms/${room.id}/todos`);
+  const { todos } = await ask({ roomId: room.id, todoId });
+  assert.deepEqual(
+    todos.map(({ title }) => title),
+    ['목차 짜기'],
+  );
+});

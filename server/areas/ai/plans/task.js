@@ -3,6 +3,7 @@ import { byId, sortCategories } from '../../../../core/roomState.js';
 import { daysLeft } from '../../../../core/suggestions/dueDates.js';
 import { goalTooVague, isTooVague } from '../../../../core/suggestions/vagueGoal.js';
 import { firstBytes } from '../forms.js';
+import { languageOf, UNSURE } from '../language.js';
 
 const OPENING_BYTES = 120;
 
@@ -44,8 +45,12 @@ export function taskFor({ todoId, planned = [], avoid = [], ...request }, state)
   return {
     ...request,
     goal: takesBriefsTitle ? firstBytes(brief.split('\n')[0], OPENING_BYTES) : goal,
-    // What the plan's language and its deadlines are taken from.
-    ownWords: takesBriefsTitle ? brief : goal,
+    // What the plan's language is taken from.
+    ownWords: takesBriefsTitle
+      ? brief
+      : todo && languageOf(todo.title) !== UNSURE
+        ? todo.title
+        : goal,
     startDate,
     endDate,
     firstDay: startDate > today ? startDate : today,
