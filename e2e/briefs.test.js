@@ -100,11 +100,12 @@ test('an unclear date is asked about once', async (t) => {
 
 test('a PDF plans a running room, and moves what the room has only when ticked', async (t) => {
   const model = await startModel(t, SCRIPT);
-  const { product, ana, room, stored } = await startTeam(t, undefined, { AI_URL: model.url });
+  const { ana, room, openList, stored } = await startTeam(t, undefined, { AI_URL: model.url });
   await ana.post(`/rooms/${room.id}/categories`, { name: 'Proposal', dueDate: inDays(7) });
-  const page = await product.open(ana, { path: '/app/suggestions?fromBrief=true' });
+  const page = await openList(ana);
+  await button(page, 'Plan from a brief').click();
   await choosePdf(page, pdfOf([BRIEF]));
-  await page.waitForFunction(() => globalThis.document.querySelector('textarea').value !== '');
+  await field(page, 'Brief').filter({ hasText: 'River study' }).waitFor();
   await assertAccessible(page);
   assert.equal(model.requests.length, 0);
   await choose(page, 'Make a plan');

@@ -74,7 +74,7 @@ const useStyles = themed(({ colors }) =>
   StyleSheet.create({
     offers: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 6, marginLeft: sizes.target + 2 },
     // The pill sits at the top of its target, next to the title that it belongs to.
-    target: { minHeight: sizes.target, maxWidth: '100%', justifyContent: 'flex-start' },
+    target: { minHeight: sizes.target, maxWidth: '100%', paddingBottom: spacing.md },
     pill: {
       flexDirection: 'row',
       alignItems: 'center',

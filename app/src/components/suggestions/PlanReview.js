@@ -14,7 +14,7 @@ import SuggestionSheet from './SuggestionSheet.js';
 import WishNote from './WishNote.js';
 
 const SMALL_MODEL =
-  'This server runs a small model. It writes only English, and often misreads briefs and wishes.';
+  'This server runs a small model. It writes only English, and is not reliable with briefs or wishes.';
 
 /**
  * The review list for a `usePlan`. `categories` names more places for the person's own to-dos, the

@@ -6,7 +6,7 @@ import { selectHasRoutines } from '../../../store/routineSelectors.js';
 import { selectHasTodos } from '../../../store/todoSelectors.js';
 import Button from '../../../ui/Button.js';
 import EmptyState from '../../../ui/feedback/EmptyState.js';
-import { FolderPlusIcon, ListChecksIcon, SparklesIcon } from '../../../ui/icons.js';
+import { FileTextIcon, FolderPlusIcon, ListChecksIcon, SparklesIcon } from '../../../ui/icons.js';
 import Row from '../../../ui/layout/Row.js';
 import Screen from '../../../ui/layout/Screen.js';
 import TextTabs from '../../../ui/TextTabs.js';
@@ -71,7 +71,17 @@ export default function TodosScreen({ route }) {
       style={styles.welcome}
     >
       <Button title="Suggest to-dos" icon={SparklesIcon} onPress={handleSuggest} />
-      {newCategory}
+      <Row wrap gap={0}>
+        <Button
+          small
+          variant="plain"
+          style={styles.tool}
+          title="Plan from a brief"
+          icon={FileTextIcon}
+          onPress={() => navigation.navigate('Suggest', { fromBrief: true })}
+        />
+        {newCategory}
+      </Row>
     </EmptyState>
   );
   const tools = (
