@@ -13,6 +13,7 @@ export const TEXT_LIMITS = {
   folderName: 30,
   nudgeMessage: 100,
   inquiry: 2000,
+  suspensionReason: 200,
 };
 
 export const RECORDS_PER_ROOM = {

@@ -1,7 +1,17 @@
 import { countGraphemes } from 'unicode-segmenter/grapheme';
 import { PASSWORD_LENGTH, TEXT_LIMITS } from '../limits.js';
 import { cleanLine, normalised, withoutUndrawn } from '../text.js';
-import { cleaned, flag, id, limitedText, line, paragraphs, record, rule } from './fields.js';
+import {
+  choice,
+  cleaned,
+  flag,
+  id,
+  limitedText,
+  line,
+  paragraphs,
+  record,
+  rule,
+} from './fields.js';
 
 const MAX_ADDRESS_LENGTH = 254;
 const NOT_AN_ADDRESS = 'Enter an address such as name@example.com.';
@@ -49,4 +59,5 @@ export const inquirySchema = record({
   message: paragraphs(TEXT_LIMITS.inquiry).required('Write your message.'),
   screenshotKey: id().nullable(),
   appVersion: line(40).required(),
+  abuse: record({ kind: choice('person', 'photo', 'nudge').required(), id: id().required() }),
 });

@@ -77,3 +77,14 @@ export function setRoutineDay(context) {
     remove: { routineNotes: notesLetGo(state, day) },
   };
 }
+
+/** Takes the photo off a stored note of any age, and leaves the day's mark and words. */
+export function withoutDayPhoto(state, { routineId, userId, date, note }) {
+  const day = { routineId, userId, date };
+  const log = logWith(state, day, { ...entryOn(state, day), hasPhoto: false });
+  const edited = { id: noteIdOf(day), roomId: state.room.id, ...day, note, photoKey: null };
+  return {
+    put: { routineLogs: [log], routineNotes: [edited] },
+    remove: { routineNotes: notesLetGo(state, day) },
+  };
+}

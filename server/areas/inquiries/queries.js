@@ -3,7 +3,9 @@ const selectInquiries = (db) =>
     .selectFrom('inquiries')
     .innerJoin('users', 'users.id', 'inquiries.userId')
     .leftJoin('media', 'media.key', 'inquiries.screenshotKey')
+    .leftJoin('abuseReports', 'abuseReports.inquiryId', 'inquiries.id')
     .selectAll('inquiries')
+    .select(['abuseReports.kind as abuseKind', 'abuseReports.removedAt'])
     .select(['displayName', 'authSubject', 'media.fileName as screenshotFileName']);
 
 /** For the operator, newest first: each Inquiry with its sender and its screenshot's file name. */

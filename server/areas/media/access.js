@@ -25,7 +25,7 @@ export function findVisibleMedia(db, key, userId) {
     );
   return db
     .selectFrom('media')
-    .select('fileName')
+    .select(['fileName', 'uploaderId'])
     .where('key', '=', key)
     .where((eb) => eb.or([isOwnUpload(eb), isInOwnRoom(eb), isTeammatesAvatar(eb)]))
     .executeTakeFirst();

@@ -2,20 +2,14 @@ import { invalid } from '../../../core/refusal.js';
 import { publishToApp } from '../notifications/channels.js';
 import { removeFromInbox } from '../notifications/inbox.js';
 import { mutedBy } from '../notifications/mutes.js';
-import { currentRoomIds } from '../rooms/queries.js';
+import { sharesRoomWith } from '../rooms/queries.js';
 import { publishCard } from './queries.js';
-
-async function requireTeammate(db, userId, otherId) {
-  const roomIds = await currentRoomIds(db, userId);
-  const query = db.selectFrom('people').select('id').where('id', '=', otherId);
-  const isKnown =
-    roomIds.length > 0 && (await query.where('roomId', 'in', roomIds).executeTakeFirst());
-  if (!isKnown || otherId === userId) throw invalid({ userId: 'Choose a teammate.' });
-}
 
 /** What they have sent and still waits goes too, and does not return with an unmute. */
 async function mute(tx, userId, mutedId) {
-  await requireTeammate(tx.db, userId, mutedId);
+  if (mutedId === userId || !(await sharesRoomWith(tx.db, userId, mutedId))) {
+    throw invalid({ userId: 'Choose a teammate.' });
+  }
   const insert = tx.db.insertInto('mutes').values({ userId, mutedId });
   await insert.onConflict((clash) => clash.doNothing()).execute();
   const silenced = await tx.db

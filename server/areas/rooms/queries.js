@@ -12,6 +12,12 @@ export function currentRoomIds(db, userId) {
   return roomIds(selectRoomIds(db, userId).where('leftAt', 'is', null).orderBy('joinedAt'));
 }
 
+/** Whether the other is, or has been, in a room that the user is in. */
+export async function sharesRoomWith(db, userId, otherId) {
+  const own = selectRoomIds(db, userId).where('leftAt', 'is', null);
+  return Boolean(await selectRoomIds(db, otherId).where('roomId', 'in', own).executeTakeFirst());
+}
+
 export function currentRevisions(db, userId) {
   const theirs = selectRoomIds(db, userId).where('leftAt', 'is', null);
   return db.selectFrom('rooms').select(['id', 'revision']).where('id', 'in', theirs).execute();

@@ -16,6 +16,12 @@ export function listNotes(db, routineId, { from, to }) {
   return ofRoutine.where('date', '>=', from).where('date', '<=', to).execute();
 }
 
+export function notesShowing(db, roomId, photoKey) {
+  return selectNotes(db)
+    .where((eb) => eb.and({ roomId, photoKey }))
+    .execute();
+}
+
 async function removeNotes(db, matches) {
   const rows = await db.deleteFrom('storedNotes').where(matches).returning('photoKey').execute();
   return rows.flatMap(({ photoKey }) => photoKey ?? []);

@@ -1,9 +1,9 @@
 import { sql } from 'kysely';
 
 /**
- * SQLite carries no messages between processes, so the server cannot hear that reset-password
- * ended a session. The returned check closes all streams after any such outside write: each app
- * reconnects, and a session that has ended is refused.
+ * SQLite carries no messages between processes, so the server cannot hear that a command ended a
+ * session or changed a room. The returned check closes all streams after any such outside write:
+ * each app reconnects and catches up, and a session that has ended is refused.
  */
 export async function noticeOutsideWrites({ database, streams }) {
   // This number changes only when another connection commits.

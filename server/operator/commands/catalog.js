@@ -24,7 +24,23 @@ export const COMMANDS = {
   inquiries: {
     about: 'List the messages sent from Contact us, or read one',
     words: ['[ID]'],
+    flags: { abuse: 'List only the reports of abuse' },
     load: () => import('./inquiries.js'),
+  },
+  'remove-reported': {
+    about: 'Remove the photo, nudge, or name and picture that a report names',
+    words: ['ID'],
+    load: () => import('./removeReported.js'),
+  },
+  suspend: {
+    about: 'Shut an account out, by its e-mail address or id. Sign-in shows the reason',
+    words: ['ACCOUNT', '[REASON]'],
+    load: () => import('./suspend.js'),
+  },
+  reinstate: {
+    about: 'Let a suspended account sign in again',
+    words: ['ACCOUNT'],
+    load: () => import('./reinstate.js'),
   },
   'reset-password': {
     about: 'Sign a user out everywhere, and print their new password',
@@ -46,7 +62,7 @@ const SETTINGS = {
 };
 
 export function helpText(manual) {
-  const row = ([name, about]) => `  ${name.padEnd(22)}${about}`;
+  const row = ([name, about]) => `  ${name.padEnd(26)}${about}`;
   const commands = Object.entries(COMMANDS).flatMap(([name, { about, flags = {} }]) => [
     [usageOf(name), about],
     ...Object.entries(flags).map(([flag, text]) => [`  --${flag}`, text]),

@@ -25,15 +25,15 @@ export default async function resetPassword(settings, [typedAddress], { stdin })
   const password = newPassword.validateSync(stdin ? await readPassword() : randomPassword());
   const passwordHash = await hashPassword(password);
 
-  const messages = [];
-  async function change(db) {
+  async function change(tx) {
+    const { db } = tx;
     const user = await findUserBySubject(db, emailSubject(address));
     if (!user) throw new Error(`No account signs in with ${address} and a password.`);
     await db.updateTable('users').set({ passwordHash }).where('id', '=', user.id).execute();
-    await endSessions({ db, publish: (message) => messages.push(message) }, user.id);
+    await endSessions(tx, user.id);
     await removeAddress(db, user.id);
   }
-  await withInstallation(settings, ({ commit }) => commit(change, messages));
+  await withInstallation(settings, ({ transact }) => transact(change));
   console.log(`${address} is signed out everywhere.`);
   console.log(stdin ? 'The password is changed.' : `New password: ${password}`);
 }

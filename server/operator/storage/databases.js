@@ -2,7 +2,7 @@
 import { existsSync } from 'node:fs';
 import { mkdtemp, rm } from 'node:fs/promises';
 import { join } from 'node:path';
-import { openDatabase, sqliteFile } from '../../platform/db/openDatabase.js';
+import { openDatabase, sqliteFile, withTransactions } from '../../platform/db/openDatabase.js';
 import { openPostgres } from '../../platform/db/postgres.js';
 import { openSqlite } from '../../platform/db/sqlite.js';
 
@@ -34,7 +34,7 @@ function openExisting(settings) {
 
 /** The database as it is, never upgraded: an older server may be running on it. */
 export async function withInstallation(settings, work) {
-  return closingAfter(await openExisting(settings), settings, work);
+  return closingAfter(withTransactions(await openExisting(settings), SERVICES), settings, work);
 }
 
 /** Calls `work` with the settings of an empty folder under `parent`, then removes that folder. */

@@ -11,10 +11,8 @@ async function openEngine({ dataDir, databaseUrl, inMemory }, services) {
   return openSqlite(inMemory ? ':memory:' : sqliteFile({ dataDir }), services);
 }
 
-export async function openDatabase(settings, services) {
-  const { commit, locking, ...engine } = await openEngine(settings, services);
-  await migrate(engine.db);
-
+/** Gives an engine `transact` in place of its `commit`. */
+export function withTransactions({ commit, locking, ...engine }, services) {
   /**
    * Runs work(tx) in one transaction. Inside, use only tx.db, and wait for nothing slow.
    * tx.publish sends a message to the streams, and tx.afterCommit runs a task, once it is stored.
@@ -33,4 +31,10 @@ export async function openDatabase(settings, services) {
   }
 
   return { ...engine, locking, transact };
+}
+
+export async function openDatabase(settings, services) {
+  const engine = await openEngine(settings, services);
+  await migrate(engine.db);
+  return withTransactions(engine, services);
 }

@@ -3,7 +3,7 @@ import { cleaned, line, record } from '../../../../core/schemas/fields.js';
 import { cleanLine, firstCharacters } from '../../../../core/text.js';
 import { ref } from '../../../platform/http/jsonTypes.js';
 import { signedIn } from '../auth/emailAccounts.js';
-import { createUser, findUserBySubject } from '../users/queries.js';
+import { createUser, findUserBySubject, UNNAMED } from '../users/queries.js';
 import { keepGrant } from './grants.js';
 import { createIdentityCheck } from './identity.js';
 
@@ -18,7 +18,7 @@ const appleSchema = record({
 
 // Apple's name may be missing or too long, and its sheet cannot ask again. My can change it.
 function fittingName(name) {
-  return cleanLine(firstCharacters(name ?? '', TEXT_LIMITS.displayName)) || 'New member';
+  return cleanLine(firstCharacters(name ?? '', TEXT_LIMITS.displayName)) || UNNAMED;
 }
 
 export default async function appleRoutes(app) {

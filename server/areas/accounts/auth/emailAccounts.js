@@ -3,6 +3,7 @@ import { hash, verify } from '@node-rs/argon2';
 import { conflict, Refusal } from '../../../../core/refusal.js';
 import { createUser, findUserBySubject, userView } from '../users/queries.js';
 import { startSession } from './sessions.js';
+import { requireNotSuspended } from './suspension.js';
 
 export const emailSubject = (email) => `email:${email}`;
 export const signInFailed = () => new Refusal(401, 'sign_in_failed', 'Sign-in failed, try again');
@@ -13,6 +14,7 @@ export const hashPassword = (password) => hash(password);
 let decoyHash;
 
 export async function signedIn(tx, userId) {
+  await requireNotSuspended(tx, userId);
   const token = await startSession(tx, userId);
   return { token, user: await userView(tx.db, userId) };
 }

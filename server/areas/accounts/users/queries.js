@@ -1,6 +1,9 @@
 import { randomUUID } from 'node:crypto';
 import { notSignedIn } from '../auth/requireSignIn.js';
 
+/** The name of an account that has none of its own. */
+export const UNNAMED = 'New member';
+
 const EVERYTHING_ON = JSON.stringify({ nudge: true, assigned: true, event: true });
 
 const selectUser = (db, id) =>

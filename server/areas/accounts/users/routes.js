@@ -1,34 +1,21 @@
 import { mediaUrl } from '../../../../core/media.js';
-import { byId, isMember } from '../../../../core/roomState.js';
 import { profileSchema } from '../../../../core/schemas/account.js';
 import { ref } from '../../../platform/http/jsonTypes.js';
 import { requireOwnUpload } from '../../media/access.js';
-import { allRoomIds } from '../../rooms/queries.js';
 import { writeHandler } from '../../rooms/writes/writeHandler.js';
 import { clearBacklog } from './clearBacklog.js';
 import { deleteUser } from './deleteUser.js';
+import { setProfile } from './profile.js';
 import { lockUser, userView } from './queries.js';
 
 export default async function userRoutes(app) {
-  async function showProfileInRooms(tx, userId, profile) {
-    for (const roomId of await allRoomIds(tx.db, userId)) {
-      const state = await app.rooms.lock(tx, roomId);
-      if (!isMember(state, userId)) continue;
-      const person = { ...byId(state.people).get(userId), ...profile };
-      await app.rooms.commit(tx, state, { put: { people: [person] } });
-    }
-  }
-
   async function changeProfile(tx, { user: { id }, body }) {
     const user = await lockUser(tx, id);
     const { displayName = user.displayName, avatarKey } = body;
     const avatarUrl = avatarKey === undefined ? user.avatarUrl : mediaUrl(avatarKey);
     const notifyPrefs = JSON.stringify({ ...user.notifyPrefs, ...body.notifyPrefs });
-    const update = tx.db.updateTable('users').set({ displayName, avatarUrl, notifyPrefs });
-    await update.where('id', '=', id).execute();
-    if (displayName !== user.displayName || avatarUrl !== user.avatarUrl) {
-      await showProfileInRooms(tx, id, { displayName, avatarUrl });
-    }
+    await tx.db.updateTable('users').set({ notifyPrefs }).where('id', '=', id).execute();
+    await setProfile(app.rooms, tx, user, { displayName, avatarUrl });
     // Last, because every transaction locks rooms before images.
     if (avatarKey) await requireOwnUpload(tx, avatarKey, id, 'avatarKey');
     return { body: await userView(tx.db, id) };
