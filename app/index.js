@@ -1,7 +1,7 @@
 import { registerRootComponent } from 'expo';
 import App from './App.js';
-import './src/notifications/backgroundTask';
 import { prepareOfflineStart } from './src/services/offlineStart';
+import './src/store/backgroundTask';
 
 registerRootComponent(App);
 prepareOfflineStart();

@@ -23,7 +23,7 @@ export function ownTimes(event) {
   return known.get(offset);
 }
 
-const span = ({ startTime, endTime }) => `${clockLabel(startTime)}–${clockLabel(endTime)}`;
+export const span = ({ startTime, endTime }) => `${clockLabel(startTime)}–${clockLabel(endTime)}`;
 
 /** "11:00–12:00 your time", or null where this device's clock reads as the event does. */
 export function ownTimeLabel(event) {

@@ -20,6 +20,7 @@ const COMPONENT_AREAS = [
   'history',
   'suggestions',
   'nudges',
+  'reminders',
   'notifications',
   'photos',
   'shared',

@@ -15,9 +15,8 @@ export const askPermission = () => Notification.requestPermission();
 // A page cannot open the browser's settings.
 export const openSettings = null;
 
-export async function raise(push) {
+export async function raise(push, { title, text } = pushWords(push, dateOf(Date.now()))) {
   if ((await readPermission()) !== 'granted') return false;
-  const { title, text } = pushWords(push, dateOf(Date.now()));
   let notification;
   try {
     notification = new Notification(title, { body: text, tag: push.id });

@@ -10,13 +10,14 @@ import { queuedFiles } from './queuedFiles';
 import { savedSession } from './savedSession';
 
 /** Everything outside the store that the store uses. */
-export function createDeviceServices({ pushGateway }) {
+export function createDeviceServices({ pushGateway, reminders }) {
   return {
     api: createApiClient({ baseUrl: API_URL, fetch, reportError }),
     storage: createDeviceStorage(AsyncStorage),
     savedSession,
     queuedFiles,
     pushGateway,
+    reminders,
     listenToDevice,
     reportError,
     newId,

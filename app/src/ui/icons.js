@@ -1,3 +1,4 @@
+export { default as AlarmClockIcon } from 'lucide-react-native/icons/alarm-clock';
 export { default as ArrowLeftIcon } from 'lucide-react-native/icons/arrow-left';
 export { default as ArrowRightLeftIcon } from 'lucide-react-native/icons/arrow-right-left';
 export { default as BellIcon } from 'lucide-react-native/icons/bell';
@@ -63,6 +64,7 @@ export { default as ShareIcon } from 'lucide-react-native/icons/share-2';
 export { default as SparklesIcon } from 'lucide-react-native/icons/sparkles';
 export { default as StickyNoteIcon } from 'lucide-react-native/icons/sticky-note';
 export { default as SunMoonIcon } from 'lucide-react-native/icons/sun-moon';
+export { default as SunriseIcon } from 'lucide-react-native/icons/sunrise';
 export { default as TargetIcon } from 'lucide-react-native/icons/target';
 export { default as ThumbsUpIcon } from 'lucide-react-native/icons/thumbs-up';
 export { default as TrashIcon } from 'lucide-react-native/icons/trash';

@@ -9,6 +9,7 @@ import Card from '../../ui/layout/Card.js';
 import SectionHeader from '../../ui/layout/SectionHeader.js';
 import { spacing } from '../../ui/theme.js';
 import WeekStrip from '../calendar/WeekStrip.js';
+import PermissionCard from '../notifications/PermissionCard.js';
 import NudgeCards from '../nudges/cards/NudgeCards.js';
 import MemberRow from '../progress/home/MemberRow.js';
 import OutlookCard from '../progress/home/OutlookCard.js';
@@ -52,6 +53,7 @@ function HomeSummary({ onLayout, onScrollTo }) {
       </TodayCard>
       <NudgeAnchor within={summary} onScrollTo={onScrollTo} />
       {hasBegun && isNew ? firstSteps : <NudgeCards />}
+      {hasBegun && isNew && <PermissionCard />}
       {hasBegun && <OutlookCard />}
       <WeekStrip />
       <SectionHeader

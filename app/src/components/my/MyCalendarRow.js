@@ -11,6 +11,7 @@ export default function MyCalendarRow() {
         icon={CalendarPlusIcon}
         title="My calendar"
         subtitle="See your dates in any calendar app"
+        divider
         chevron
         onPress={() => setIsOpen(true)}
       />

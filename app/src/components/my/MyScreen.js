@@ -5,7 +5,7 @@ import { APP_VERSION } from '../../config/environment';
 import { selectUserId } from '../../store/sessionSlice.js';
 import AppText from '../../ui/AppText.js';
 import Card from '../../ui/layout/Card.js';
-import { MessageCircleIcon } from '../../ui/icons.js';
+import { AlarmClockIcon, MessageCircleIcon } from '../../ui/icons.js';
 import ListRow from '../../ui/layout/ListRow.js';
 import Screen from '../../ui/layout/Screen.js';
 import NotificationSettings from '../notifications/NotificationSettings.js';
@@ -28,6 +28,13 @@ export default function MyScreen({ navigation }) {
       <ProfileCard />
       <NotificationSettings />
       <Card flush>
+        <ListRow
+          icon={AlarmClockIcon}
+          title="Reminders"
+          subtitle="Mornings, evenings and before events"
+          chevron
+          onPress={() => navigation.navigate('Reminders')}
+        />
         <MyCalendarRow />
       </Card>
       <ThemeCard />

@@ -1,3 +1,4 @@
+import RemindersScreen from '../reminders/RemindersScreen.js';
 import ContactScreen from './ContactScreen.js';
 
 export const myScreens = [
@@ -6,6 +7,13 @@ export const myScreens = [
     component: ContactScreen,
     title: 'Contact us',
     path: 'contact',
+    needsRoom: false,
+  },
+  {
+    name: 'Reminders',
+    component: RemindersScreen,
+    title: 'Reminders',
+    path: 'reminders',
     needsRoom: false,
   },
 ];

@@ -8,6 +8,7 @@ import { tasks } from '../../../test/native/expo-task-manager.js';
 import { DENIED, GRANTED } from '../../../test/permissions.js';
 import { keepSignedIn, newPerson, press, renderApp, setAppState } from '../../../test/renderApp.js';
 import { API_URL } from '../../config/environment';
+import { saveSettings } from '../../notifications/reminderSettings.js';
 import { savedSession } from '../../services/savedSession';
 
 const isAndroid = Platform.OS === 'android';
@@ -30,7 +31,9 @@ async function openApp() {
   await screen.findByText('Team progress');
 }
 
-beforeEach(() => {
+beforeEach(async () => {
+  // Reminders go through the same call as pushes, and have tests of their own.
+  await saveSettings({ morning: false, evening: false, waiting: false, event: false });
   getPermissions.mockResolvedValue(GRANTED);
   Notifications.getPresentedNotificationsAsync.mockImplementation(async () =>
     raise.mock.calls.map(([request]) => ({ request })),

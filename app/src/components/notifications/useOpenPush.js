@@ -28,7 +28,7 @@ export function useOpenPush() {
   useEffect(() => {
     if (!place) return;
     function go() {
-      navigation.navigate('Room', place.tab, { pop: true });
+      navigation.navigate(place.tab ? 'Room' : 'Rooms', place.tab, { pop: true });
       if (place.todoId) navigation.navigate('TodoDetail', { todoId: place.todoId });
     }
     if (!navigation.isReady()) return navigation.addListener('ready', go);
@@ -37,8 +37,10 @@ export function useOpenPush() {
 
   return useCallback(
     (push) => {
-      if (!push.roomId) return;
+      if (!push.roomId && push.type !== 'reminder') return;
       askBeforeLeaving(async () => {
+        // Today across rooms heads the room list.
+        if (!push.roomId) return setPlace({});
         const { room, todo } = await dispatch(openRoomOf(push));
         if (room) setPlace(placeOf(push, todo));
         else showToast({ type: 'info', title: 'This room is no longer available.' });

@@ -1,9 +1,9 @@
 import { useEffect } from 'react';
 import { useSelector, useStore } from 'react-redux';
-import { startCollecting, stopCollecting } from '../../notifications/backgroundTask';
 import { pushGateway } from '../../notifications/pushGateway.js';
 import { withdraw } from '../../notifications/systemTray';
 import { reportError } from '../../services/crashReports';
+import { startCollecting, stopCollecting } from '../../store/backgroundTask';
 import { selectIsOutdated, selectTrayNews } from '../../store/notifications/traySelectors.js';
 import { selectToken } from '../../store/sessionSlice.js';
 

@@ -1,5 +1,6 @@
 import { deliverInbox, deliverPushes } from '../../notifications/deliverPushes.js';
 import { selectIsVisible, selectWakings } from '../deviceSlice.js';
+import { followReminders } from '../reminders/followReminders.js';
 import { closeGapBefore, refreshRoomList, refreshRooms } from '../sync/catchUp.js';
 import { followStream } from '../sync/followStream.js';
 import { keepTrying } from '../sync/keepTrying.js';
@@ -17,7 +18,7 @@ async function registerDevice({ store, services: { api, pushGateway, newId } }) 
 
 const unhurried = ({ reportError }, work) => void work.catch(ignoreRefusal).catch(reportError);
 
-/** Only the tab whose `turn` it is shows pushes. A sign-out ends the turn too. */
+/** Only the tab whose `turn` it is shows pushes and reminders. A sign-out ends the turn too. */
 function holdStream(session, turn) {
   const { store, services } = session;
   const { tabs, onReady } = services.pushGateway;
@@ -25,6 +26,7 @@ function holdStream(session, turn) {
   const catchUp = () => deliverInbox(services, options);
   const stopListening = onReady(() => unhurried(services, catchUp()));
   onAbort(turn, stopListening);
+  followReminders(session, turn);
 
   const inBackground = (action) =>
     void keepTrying(session.pacer, turn, () => store.dispatch(action));

@@ -36,7 +36,7 @@ function roomEntries({ rooms, feeds }, roomId) {
 }
 
 /** What the device keeps, most needed first, by the names under which `signedIn` hands it back. */
-function cacheGroups(state) {
+export function cacheGroups(state) {
   const { session, rooms, notifications } = state;
   const account = {
     user: session.user,

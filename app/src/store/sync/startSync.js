@@ -8,6 +8,7 @@ import {
 import { restoreInvite } from '../inviteSlice.js';
 import { followNotifications } from '../notifications/followNotifications.js';
 import { sendOutbox } from '../outbox/sendOutbox.js';
+import { clearRemindersAtSignOut } from '../reminders/followReminders.js';
 import { restoreSession } from '../sessionActions.js';
 import { selectToken } from '../sessionSlice.js';
 import { finishSignOuts } from './finishSignOuts.js';
@@ -53,6 +54,7 @@ export function startSync(store, services) {
   const pacer = createPacer(services.firstRetryMs);
   followDevice(store, services, controller.signal);
   finishSignOuts({ store, services, pacer, signal: controller.signal });
+  clearRemindersAtSignOut(store, services, controller.signal);
 
   runWhile(store, selectToken, controller.signal, (_, signal) => {
     const session = { store, services, pacer, signal };

@@ -4,7 +4,7 @@ import { refreshRoomList } from './catchUp.js';
 import { keepTrying } from './keepTrying.js';
 import { runWhile, watch } from './watch.js';
 
-async function refreshAccount({ store, services: { api, storage } }) {
+export async function refreshAccount({ store, services: { api, storage } }) {
   const before = store.getState().session.user;
   const [user, { publicUrl }, wasDeleting] = await Promise.all([
     api.get('/me'),

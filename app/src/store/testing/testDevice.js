@@ -11,6 +11,7 @@ import { until } from '../sync/watch.js';
 import { phoneStorage } from './phoneStorage.js';
 
 const WAIT_MS = 20_000;
+const NO_SCHEDULE = { async schedule() {}, async clear() {}, async release() {} };
 
 // Node takes over ten listeners on one abort signal for a leak; a session holds a few more.
 setMaxListeners(20);
@@ -51,6 +52,7 @@ export async function startDevice(baseUrl, person, { stored, ...overrides } = {}
           saveUnended: async (tokens) => void (unended = tokens),
         },
         pushGateway: createLocalPushGateway(),
+        reminders: NO_SCHEDULE,
         listenToDevice({ onVisible, onNetworkChange }) {
           Object.assign(device, { setVisible: onVisible, changeNetwork: onNetworkChange });
           return () => {};

@@ -1,9 +1,10 @@
 import { BackgroundTaskResult, registerTaskAsync, unregisterTaskAsync } from 'expo-background-task';
 import { defineTask } from 'expo-task-manager';
-import { createDeviceServices } from '../services/deviceServices.js';
-import { deliverInbox } from './deliverPushes.js';
-import { pushGateway } from './pushGateway.js';
-import { raise, withdraw } from './systemTray';
+import { deliverInbox } from '../notifications/deliverPushes.js';
+import { pushGateway } from '../notifications/pushGateway.js';
+import { raise, withdraw } from '../notifications/systemTray';
+import { createServices, latestApp } from './appStore.js';
+import { remindFromApp, remindWhileClosed } from './reminders/remindInBackground.js';
 
 const TASK = 'collect-notifications';
 // The shortest that Android allows. iOS picks its own times.
@@ -32,13 +33,18 @@ async function collect(services) {
   await pushGateway.inTurn(() => withdrawAnswered(services.api));
 }
 
+function remind() {
+  const app = latestApp();
+  if (app?.isRunning) return remindFromApp(app);
+  return remindWhileClosed(createServices(), () => latestApp() === app);
+}
+
 // At module scope, because the system starts the task without rendering the app.
-defineTask(TASK, () =>
-  collect(createDeviceServices({ pushGateway })).then(
-    () => BackgroundTaskResult.Success,
-    () => BackgroundTaskResult.Failed,
-  ),
-);
+defineTask(TASK, async () => {
+  const outcomes = await Promise.allSettled([collect(createServices()), remind()]);
+  const hasFailed = outcomes.some(({ status }) => status === 'rejected');
+  return hasFailed ? BackgroundTaskResult.Failed : BackgroundTaskResult.Success;
+});
 
 export const startCollecting = () => registerTaskAsync(TASK, { minimumInterval: INTERVAL_MINUTES });
 export const stopCollecting = () => unregisterTaskAsync(TASK);
