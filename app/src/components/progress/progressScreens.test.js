@@ -122,11 +122,11 @@ test('the report is shared as a PDF and as CSV, and closing the print dialog is 
   expect([...(await csv.bytes()).slice(0, 4)]).toEqual([0xef, 0xbb, 0xbf, 0x22]);
 
   printAsync.mockRejectedValueOnce({ code: 'ERR_PRINT_INCOMPLETE' });
-  await pressText('Print');
+  fireEvent.press(screen.getByRole('button', { name: 'Print' }));
   await waitFor(() => expect(printAsync).toHaveBeenCalled());
   await waitFor(() => expect(screen.getByRole('button', { name: 'CSV' })).toBeEnabled());
   expect(screen.queryByText('Couldn’t make the report')).toBeNull();
   printAsync.mockRejectedValueOnce(new Error('No printer'));
-  await pressText('Print');
+  fireEvent.press(screen.getByRole('button', { name: 'Print' }));
   await screen.findByText('Couldn’t make the report');
 });
