@@ -96,12 +96,15 @@ function deadlinesOf(stories, { progress, past }) {
 
 /** The days on which a re-plan was applied and not taken back. */
 function replanDays(linesByTodo, dateOf) {
-  const days = new Set();
+  // One re-plan can write thousands of lines, and finding an instant's day is slow.
+  const minutes = new Set();
   for (const [todoId, lines] of linesByTodo) {
-    if (!todoId || !lines.some(({ cause }) => cause === 'replan')) continue;
-    for (const { cause, at } of withoutUndone(lines)) if (cause === 'replan') days.add(dateOf(at));
+    if (!todoId) continue;
+    for (const { cause, at } of withoutUndone(lines)) {
+      if (cause === 'replan') minutes.add(at.slice(0, 'YYYY-MM-DDTHH:mm'.length));
+    }
   }
-  return [...days].sort();
+  return [...new Set([...minutes].map((minute) => dateOf(`${minute}Z`)))].sort();
 }
 
 /**

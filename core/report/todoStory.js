@@ -9,6 +9,7 @@ const PROMPT_MS = 60_000;
 
 /** Less each change that its author took back. An Undo that matches none is a change like any other. */
 export function withoutUndone(lines) {
+  if (!lines.some(({ cause }) => cause === 'undo')) return lines;
   const kept = [];
   for (const line of lines) {
     const index = line.cause === 'undo' ? kept.findLastIndex((l) => l.field === line.field) : -1;
