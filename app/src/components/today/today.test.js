@@ -1,0 +1,32 @@
+import { fireEvent, screen, within } from '@testing-library/react-native';
+import { impactAsync } from 'expo-haptics';
+import { dateOf } from '../../../../core/dates.js';
+import { createRoom } from '../../../../server/testing/people.js';
+import { newPerson, renderApp } from '../../../test/renderApp.js';
+import TodayRow from './TodayRow.js';
+
+jest.mock('./TodayRow.js', () => jest.fn(jest.requireActual('./TodayRow.js').default));
+
+const tick = async (name) => fireEvent.press(await screen.findByRole('checkbox', { name }));
+
+test('a tick redraws its own row of Today, and only the last one is felt', async () => {
+  const ana = await newPerson('Ana');
+  const room = await createRoom([ana]);
+  const due = { assigneeId: ana.id, dueDate: dateOf(Date.now()) };
+  const todos = ['Read', 'Write'].map((title) => ({ title, ...due }));
+  await ana.post(`/rooms/${room.id}/todos/batch`, { todos });
+  await renderApp(ana);
+  await screen.findByText('2 to do');
+
+  TodayRow.mockClear();
+  await tick('Read');
+  await screen.findByText('1 of 2 done');
+  const redrawn = new Set(TodayRow.mock.calls.map(([{ record }]) => record.title));
+  expect(redrawn).toEqual(new Set(['Read']));
+  expect(impactAsync).not.toHaveBeenCalled();
+
+  await tick('Write');
+  await within(screen.getByTestId('today')).findByText('All done');
+  await screen.findByText(/finished “Write”/);
+  expect(impactAsync).toHaveBeenCalledTimes(1);
+});
