@@ -6,6 +6,7 @@ import { selectProgress } from '../../../store/progressSelectors.js';
 import AppText from '../../../ui/AppText.js';
 import Badge from '../../../ui/feedback/Badge.js';
 import { ChevronRightIcon } from '../../../ui/icons.js';
+import Row from '../../../ui/layout/Row.js';
 import { sizes, spacing } from '../../../ui/theme.js';
 import Touchable from '../../../ui/Touchable.js';
 import { themed, useTheme } from '../../../ui/useTheme.js';
@@ -28,14 +29,17 @@ export default function TeamStanding() {
   return (
     <Touchable onPress={() => navigation.navigate('Team')} style={styles.row}>
       <View style={styles.words}>
-        <AppText variant="label" bold>
-          Team progress
-        </AppText>
-        <AppText variant="meta" tone="muted">
+        <Row spread wrap gap={spacing.xs}>
+          <AppText variant="label" bold>
+            Team progress
+          </AppText>
+          <Badge {...mark} />
+        </Row>
+        {/* One line, or a tick that changes the facts would move Today under the finger. */}
+        <AppText variant="meta" tone="muted" numberOfLines={1}>
           {facts}
         </AppText>
       </View>
-      <Badge {...mark} style={styles.badge} />
       <ChevronRightIcon size={20} color={colors.outline} />
     </Touchable>
   );
@@ -55,6 +59,5 @@ const useStyles = themed(({ colors }) =>
       borderTopColor: colors.border,
     },
     words: { flex: 1 },
-    badge: { maxWidth: '45%' },
   }),
 );
