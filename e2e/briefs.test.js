@@ -155,3 +155,34 @@ test('a scan, a locked file, another format and a failed plan lose nothing', asy
   await deadline(page, 'Report').waitFor();
   assert.doesNotMatch(await page.evaluate(() => JSON.stringify(globalThis.localStorage)), /guest/);
 });
+
+test('a room made offline arrives with its deadline, sizes and routine', async (t) => {
+  const parts = {
+    Proposal: ['Choose a river | small'],
+    Report: ['Log the water level | small 3x'],
+  };
+  const { ana, page } = await startNewRoom(t, await startModel(t, { ...SCRIPT, parts }));
+  await paste(page, BRIEF);
+  await suggestion(page, 'Choose a river').click();
+  await page.getByRole('switch', { name: /^Use the suggested sizes/ }).click();
+  await button(page, /^Routine · 3 times a week/).click();
+  await deadline(page, 'Report').click();
+  await page.context().setOffline(true);
+  await button(page, 'Create room').click();
+  await seeText(page, 'Log the water level');
+  const saved = page.waitForResponse((answer) => answer.url().endsWith('/routines'));
+  await page.context().setOffline(false);
+  await saved;
+
+  const [room] = await ana.get('/rooms');
+  const stored = (name) => ana.get(`/rooms/${room.id}/${name}`);
+  assert.deepEqual(await deadlinesOf(ana, room), [['Proposal', PROPOSAL]]);
+  assert.deepEqual(
+    (await stored('todos')).map(({ size }) => size),
+    ['small'],
+  );
+  assert.deepEqual(
+    (await stored('routines')).map(({ timesPerWeek }) => timesPerWeek),
+    [3],
+  );
+});
