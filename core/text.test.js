@@ -67,9 +67,26 @@ test('an invite code is read however it was typed or pasted', () => {
     'goalrooms://join/ABC234',
     'Join “Code review” on Goal Rooms: https://example.com/join/ABC234\nCode: ABC234',
     'Join “Code review” on Goal Rooms. Code: ABC234',
+    'Invite code ABC234',
+    '초대코드 ABC234',
+    '초대 코드는 abc234입니다',
+    'Code: ABC-234',
+    'the code is abc 234, see you',
+    'Code: please use ABC234',
+    'Code: thanks, use ABC 234',
+    'ABC234 is the code for SUMMER',
+    'Join us with **ABC234** 🙂',
+    'ABC234 👍🏽',
   ];
   for (const form of forms) assert.equal(readInviteCode(form), 'ABC234', form);
-  for (const form of ['', 'ABC23', 'ABC2345', '/join/ABC2345']) {
+  for (const form of [
+    '',
+    'ABC23',
+    'ABC2345',
+    '/join/ABC2345',
+    'Code: please',
+    'see example.com/ABC234',
+  ]) {
     assert.equal(readInviteCode(form), null, form);
   }
 });

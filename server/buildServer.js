@@ -6,13 +6,14 @@ import { createAi } from './areas/ai/createAi.js';
 import { requireSignIn } from './areas/accounts/auth/requireSignIn.js';
 import { createImageStore } from './areas/media/imageStore.js';
 import { describeApi } from './areas/openapi/describeApi.js';
+import { mendPageAddress, showMissingPage } from './areas/pages/invite/strayAddresses.js';
 import { createRoomStore } from './areas/rooms/roomStore.js';
 import { scheduleUpkeep } from './areas/upkeep/scheduleUpkeep.js';
 import { paceWrites } from './areas/rooms/writes/pace.js';
 import { openDatabase } from './platform/db/openDatabase.js';
 import { createStreams } from './platform/streams/channels.js';
 import { closeConnectionsOnStop } from './platform/http/closeConnections.js';
-import { answerErrors, refuseAddress } from './platform/http/errors.js';
+import { addressRefuser, answerErrors } from './platform/http/errors.js';
 import { guardLargeAnswers } from './platform/http/largeAnswers.js';
 import { limitRates } from './platform/http/rateLimits.js';
 import { readRequests } from './platform/http/requests.js';
@@ -23,12 +24,14 @@ const REQUEST_TIMEOUT_MS = 120_000;
 
 /** The whole server, not yet listening. Each area's routes.js is found by its name. */
 export async function buildServer(settings, { clock = { now: () => Date.now() } } = {}) {
+  const refuseAddress = addressRefuser(showMissingPage);
   const app = Fastify({
     logger: { level: 'warn' },
     // Only faults are logged, each on one line, so a logger for each request would add nothing.
     childLoggerFactory: (logger) => logger,
     forceCloseConnections: 'idle',
     trustProxy: settings.trustedProxies.length > 0 && settings.trustedProxies,
+    rewriteUrl: mendPageAddress,
     frameworkErrors: refuseAddress,
     requestTimeout: REQUEST_TIMEOUT_MS,
   });
@@ -53,7 +56,7 @@ export async function buildServer(settings, { clock = { now: () => Date.now() } 
 
   closeConnectionsOnStop(app);
   await sendSecurityHeaders(app);
-  answerErrors(app);
+  answerErrors(app, refuseAddress);
   readRequests(app);
   requireSignIn(app);
   if (settings.rateLimits) limitRates(app, ALLOWANCES);

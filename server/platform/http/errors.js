@@ -25,12 +25,19 @@ function asRefusal(error, { database }) {
   return status >= 400 && status < 500 ? refusalFor(status) : null;
 }
 
-/** Fastify's `frameworkErrors`: an address that the router cannot read never reaches a route. */
-export const refuseAddress = ({ statusCode }, _, reply) =>
-  reply.code(statusCode).send(refusalFor(statusCode).toJSON());
+/**
+ * For an address that reaches no route, as Fastify's `frameworkErrors`. A person who opened it in a
+ * browser is answered by `showPage(reply, status)`.
+ */
+export const addressRefuser =
+  (showPage) =>
+  ({ statusCode }, { method, headers }, reply) =>
+    method === 'GET' && headers.accept?.includes('text/html')
+      ? showPage(reply, statusCode)
+      : reply.code(statusCode).send(refusalFor(statusCode).toJSON());
 
 /** Every error leaves as { code, message, fields? }. */
-export function answerErrors(app) {
+export function answerErrors(app, refuseAddress) {
   app.setErrorHandler((error, request, reply) => {
     const refusal = asRefusal(error, app);
     if (!refusal || refusal.status === 507) {
@@ -40,5 +47,5 @@ export function answerErrors(app) {
     if (refusal) return reply.code(refusal.status).send(refusal.toJSON());
     return reply.code(500).send({ code: 'server_error', message: 'Something went wrong.' });
   });
-  app.setNotFoundHandler((_, reply) => reply.code(404).send(refusalFor(404).toJSON()));
+  app.setNotFoundHandler((request, reply) => refuseAddress({ statusCode: 404 }, request, reply));
 }

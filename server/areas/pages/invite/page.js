@@ -49,3 +49,14 @@ export function unknownCodePage(origin) {
 <a href="/app/join">Enter a code</a>`,
   );
 }
+
+export function missingPage() {
+  const description = 'The link may have been cut short on its way to you.';
+  return layout(
+    { title: 'Goal Rooms', description, origin: '' },
+    `<h1>There is nothing at this address.</h1>
+<p>${description}</p>
+<a class="primary" href="/app/join">Enter an invite code</a>
+<a href="/">Open Goal Rooms</a>`,
+  );
+}

@@ -2,6 +2,7 @@ import { readFile } from 'node:fs/promises';
 import { readInviteCode } from '../../../../core/inviteCode.js';
 import { findInvitedRoom } from '../../rooms/queries.js';
 import { ICON_PATH, invitePage, unknownCodePage } from './page.js';
+import { sendPage } from './strayAddresses.js';
 
 const open = (schema) => ({ config: { public: true }, schema });
 const PAGE = open({ summary: 'The invite page', produces: ['text/html'] });
@@ -42,11 +43,9 @@ export default async function invitePageRoutes(app) {
     const state = await findInvitedRoom(database.db, code, rooms.find).catch((error) => {
       if (error.status !== 404) throw error;
     });
-    return reply
-      .code(state ? 200 : 404)
-      .type('text/html; charset=utf-8')
-      .header('cache-control', 'no-store')
-      .send(state ? invitePage(state.room, origin) : unknownCodePage(origin));
+    return state
+      ? sendPage(reply, 200, invitePage(state.room, origin))
+      : sendPage(reply, 404, unknownCodePage(origin));
   }
 
   app.get('/join/:code', PAGE, showInvite);
