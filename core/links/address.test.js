@@ -21,6 +21,23 @@ test('the link is found in what people type, paste and share', () => {
     ['“https://example.com/d”', 'https://example.com/d'],
     ['看这个https://example.com/e。', 'https://example.com/e'],
     ['<https://example.com/f>, thanks', 'https://example.com/f'],
+    ['https://example.com/Week 1 notes.pdf', 'https://example.com/Week%201%20notes.pdf'],
+    [
+      'Hi\nNotes: https://example.com/1주차 자료.hwp?v=2',
+      'https://example.com/1주차%20자료.hwp?v=2',
+    ],
+    ['`https://example.com/My files/a b.docx`', 'https://example.com/My%20files/a%20b.docx'],
+    ['https://example.com/a is worth reading', 'https://example.com/a'],
+    ['https://example.com/a.pdf and b.pdf', 'https://example.com/a.pdf'],
+    ['https://example.com/a\nnotes.pdf', 'https://example.com/a'],
+    ['[https://example.com/a](https://example.com/a)', 'https://example.com/a'],
+    ['See [example.org](https://example.com/a_(b) "Title").', 'https://example.com/a_(b)'],
+    ['<https://example.com/a?b=1&amp;c=2|the notes>', 'https://example.com/a?b=1&c=2'],
+    ['https://example.com/a|b**c', 'https://example.com/a|b**c'],
+    ['see https://example.com/_a_/b_ now', 'https://example.com/_a_/b_'],
+    ['https://example.com를', 'https://example.com'],
+    ['https://example.com/위키/고양이', 'https://example.com/위키/고양이'],
+    ['https://example.com/3가지', 'https://example.com/3가지'],
     ['no link', null],
     ['ana@example.com', null],
     ['https://', null],
@@ -29,6 +46,38 @@ test('the link is found in what people type, paste and share', () => {
     examples.map(([text]) => [text, findLink(text)]),
     examples,
   );
+});
+
+test('marks of stress and particles are no part of a link', () => {
+  const url = 'https://example.com/a_b?c=1';
+  const stressed = ['**', '*', '_', '__', '~', '~~', '`', '```', '||'].map(
+    (mark) => mark + url + mark,
+  );
+  const followed = ['를', '에서', '입니다.', '로', '을참고', 'を見て'].map(
+    (particle) => url + particle,
+  );
+  for (const text of [...stressed, ...followed, `**Read ${url}**`, `**${url}**를`]) {
+    assert.deepEqual([findLink(text), findLink(`여기 ${text} 봐`)], [url, url], text);
+  }
+});
+
+test('a fragment that names a page makes another link', () => {
+  const key = (fragment) => pageKey(`https://example.com/${fragment}`);
+  const pages = [
+    '',
+    '#/lesson/1',
+    '#/lesson/2',
+    '#!/x',
+    '#gid=0',
+    '#gid=77',
+    '#inbox/a',
+    '#/?id=1',
+  ];
+  assert.equal(new Set(pages.map(key)).size, pages.length);
+  for (const anchor of ['#', '#/', '#top', '#:~:text=cell', '#utm_source=x']) {
+    assert.equal(key(anchor), key(''), anchor);
+  }
+  assert.equal(key('#/lesson/1/?utm_source=x'), key('#/lesson/1'));
 });
 
 test('a refused link says why', () => {
@@ -55,7 +104,7 @@ test('a found link is found again unchanged, and has a domain and a key', () => 
   );
 });
 
-test('host case, fragment, a trailing slash and tracking do not make another page', () => {
+test('host case, an anchor, a trailing slash and tracking do not make another page', () => {
   const key = (rest) => pageKey(`https://example.com${rest}`);
   assert.equal(
     pageKey('https://EXAMPLE.com:443/a/?utm_source=x&id=1&fbclid=2#top'),

@@ -24,8 +24,9 @@ const escapeBytes = (header) =>
 /**
  * Fetches an address that a user or a page gave. The agents check the IP address that each hop
  * really connects to. A proxy would do the connecting in their place, so none is used.
+ * `bytesFor(type)` is how much of the answer to read. `cookies` is a tough-cookie jar.
  */
-export async function download(address, { accept, wants, maxBytes, allow, limits, signal }) {
+export async function download(address, { accept, bytesFor, cookies, allow, limits, signal }) {
   const deadline = new AbortController();
   const timer = setTimeout(() => deadline.abort(), limits.fetchMs);
   const options = {
@@ -35,16 +36,27 @@ export async function download(address, { accept, wants, maxBytes, allow, limits
     maxRedirects: 0,
     responseType: 'stream',
     validateStatus: null,
-    headers: { 'User-Agent': USER_AGENT, Accept: accept },
     signal: AbortSignal.any([signal, deadline.signal]),
   };
   try {
     let url = address;
     for (let hop = 0; hop <= limits.redirects; hop += 1) {
       if (!isWebAddress(url)) throw new Error('Not a web address');
-      const { status, headers, data } = await axios.get(url, options);
+      const { status, headers, data } = await axios.get(url, {
+        ...options,
+        headers: {
+          'User-Agent': USER_AGENT,
+          Accept: accept,
+          Cookie: cookies.getCookieStringSync(url) || undefined,
+        },
+      });
+      for (const cookie of headers['set-cookie'] ?? [])
+        cookies.setCookieSync(cookie, url, { ignoreError: true });
       const type = headers['content-type'] ?? '';
-      if (status < 300 && wants(type)) return { url, type, ...(await readUpTo(data, maxBytes)) };
+      if (status < 300) {
+        const { refresh, 'content-disposition': disposition } = headers;
+        return { url, type, refresh, disposition, ...(await readUpTo(data, bytesFor(type))) };
+      }
       data.destroy();
       if (!REDIRECTS.has(status)) throw new Error(`The answer was ${status} ${type}`);
       url = new URL(escapeBytes(headers.location), url).href;

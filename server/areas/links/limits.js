@@ -4,6 +4,8 @@ const LIMITS = {
   // For a page or an image, from the first look-up to the last byte, redirects included.
   fetchMs: 10_000,
   redirects: 5,
+  // Pages that move on by themselves, each fetched anew.
+  refreshes: 2,
   // After decompression. A longer page is read this far; a larger image is left out.
   pageBytes: 2 * MEGABYTE,
   imageBytes: 5 * MEGABYTE,

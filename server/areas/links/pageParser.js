@@ -73,7 +73,7 @@ export function createPageParser({ parseMs, parsersAtOnce, waiting }) {
   }
 
   return {
-    /** Gives { title, text, image? }, or null for what is not a page. */
+    /** Gives { title, text, image? }, { movesTo }, or null for a wall or what is not a page. */
     parse: (page, { userId, signal }) => queue.run(userId, (turn) => parse(page, turn), { signal }),
     close() {
       queue.close();

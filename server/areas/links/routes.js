@@ -78,6 +78,7 @@ export default async function linkRoutes(app) {
       signal.throwIfAborted();
       const { resources } = await app.rooms.read(roomId, user.id, NOUN);
       const { aiState, summary, tags } = findRecord(resources, body.resourceId, NOUN);
+      if (aiState === 'done' && !summary) throw noSummary('Only web pages are summarised.');
       if (aiState === 'done') return { summary, tags };
       if (aiState === 'failed') throw noSummary('The page could not be read or summarised.');
       if (app.ai.status().state === 'downloading') break;

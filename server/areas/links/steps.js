@@ -6,6 +6,8 @@ import { endJob, passToSummary } from './jobs.js';
 // Less than a sentence, such as "Loading…". From that, a model would make a summary up.
 const LEAST_TEXT_BYTES = 20;
 const FAILED = { aiState: 'failed' };
+// Not a failure, since Retry could not change it.
+const NOTHING_TO_SUMMARISE = { aiState: 'done' };
 
 /** Stores `edits(link)`, unless `advance` finds that the job is no longer the caller's. */
 function store(app, job, advance, edits) {
@@ -27,7 +29,7 @@ export async function addPreview(app, previewer, job, signal) {
     // A title that a member wrote stays.
     title: (link.title === link.domain && page.title) || link.title,
     imageUrl: page.imageUrl ?? link.imageUrl,
-    ...(!hasContent && FAILED),
+    ...(!hasContent && (page.isFile ? NOTHING_TO_SUMMARISE : FAILED)),
   }));
 }
 

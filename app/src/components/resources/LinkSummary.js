@@ -43,6 +43,7 @@ export default function LinkSummary({ link: { id, title, aiState, summary, tags 
       </Row>
     );
   }
+  if (!summary) return null;
   return (
     <View style={styles.summary}>
       <IconText icon={SparklesIcon}>AI summary</IconText>

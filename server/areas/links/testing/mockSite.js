@@ -19,7 +19,7 @@ export const redirectTo = (location) => (response) => response.writeHead(302, { 
 
 /**
  * A web site on loopback, for links to point at. `pages` maps a path to HTML or to a function of
- * the response; any other path is an article with a picture.
+ * the response and the request; any other path is an article with a picture.
  */
 export async function startMockSite(pages = {}, host = '127.0.0.1') {
   const cover = await picture(240, 126, 'steelblue').png().toBuffer();
@@ -28,7 +28,7 @@ export async function startMockSite(pages = {}, host = '127.0.0.1') {
     const [path] = request.url.split('?');
     requests.push(path);
     const page = pages[path] ?? (path === '/cover.png' ? answer(cover, 'image/png') : article());
-    (typeof page === 'string' ? answer(page) : page)(response);
+    (typeof page === 'string' ? answer(page) : page)(response, request);
   });
   await once(server.listen(0, host), 'listening');
   return {
