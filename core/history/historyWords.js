@@ -1,5 +1,4 @@
-import { lightFormat } from 'date-fns/lightFormat';
-import { dateOf, HOUR_MS, shortDate } from '../dates.js';
+import { clockLabelAt, dateOf, HOUR_MS, shortDate } from '../dates.js';
 import { byId, nameOf } from '../roomState.js';
 import { EVERYONE } from '../schemas/todo.js';
 
@@ -63,8 +62,7 @@ export function deedOf(line, state, { today, onItsPage }) {
 
 /** A tick made offline, or entered afterwards, has two times. */
 export function whenOf({ at, doneAt, cause }, today) {
-  const moment = (instant) =>
-    `${shortDate(dateOf(instant), today)}, ${lightFormat(new Date(instant), 'HH:mm')}`;
+  const moment = (instant) => `${shortDate(dateOf(instant), today)}, ${clockLabelAt(instant)}`;
   if (cause === 'undo') return `${moment(at)} · with Undo`;
   if (cause === 'replan') return `${moment(at)} · in a re-plan`;
   const cameLate = doneAt && Date.parse(at) - Date.parse(doneAt) > HOUR_MS;

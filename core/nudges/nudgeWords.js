@@ -1,5 +1,4 @@
-import { lightFormat } from 'date-fns/lightFormat';
-import { addDays, dateOf, shortDate } from '../dates.js';
+import { addDays, clockLabel, clockLabelAt, dateOf, shortDate } from '../dates.js';
 import { ownTimes } from '../events/ownTimes.js';
 import { nameOf } from '../roomState.js';
 import { firstCharacters } from '../text.js';
@@ -68,7 +67,7 @@ export function promiseSentence({ fromId, toId, by }, viewerId, state, today) {
 export function retrySentence(retryAt, today) {
   const minute = new Date(Math.ceil(Date.parse(retryAt) / 60_000) * 60_000);
   const day = dateOf(minute) > today ? 'tomorrow ' : '';
-  return `You can nudge again ${day}at ${lightFormat(minute, 'HH:mm')}.`;
+  return `You can nudge again ${day}at ${clockLabelAt(minute)}.`;
 }
 
 /** For passing a nudge on through a messenger. */
@@ -104,7 +103,7 @@ const PUSH_WORDS = {
     const { date, startTime } = ownTimes(push);
     return [
       `${push.fromName} added an event`,
-      `${push.eventTitle}, ${shortDate(date, today)}${startTime ? ` at ${startTime}` : ''}`,
+      `${push.eventTitle}, ${shortDate(date, today)}${startTime ? ` at ${clockLabel(startTime)}` : ''}`,
     ];
   },
   test: () => ['Notifications work', 'This is how your team will reach you.'],
