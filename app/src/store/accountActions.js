@@ -4,7 +4,7 @@ import { queueImage } from './mediaUploads.js';
 import { discardWrite, queueWrite } from './outbox/outboxActions.js';
 import { selectPendingWrites, selectRefusedWrites } from './outbox/outboxSlice.js';
 import { forgetSession } from './sessionActions.js';
-import { selectUserId } from './sessionSlice.js';
+import { selectToken, selectUserId } from './sessionSlice.js';
 import { shareEnded } from './shareSlice.js';
 import { until } from './sync/watch.js';
 
@@ -15,16 +15,28 @@ async function eraseUnsent(userId, { storage, queuedFiles }) {
   await storage.markDeleting(userId, false);
 }
 
-/** Needs a connection; rejects with a Refusal. */
+/** False if no answer came. A refused session means that an earlier try went through. */
+const askToDelete = (api, token) =>
+  // Other calls may meet the ended session before this reply arrives.
+  api.request('DELETE', '/me', { token, outlivesSession: true }).then(
+    () => true,
+    (error) => {
+      if (error.status !== 401 && error.code !== 'offline') throw error;
+      return error.status === 401;
+    },
+  );
+
+/** Resolves with false where the server did not say whether it is done. Rejects with a Refusal. */
 export const deleteAccount = () => async (dispatch, getState, services) => {
-  const userId = selectUserId(getState());
+  const [userId, token] = [selectUserId(getState()), selectToken(getState())];
   // Noted in case the reply is lost. A full device must still be able to delete its account.
   await services.storage.markDeleting(userId, true).catch(() => {});
-  // Other calls may meet the ended session before this reply arrives.
-  await services.api.request('DELETE', '/me', { outlivesSession: true });
+  const ask = () => askToDelete(services.api, token);
+  if (!(await ask()) && !(await ask())) return false;
   dispatch(shareEnded());
   if (selectUserId(getState()) === userId) await dispatch(forgetSession());
   await eraseUnsent(userId, services);
+  return true;
 };
 
 /** Signs out. After a deletion that got no reply, the refusal is the news that it went through. */

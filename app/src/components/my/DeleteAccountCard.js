@@ -18,8 +18,13 @@ export default function DeleteAccountCard() {
   async function handleDelete() {
     setStep('deleting');
     try {
-      await dispatch(deleteAccount());
-      showToast({ title: 'Account deleted' });
+      if (await dispatch(deleteAccount())) return showToast({ title: 'Account deleted' });
+      setStep(null);
+      showToast({
+        type: 'info',
+        title: 'No answer from the server',
+        text: 'This needs a connection. If you are still signed in once you are online, try again.',
+      });
     } catch (error) {
       setStep(null);
       showToast({ type: 'error', title: 'Couldn’t delete your account', text: error.message });
