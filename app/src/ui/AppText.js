@@ -1,5 +1,6 @@
 import { StyleSheet, Text } from 'react-native';
 import { fonts } from './fonts';
+import { inReadingOrder } from './readingOrder.js';
 import { type } from './theme.js';
 import { themed } from './useTheme.js';
 
@@ -11,10 +12,11 @@ export default function AppText({
   center,
   heading,
   style,
+  children,
   ...textProps
 }) {
   const inks = useInks();
-  if ((textProps.children ?? '') === '') return null;
+  if ((children ?? '') === '') return null;
   return (
     <Text
       role={heading ? 'heading' : undefined}
@@ -22,7 +24,9 @@ export default function AppText({
       lineBreakStrategyIOS="hangul-word"
       style={[variants[variant], inks[tone], bold && styles.bold, center && styles.center, style]}
       {...textProps}
-    />
+    >
+      {inReadingOrder(children)}
+    </Text>
   );
 }
 

@@ -4,6 +4,7 @@ import { useSelector } from 'react-redux';
 import { selectName, selectRecord } from '../../store/roomSelectors.js';
 import AppText from '../../ui/AppText.js';
 import IconText from '../../ui/IconText.js';
+import { asSubject, inReadingOrder } from '../../ui/readingOrder.js';
 import { radius, spacing } from '../../ui/theme.js';
 import Touchable from '../../ui/Touchable.js';
 import { themed } from '../../ui/useTheme.js';
@@ -44,9 +45,9 @@ export default function DeedRow({
         <View style={styles.words}>
           <AppText variant="label">
             <AppText variant="label" bold>
-              {name}
+              {asSubject(name)}
             </AppText>
-            {` ${deed}`}
+            {inReadingOrder(` ${deed}`)}
           </AppText>
           <IconText {...mark}>{when}</IconText>
         </View>
