@@ -1,4 +1,7 @@
+import { useSelector } from 'react-redux';
 import { folderSchema } from '../../../../core/schemas/link.js';
+import { selectFolders } from '../../store/linkSelectors.js';
+import { takenNameErrors } from '../shared/takenName.js';
 import { useSave } from '../shared/useSave.js';
 import FormSheet from '../../ui/forms/FormSheet.js';
 import FormTextField from '../../ui/forms/FormTextField.js';
@@ -6,8 +9,11 @@ import FormTextField from '../../ui/forms/FormTextField.js';
 /** Renames `folder`, or without one makes a new one and gives its id to `onSaved`. */
 export default function FolderSheet({ folder, roomId, onSaved, onClose }) {
   const save = useSave();
+  const folders = useSelector((state) => selectFolders(state, roomId));
 
   async function handleSubmit(body, { setErrors }) {
+    const taken = takenNameErrors('folder', folders, { ...body, id: folder?.id });
+    if (taken) return setErrors(taken);
     const type = folder ? 'folder.update' : 'folder.create';
     const write = save(type, { roomId, id: folder?.id, body }, setErrors);
     if (!write) return;

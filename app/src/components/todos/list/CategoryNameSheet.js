@@ -1,7 +1,7 @@
 import { useSelector } from 'react-redux';
 import { categorySchema } from '../../../../../core/schemas/todo.js';
-import { comparable } from '../../../../../core/text.js';
 import { selectCategories } from '../../../store/roomSelectors.js';
+import { takenNameErrors } from '../../shared/takenName.js';
 import { useSave } from '../../shared/useSave.js';
 import FormSheet from '../../../ui/forms/FormSheet.js';
 import FormTextField from '../../../ui/forms/FormTextField.js';
@@ -12,10 +12,8 @@ export default function CategoryNameSheet({ category, onAdded, onClose }) {
   const categories = useSelector(selectCategories);
 
   async function handleSubmit(body, { setErrors }) {
-    const twin = categories.find(
-      ({ id, name }) => id !== category?.id && comparable(name) === comparable(body.name),
-    );
-    if (twin) return setErrors({ name: `There is a category “${twin.name}” already.` });
+    const taken = takenNameErrors('category', categories, { ...body, id: category?.id });
+    if (taken) return setErrors(taken);
     const type = category ? 'category.update' : 'category.create';
     const write = save(type, { id: category?.id, body }, setErrors);
     if (!write) return;
