@@ -66,6 +66,7 @@ test('a pasted list makes a to-do of each line, and a long line is named and kep
 
   await addField(page).fill('1. Book the room\n\n- [ ] 자료 조사\n• Run 3.5 km');
   await button(page, 'Add 3').click();
+  await button(page, 'Add 3 to-dos').click();
   await seeText(page, 'Added 3 to-dos');
   const todos = await stored((all) => all.length > 0);
   assert.deepEqual(titlesOf(todos), ['Book the room', '자료 조사', 'Run 3.5 km']);

@@ -1,7 +1,8 @@
-import { memo, useRef, useState } from 'react';
+import { memo, useMemo, useRef, useState } from 'react';
 import { StyleSheet, TextInput, View } from 'react-native';
-import { useSelector } from 'react-redux';
-import { selectRecord } from '../../../store/roomSelectors.js';
+import { useSelector, useStore } from 'react-redux';
+import { selectToday } from '../../../store/deviceSlice.js';
+import { selectMembers, selectRecord } from '../../../store/roomSelectors.js';
 import { useSave } from '../../shared/useSave.js';
 import AppText from '../../../ui/AppText.js';
 import Button from '../../../ui/Button.js';
@@ -9,12 +10,12 @@ import IconButton from '../../../ui/IconButton.js';
 import { PlusIcon, XIcon } from '../../../ui/icons.js';
 import { sizes, spacing, type } from '../../../ui/theme.js';
 import { themed, useTheme } from '../../../ui/useTheme.js';
-import { showToast } from '../../../ui/feedback/toast.js';
 import AddChoices from './AddChoices.js';
 import { useDraft } from './useDraft.js';
 import { useGroupCard } from './groupCard.js';
 import { GROWS, returnKeyProps } from '../growingInput.js';
-import { readTitles } from './typedTitles.js';
+import PasteSheet from '../paste/PasteSheet.js';
+import { readPasted } from '../paste/readPasted.js';
 
 /**
  * `onTyping` gets this row's view while its field has the focus, and null afterwards. The row stays
@@ -30,23 +31,28 @@ function AddTodoRow({ categoryId, isOpen, choices, asksWho, onOpen, onChoose, on
   const [focused, setFocused] = useState(false);
   const row = useRef(null);
   const input = useRef(null);
-  const { titles, error } = readTitles(text);
+  const [isPreviewing, setIsPreviewing] = useState(false);
+  const store = useStore();
+  const { items, isList, error } = useMemo(() => {
+    const state = store.getState();
+    return readPasted(text, { members: selectMembers(state), today: selectToday(state) });
+  }, [text, store]);
+  const count = items.filter(({ isHeading }) => !isHeading).length;
+  const shared = { categoryId, ...choices };
 
   function handleAdd() {
-    if (titles.length === 0 || error) return;
-    const todos = titles.map((title) => ({ title, categoryId, ...choices }));
-    const write =
-      todos.length > 1
-        ? save('todo.createMany', { body: { todos } })
-        : save('todo.create', { body: todos[0] });
-    if (!write) return;
-    setText('');
-    if (todos.length > 1) showToast({ title: `Added ${todos.length} to-dos` });
+    if (items.length === 0 || error) return;
+    if (isList) {
+      input.current.blur();
+      setIsPreviewing(true);
+    } else if (save('todo.create', { body: { title: items[0].title, ...shared } })) {
+      setText('');
+    }
   }
 
   function handleAddPress() {
     handleAdd();
-    input.current.focus();
+    if (!isList) input.current.focus();
   }
 
   function handleFocusChange(hasFocus) {
@@ -80,16 +86,16 @@ function AddTodoRow({ categoryId, isOpen, choices, asksWho, onOpen, onChoose, on
         <View style={styles.plus}>
           <PlusIcon size={20} color={colors.accent} />
         </View>
-        {titles.length > 0 && (
+        {items.length > 0 && (
           <Button
             small
-            title={titles.length > 1 ? `Add ${titles.length}` : 'Add'}
+            title={count > 1 ? `Add ${count}` : 'Add'}
             disabled={Boolean(error)}
             onPress={handleAddPress}
             style={styles.add}
           />
         )}
-        {titles.length === 0 && isOpen && (
+        {items.length === 0 && isOpen && (
           <IconButton
             icon={XIcon}
             size={18}
@@ -105,6 +111,15 @@ function AddTodoRow({ categoryId, isOpen, choices, asksWho, onOpen, onChoose, on
       </AppText>
       {isOpen && (
         <AddChoices categoryId={categoryId} {...choices} asksWho={asksWho} onChoose={onChoose} />
+      )}
+      {isPreviewing && (
+        <PasteSheet
+          items={items}
+          shared={shared}
+          categoryName={name}
+          onAdded={() => setText('')}
+          onClose={() => setIsPreviewing(false)}
+        />
       )}
     </View>
   );
