@@ -20,7 +20,7 @@ test('a pasted list and table are shown first, and keep their ticks, people and 
 
   await addField(page).fill('Task\tWho\tDue\nWrite\tben\t2027-04-09\nPrint\tZed\t03/04/2027');
   await page.keyboard.press('Enter');
-  await seeText(page, 'Which day is “03/04/2027”?');
+  await page.getByText('Which day is “03/04/2027”?').waitFor();
   await assertAccessible(page);
   await button(page, '3 Apr').click();
   await button(page, 'Add 2 to-dos').click();
@@ -55,11 +55,11 @@ test('a right-to-left name and title keep their places in the feed', async (t) =
   const entry = page.getByTestId('feed-entry').filter({ hasText: 'added' });
   const lefts = await entry.evaluate(
     (row, words) => {
-      const walker = document.createTreeWalker(row.children[1], NodeFilter.SHOW_TEXT);
+      const walker = document.createTreeWalker(row, NodeFilter.SHOW_TEXT);
       const nodes = [];
       while (walker.nextNode()) nodes.push(walker.currentNode);
       return words.map((word) => {
-        const node = nodes.find(({ data }) => data.includes(word));
+        const node = nodes.find(({ data }) => data.length > 3 && data.includes(word));
         const range = new Range();
         range.setStart(node, node.data.indexOf(word));
         range.setEnd(node, node.data.indexOf(word) + word.length);

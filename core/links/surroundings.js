@@ -6,7 +6,7 @@ const MARKDOWN_LINK = /\[[^[\]]*\]\(<?(https?:\/\/(?:[^()<>"]|\([^()]*\))+)[^()]
 const SLACK_LINK = /<(https?:\/\/[^<>|]+)\|[^<>]*>/i;
 const STRESS_MARKS = /`+|\*{2,}|~~|\|\|/g;
 // One such mark can end an address, so it goes only with its partner.
-const STRESSED = /(?<![^\s(:])([*_~]{1,2})(?=[^\s*_~])(.{1,4000}?)\1(?![\w/=&#-]|\.\w)/g;
+const STRESSED = /(?<![^\s(:])([*_~]{1,2})(?=[^\s*_~])(.{1,500}?)\1(?![\w/=&#-]|\.\w)/g;
 
 // A Korean or Japanese particle is written against the word before it, an address too.
 const PARTICLE =

@@ -22,11 +22,11 @@ export default function PastedRow({ item, todo, isKept, onChange }) {
   const facts = [isHeading && 'Heading', isDone && 'Done', name, due, memo && 'With a memo'];
   const dates = isUnclear(when) ? when.meanings : [];
   const doubts = [
-    isUnclear(who) && `“${who.text}” is not one member, so this stays unassigned.`,
+    isUnclear(who) && `No single member matches “${who.text}”. It stays unassigned.`,
     isUnclear(when) &&
       (dates.length > 0
         ? `Which day is “${when.text}”?`
-        : `“${when.text}” is no clear date, so this gets none.`),
+        : `“${when.text}” is not a date. It gets none.`),
   ];
   return (
     <View style={styles.row}>

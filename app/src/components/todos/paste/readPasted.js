@@ -34,7 +34,7 @@ export function readPasted(given, { members, today }) {
     return { items, isList, error: faultOf(items) };
   }
   // Cleaning trims, and a table's first cell may be empty.
-  const text = /^\t*/.exec(given)[0] + cleaned;
+  const text = /^\t*/.exec(given)[0] + cleaned.replace(/[\u00a0\u202f]/g, ' ');
   const lines = text.split('\n');
   if (text.length > MOST_CHARACTERS || lines.filter((line) => line.trim()).length > MOST_LINES) {
     return { items: [], isList, error: TOO_MANY };

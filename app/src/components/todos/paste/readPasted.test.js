@@ -20,6 +20,7 @@ test.each([
   ['1) One\r\n2) Two\r\n', ['One', 'Two']],
   ['- [x] One\n\t* Two\n•Three\n-\n', ['One', 'Two', 'Three']],
   ['1.\tOne\n\to\tTwo\n2.\tThree\n2.1\tFour\n4.Five', ['One', 'Two', 'Three', 'Four', 'Five']],
+  ['•\u00a0Read\u00a0it\nRest', ['Read it', 'Rest']],
   ['1. One\n1. Two\n1. Three', ['One', 'Two', 'Three']],
   ['1. 4. 9. 발표\n2. 9. April Abgabe', ['4. 9. 발표', '9. April Abgabe']],
   ['1. March on\n2. Rest\n9. April Abgabe', ['March on', 'Rest', '9. April Abgabe']],
@@ -71,6 +72,7 @@ test('a link’s address and a table’s other cells go to the memo', () => {
 test.each([
   'Task\tWho\tDue\nRead\tAna\t2027-04-09\nWrite\t김민준\t2027-04-25',
   'Plan\t\t\r\n\t\t\r\n할 일\t담당\t마감\r\nRead\t@ana\t2027. 4. 9.\r\nWrite\t민준님\t4월 25일 (일)\r\n',
+  '```csv\nTask,Who,Due\nRead,Ana,2027/4/9\nWrite,김민준,Apr\u00a025\n```',
   'Úkol\tKdo\tTermín\nRead\tAna\t9.4.2027\nWrite\t김민준\t25.4.27',
   'Ana Kim\tRead\t4/9/2027 0:00\n김민준\tWrite\t4/25/2027 0:00',
   '\tRead\tAna\t09/04\n\tWrite\t김민준\t25/04',

@@ -32,11 +32,12 @@ const filled = (cells) => cells.filter((cell) => !NOTHING.test(cell));
 function delimiterOf(lines) {
   const hasCells = (line) =>
     line.trim().replace(MARKS, '').replace(NUMBER_AND_TAB, '').includes('\t');
-  if (lines.some(hasCells)) return '\t';
-  if (lines.filter((line) => /^\s*\|.+\|\s*$/.test(line)).length > 1) return '|';
-  // Sentences have commas too, so these count only under a header.
+  // Sentences have commas too, so those count only under a header.
   const top = lines.slice(0, HEADER_WITHIN).map((line) => line.replace(/"/g, ''));
-  return [...',;|'].find((mark) => top.some((line) => isHeader(line.split(mark))));
+  const headed = [...'\t,;|'].find((mark) => top.some((line) => isHeader(line.split(mark))));
+  if (headed) return headed;
+  if (lines.some(hasCells)) return '\t';
+  return lines.filter((line) => /^\s*\|.+\|\s*$/.test(line)).length > 1 ? '|' : null;
 }
 
 function rowsOf(text, delimiter) {
@@ -46,7 +47,7 @@ function rowsOf(text, delimiter) {
     parsed.errors.length > 0 ? text.split('\n').map((line) => line.split(delimiter)) : parsed.data;
   return rows
     .map((cells, index) => ({ line: index + 1, cells: cells.map(cleanLine) }))
-    .filter(({ cells }) => cells.some((cell) => !/^[-:=]*$/.test(cell)));
+    .filter(({ cells }) => cells.some((cell) => !/^(?:[-:=]*|```\w*)$/.test(cell)));
 }
 
 /** A header in any language has words above what are otherwise members and dates. */
