@@ -1,5 +1,5 @@
 import { memo, useMemo, useRef, useState } from 'react';
-import { StyleSheet, TextInput, View } from 'react-native';
+import { Keyboard, StyleSheet, TextInput, View } from 'react-native';
 import { useSelector, useStore } from 'react-redux';
 import { selectToday } from '../../../store/deviceSlice.js';
 import { selectMembers, selectRecord } from '../../../store/roomSelectors.js';
@@ -43,7 +43,7 @@ function AddTodoRow({ categoryId, isOpen, choices, asksWho, onOpen, onChoose, on
   function handleAdd() {
     if (items.length === 0 || error) return;
     if (isList) {
-      input.current.blur();
+      Keyboard.dismiss();
       setIsPreviewing(true);
     } else if (save('todo.create', { body: { title: items[0].title, ...shared } })) {
       setText('');
