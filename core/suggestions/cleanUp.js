@@ -4,6 +4,7 @@ import { cleanLine, comparable, fitsIn } from '../text.js';
 import { termsOf } from './terms.js';
 
 const LONGEST_READ = 1000;
+const ENDS_IN_LITTLE_WORD = / (\p{Ll}{1,2}|d[aei][elnrs]|l[aeo]s|und|für|von|con|with)$/u;
 const LIST_MARK = /^(?:[-*•#]+\s*|\d+[.)]\s+|\[[ x]?\]\s*|finally,\s*)+/i;
 const NOT_PROSE = /https?:|www\.|<\/?[a-z|]|[{}\ufffd]|\[.*\]/i;
 
@@ -35,8 +36,8 @@ export function cleanCategory(text, existing = []) {
   const clause = phrase.split(/ (?:and|&|for|of|the) |[,:(/]/)[0].trim();
   const words = clause.split(' ');
   const starts = words.slice(1).map((_, at) => words.slice(0, words.length - at).join(' '));
-  // A cut never ends in a little word such as "to" or "de". Of single words, the longest says most.
-  const cuts = starts.filter((start) => !/ \p{Ll}{1,3}$/u.test(start));
+  // Of single words, the longest says most.
+  const cuts = starts.filter((start) => !ENDS_IN_LITTLE_WORD.test(start));
   const longestFirst = words.map(capitalise).sort((a, b) => b.length - a.length);
   const name = [phrase, ...cuts, ...longestFirst].find(fits);
   if (!name) return null;

@@ -124,6 +124,7 @@ describe("a model's line", () => {
     assert.equal(cleanCategory('Research and preparation'), 'Research');
     assert.equal(cleanCategory('Final report submission'), 'Final report');
     assert.equal(cleanCategory('Entrega de la propuesta'), 'Propuesta');
+    assert.equal(cleanCategory('Finished map and memoir'), 'Finished map');
     assert.equal(cleanCategory('Annotated bibliography'), 'Bibliography');
     assert.equal(cleanCategory('## slide:', ['SLIDES']), 'SLIDES');
     assert.equal(cleanCategory('x'.repeat(21)), null);

@@ -1,4 +1,5 @@
-// Model-written and model-labelled, and never used to tune a prompt. Today is 1 March 2027. `due` are
+// Model-written and model-labelled, and but for the first and third never used to tune a prompt.
+// Today is 1 March 2027. `due` are
 // the deadlines and `others` the text's other dates to come. Each of the `requirements` is a pattern
 // that one to-do must match; a brief without them is read only as far as its deadlines.
 const brief = (goal, due, others, text, more) => ({

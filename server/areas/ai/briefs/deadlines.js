@@ -1,4 +1,4 @@
-// Code finds every date. The model only names what happens on each, and says what kind of day it is.
+// Code finds every date. The model only names what happens on each, and says whether it is a deadline.
 import { TEXT_LIMITS } from '../../../../core/limits.js';
 import { cleanCategory } from '../../../../core/suggestions/cleanUp.js';
 import { QUOTE_LENGTH } from '../../../../core/suggestions/requestSchema.js';
@@ -11,16 +11,10 @@ const MOST_DEADLINES = 20;
 const LETTERS_AROUND = 90;
 const BYTES_OF_A_LABEL = 16;
 
-// A model that finds no fitting word picks one at random, so there are many.
-const DUE = [
-  'deadline',
-  'milestone',
-  'exam',
-  'presentation',
-  'review',
-  'competition',
-  'performance',
-];
+// Naming the kind first makes the model's yes or no better. With few kinds it would pick at random.
+const DUE = 'deadline submission milestone exam presentation review competition performance'.split(
+  ' ',
+);
 const NOT_DUE = `lecture workshop meeting session visit holiday start results announcement shipping
   other`.split(/\s+/);
 
@@ -30,6 +24,7 @@ const NOT_DUE_IN_A_GOAL = ['start', 'holiday'];
 const FIELDS = [
   { label: 'Name:', tokens: 24 },
   { label: 'Kind:', choices: [...DUE, ...NOT_DUE] },
+  { label: 'The team’s work must be ready by then:', choices: ['yes', 'no'] },
 ];
 
 const askAbout = (heading, marked) =>
@@ -44,7 +39,12 @@ const EXAMPLES = examplesOf(
   [
     ['Our radio play: script due [[30 May]]', 'Script', 'deadline'],
     ['There is an optional library clinic on [[Oct 6]].', 'Library clinic', 'session'],
-    ['Due: [[Friday, June 9]] at 5pm', 'Prototype', 'deadline', 'Part 2: Prototype'],
+    [
+      'It must run on a phone. Upload it by [[June 9]].',
+      'Prototype',
+      'submission',
+      'Part 2: Prototype',
+    ],
     ['We will tell the winners on [[12 June]].', 'Winners', 'results'],
     ['중간 발표는 [[10월 21일]]에 합니다.', '중간 발표', 'presentation'],
     ['Entries open on … and close on [[20 July]].', 'Entries', 'deadline'],
@@ -52,11 +52,17 @@ const EXAMPLES = examplesOf(
     ['Am [[3. Oktober]] fällt das Seminar aus.', 'Kein Seminar', 'holiday'],
     ['La prueba escrita será el [[8 de junio]].', 'Prueba escrita', 'exam'],
     ['Week 3 [[May 3]] Soils and water', 'Soils and water', 'lecture'],
+    ['Beta version - [[5/16]]', 'Beta version', 'milestone'],
     ['Week 9 [[June 14]] Team talks', 'Team talks', 'presentation'],
     ['企業の方の講演は[[6月9日]]です。', '講演', 'lecture'],
     ['기획안 마감: [[5월 7일]]', '기획안', 'deadline'],
     ['题目将于[[6月2日]]公布。', '题目', 'announcement'],
-  ].map(([marked, name, kind, heading]) => [askAbout(heading, marked), name, kind]),
+  ].map(([marked, name, kind, heading]) => [
+    askAbout(heading, marked),
+    name,
+    kind,
+    DUE.includes(kind) ? 'yes' : 'no',
+  ]),
 );
 
 /** The words before and after a date, without the clauses of the sentence's other dates. */
@@ -144,15 +150,15 @@ export async function findDeadlines(sentences, { ask, today, categories, onDeadl
     if (deadlines.length === MOST_DEADLINES) break;
     read += 1;
     const { quote: words, ...question } = describeDate(sentence, date, previous);
-    const [name, kind] = await ask({
+    const [name, kind, isAwaited] = await ask({
       name: 'deadline',
       instruction: INSTRUCTION,
       examples: EXAMPLES,
-      fields: [{ ...FIELDS[0], keep: (text) => nameFrom(text, categories) }, FIELDS[1]],
+      fields: [{ ...FIELDS[0], keep: (text) => nameFrom(text, categories) }, ...FIELDS.slice(1)],
       ...question,
     });
-    if (!name || !(DUE.includes(kind) || (sentence.isOfGoal && !NOT_DUE_IN_A_GOAL.includes(kind))))
-      continue;
+    const isDue = isAwaited === 'yes' || (sentence.isOfGoal && !NOT_DUE_IN_A_GOAL.includes(kind));
+    if (!name || !isDue) continue;
     const known = deadlines.find((deadline) => isMentionOf(deadline, name, date));
     known?.sentences.push(sentence);
     if (known) continue;

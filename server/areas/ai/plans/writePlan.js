@@ -52,8 +52,7 @@ function partsForDeadlines(planning) {
   return deadlines
     .map((deadline, at) => {
       const span = spanOf(deadline, planning);
-      const later = deadlines.slice(at + 1, at + 3).map(({ name }) => name);
-      return { name: deadline.name, later, notes: parts[at].notes, count: counts[at], span };
+      return { name: deadline.name, notes: parts[at].notes, count: counts[at], span };
     })
     .concat(wish.add ? topicPart(planning, TOPIC_TODOS) : [])
     .filter(({ count }) => count > 0);

@@ -39,7 +39,7 @@ const ANSWERS = {
   deadline({ deadlines = {} }, ask) {
     const [, marked] = /\[\[(.*?)\]\]/.exec(ask);
     const name = Object.entries(deadlines).find(([spelled]) => marked.includes(spelled))?.[1];
-    return name ? [name, 'deadline'] : ['Day off', 'holiday'];
+    return name ? [name, 'deadline', 'yes'] : ['Day off', 'holiday', 'no'];
   },
   sameWork: ({ sameWork = [] }, ask) => [
     sameWork.some((title) => ask.endsWith(`"${title}"`)) ? 'yes' : 'no',

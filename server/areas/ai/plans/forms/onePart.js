@@ -14,11 +14,10 @@ import {
 
 const MOST_LISTED = 6;
 
-const askFor = ({ goal, name, notes, planned = [], later = [], count }) =>
+const askFor = ({ goal, name, notes, planned = [], count }) =>
   joinLines(
     goalLine(goal),
     listLine('Already planned', planned.slice(-MOST_LISTED)),
-    later.length > 0 && `Not yet: ${later.map(quote).join(', ')}`,
     `Write ${count} new to-dos for this part only: ${quote(name)}`,
     notesLine(notes),
   );
@@ -28,7 +27,6 @@ const SHOWN = [
     plan: `Study the [mosses] of [Hollin Wood]
     Outline: Agree on a question about the mosses | small all; Write the two-page outline with 5 sources | medium`,
     notes: 'An outline (two pages, 5 sources) is due on ….',
-    later: ['Field report'],
   },
   {
     plan: `Study the [mosses] of [Hollin Wood]
