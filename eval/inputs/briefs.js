@@ -1,7 +1,7 @@
-// Model-written and model-labelled, and but for the first and third never used to tune a prompt.
-// Today is 1 March 2027. `due` are
-// the deadlines and `others` the text's other dates to come. Each of the `requirements` is a pattern
-// that one to-do must match; a brief without them is read only as far as its deadlines.
+// Model-written and model-labelled. Only the first and third were read while the prompts were tuned.
+// Today is 1 March 2027. `due` are the deadlines and `others` the text's other dates to come. Each of
+// the `requirements` is a pattern that one to-do must match; a brief without them is read only as far
+// as its deadlines.
 const brief = (goal, due, others, text, more) => ({
   goal,
   due: due.split(', '),
