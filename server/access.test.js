@@ -29,7 +29,9 @@ const PUBLIC = [
   'GET /join/:code',
   'GET /manifest.webmanifest',
   'GET /openapi.json',
+  'GET /privacy',
   'GET /service-worker.js',
+  'GET /terms',
   'POST /auth/apple',
   'POST /auth/email',
 ];

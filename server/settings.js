@@ -1,3 +1,4 @@
+import { readFileSync } from 'node:fs';
 import { isIP } from 'node:net';
 import { join, resolve } from 'node:path';
 import envPaths from 'env-paths';
@@ -53,6 +54,14 @@ function readMegabytes(name, text) {
   throw new Error(`${name} must be a whole number of megabytes, not "${text}".`);
 }
 
+function readPage(name, path) {
+  try {
+    return path && readFileSync(path, 'utf8');
+  } catch (error) {
+    throw new Error(`${name} cannot be read: ${error.message}`, { cause: error });
+  }
+}
+
 /** Checks the environment once, at start. An empty variable counts as unset. */
 export function readSettings(environment) {
   const get = (name) => environment[name]?.trim() || undefined;
@@ -71,6 +80,9 @@ export function readSettings(environment) {
     linkPreviewAllow: readNetworks('LINK_PREVIEW_ALLOW', get('LINK_PREVIEW_ALLOW')),
     rateLimits: readSwitch('RATE_LIMITS', get('RATE_LIMITS')),
     trustedProxies: readNetworks('TRUSTED_PROXIES', get('TRUSTED_PROXIES') ?? defaultProxies(host)),
+    operatorContact: get('OPERATOR_CONTACT'),
+    privacyHtml: readPage('PRIVACY_FILE', get('PRIVACY_FILE')),
+    termsHtml: readPage('TERMS_FILE', get('TERMS_FILE')),
     appleBundleIds: readList(
       get('APPLE_BUNDLE_IDS') ?? 'app.goalrooms app.goalrooms.preview app.goalrooms.dev',
     ),

@@ -23,6 +23,7 @@ const COMPONENT_AREAS = [
   'reminders',
   'notifications',
   'photos',
+  'safety',
   'shared',
 ];
 

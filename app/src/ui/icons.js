@@ -61,6 +61,7 @@ export { default as RepeatIcon } from 'lucide-react-native/icons/repeat';
 export { default as ScaleIcon } from 'lucide-react-native/icons/scale';
 export { default as SendIcon } from 'lucide-react-native/icons/send';
 export { default as ShareIcon } from 'lucide-react-native/icons/share-2';
+export { default as ShieldAlertIcon } from 'lucide-react-native/icons/shield-alert';
 export { default as SparklesIcon } from 'lucide-react-native/icons/sparkles';
 export { default as StickyNoteIcon } from 'lucide-react-native/icons/sticky-note';
 export { default as SunMoonIcon } from 'lucide-react-native/icons/sun-moon';

@@ -2,7 +2,7 @@ import { DAY_MS } from '../../../core/dates.js';
 import { IDEMPOTENCY_KEY_DAYS } from '../../../core/limits.js';
 import { removeUnusedMedia } from '../media/cleanUp.js';
 
-const UNUSED_SESSION_DAYS = 180;
+export const UNUSED_SESSION_DAYS = 180;
 const UNREAD_PUSH_DAYS = 90;
 const USERS_PER_STEP = 20;
 

@@ -10,6 +10,7 @@ import { UsersIcon } from '../../ui/icons.js';
 import LogoDisc from '../../ui/LogoDisc.js';
 import Screen from '../../ui/layout/Screen.js';
 import { radius, spacing } from '../../ui/theme.js';
+import PolicyLinks from '../safety/PolicyLinks.js';
 import AppleSignInButton from './AppleSignInButton.js';
 import { failureStatus } from './useEmailSignIn.js';
 
@@ -37,6 +38,7 @@ export default function AuthCard({ greeting, submitTitle, busyTitle, footer, chi
         <AppleSignInButton onError={(error) => setStatus(failureStatus(error))} />
         {footer}
       </Card>
+      <PolicyLinks />
     </Screen>
   );
 }

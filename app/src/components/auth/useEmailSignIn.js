@@ -1,8 +1,9 @@
 import { useDispatch } from 'react-redux';
 import { signIn } from '../../store/sessionActions.js';
 
-/** The same sentence for every failure, with the cause where the user can act on it. */
+/** The same sentence wherever a retry may help, with the cause where the user can act on it. */
 export function failureStatus(error) {
+  if (error?.code === 'suspended') return { title: 'Account suspended', text: error.message };
   const hasCause = error?.code === 'offline' || error?.code === 'too_often';
   return { title: 'Sign-in failed, try again', text: hasCause ? error.message : undefined };
 }

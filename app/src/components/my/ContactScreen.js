@@ -1,42 +1,27 @@
 import { StyleSheet } from 'react-native';
-import { useStore } from 'react-redux';
 import { inquirySchema } from '../../../../core/schemas/account.js';
-import { APP_VERSION } from '../../config/environment';
-import { sendInquiry } from '../../store/accountActions.js';
 import Card from '../../ui/layout/Card.js';
 import Form from '../../ui/forms/Form.js';
 import FormTextField from '../../ui/forms/FormTextField.js';
 import SubmitButton from '../../ui/forms/SubmitButton.js';
 import Screen from '../../ui/layout/Screen.js';
 import { spacing } from '../../ui/theme.js';
-import { showToast } from '../../ui/feedback/toast.js';
 import DiscardGuard from '../shared/DiscardGuard.js';
 import PhotoPicker from '../photos/PhotoPicker.js';
+import { BLANK_INQUIRY, useSendInquiry } from '../safety/useSendInquiry.js';
 import ScreenshotField from './ScreenshotField.js';
 
-const BLANK = { message: '', screenshotUri: null, appVersion: APP_VERSION };
-const SENT = { title: 'Message sent', text: 'Thank you for writing.' };
-const WAITING = {
-  type: 'info',
-  title: 'Message saved',
-  text: 'It will be sent as soon as the connection allows.',
-};
-
 export default function ContactScreen({ navigation }) {
-  const store = useStore();
+  const send = useSendInquiry();
 
   async function handleSubmit(values, { resetForm }) {
-    try {
-      showToast((await sendInquiry(store, values)) ? SENT : WAITING);
-    } catch (error) {
-      return showToast({ type: 'error', title: 'Couldn’t send your message', text: error.message });
-    }
+    if (!(await send(values))) return;
     if (navigation.isFocused() && navigation.canGoBack()) navigation.goBack();
     else resetForm();
   }
 
   return (
-    <Form initialValues={BLANK} validationSchema={inquirySchema} onSubmit={handleSubmit}>
+    <Form initialValues={BLANK_INQUIRY} validationSchema={inquirySchema} onSubmit={handleSubmit}>
       {({ values, dirty, isSubmitting, setFieldValue }) => (
         <PhotoPicker onPick={(uri) => setFieldValue('screenshotUri', uri)}>
           {({ openLibrary, isBusy }) => (

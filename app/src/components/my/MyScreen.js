@@ -9,6 +9,7 @@ import { AlarmClockIcon, MessageCircleIcon } from '../../ui/icons.js';
 import ListRow from '../../ui/layout/ListRow.js';
 import Screen from '../../ui/layout/Screen.js';
 import NotificationSettings from '../notifications/NotificationSettings.js';
+import PolicyLinks from '../safety/PolicyLinks.js';
 import ChangePasswordRow from './ChangePasswordRow.js';
 import DeleteAccountCard from './DeleteAccountCard.js';
 import LeaveRoomRow from './LeaveRoomRow.js';
@@ -50,6 +51,7 @@ export default function MyScreen({ navigation }) {
         <SignOutRow />
       </Card>
       <DeleteAccountCard />
+      <PolicyLinks />
       <AppText variant="meta" tone="muted" center>
         Goal Rooms {APP_VERSION}
       </AppText>

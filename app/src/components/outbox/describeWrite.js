@@ -38,6 +38,7 @@ const TYPED_FIELDS = ['displayName', 'name', 'title', 'goal', 'url', 'memo', 'no
 /** What the user was doing, such as: Edit to-do “Slides”. */
 export function describeWrite({ type, subject, body }) {
   if (body?.addPhotoKeys && subject) return `Add a photo to “${subject}”`;
+  if (body?.abuse) return `Report a ${body.abuse.kind}`;
   const [thing, action] = type.split('.');
   const phrase = PHRASES[type] ?? `${VERBS[action]} ${NOUNS[thing]}`;
   return subject ? `${phrase} “${subject}”` : phrase;

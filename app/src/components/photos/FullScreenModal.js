@@ -10,7 +10,7 @@ import { sizes, spacing } from '../../ui/theme.js';
 import { useTheme } from '../../ui/useTheme.js';
 
 /** The black frame that the viewer and the camera share. */
-export default function FullScreenModal({ title, action, controls, onClose, children }) {
+export default function FullScreenModal({ title, actions, controls, onClose, children }) {
   const { colors } = useTheme();
   const { top, bottom } = useSafeAreaInsets();
   return (
@@ -18,11 +18,13 @@ export default function FullScreenModal({ title, action, controls, onClose, chil
       <StatusBar style="light" />
       <View style={[styles.fill, { paddingTop: top, paddingBottom: bottom }]}>
         <Row style={styles.bar}>
-          <IconButton icon={XIcon} label="Close" color={colors.white} onPress={onClose} />
+          <View style={styles.side}>
+            <IconButton icon={XIcon} label="Close" color={colors.white} onPress={onClose} />
+          </View>
           <AppText tone="white" center aria-live="polite" style={styles.fill}>
             {title}
           </AppText>
-          <View style={styles.action}>{action}</View>
+          <View style={[styles.side, styles.actions]}>{actions}</View>
         </Row>
         <View style={styles.fill}>{children}</View>
         <Row gap={spacing.xxl} style={styles.bar}>
@@ -36,5 +38,6 @@ export default function FullScreenModal({ title, action, controls, onClose, chil
 const styles = StyleSheet.create({
   fill: { flex: 1 },
   bar: { justifyContent: 'center', minHeight: sizes.header, padding: spacing.sm },
-  action: { width: sizes.target },
+  side: { flexDirection: 'row', width: 2 * sizes.target },
+  actions: { justifyContent: 'flex-end' },
 });

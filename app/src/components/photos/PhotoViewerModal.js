@@ -5,10 +5,11 @@ import { selectIsOnline } from '../../store/deviceSlice.js';
 import AppText from '../../ui/AppText.js';
 import Button from '../../ui/Button.js';
 import IconButton from '../../ui/IconButton.js';
-import { ChevronLeftIcon, ChevronRightIcon, TrashIcon } from '../../ui/icons.js';
+import { ChevronLeftIcon, ChevronRightIcon, ShieldAlertIcon, TrashIcon } from '../../ui/icons.js';
 import ConfirmModal from '../../ui/overlays/ConfirmModal.js';
 import { spacing } from '../../ui/theme.js';
 import { useTheme } from '../../ui/useTheme.js';
+import ReportAbuseSheet from '../safety/ReportAbuseSheet.js';
 import FullScreenModal from './FullScreenModal.js';
 import MediaImage from './MediaImage.js';
 
@@ -29,6 +30,7 @@ export default function PhotoViewerModal({ photoKeys, photoKey, onShow, onRemove
   const { colors } = useTheme();
   const isOnline = useSelector(selectIsOnline);
   const [isConfirming, setIsConfirming] = useState(false);
+  const [isReporting, setIsReporting] = useState(false);
   const [attempt, setAttempt] = useState(0);
   const index = photoKeys.indexOf(photoKey);
 
@@ -43,6 +45,13 @@ export default function PhotoViewerModal({ photoKeys, photoKey, onShow, onRemove
     </>
   );
 
+  const actions = (
+    <>
+      {control(ShieldAlertIcon, 'Report abuse', () => setIsReporting(true))}
+      {onRemove && control(TrashIcon, 'Remove photo', () => setIsConfirming(true))}
+    </>
+  );
+
   const spinner = <ActivityIndicator aria-label="Loading the photo" color={colors.white} />;
   const offlineNotice = <Notice text="This photo shows once you are online." />;
   const failedNotice = (
@@ -54,7 +63,7 @@ export default function PhotoViewerModal({ photoKeys, photoKey, onShow, onRemove
   return (
     <FullScreenModal
       title={`Photo ${index + 1} of ${photoKeys.length}`}
-      action={onRemove && control(TrashIcon, 'Remove photo', () => setIsConfirming(true))}
+      actions={actions}
       controls={photoKeys.length > 1 && steps}
       onClose={onClose}
     >
@@ -77,6 +86,9 @@ export default function PhotoViewerModal({ photoKeys, photoKey, onShow, onRemove
         onConfirm={() => onRemove(photoKey)}
         onClose={() => setIsConfirming(false)}
       />
+      {isReporting && (
+        <ReportAbuseSheet kind="photo" id={photoKey} onClose={() => setIsReporting(false)} />
+      )}
     </FullScreenModal>
   );
 }

@@ -1,5 +1,5 @@
 import { memo } from 'react';
-import { Linking, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { mediaKeyOf } from '../../../../core/media.js';
 import AppText from '../../ui/AppText.js';
 import Card from '../../ui/layout/Card.js';
@@ -8,17 +8,12 @@ import { EllipsisIcon, GlobeIcon } from '../../ui/icons.js';
 import Row from '../../ui/layout/Row.js';
 import { radius, spacing } from '../../ui/theme.js';
 import { themed, useTheme } from '../../ui/useTheme.js';
-import { showToast } from '../../ui/feedback/toast.js';
+import { openLink } from '../../ui/sharing/openLink.js';
 import Touchable from '../../ui/Touchable.js';
 import MediaImage from '../photos/MediaImage.js';
 import LinkSummary from './LinkSummary.js';
 
 const PICTURE_SIZE = 64;
-
-const openLink = (url) =>
-  Linking.openURL(url).catch(() =>
-    showToast({ type: 'error', title: 'No app can open this link' }),
-  );
 
 function LinkCard({ link, onOptions }) {
   const { colors } = useTheme();

@@ -10,8 +10,10 @@ import { useSave } from '../../shared/useSave.js';
 import AppText from '../../../ui/AppText.js';
 import Button from '../../../ui/Button.js';
 import Card from '../../../ui/layout/Card.js';
+import Row from '../../../ui/layout/Row.js';
 import { spacing } from '../../../ui/theme.js';
 import { themed } from '../../../ui/useTheme.js';
+import NudgeMenuButton from '../../safety/NudgeMenuButton.js';
 import PersonAvatar from '../../shared/PersonAvatar.js';
 import CardHeading from '../../../ui/layout/CardHeading.js';
 import ReplyButtons from './ReplyButtons.js';
@@ -49,7 +51,17 @@ export default function ReceivedCard({ nudges, onChangeHelp }) {
           <AppText variant="meta" tone="muted">
             {isSingle ? null : `${nameOf(room, fromId)}, ${timeAgo(createdAt, now)}`}
           </AppText>
-          <WordsBubble message={message} />
+          <Row gap={0}>
+            <View style={styles.words}>
+              <WordsBubble message={message} />
+            </View>
+            <NudgeMenuButton
+              id={id}
+              fromId={fromId}
+              fromName={nameOf(room, fromId)}
+              style={styles.menu}
+            />
+          </Row>
           <TodoLink todoId={todoId} />
           <RoutineLink routineId={routineId} />
         </View>
@@ -71,5 +83,7 @@ const useStyles = themed(({ colors }) =>
   StyleSheet.create({
     card: { gap: spacing.md, borderLeftWidth: 4, borderLeftColor: colors.brand },
     nudge: { gap: spacing.sm },
+    words: { flex: 1 },
+    menu: { marginRight: -spacing.gap },
   }),
 );

@@ -7,7 +7,7 @@ import { selectUserId } from '../../../store/sessionSlice.js';
 import EmptyState from '../../../ui/feedback/EmptyState.js';
 import { DoorOpenIcon } from '../../../ui/icons.js';
 import Screen from '../../../ui/layout/Screen.js';
-import MuteRow from '../../nudges/MuteRow.js';
+import MuteOrReportCard from '../../safety/MuteOrReportCard.js';
 import ActivityCard from './ActivityCard.js';
 import PersonCard from './PersonCard.js';
 import PersonRoutines from '../../routines/PersonRoutines.js';
@@ -43,7 +43,7 @@ function PersonPage({ line, progress }) {
         <>
           {activity && <ActivityCard days={activity} />}
           <WorkList title="Done" todos={work.done} {...listProps} />
-          {id && id !== myId && !line.left && <MuteRow userId={id} />}
+          {id && id !== myId && <MuteOrReportCard userId={id} hasLeft={Boolean(line.left)} />}
         </>
       )}
       {chosenId && (
