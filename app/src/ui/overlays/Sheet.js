@@ -97,7 +97,7 @@ const useStyles = themed(({ colors }) =>
       paddingLeft: spacing.lg,
     },
     tight: { paddingBottom: 0 },
-    title: { flex: 1, paddingTop: spacing.sm },
+    title: { flex: 1, minWidth: 0, paddingTop: spacing.sm },
     subtitle: { marginTop: -spacing.xs },
     flushSubtitle: { paddingHorizontal: spacing.lg, paddingBottom: spacing.sm },
     body: { flexGrow: 0 },

@@ -1,9 +1,9 @@
-import { readFileSync } from 'node:fs';
 import { escaped } from '../../../../core/html.js';
+import { readStyles } from '../readStyles.js';
 
 export const ICON_PATH = '/invite-icon.png';
 
-const CSS = readFileSync(new URL('page.css', import.meta.url), 'utf8');
+const CSS = readStyles(import.meta.url);
 
 const layout = ({ title, description, origin }, content) => `<!doctype html>
 <html lang="en">

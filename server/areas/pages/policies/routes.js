@@ -1,4 +1,4 @@
-import { readFile } from 'node:fs/promises';
+import { readStyles } from '../readStyles.js';
 import { privacyWords } from './privacyWords.js';
 import { termsWords } from './termsWords.js';
 
@@ -7,15 +7,15 @@ const PAGES = [
   { path: '/terms', title: 'Terms', setting: 'termsHtml', words: termsWords },
 ];
 
-const readBeside = (name) => readFile(new URL(name, import.meta.url), 'utf8');
+const CSS = readStyles(import.meta.url);
 
-const layout = (title, css, content) => `<!doctype html>
+const layout = (title, content) => `<!doctype html>
 <html lang="en">
 <head>
 <meta charset="utf-8">
 <meta name="viewport" content="width=device-width, initial-scale=1">
 <title>${title} · Goal Rooms</title>
-<style>${css}</style>
+<style>${CSS}</style>
 </head>
 <body>
 <main>
@@ -28,10 +28,8 @@ ${content}
 /** The privacy page and the terms. An operator's own HTML takes the place of our words. */
 export default async function policyRoutes(app) {
   const { settings } = app;
-  const css = (await readBeside('../colours.css')) + (await readBeside('page.css'));
-
   for (const { path, title, setting, words } of PAGES) {
-    const page = layout(title, css, settings[setting] ?? words(settings));
+    const page = layout(title, settings[setting] ?? words(settings));
     const schema = { summary: `The ${title.toLowerCase()} page`, produces: ['text/html'] };
     app.get(path, { config: { public: true }, schema }, (_, reply) =>
       reply.type('text/html; charset=utf-8').send(page),

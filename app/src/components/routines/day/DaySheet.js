@@ -24,7 +24,7 @@ export default function DaySheet({ routine, userId, day, onClose }) {
       {isMissing && <MissingNote {...loading} />}
       {photoKey && <DayPhoto photoKey={photoKey} width="60%" />}
       <AppText selectable>{note}</AppText>
-      {!day.hasNote && !day.hasPhoto && <AppText tone="muted">No note or photo.</AppText>}
+      {!isMissing && !note && !photoKey && <AppText tone="muted">No note or photo.</AppText>}
       <CheerButton
         deed={{ routineId: routine.id, date: day.date, toIds: [userId] }}
         subject={name}
