@@ -1,4 +1,5 @@
 import { addDays, daysBetween, HOUR_MS, startOfDate } from '../dates.js';
+import { instantIn } from '../timeZones.js';
 
 const QUIET_HOURS = 72;
 const QUIET_HOURS_WHEN_SHORT_OF_TIME = 48;
@@ -6,6 +7,8 @@ const SHORT_ROOM_DAYS = 14;
 const LAST_WEEK_DAYS = 7;
 
 const timeOf = (instant) => new Date(instant).getTime();
+const midnightOf = (date, { timeZone }) =>
+  timeZone ? instantIn(timeZone, date, '00:00') : timeOf(startOfDate(date));
 
 export const isAwayOn = ({ awayUntil }, date) => Boolean(awayUntil) && awayUntil >= date;
 
@@ -25,8 +28,8 @@ export function presenceOf(member, isAwaited, period, now) {
   const silentSince = Math.max(
     timeOf(member.joinedAt),
     timeOf(member.lastActiveAt ?? member.joinedAt),
-    timeOf(startOfDate(period.startDate)),
-    member.awayUntil ? timeOf(startOfDate(addDays(member.awayUntil, 1))) : 0,
+    midnightOf(period.startDate, period),
+    member.awayUntil ? midnightOf(addDays(member.awayUntil, 1), period) : 0,
   );
   const silentHours = (timeOf(now) - silentSince) / HOUR_MS;
   const quiet = isAwaited && silentHours >= quietAfterHours(period);

@@ -77,6 +77,15 @@ test("follows the asker's day and zone, and UTC without them", async () => {
   );
 });
 
+test("a silence after days away begins at the asker's midnight, not the server's", async () => {
+  const { clock, ben, path, add, progress } = await startTeam();
+  await add(1, { assigneeId: ben.id });
+  await ben.patch(`${path}/me`, { awayUntil: '2027-03-04' });
+  clock.set('2027-03-07T20:00Z');
+  const isQuietIn = async (zone) => lineOf(await progress(`?timeZone=${zone}`), ben).quiet;
+  assert.deepEqual([await isQuietIn('Asia/Seoul'), await isQuietIn('UTC')], [true, false]);
+});
+
 test('names a day or a zone that does not exist', async () => {
   const { ana, path } = await startTeam();
   const wrong = [
