@@ -13,6 +13,11 @@ function readIds(params) {
   }
 }
 
+/** `?today=&timeZone=` says no more than leaving both out. */
+function dropBlanks(query) {
+  for (const name of Object.keys(query)) if (query[name] === '') delete query[name];
+}
+
 /** Routes give Yup schemas as `schema.body` and `schema.querystring`, and receive clean values. */
 export function readRequests(app) {
   app.setValidatorCompiler(({ schema }) => (value) => {
@@ -30,5 +35,8 @@ export function readRequests(app) {
     return nestsTooDeeply(text) ? done(tooDeep()) : parseJson(request, text, done);
   });
 
-  app.addHook('preValidation', async ({ params }) => readIds(params));
+  app.addHook('preValidation', async ({ params, query }) => {
+    readIds(params);
+    dropBlanks(query);
+  });
 }

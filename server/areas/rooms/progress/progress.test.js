@@ -70,10 +70,10 @@ test("follows the asker's day and zone, and UTC without them", async () => {
   await ana.patch(`/todos/${todo.id}`, { started: true });
   clock.set('2027-03-10T18:00Z');
   const queries = ['', '?timeZone=asia/seoul', '?today=2027-03-11', '?timeZone=America/Lima'];
-  const answers = await Promise.all(queries.map(progress));
+  const answers = await Promise.all([...queries, '?today=&timeZone='].map(progress));
   assert.deepEqual(
     answers.map(({ status }) => status),
-    ['onTrack', 'behind', 'behind', 'onTrack'],
+    ['onTrack', 'behind', 'behind', 'onTrack', 'onTrack'],
   );
 });
 
