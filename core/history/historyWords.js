@@ -26,6 +26,7 @@ const DEEDS = {
     return isOthers(line) ? `added ${it} for ${name(line.ownerId)}` : `added ${it}`;
   },
   deleted(line, it, { name }) {
+    if (!line.todoId) return `deleted the routine ${it}`;
     if (line.forEveryone) return `deleted ${it} for everyone`;
     return isOthers(line) ? `deleted ${it}, which was ${name(line.ownerId)}’s` : `deleted ${it}`;
   },

@@ -102,9 +102,14 @@ function periodLines({ room: stored }, { room = stored }) {
   );
 }
 
+// A routine takes everyone's missed days with it, so the team can see who deleted it.
+const routineLines = (before, { remove = {} }) =>
+  (remove.routines ?? []).map((id) => newLine(byId(before.routines).get(id).title, 'deleted', {}));
+
 /** What a change adds to the history, less who made it and when. No line holds a memo or a name. */
 export const historyLines = (before, change) => [
   ...periodLines(before, change),
   ...deadlineLines(before, change),
   ...todoLines(before, change),
+  ...routineLines(before, change),
 ];

@@ -25,7 +25,7 @@ const MARKS = {
 
 function markOf({ field, to, todoId, cause }) {
   if (cause === 'undo') return { icon: UndoIcon };
-  if (!todoId) return { icon: FlagIcon };
+  if (!todoId && field !== 'deleted') return { icon: FlagIcon };
   if (field !== 'status') return MARKS[field] ?? { icon: PencilIcon };
   return to === 'done' ? { icon: CircleCheckIcon, tone: 'success' } : { icon: CircleDashedIcon };
 }

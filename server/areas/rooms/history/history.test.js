@@ -149,3 +149,13 @@ test('past a day’s allowance only changes in bulk are refused, and only for th
   own.clock.advance(DAY_MS + 1000);
   assert.equal(await addMany(), 201);
 });
+
+test('a deleted routine leaves its title, and who deleted it', async () => {
+  const { people, path, lines, told } = await team('Ana', 'Ben');
+  const [ana, ben] = people;
+  const { id } = await ana.post(`${path}/routines`, { title: 'Words', timesPerWeek: 3 });
+  await ben.delete(`/routines/${id}`);
+  assert.deepEqual(await told(), ['Ben deleted']);
+  const [{ title, todoId }] = await lines();
+  assert.deepEqual([title, todoId], ['Words', null]);
+});
