@@ -146,6 +146,13 @@ test('each person’s routines are in the page, also in a room without to-dos', 
   assert.doesNotMatch(page, /NaN|undefined/);
 });
 
+test('the routine days of a deleted account are listed, as they count in the total', () => {
+  const room = routineRoom(WEEKDAYS).does('Ben', 0, 1);
+  room.state = { ...room.state, people: room.state.people.filter(({ id }) => id !== 'Ben') };
+  const { name, left, routines } = reportIn(room).people.at(-1);
+  assert.deepEqual([name, left, routines[0].kept], ['Former member', true, 2]);
+});
+
 test('what people typed stays text in the page and in a file’s name', () => {
   const typed = '</title><img src=x>"&';
   const room = newRoom();
