@@ -39,6 +39,8 @@ const NOT_DAYS = [
   /(?<=\b(?:week|wk|lab|unit|quiz|test|exam|part|phase|stage|sprint|task|module|session|lecture|assignment|homework|milestone|draft|chapter) #?)\d\d?(?= +\p{Lu}\p{Ll}{2,8}\.? \d\d?(?![\d:]|\.\d| ?[ap]m))/giu,
   /\d+(?= may (?!at|by|in|and|or|for|then)[a-z])/g,
   /\d{1,2},\d{3}|\d+ ?%/g,
+  // In "15 March, 2000 words" the number is no year.
+  /\b(?:2[1-9]|[3-9]\d)\d\d\b|\b\d{4}(?=[ -]?(?:words?|characters|w[oö]rte[rn]*|zeichen|pala[bv]ras|mots|parole|woorden|slov)\b)/giu,
 ];
 const RANGE_MARK =
   /^\s*(\([^)]{1,9}\))?\s*([-–—~〜～至到]|to|until|through|bis( zum)?|al|au|から|부터)\s*$/i;
