@@ -8,6 +8,8 @@ const PROGRAM = new URL('./pdfProcess.js', import.meta.url);
 const LIMITS = { pages: PDF_LIMITS.pages, letters: BRIEF_LENGTH * 3, memoryBytes: 400e6 };
 // A scan can still hold a page number or the scanner's stamp.
 const FEWEST_LETTERS = 25;
+// A picture is a stream, and a stream's dictionary is never packed.
+const PICTURE = /\/Subtype\s*\/Image/;
 // Readers look this far for the signature.
 const HEADER_BYTES = 1024;
 
@@ -37,6 +39,11 @@ function extract(bytes, signal) {
   }).finally(() => child.kill('SIGKILL'));
 }
 
+function isScan(bytes, text) {
+  const letters = text.replace(/\P{L}/gu, '').length;
+  return letters === 0 || (letters < FEWEST_LETTERS && PICTURE.test(bytes.toString('latin1')));
+}
+
 /** { text, truncated } of a PDF, cut to the length of a brief. */
 export async function readPdf(bytes, signal) {
   if (!bytes.subarray(0, HEADER_BYTES).includes('%PDF-')) throw refusePdf('not_a_pdf');
@@ -46,7 +53,7 @@ export async function readPdf(bytes, signal) {
   const whole = cleanParagraphs(read)
     .replace(/[^\S\n]+/g, ' ')
     .replace(/\n{3,}/g, '\n\n');
-  if (whole.replace(/\P{L}/gu, '').length < FEWEST_LETTERS) throw refusePdf('pdf_without_text');
+  if (isScan(bytes, whole)) throw refusePdf('pdf_without_text');
   const text = firstCharacters(whole, BRIEF_LENGTH);
   return { text, truncated: !isWhole || text !== whole };
 }

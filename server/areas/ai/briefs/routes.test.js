@@ -27,6 +27,11 @@ test('a PDF gives its text, page after page, with no model', async (t) => {
   });
 });
 
+test('a PDF of a few words and no picture is no scan', async (t) => {
+  const send = await start(t);
+  assert.equal((await send(pdfOf(['Essay due 3 May']))).text, 'Essay due 3 May');
+});
+
 test('a long PDF is cut to a brief’s length or 50 pages, and says so', async (t) => {
   const send = await start(t);
   const wordy = await send(
@@ -47,6 +52,7 @@ test('a file that cannot be read gets a message that names the cause', async (t)
   const send = await start(t);
   for (const [bytes, status, message] of [
     [pdfOf(['', '2']), 400, /scan/],
+    [pdfOf(['Scanned by Office 3'], { pictured: true }), 400, /scan/],
     [pdfOf([PAGE], { locked: true }), 400, /password/],
     ['PK\x03\x04 a Word file', 400, /not a PDF/],
     ['', 400, /not a PDF/],

@@ -6,13 +6,16 @@ const drawing = (text) =>
     .split('\n')
     .map((line) => `${literal(line)} '`)
     .join(' ')} ET`;
+const PICTURE =
+  '<< /Subtype /Image /Width 1 /Height 1 /ColorSpace /DeviceGray /BitsPerComponent 8 /Length 1 >>\nstream\nx\nendstream';
 const NO_ONES_KEY = `<${'ab'.repeat(32)}>`;
 
 /**
  * A PDF with a page for each text in Latin letters, or for each Buffer of drawing commands. An
- * empty text makes a page like a scan's. A `locked` file asks for a password.
+ * empty text makes a page like a scan's. A `locked` file asks for a password, and a
+ * `pictured` one holds an image.
  */
-export function pdfOf(pages, { locked = false } = {}) {
+export function pdfOf(pages, { locked = false, pictured = false } = {}) {
   const objects = [
     '<< /Type /Catalog /Pages 2 0 R >>',
     `<< /Type /Pages /Count ${pages.length} /Kids [${pages.map((_, at) => `${5 + at * 2} 0 R`).join(' ')}] >>`,
@@ -26,6 +29,7 @@ export function pdfOf(pages, { locked = false } = {}) {
         `<< /Length ${packed.length} /Filter /FlateDecode >>\nstream\n${packed}\nendstream`,
       ];
     }),
+    ...(pictured ? [PICTURE] : []),
   ];
   let file = '%PDF-1.4\n';
   let index = `xref\n0 ${objects.length + 1}\n0000000000 65535 f \n`;
