@@ -2,6 +2,7 @@ import { Refusal } from '../../../core/refusal.js';
 import { SIZES } from '../../../core/schemas/todo.js';
 import { groupByCategory } from '../../../core/suggestions/groupByCategory.js';
 import { suggestionRequestSchema } from '../../../core/suggestions/requestSchema.js';
+import { whenCallerLeaves } from '../../platform/http/whenCallerLeaves.js';
 import { openEventStream } from '../../platform/streams/eventStream.js';
 import {
   date,
@@ -16,7 +17,6 @@ import {
   text,
 } from '../../platform/http/jsonTypes.js';
 import { taskFor } from './plans/task.js';
-import { signalOfCaller } from './signalOfCaller.js';
 
 // Two, because "Try again" can arrive before the request that it replaces has been dropped.
 const AT_ONCE_PER_USER = 2;
@@ -79,7 +79,7 @@ export default async function aiRoutes(app) {
     // Without the device's date, the date in UTC is the best guess.
     const task = taskFor({ today: app.now().slice(0, 10), ...body }, state);
 
-    const signal = signalOfCaller(reply);
+    const signal = whenCallerLeaves(reply);
     if (!headers.accept?.includes('text/event-stream')) {
       const { todos, deadlines, ...rest } = await suggest(user.id, task, { signal });
       return { categories: groupByCategory(todos, deadlines), ...rest };

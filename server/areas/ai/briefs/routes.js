@@ -2,8 +2,8 @@ import multipart from '@fastify/multipart';
 import { invalid, Refusal } from '../../../../core/refusal.js';
 import { PDF_LIMITS } from '../../../../core/suggestions/requestSchema.js';
 import { flag, object, text } from '../../../platform/http/jsonTypes.js';
+import { whenCallerLeaves } from '../../../platform/http/whenCallerLeaves.js';
 import { createFairQueue } from '../../../platform/work/fairQueue.js';
-import { signalOfCaller } from '../signalOfCaller.js';
 import { readPdf, refusePdf } from './readPdf.js';
 
 const READ_MS = 20_000;
@@ -55,6 +55,6 @@ export default async function briefRoutes(app) {
       const bytes = await Promise.race([receive(request), gone]);
       return reading.run(owner, (turn) => readPdf(bytes, turn), { signal });
     }
-    return receiving.run(owner, receiveAndRead, { signal: signalOfCaller(reply) });
+    return receiving.run(owner, receiveAndRead, { signal: whenCallerLeaves(reply) });
   });
 }
