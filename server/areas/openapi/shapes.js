@@ -94,7 +94,7 @@ export const SHAPES = {
     memo: text,
     assigneeId: orNull(id),
     dueDate: orNull(date),
-    size: orNull(oneOf('small', 'medium', 'large', null)),
+    size: orNull(oneOf('small', 'medium', 'large')),
     status: oneOf('open', 'done'),
     startedAt: orNull(instant),
     doneAt: orNull(instant),

@@ -58,7 +58,7 @@ const SETTINGS = {
   DATA_DIR: "The SQLite database and the images; the user's data folder by default",
   DATABASE_URL: 'A PostgreSQL database to use instead of SQLite',
   TRUSTED_PROXIES: 'Addresses of the proxies in front of the server',
-  AI_MODEL: 'A GGUF file, an hf: address, small, medium or off',
+  AI_MODEL: 'A GGUF file, an hf: address, small or off',
 };
 
 export function helpText(manual) {
