@@ -15,7 +15,10 @@ test('each kind of line reads as a sentence', () => {
   const cases = [
     [{ field: 'created', ownerId: 'Ben' }, 'added “Read” for Ben'],
     [{ field: 'created', ownerId: 'Ann', isEcho: true }, 'got a copy of “Read”'],
-    [{ field: 'deleted', todoId: 't', ownerId: 'Gone' }, 'deleted “Read”, which was Former member’s'],
+    [
+      { field: 'deleted', todoId: 't', ownerId: 'Gone' },
+      'deleted “Read”, which was Former member’s',
+    ],
     [{ field: 'deleted' }, 'deleted the routine “Read”'],
     [{ field: 'status', to: 'done', ownerId: 'Ben' }, 'ticked “Read” for Ben'],
     [{ field: 'assigneeId', from: 'Ben', to: 'Ann' }, 'took “Read” over from Ben'],

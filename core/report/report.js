@@ -48,7 +48,9 @@ function peopleOf(stories, deletedPutOffs, { state, progress, dateOf }) {
   const leftOpen = countsOf(stories.flatMap(({ leftOpenBy }) => leftOpenBy));
   const firstDay = [state.room.startDate, dateOf(state.room.createdAt)].sort()[1];
   const keepers = progress.routines.flatMap(({ people }) => people);
-  const ids = [progress.members, state.people, progress.leavers, keepers].flat().map(({ id }) => id);
+  const ids = [progress.members, state.people, progress.leavers, keepers]
+    .flat()
+    .map(({ id }) => id);
 
   return [...new Set(ids)].map((id) => {
     const { joinedAt, leftAt } = byId(state.people).get(id) ?? {};
