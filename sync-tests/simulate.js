@@ -32,7 +32,7 @@ function saveNow(device) {
   device.setVisible(true);
 }
 
-async function play({ server, network, devices, random }, steps) {
+async function play({ server, network, devices, random, newWord }, steps) {
   const pick = (items) => items[Math.floor(random() * items.length)];
   const writes = [];
   function save(device, type, target) {
@@ -63,7 +63,7 @@ async function play({ server, network, devices, random }, steps) {
     else if (roll < 0.13) device.setVisible(false);
     else if (roll < 0.19) await device.restart();
     else if (roll < 0.26 && state.todos.length > 0) await addPhoto(device, state);
-    else save(device, ...randomEdit(state, { pick, word: `Step ${step}`, site: server.url }));
+    else save(device, ...randomEdit(state, { pick, word: newWord(), site: server.url }));
     await sleep(random() * 6);
   }
   return writes;
@@ -168,7 +168,10 @@ export async function simulate(server, seed) {
       return assertDevicesEqualServer(devices, people[0], path);
     }
 
-    const stage = { server, network, devices, random: seededRandom(seed) };
+    // Never the same twice: taking the name that one has already is a write that changes no room.
+    let words = 0;
+    const newWord = () => `Step ${(words += 1)}`;
+    const stage = { server, network, devices, random: seededRandom(seed), newWord };
     const writes = await play(stage, STEPS.beforeBackup);
     const backup = await takeBackup(server);
     writes.push(...(await play(stage, STEPS.afterBackup)));
