@@ -7,9 +7,11 @@ import { createStackNavigator } from '@react-navigation/stack';
 import { useEffect, useMemo, useRef } from 'react';
 import { StyleSheet } from 'react-native';
 import { useSelector, useStore } from 'react-redux';
+import { reportError } from '../../services/crashReports';
 import { selectUserId } from '../../store/sessionSlice.js';
 import { clearToasts } from '../../ui/feedback/toast.js';
 import { coverLastTap } from '../../ui/overlays/lastTap.js';
+import { forgetDocuments } from '../../ui/sharing/documents';
 import { themed } from '../../ui/useTheme.js';
 import LastMemberQuestion from '../my/LastMemberQuestion.js';
 import NotificationHost from '../notifications/NotificationHost.js';
@@ -75,6 +77,7 @@ export default function SessionNavigator({ initialState }) {
     if (shownUserId.current === userId || !container.isReady()) return;
     shownUserId.current = userId;
     if (userId) container.resetRoot(stackAt(nextPath.current, store.getState()));
+    else forgetDocuments().catch(reportError);
   }, [userId, container, store]);
 
   return (

@@ -1,13 +1,16 @@
-import { File, Paths } from 'expo-file-system';
+import { Directory, File, Paths } from 'expo-file-system';
 import { printAsync, printToFileAsync } from 'expo-print';
 import { shareAsync } from 'expo-sharing';
 
 // In points. iOS takes a page's margins from here, and Android from its CSS.
 const A4 = { width: 595, height: 842, margins: { top: 40, right: 40, bottom: 40, left: 40 } };
 
-/** The file stays in the cache, since the app that takes it may read it later. */
+const sharedFolder = () => new Directory(Paths.cache, 'shared');
+
+/** The file stays until `forgetDocuments`, since the app that takes it may read it later. */
 async function shareAs(name, fill, type) {
-  const file = new File(Paths.cache, name);
+  sharedFolder().create({ idempotent: true });
+  const file = new File(sharedFolder(), name);
   if (file.exists) file.delete();
   await fill(file);
   await shareAsync(file.uri, type);
@@ -29,4 +32,8 @@ export async function sharePdf(html, name) {
 export function saveCsv(text, name) {
   const type = { mimeType: 'text/csv', UTI: 'public.comma-separated-values-text' };
   return shareAs(`${name}.csv`, (file) => file.write(text), type);
+}
+
+export async function forgetDocuments() {
+  if (sharedFolder().exists) sharedFolder().delete();
 }

@@ -1,8 +1,12 @@
 const FRAME_ID = 'printed-page';
 
+export async function forgetDocuments() {
+  document.getElementById(FRAME_ID)?.remove();
+}
+
 /** Prints from a frame, which needs no pop-up. A phone goes on reading it after print() returns. */
 export function printPage(html) {
-  document.getElementById(FRAME_ID)?.remove();
+  forgetDocuments();
   const frame = Object.assign(document.createElement('iframe'), { id: FRAME_ID, srcdoc: html });
   frame.sandbox = 'allow-same-origin allow-modals';
   frame.style.cssText = 'position: fixed; width: 0; height: 0; border: 0; visibility: hidden';
