@@ -54,17 +54,19 @@ export default function PhotoPicker({ title, limit = 1, moreOptions = [], onPick
     setOpen(granted ? 'camera' : 'cameraDenied');
   }
 
+  const sources = [
+    { title: 'Choose from library', icon: ImageIcon, onPress: openLibrary },
+    { title: 'Take a photo', icon: CameraIcon, onPress: openCamera },
+  ];
+
   return (
     <>
       {children({ openMenu: () => setOpen('menu'), openLibrary, isBusy })}
       <OptionSheet
         visible={open === 'menu'}
         title={title}
-        options={[
-          { title: 'Choose from library', icon: ImageIcon, onPress: openLibrary },
-          { title: 'Take a photo', icon: CameraIcon, onPress: openCamera },
-          ...moreOptions,
-        ]}
+        subtitle={limit > 0 ? null : 'It has no room for another photo.'}
+        options={limit > 0 ? [...sources, ...moreOptions] : moreOptions}
         onClose={close}
       />
       {open === 'camera' && (
