@@ -1,7 +1,7 @@
 import { memoizeLatest } from '../../../core/memoize.js';
 import { byId } from '../../../core/roomState.js';
 import { daysOf, describeDay } from '../../../core/routines/days.js';
-import { routineOn, routinesOn } from '../../../core/routines/routinesOn.js';
+import { routineOn } from '../../../core/routines/routinesOn.js';
 import { includes, phaseOf } from '../../../core/routines/schedule.js';
 import { selectToday } from './deviceSlice.js';
 import { selectProgress } from './progressSelectors.js';
@@ -16,11 +16,7 @@ function forMeToday(state, roomId, name, compute) {
   return forRoom(roomState, name, inputs, () => compute(roomState, ...inputs));
 }
 
-/** What routinesOn gives for me on this device's date, in the open room unless another is named. */
-export const selectMyRoutinesToday = (state, roomId) =>
-  forMeToday(state, roomId, 'all', routinesOn);
-
-/** The same for one routine, whether or not today asks for it. Undefined once it is deleted. */
+/** What routineOn gives for me on this device's date. Undefined once it is deleted. */
 export const selectMyRoutineToday = (state, roomId, routineId) =>
   forMeToday(state, roomId, routineId, (roomState, userId, today) => {
     const routine = byId(roomState.routines).get(routineId);

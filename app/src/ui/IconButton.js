@@ -9,7 +9,6 @@ export default function IconButton({
   size = 22,
   tinted,
   style,
-  children,
   ...touchableProps
 }) {
   const { colors } = useTheme();
@@ -17,7 +16,6 @@ export default function IconButton({
   return (
     <Touchable style={[styles.button, tinted && styles.tinted, style]} {...touchableProps}>
       <Icon size={size} color={color ?? colors.accent} />
-      {children}
     </Touchable>
   );
 }

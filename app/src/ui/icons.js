@@ -66,7 +66,6 @@ export { default as SparklesIcon } from 'lucide-react-native/icons/sparkles';
 export { default as StickyNoteIcon } from 'lucide-react-native/icons/sticky-note';
 export { default as SunMoonIcon } from 'lucide-react-native/icons/sun-moon';
 export { default as SunriseIcon } from 'lucide-react-native/icons/sunrise';
-export { default as TargetIcon } from 'lucide-react-native/icons/target';
 export { default as ThumbsUpIcon } from 'lucide-react-native/icons/thumbs-up';
 export { default as TrashIcon } from 'lucide-react-native/icons/trash';
 export { default as TrendingUpIcon } from 'lucide-react-native/icons/trending-up';

@@ -2,18 +2,9 @@ import { StyleSheet, View } from 'react-native';
 import { radius } from '../theme.js';
 import { themed } from '../useTheme.js';
 
-/** `corner` pins it to the top right of its parent. */
-export default function UnreadDot({ id, label = 'Unread', corner, style }) {
+export default function UnreadDot({ id, label, style }) {
   const styles = useStyles();
-  return (
-    <View
-      id={id}
-      accessible
-      role="img"
-      aria-label={label}
-      style={[styles.dot, corner && styles.corner, style]}
-    />
-  );
+  return <View id={id} accessible role="img" aria-label={label} style={[styles.dot, style]} />;
 }
 
 const useStyles = themed(({ colors }) =>
@@ -26,6 +17,5 @@ const useStyles = themed(({ colors }) =>
       borderRadius: radius.round,
       backgroundColor: colors.danger,
     },
-    corner: { position: 'absolute', top: 6, right: 6 },
   }),
 );

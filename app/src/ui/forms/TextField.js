@@ -12,7 +12,6 @@ const SECURE_PROPS = { autoCapitalize: 'none', autoCorrect: false };
 /** Give it no `maxLength`: that cuts emoji and Korean syllables in half. Validate instead. */
 export default function TextField({
   label,
-  hideLabel,
   error,
   hint,
   secure,
@@ -42,14 +41,7 @@ export default function TextField({
   }
 
   return (
-    <Field
-      label={hideLabel ? null : label}
-      error={error}
-      hint={hint}
-      noteId={noteId}
-      focused={focused}
-      style={style}
-    >
+    <Field label={label} error={error} hint={hint} noteId={noteId} focused={focused} style={style}>
       <TextInput
         aria-label={label}
         aria-invalid={Boolean(error)}

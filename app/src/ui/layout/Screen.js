@@ -1,6 +1,5 @@
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import AppText from '../AppText.js';
 import KeyboardSafeView from './KeyboardSafeView.js';
 import ScrollArea from './ScrollArea.js';
 import { spacing } from '../theme.js';
@@ -8,7 +7,6 @@ import { themed } from '../useTheme.js';
 
 /** `edges` names the sides that no header or tab bar already keeps clear of the system's bars. */
 export default function Screen({
-  title,
   scroll = true,
   edges = ['bottom'],
   footer,
@@ -19,25 +17,16 @@ export default function Screen({
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const inset = (edge) => (edges.includes(edge) ? insets[edge] : 0);
-  const pageTitle = title ? (
-    <AppText variant="title" heading={1} center style={scroll ? styles.title : styles.fixedTitle}>
-      {title}
-    </AppText>
-  ) : null;
 
   return (
     <View style={[styles.page, { paddingTop: inset('top'), paddingBottom: inset('bottom') }]}>
       <KeyboardSafeView>
         {scroll ? (
           <ScrollArea ref={scrollRef} contentContainerStyle={[styles.content, contentStyle]}>
-            {pageTitle}
             {children}
           </ScrollArea>
         ) : (
-          <View style={[styles.fixed, contentStyle]}>
-            {pageTitle}
-            {children}
-          </View>
+          <View style={[styles.fixed, contentStyle]}>{children}</View>
         )}
         {footer && <View style={styles.footer}>{footer}</View>}
       </KeyboardSafeView>
@@ -50,8 +39,6 @@ const useStyles = themed(({ colors }) =>
     page: { flex: 1, backgroundColor: colors.page },
     content: { flexGrow: 1, gap: spacing.md, padding: spacing.lg, paddingBottom: spacing.xl },
     fixed: { flex: 1 },
-    title: { marginBottom: spacing.xs },
-    fixedTitle: { margin: spacing.lg, marginBottom: spacing.xs },
     footer: {
       gap: spacing.sm,
       paddingHorizontal: spacing.lg,

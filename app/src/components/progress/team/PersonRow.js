@@ -61,7 +61,7 @@ function PersonRow({ line, mostHours, today, divider }) {
             {routinesLabel(line.routines)}
           </AppText>
         )}
-        {mostHours && <HoursBar line={line} mostHours={mostHours} />}
+        {mostHours > 0 && <HoursBar line={line} mostHours={mostHours} />}
       </ListRow>
     </View>
   );

@@ -1,13 +1,13 @@
-import { useNavigation } from '@react-navigation/native';
 import Button from '../../../ui/Button.js';
 import EmptyState from '../../../ui/feedback/EmptyState.js';
 import { ListChecksIcon } from '../../../ui/icons.js';
 import Screen from '../../../ui/layout/Screen.js';
+import { useOpenTodos } from '../../shared/useOpenTodos.js';
 import TodoEditor from './TodoEditor.js';
 import { useShownTodo } from './useShownTodo.js';
 
 function TodoPage({ todoId }) {
-  const navigation = useNavigation();
+  const openTodos = useOpenTodos();
   const { todo, isDeleted } = useShownTodo(todoId);
   if (todo) return <TodoEditor todo={todo} isDeleted={isDeleted} />;
 
@@ -18,10 +18,7 @@ function TodoPage({ todoId }) {
         title="This to-do is not here"
         text="It was deleted, or belongs to another room."
       >
-        <Button
-          title="See the to-dos"
-          onPress={() => navigation.navigate('Room', { screen: 'Todos' }, { pop: true })}
-        />
+        <Button title="See the to-dos" onPress={openTodos} />
       </EmptyState>
     </Screen>
   );
