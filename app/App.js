@@ -3,7 +3,7 @@ import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { Provider } from 'react-redux';
 import { setRegion } from '../core/region.js';
 import Navigation from './src/components/navigation/Navigation.js';
-import ThemeProvider from './src/components/shared/ThemeProvider.js';
+import ThemeProvider from './src/components/my/ThemeProvider.js';
 import { deviceRegion } from './src/services/deviceRegion.js';
 import { startAppStore } from './src/store/appStore.js';
 import AppFrame from './src/ui/layout/AppFrame.js';

@@ -2,7 +2,7 @@ import { useField } from 'formik';
 import { mergeText } from '../../../../core/mergeText.js';
 import { eventSchema } from '../../../../core/schemas/event.js';
 import FormTextField from '../../ui/forms/FormTextField.js';
-import TextClash from '../shared/TextClash.js';
+import TextClash from '../shared/forms/TextClash.js';
 
 export const cleanNote = (text) => eventSchema.fields.note.cast(text, { assert: false });
 

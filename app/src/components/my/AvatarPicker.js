@@ -8,7 +8,7 @@ import { CameraIcon, TrashIcon } from '../../ui/icons.js';
 import Row from '../../ui/layout/Row.js';
 import { spacing } from '../../ui/theme.js';
 import PhotoPicker from '../photos/PhotoPicker.js';
-import { useMediaSource } from '../shared/useMediaSource.js';
+import { useMediaSource } from '../shared/images/useMediaSource.js';
 
 export default function AvatarPicker({ user }) {
   const dispatch = useDispatch();

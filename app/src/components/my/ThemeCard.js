@@ -4,7 +4,7 @@ import { SunMoonIcon } from '../../ui/icons.js';
 import Card from '../../ui/layout/Card.js';
 import ListRow from '../../ui/layout/ListRow.js';
 import OptionSheet from '../../ui/overlays/OptionSheet.js';
-import { useThemeChoice } from '../shared/ThemeProvider.js';
+import { useThemeChoice } from './ThemeProvider.js';
 
 const OPTIONS = [
   { value: 'system', title: 'System', subtitle: 'Light or dark, as this device is set' },

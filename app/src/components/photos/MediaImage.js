@@ -3,7 +3,7 @@ import { Image, StyleSheet } from 'react-native';
 import { useSelector } from 'react-redux';
 import { mediaUrl } from '../../../../core/media.js';
 import { selectIsOnline } from '../../store/deviceSlice.js';
-import { useMediaSource } from '../shared/useMediaSource.js';
+import { useMediaSource } from '../shared/images/useMediaSource.js';
 
 /** Fills its parent once the image is there. One that failed is tried again on reconnecting. */
 export default function MediaImage({

@@ -1,7 +1,7 @@
 import { useSelector } from 'react-redux';
 import { folderSchema } from '../../../../core/schemas/link.js';
 import { selectFolders } from '../../store/linkSelectors.js';
-import { takenNameErrors } from '../shared/takenName.js';
+import { takenNameErrors } from '../shared/forms/takenName.js';
 import { useSave } from '../shared/useSave.js';
 import FormSheet from '../../ui/forms/FormSheet.js';
 import FormTextField from '../../ui/forms/FormTextField.js';

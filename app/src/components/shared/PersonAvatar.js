@@ -2,7 +2,7 @@ import { memo } from 'react';
 import { useSelector } from 'react-redux';
 import { selectRecord } from '../../store/roomSelectors.js';
 import Avatar from '../../ui/Avatar.js';
-import { useMediaSource } from './useMediaSource.js';
+import { useMediaSource } from './images/useMediaSource.js';
 
 // Selects single fields, because the person's record changes with every write of theirs.
 function PersonAvatar({ userId, size, label }) {

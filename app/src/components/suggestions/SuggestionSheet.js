@@ -8,8 +8,8 @@ import FormTextField from '../../ui/forms/FormTextField.js';
 import { UsersIcon } from '../../ui/icons.js';
 import SwitchRow from '../../ui/SwitchRow.js';
 import { spacing } from '../../ui/theme.js';
-import { duePresets } from '../shared/duePresets.js';
-import SizeField from '../shared/SizeField.js';
+import { duePresets } from '../shared/forms/duePresets.js';
+import SizeField from '../shared/forms/SizeField.js';
 
 const ONCE = 'Just once';
 const USUAL_SCHEDULES = [

@@ -2,7 +2,7 @@ import { Keyboard, StyleSheet } from 'react-native';
 import TextField from '../../../ui/forms/TextField.js';
 import IconButton from '../../../ui/IconButton.js';
 import { CheckIcon } from '../../../ui/icons.js';
-import TextClash from '../../shared/TextClash.js';
+import TextClash from '../../shared/forms/TextClash.js';
 import { GROWS } from '../growingInput.js';
 
 /** The field for a `useTextEdit`, which saves on leaving it, and the choice when two people edit. */

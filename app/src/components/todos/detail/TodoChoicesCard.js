@@ -15,8 +15,8 @@ import { spacing } from '../../../ui/theme.js';
 import AssigneeAvatar from '../AssigneeAvatar.js';
 import { selectAssigneeName } from '../../shared/assignees.js';
 import CategoryNameSheet from '../list/CategoryNameSheet.js';
-import { duePresets } from '../../shared/duePresets.js';
-import SizeField from '../../shared/SizeField.js';
+import { duePresets } from '../../shared/forms/duePresets.js';
+import SizeField from '../../shared/forms/SizeField.js';
 import TodoAssigneeSheet from '../TodoAssigneeSheet.js';
 
 /** Assignee, due date, size and category. Each is saved by itself as soon as it is chosen. */

@@ -20,7 +20,7 @@ import DatePickerModal from '../../../ui/pickers/DatePickerModal';
 import { radius, sizes, spacing } from '../../../ui/theme.js';
 import Touchable from '../../../ui/Touchable.js';
 import { themed, useTheme } from '../../../ui/useTheme.js';
-import { duePresets } from '../../shared/duePresets.js';
+import { duePresets } from '../../shared/forms/duePresets.js';
 
 const SIZES = Object.entries(SIZE_NAMES).map(([value, title]) => ({ value, title }));
 

@@ -1,7 +1,7 @@
 import { useSelector } from 'react-redux';
 import { categorySchema } from '../../../../../core/schemas/todo.js';
 import { selectCategories } from '../../../store/roomSelectors.js';
-import { takenNameErrors } from '../../shared/takenName.js';
+import { takenNameErrors } from '../../shared/forms/takenName.js';
 import { useSave } from '../../shared/useSave.js';
 import FormSheet from '../../../ui/forms/FormSheet.js';
 import FormTextField from '../../../ui/forms/FormTextField.js';

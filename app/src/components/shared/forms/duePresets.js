@@ -1,4 +1,4 @@
-import { addDays } from '../../../../core/dates.js';
+import { addDays } from '../../../../../core/dates.js';
 
 /** Quick due dates, none of them past a `deadline` or an end that is still to come. */
 export function duePresets(today, endDate, deadline) {

@@ -1,4 +1,4 @@
-import { queuedFiles } from '../../services/queuedFiles';
+import { queuedFiles } from '../../../services/queuedFiles';
 
 /** A phone's Image fetches and caches by itself. */
 export function useImageRequest(request) {

@@ -1,6 +1,6 @@
-import { SIZE_HOURS, SIZE_NAMES } from '../../../../core/progress/sizes.js';
-import { plural } from '../../../../core/text.js';
-import ChipGroup from '../../ui/forms/ChipGroup.js';
+import { SIZE_HOURS, SIZE_NAMES } from '../../../../../core/progress/sizes.js';
+import { plural } from '../../../../../core/text.js';
+import ChipGroup from '../../../ui/forms/ChipGroup.js';
 
 const OPTIONS = Object.entries(SIZE_NAMES).map(([value, title]) => ({ value, title }));
 const { small, medium, large } = SIZE_HOURS;

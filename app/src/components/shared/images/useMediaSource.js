@@ -1,9 +1,9 @@
 import { useMemo } from 'react';
 import { useSelector } from 'react-redux';
-import { mediaKeyOf } from '../../../../core/media.js';
-import { API_URL } from '../../config/environment';
-import { selectIsImageQueued } from '../../store/mediaUploads.js';
-import { selectToken, selectUserId } from '../../store/sessionSlice.js';
+import { mediaKeyOf } from '../../../../../core/media.js';
+import { API_URL } from '../../../config/environment';
+import { selectIsImageQueued } from '../../../store/mediaUploads.js';
+import { selectToken, selectUserId } from '../../../store/sessionSlice.js';
 import { useImageRequest } from './useImageRequest';
 
 /**

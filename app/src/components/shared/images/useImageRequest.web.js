@@ -1,7 +1,7 @@
 import { useEffect, useState } from 'react';
 import { useSelector } from 'react-redux';
-import { loadedImage, loadImage } from '../../services/browserImages.js';
-import { selectIsOnline } from '../../store/deviceSlice.js';
+import { loadedImage, loadImage } from '../../../services/browserImages.js';
+import { selectIsOnline } from '../../../store/deviceSlice.js';
 
 export function useImageRequest(request, onError) {
   // An image that failed is tried again when the connection returns.

@@ -1,4 +1,4 @@
-import { comparable } from '../../../../core/text.js';
+import { comparable } from '../../../../../core/text.js';
 
 /** A form's errors if another of `records` has the name. The server takes it, so that nothing made offline is lost. */
 export function takenNameErrors(noun, records, { id, name }) {

@@ -1,9 +1,9 @@
 import { StyleSheet, View } from 'react-native';
-import AppText from '../../ui/AppText.js';
-import Button from '../../ui/Button.js';
-import Row from '../../ui/layout/Row.js';
-import { radius, spacing } from '../../ui/theme.js';
-import { themed } from '../../ui/useTheme.js';
+import AppText from '../../../ui/AppText.js';
+import Button from '../../../ui/Button.js';
+import Row from '../../../ui/layout/Row.js';
+import { radius, spacing } from '../../../ui/theme.js';
+import { themed } from '../../../ui/useTheme.js';
 
 /** Under a field that a teammate changed while the user was writing in it: their text, and the choice. */
 export default function TextClash({ noun, theirs, onKeepBoth, onUseMine, onUseTheirs }) {
