@@ -1,4 +1,4 @@
-// LOOK.md says what each role is for. The palettes are JSON so that the build reads them too.
+// docs/look.md says what each role is for. The palettes are JSON so that the build reads them too.
 import palettes from './palettes.json';
 
 // A person keeps their hue in both themes.
