@@ -63,13 +63,16 @@ const STAKES = {
 };
 const KINDS = Object.keys(STAKES);
 
+/** The weightiest stake, with the `weights` of all, so that the lesser ones settle a tie. */
 function stakeOf(facts) {
-  for (const kind of KINDS) {
-    const stake = STAKES[kind](facts);
-    if (stake) return { kind, ...stake };
-  }
-  return null;
+  const stakes = KINDS.map((kind) => STAKES[kind](facts));
+  const first = stakes.findIndex(Boolean);
+  const weights = stakes.map((stake) => (stake ? stake.weight : -1));
+  return first < 0 ? null : { kind: KINDS[first], ...stakes[first], weights };
 }
+
+const mostAtStakeFirst = (a, b) =>
+  a.weights.reduce((order, weight, index) => order || b.weights[index] - weight, 0);
 
 /** How many of `sent`, counting back from the newest to the last reply, still have no answer. */
 function countUnanswered(sent, state, now) {
@@ -108,15 +111,16 @@ export function suggestNudges(userId, nudges, state, progress, now) {
     const stake = stakeOf({ state, member, todos, promises, usesSizes, now, today: period.today });
     if (!stake) return [];
     const sentHere = sent.filter(({ roomId }) => roomId === state.room.id);
+    const wantsReplan = countUnanswered(sentHere, state, now) >= UNANSWERED_BEFORE_REPLAN;
+    // Nobody can take over a routine, or a copy of an Everyone to-do.
+    if (wantsReplan && todos.every(({ groupId }) => groupId)) return [];
     return {
       ...stake,
       member,
       why: [stake.why, member.quiet && `${silenceLabel(member)}.`].filter(Boolean).join(' '),
-      wantsReplan: countUnanswered(sentHere, state, now) >= UNANSWERED_BEFORE_REPLAN,
+      wantsReplan,
     };
   }
 
-  return slipping
-    .flatMap(suggestionFor)
-    .sort((a, b) => KINDS.indexOf(a.kind) - KINDS.indexOf(b.kind) || b.weight - a.weight);
+  return slipping.flatMap(suggestionFor).sort(mostAtStakeFirst);
 }

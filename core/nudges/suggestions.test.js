@@ -56,6 +56,26 @@ test('a broken promise comes first, then overdue hours, a near deadline and sile
   );
 });
 
+test('of those who owe the same, the one who has gone silent comes first', () => {
+  const { room, give, suggest } = start();
+  give('everyone', 'Register', '2027-03-09');
+  for (const name of ['Ben', 'Cy', 'Eve', 'Fay']) {
+    const copy = room.state.todos.find(({ assigneeId }) => assigneeId === name);
+    room.at(at('09')).edit(name, copy.id, { memo: 'Here' });
+  }
+  assert.deepEqual(names(suggest()), ['Dee', 'Ben', 'Cy', 'Eve', 'Fay']);
+});
+
+test('after two unanswered nudges, Re-plan is offered only with something to hand on', () => {
+  const { give, suggest } = start();
+  give('everyone', 'Register', '2027-03-03');
+  const forBen = () =>
+    suggest([nudge('05'), nudge('07')]).find(({ member }) => member.id === 'Ben');
+  assert.equal(forBen(), undefined);
+  give('Ben', 'Poster', '2027-03-20');
+  assert.equal(forBen().wantsReplan, true);
+});
+
 test('nobody is suggested who is away, inside a promise, or on track and active, nor after the end', () => {
   const { room, give, suggest } = start();
   const [bens] = ['Ben', 'Cy', 'Dee', 'Ann'].map((name) => give(name, 'Late', '2027-03-03'));
@@ -64,7 +84,7 @@ test('nobody is suggested who is away, inside a promise, or on track and active,
   room.write('Cy', 'member.setAway', undefined, { awayUntil: '2027-03-10' });
   const nudges = [promise(bens, '2027-03-10'), promise(eves, '2027-03-08', { toId: 'Eve' })];
   assert.deepEqual(names(suggest(nudges)), ['Dee']);
-  assert.deepEqual(names(suggest(nudges, at(11))), ['Ben', 'Cy', 'Dee']);
+  assert.deepEqual(names(suggest(nudges, at(11))), ['Ben', 'Dee', 'Cy']);
   assert.deepEqual(suggest([], new Date('2027-07-01T12:00').toISOString()), []);
 });
 

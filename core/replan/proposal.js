@@ -78,8 +78,7 @@ function moveOf(state, piece, day, dateOf) {
   return isSame ? [] : { id: todo.id, from: todo.assigneeId, to, fromDate, toDate };
 }
 
-function dealtPieces(state, progress, prepare) {
-  const hands = handsOf(state, progress.period.today);
+function dealtPieces(state, progress, hands, prepare) {
   const pieces = prepare(piecesOf(state, hands, progress.period));
   setLatestDays(pieces);
   handOver(pieces, hands);
@@ -90,16 +89,18 @@ function dealtPieces(state, progress, prepare) {
  * The body of a 'room.replan' write: `moves` of to-dos, soonest first, and `limits`. A deadline or
  * the end is among the limits only with `movesLimits`, and only if the work cannot meet it.
  * `moved` is { categoryId, from } for a deadline, or with null the end, that has just been moved.
+ * `withoutId` is a member who is not counted on: the others get their to-dos.
  */
-export function proposePlan(state, progress, { moved, movesLimits } = {}) {
+export function proposePlan(state, progress, { moved, movesLimits, withoutId } = {}) {
   const start = firstPlanDay(state.room, progress.period.today);
   const dateOf = (day) => addDays(start, day);
+  const hands = handsOf(state, progress.period.today).filter(({ id }) => id !== withoutId);
 
-  let pieces = dealtPieces(state, progress, (all) => withDatesForUndated(all, progress));
+  let pieces = dealtPieces(state, progress, hands, (all) => withDatesForUndated(all, progress));
   const gainedDates = pieces.some(({ todo, own }) => !todo.dueDate && own !== Infinity);
   // A date that nobody asked for must not be what keeps the work from fitting.
   if (gainedDates && soonestDays(pieces).some((day, index) => day > pieces[index].latest)) {
-    pieces = dealtPieces(state, progress, (all) => all);
+    pieces = dealtPieces(state, progress, hands, (all) => all);
   }
   for (const piece of pieces) piece.wish = wishOf(piece, moved, start);
 

@@ -72,6 +72,19 @@ test('a leaver’s work is dealt out, and work that the team left open stays ope
   assert.deepEqual(holders, ['Ann', 'Ben', 'Cho', null]);
 });
 
+test('a plan without someone gives the others all of their work but an Everyone copy', () => {
+  const room = newRoom();
+  room.add(1, { assigneeId: 'Dev', dueDate: day(-9) });
+  room.add(2, { assigneeId: 'Dev', dueDate: day(9) });
+  room.add(1, { assigneeId: 'everyone', dueDate: day(12) });
+  assert.ok(plan(room).moves.every(({ to }) => to === 'Dev'));
+  assert.equal(apply(room, { withoutId: 'Dev' }).words.title, 'This plan fits');
+  assert.deepEqual(
+    FOUR.map((name) => room.line(name).open),
+    [2, 2, 2, 1],
+  );
+});
+
 test('work waits for a short absence, and changes hands for a long one', () => {
   for (const [awayUntil, to, toDate] of [
     [day(2), 'Ben', day(3)],
