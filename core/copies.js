@@ -1,5 +1,7 @@
 // An Everyone to-do is one copy for each member, linked by groupId.
+import { pick } from './lists.js';
 import { memoizeByObject } from './memoize.js';
+import { gather } from './progress/gather.js';
 import { EVERYONE } from './schemas/todo.js';
 
 /** The same in every copy. All else is its holder's own. */
@@ -19,23 +21,28 @@ export const NO_WORK = {
 
 const NONE = [];
 
-export const copiesByGroup = memoizeByObject((todos) => {
-  const groups = new Map();
-  for (const todo of todos) {
-    if (groups.has(todo.groupId)) groups.get(todo.groupId).push(todo);
-    else if (todo.groupId) groups.set(todo.groupId, [todo]);
-  }
-  return groups;
-});
+export const copiesByGroup = memoizeByObject((todos) =>
+  gather(
+    todos.filter(({ groupId }) => groupId),
+    ({ groupId }) => groupId,
+  ),
+);
 
 export const copiesIn = (todos, groupId) => (groupId && copiesByGroup(todos).get(groupId)) || NONE;
+
+export const withCopies = (todo, { todos }) =>
+  todo.groupId ? copiesIn(todos, todo.groupId) : [todo];
+
+/** The same for all copies of an Everyone to-do, which people see as one. */
+export const groupKeyOf = ({ id, groupId }) => groupId ?? id;
+
+export const countAsSeen = (todos) => new Set(todos.map(groupKeyOf)).size;
 
 /** A finished copy stays its holder's after they leave. */
 export const copyOf = (userId, copies) =>
   copies.find((copy) => (copy.assigneeId ?? copy.creditedTo) === userId);
 
-export const sharedFieldsOf = (todo) =>
-  Object.fromEntries(SHARED_FIELDS.map((field) => [field, todo[field] ?? null]));
+export const sharedFieldsOf = (todo) => pick(todo, SHARED_FIELDS);
 
 /** Who a to-do is for: a person's id, EVERYONE or null. */
 export const assigneeOf = (todo) => (todo.groupId ? EVERYONE : todo.assigneeId);

@@ -1,4 +1,5 @@
 // A deadline is a category's line in roomProgress: { name, dueDate, done, total, open, holderIds }.
+import { countAsSeen } from '../copies.js';
 import { dDayLabel, dueLabel } from '../dateLabels.js';
 import { shortDate } from '../dates.js';
 import { nameOf } from '../roomState.js';
@@ -53,6 +54,6 @@ export function deadlineNote({ room, todos }, { id, dueDate }, today) {
   const later = todos.filter(
     (todo) => todo.categoryId === id && todo.dueDate > dueDate && !isDone(todo),
   );
-  const count = new Set(later.map((todo) => todo.groupId ?? todo.id)).size;
+  const count = countAsSeen(later);
   return count > 0 ? `That brings ${plural(count, 'to-do')} forward from a later date.` : null;
 }

@@ -1,8 +1,7 @@
 import { tzOffset } from '@date-fns/tz/tzOffset';
-import { addDays, DAY_MS, daysBetween, weekOf } from '../dates.js';
+import { addDays, DAY_MS, daysBetween, MINUTE_MS, weekOf } from '../dates.js';
 import { percentOf } from './percent.js';
 
-const MINUTE_MS = 60 * 1000;
 // Every zone's midnight falls on a quarter of an hour.
 const QUARTER_MS = 15 * MINUTE_MS;
 

@@ -1,3 +1,5 @@
+import { sumOf } from '../lists.js';
+
 export const SIZE_HOURS = { small: 1, medium: 3, large: 8 };
 export const SIZE_NAMES = { small: 'Small', medium: 'Medium', large: 'Large' };
 
@@ -7,6 +9,6 @@ export const HOURS_A_DAY = 4;
 /** A to-do without a size counts as medium. */
 export const hoursOf = ({ size }) => SIZE_HOURS[size ?? 'medium'];
 
-export const totalHours = (todos) => todos.reduce((sum, todo) => sum + hoursOf(todo), 0);
+export const totalHours = (todos) => sumOf(todos, hoursOf);
 
 export const hoursLabel = (hours) => `${hours} h`;

@@ -1,4 +1,5 @@
 import { daysBetween } from '../dates.js';
+import { leastBy } from '../lists.js';
 import { membersOf } from '../roomState.js';
 import { dueDayOf, soonestFirst } from './dueDay.js';
 import { gather } from './gather.js';
@@ -7,8 +8,6 @@ import { hoursOf } from './sizes.js';
 import { byDueDate, isDone } from './todoFacts.js';
 
 const later = (a, b) => (a > b ? a : b);
-const leastBy = (list, compare) =>
-  list.reduce((least, item) => (compare(item, least) < 0 ? item : least));
 
 /** Largest first, each piece goes where it leaves the fewest hours a day. */
 function levelHours(pieces, hands, from) {
@@ -21,8 +20,10 @@ function levelHours(pieces, hands, from) {
   for (const piece of pieces.filter(({ hand }) => !hand).sort((a, b) => b.hours - a.hours)) {
     const there = hands.filter(({ member }) => !isAwayOn(member, piece.dueDate));
     const perDay = ({ hours, days }) => (hours + piece.hours) / days;
-    const compare = (a, b) => perDay(a) - perDay(b) || a.urgency - b.urgency;
-    give(piece, leastBy(there.length > 0 ? there : hands, compare));
+    give(
+      piece,
+      leastBy(there.length > 0 ? there : hands, perDay, ({ urgency }) => urgency),
+    );
     piece.kind = `${piece.hours} hours, open to ${there.length}`;
   }
 }
@@ -39,7 +40,7 @@ function spreadDates(pieces) {
   for (const piece of pieces) {
     const takers = owed.get(piece.kind);
     if (takers) {
-      piece.hand = leastBy([...takers.keys()], (a, b) => a.dueSoFar / a.days - b.dueSoFar / b.days);
+      piece.hand = leastBy([...takers.keys()], ({ dueSoFar, days }) => dueSoFar / days);
       takers.get(piece.hand).pop();
       if (takers.get(piece.hand).length === 0) takers.delete(piece.hand);
     }

@@ -1,4 +1,4 @@
-import { addDays, dateOf, HOUR_MS } from '../dates.js';
+import { addDays, dateOf, HOUR_MS, MINUTE_MS } from '../dates.js';
 import { ownTimes } from '../events/ownTimes.js';
 import { isDone } from '../progress/todoFacts.js';
 import { includes, lastDayOf } from '../routines/schedule.js';
@@ -8,12 +8,11 @@ import { eveningWords, eventWords, morningWords, waitingWords } from './reminder
 
 // iOS keeps 64, and silently drops the rest.
 export const MOST_REMINDERS = 60;
-export const DAYS_AHEAD = 60;
+const DAYS_AHEAD = 60;
 /** How late a reminder is still worth showing. */
 export const LATEST_MS = HOUR_MS;
 // So that a long run of busy days cannot crowd out tomorrow's meeting.
 const NEAREST_EVENTS = 16;
-const MINUTE_MS = HOUR_MS / 60;
 const NO_NUDGES = [];
 
 export const DEFAULT_SETTINGS = {

@@ -1,9 +1,8 @@
 import { addDays } from '../dates.js';
+import { sumOf } from '../lists.js';
 import { gather } from '../progress/gather.js';
 import { HOURS_A_DAY } from '../progress/sizes.js';
 import { daysUpTo, firstPlanDay, handsOf, piecesOf } from './pieces.js';
-
-const sum = (numbers) => numbers.reduce((total, number) => total + number, 0);
 
 /**
  * How far a room's open work is from fitting. `overdue` counts what is past its day. Of the rest,
@@ -23,7 +22,7 @@ export function fitOf(state, period) {
       if (!todo.assigneeId && !todo.groupId) unheld += hours;
     }
     const over = hands.map((hand) => held.get(hand) - HOURS_A_DAY * daysUpTo(hand, day));
-    const hours = Math.max(sum(over.filter((each) => each > 0)), sum(over) + unheld);
+    const hours = Math.max(sumOf(over.filter((each) => each > 0)), sumOf(over) + unheld);
     if (hours <= worst.hours) continue;
     worst = {
       hours,

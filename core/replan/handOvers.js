@@ -1,4 +1,5 @@
 // Who does each piece: its holder, unless they have too much and someone else has room.
+import { leastBy } from '../lists.js';
 import { HOURS_A_DAY } from '../progress/sizes.js';
 import { isStarted } from '../progress/todoFacts.js';
 import { EASY_HOURS_A_DAY } from './newDates.js';
@@ -36,11 +37,6 @@ function createLoads(pieces, hands) {
       piece.hands = [taker];
     },
   };
-}
-
-function leastBy(list, ...measures) {
-  const compare = (a, b) => measures.reduce((order, of) => order || of(a) - of(b), 0);
-  return list.reduce((least, item) => (compare(item, least) < 0 ? item : least), list[0]);
 }
 
 /** In order, finds a hand for what has none, and another for what would keep the team waiting. */

@@ -1,4 +1,5 @@
 // The open work of a room as a plan sees it. Days are numbers from the plan's first day, which is 0.
+import { groupKeyOf } from '../copies.js';
 import { daysBetween } from '../dates.js';
 import { dueDayOf } from '../progress/dueDay.js';
 import { gather } from '../progress/gather.js';
@@ -24,7 +25,7 @@ export const dayDone = (hand, hours, pace) => hand.first + Math.ceil(hours / pac
 export const daysUpTo = (hand, day) => Math.max(0, day + 1 - hand.first);
 
 /** Nobody can take over a copy of an Everyone to-do, so the team's dates do not wait for one who is away. */
-export const countsFor = (todo, hand) => Boolean(hand) && !(todo.groupId && hand.first > 0);
+const countsFor = (todo, hand) => Boolean(hand) && !(todo.groupId && hand.first > 0);
 
 /**
  * One piece for each open to-do, or for all the open copies of an Everyone to-do, soonest first.
@@ -38,7 +39,7 @@ export function piecesOf(state, hands, { today, timeZone }) {
     return days.get(date);
   };
   const open = state.todos.filter((todo) => !isDone(todo));
-  const pieces = [...gather(open, ({ id, groupId }) => groupId ?? id).values()].map((copies) => {
+  const pieces = [...gather(open, groupKeyOf).values()].map((copies) => {
     const [todo] = copies;
     const holders = copies.map(({ assigneeId }) => byId(hands).get(assigneeId));
     return {

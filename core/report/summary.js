@@ -1,3 +1,4 @@
+import { groupKeyOf } from '../copies.js';
 import { dateOf, longDate, shortDate } from '../dates.js';
 import { nameOf } from '../roomState.js';
 import { forecastSentence } from '../progress/forecastWords.js';
@@ -33,7 +34,7 @@ function doneLists(state, { members, leavers, period }) {
 function openList(state) {
   const open = state.todos.filter((todo) => !isDone(todo)).sort(byDueDate);
   const holderOf = ({ assigneeId }) => (assigneeId ? nameOf(state, assigneeId) : 'unassigned');
-  const items = [...gather(open, ({ id, groupId }) => groupId ?? id)].map(([id, copies]) => ({
+  const items = [...gather(open, groupKeyOf)].map(([id, copies]) => ({
     id,
     title: copies[0].title,
     note: copies.map(holderOf).join(', '),

@@ -3,7 +3,7 @@
 import { addDays } from '../dates.js';
 import { dateIn } from '../timeZones.js';
 
-export const NEVER_ABSENT = { timeZone: null, earlierZones: [], earlierStays: [], awaySpans: [] };
+const NEVER_ABSENT = { timeZone: null, earlierZones: [], earlierStays: [], awaySpans: [] };
 
 /** The date of an instant where the person then was. `elseZone` serves until a device has said. */
 export function dateFor(person, instant, elseZone) {

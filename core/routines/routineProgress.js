@@ -1,5 +1,6 @@
 // What routines add to a room's progress. Each person's days end at their own midnight.
 import { addDays } from '../dates.js';
+import { sumOf } from '../lists.js';
 import { memoizeLatest } from '../memoize.js';
 import { percentOf } from '../progress/percent.js';
 import { byId, membersOf } from '../roomState.js';
@@ -12,10 +13,8 @@ import { allTerms, includes, phaseOf } from './schedule.js';
 // Whoever asks the server may name any day as today, and each day until then takes time to count.
 const MOST_DAYS_AHEAD = 366;
 
-const sumOf = (lines, field) => lines.reduce((sum, line) => sum + line[field], 0);
-
 function totalsOf(lines) {
-  const [kept, due] = [sumOf(lines, 'kept'), sumOf(lines, 'due')];
+  const [kept, due] = [sumOf(lines, (line) => line.kept), sumOf(lines, (line) => line.due)];
   return { kept, due, percent: percentOf(kept, due) };
 }
 

@@ -71,7 +71,7 @@ export function spokenDay(day, today) {
 const joined = (...facts) => facts.filter(Boolean).join(' · ');
 
 /** "Starts 8 Mar" or "Ended", and null while it runs. */
-export function phaseLabel(routine, room, today) {
+function phaseLabel(routine, room, today) {
   const labels = { before: `Starts ${shortDate(routine.startDate, today)}`, ended: 'Ended' };
   return labels[phaseOf(routine, room, today)] ?? null;
 }

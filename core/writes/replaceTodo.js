@@ -1,9 +1,6 @@
-import { copiesIn, holdsOwnWork } from '../copies.js';
+import { holdsOwnWork, withCopies } from '../copies.js';
 import { byId } from '../roomState.js';
 import { createTodos } from './createTodos.js';
-
-export const withCopies = (todo, state) =>
-  todo.groupId ? copiesIn(state.todos, todo.groupId) : [todo];
 
 /** Whether steps can take a to-do's place without losing anyone's tick, words or photos. */
 export const canBeReplaced = (todo, state) =>

@@ -1,4 +1,4 @@
-import { assigneeOf, copiesIn, copyOf } from '../copies.js';
+import { assigneeOf, copiesIn, copyOf, withCopies } from '../copies.js';
 import { conflict } from '../refusal.js';
 import { byId } from '../roomState.js';
 import { id, record } from '../schemas/fields.js';
@@ -50,9 +50,7 @@ export const todoWrites = {
     create: (context) => createTodos([{ ...context.body, id: context.id }], context),
     update: editTodo,
     remove: (todo, { state }) => ({
-      remove: {
-        todos: (todo.groupId ? copiesIn(state.todos, todo.groupId) : [todo]).map(({ id }) => id),
-      },
+      remove: { todos: withCopies(todo, state).map(({ id }) => id) },
     }),
   }),
   'todo.createMany': {

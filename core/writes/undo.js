@@ -1,5 +1,6 @@
 // Applies the steps of undoSteps.js. Whatever a teammate has changed since stays as it is.
 import { copiesIn, holdsOwnWork, NO_WORK, SHARED_FIELDS } from '../copies.js';
+import { gather } from '../progress/gather.js';
 import { isDone } from '../progress/todoFacts.js';
 import { conflict } from '../refusal.js';
 import { byId, isMember } from '../roomState.js';
@@ -13,12 +14,9 @@ const TICK = ['doneAt', 'doneBy', 'creditedTo'];
 
 /** The steps of one Everyone to-do stand or fall together. */
 function byTodo(steps, { todos }) {
-  const sets = new Map();
-  for (const step of new Map(steps.map((each) => [each.id, each])).values()) {
-    const key = step.was?.groupId ?? byId(todos).get(step.id)?.groupId ?? step.id;
-    sets.set(key, [...(sets.get(key) ?? []), step]);
-  }
-  return [...sets.values()];
+  const lastOfEach = new Map(steps.map((step) => [step.id, step]));
+  const keyOf = ({ id, was }) => was?.groupId ?? byId(todos).get(id)?.groupId ?? id;
+  return [...gather(lastOfEach.values(), keyOf).values()];
 }
 
 function withHolding(todo, was, now) {

@@ -1,5 +1,6 @@
 // The part of an Undo that is about routines: their terms, and the marks on one's own days.
 import { addDays } from '../dates.js';
+import { pick } from '../lists.js';
 import { byId } from '../roomState.js';
 import { entryAt, entryOn } from '../routines/log.js';
 import { setRoutineDay } from './routineDays.js';
@@ -16,7 +17,6 @@ const FIELDS = [
 ];
 
 const isSame = (a, b) => String(a) === String(b);
-const pick = (routine, fields) => Object.fromEntries(fields.map((each) => [each, routine[each]]));
 
 export const changedRoutineFields = (was, left) =>
   FIELDS.filter((field) => !isSame(was[field], left[field]));

@@ -1,6 +1,7 @@
 // An Undo is derived from a room before and after a write. Each of its steps names a record, how
 // the write `left` it, and how it `was`. A step without `was` removes; one without `left` re-adds.
 import { copiesIn, NO_WORK, SHARED_FIELDS } from '../copies.js';
+import { pick } from '../lists.js';
 import { creditedTo, isDone } from '../progress/todoFacts.js';
 import { byId } from '../roomState.js';
 import { routineStepBetween } from './undoRoutines.js';
@@ -14,9 +15,6 @@ export const STAMPS = ['assignedAt', 'startedAt', 'doneAt', 'doneBy', 'creditedT
 
 const CATEGORY_FIELDS = ['dueDate'];
 const ROOM_FIELDS = ['startDate', 'endDate'];
-
-const pick = (record, fields) =>
-  Object.fromEntries(fields.map((field) => [field, record[field] ?? null]));
 
 const holdingOf = (todo) => ({
   ...pick(todo, Object.keys(HOLDING)),

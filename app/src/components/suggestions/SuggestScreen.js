@@ -1,11 +1,11 @@
 import { useEffect, useEffectEvent, useRef, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { useDispatch, useSelector } from 'react-redux';
-import { assigneeOf } from '../../../../core/copies.js';
+import { assigneeOf, withCopies } from '../../../../core/copies.js';
 import { splitEvenly } from '../../../../core/progress/splitEvenly.js';
 import { byId, membersOf } from '../../../../core/roomState.js';
 import { plural } from '../../../../core/text.js';
-import { canBeReplaced, withCopies } from '../../../../core/writes/replaceTodo.js';
+import { canBeReplaced } from '../../../../core/writes/replaceTodo.js';
 import { selectCategories, selectRoomState } from '../../store/roomSelectors.js';
 import { isChosen, sizesKept } from '../../store/suggestions/plan.js';
 import { itemsToShare, keptLabel, keptOf, lastDeadline } from '../../store/suggestions/review.js';

@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { copiesIn } from '../../../../core/copies.js';
+import { copiesIn, countAsSeen } from '../../../../core/copies.js';
 import { plural } from '../../../../core/text.js';
 
 // The text holds no names: readers look them up by id, so a deleted account leaves none behind.
@@ -9,7 +9,7 @@ function describeNewTodos(todos, before) {
   const added = todos
     .filter(([stored, { groupId }]) => !stored && copiesIn(before.todos, groupId).length === 0)
     .map(([, todo]) => todo);
-  const distinct = new Set(added.map((todo) => todo.groupId ?? todo.id)).size;
+  const distinct = countAsSeen(added);
   if (distinct === 0) return [];
   const [{ id, title, groupId }] = added;
   const text =
@@ -20,7 +20,7 @@ function describeNewTodos(todos, before) {
 }
 
 function describeReplan(todos) {
-  const count = new Set(todos.map(([, todo]) => todo.groupId ?? todo.id)).size;
+  const count = countAsSeen(todos.map(([, todo]) => todo));
   const text = `re-planned ${count > 0 ? plural(count, 'to-do') : 'the dates'}`;
   return { type: 'replanned', targetId: null, text };
 }

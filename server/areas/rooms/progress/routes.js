@@ -1,3 +1,4 @@
+import { pick } from '../../../../core/lists.js';
 import { roomProgress } from '../../../../core/progress/roomProgress.js';
 import { STATUS_NAMES } from '../../../../core/progress/standingWords.js';
 import {
@@ -35,8 +36,7 @@ const PROGRESS = {
   }),
 };
 
-const fieldsOf = (shape) => (line) =>
-  Object.fromEntries(Object.keys(shape).map((key) => [key, line[key]]));
+const fieldsOf = (shape) => (line) => pick(line, Object.keys(shape));
 const figuresIn = fieldsOf(FIGURES);
 const routineView = (routine) => ({ id: routine.id, people: routine.people.map(fieldsOf(KEPT)) });
 

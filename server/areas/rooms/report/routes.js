@@ -1,5 +1,6 @@
 import { setImmediate as nextTurn } from 'node:timers/promises';
 import { stringify } from 'csv-stringify/sync';
+import { pick } from '../../../../core/lists.js';
 import { reportOf } from '../../../../core/report/report.js';
 import { reportPage } from '../../../../core/report/reportPage.js';
 import { reportTable } from '../../../../core/report/reportTable.js';
@@ -24,8 +25,7 @@ const FIGURES = schemaOf('The report’s figures for each person', {
 // Excel needs the byte order mark to read UTF-8, and would run a title that starts as a formula does.
 const CSV = { bom: true, escape_formulas: true, record_delimiter: 'windows', quoted_string: true };
 
-const figuresOf = (person) =>
-  Object.fromEntries(Object.keys(PERSON).map((key) => [key, person[key]]));
+const figuresOf = (person) => pick(person, Object.keys(PERSON));
 
 export default async function reportRoutes(app) {
   const turns = createFairQueue({
