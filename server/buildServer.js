@@ -34,6 +34,8 @@ export async function buildServer(settings, { clock = { now: () => Date.now() } 
     rewriteUrl: mendPageAddress,
     frameworkErrors: refuseAddress,
     requestTimeout: REQUEST_TIMEOUT_MS,
+    // Loading every area can take over the default ten seconds on a slow or busy machine.
+    pluginTimeout: 0,
   });
   const now = () => new Date(clock.now()).toISOString();
   const streams = createStreams();
