@@ -15,12 +15,21 @@ export async function fillByLine(form, writeLine) {
   const messages = toMessages(form, (lines) => render(lines).trimEnd());
   const lines = [];
 
+  /** Outside English, a model leaves a line's ending out or translates it. */
+  async function withEnding(text, { endings }, request) {
+    const [start, ending = ''] = text.split('|');
+    if (!endings || !start.trim() || endings.includes(ending.trim())) return text;
+    const begun = `${request.begun}${start.trimEnd()} |`;
+    const chosen = await writeLine({ ...request, begun, choices: endings, notStarting: [] });
+    return `${start.trimEnd()} | ${chosen.text}`;
+  }
+
   async function answer(field) {
     const { label, choices, tokens = CHOICE_TOKENS } = field;
     if (choices?.length === 1) return acceptAnswer(field, choices[0]);
     const notStarting = [];
     for (let draw = 0; draw < (field.keep ? DRAWS : 1); draw += 1) {
-      const { text, cutOff } = await writeLine({
+      const request = {
         form: form.name,
         messages,
         begun: render(lines) + label,
@@ -29,8 +38,11 @@ export async function fillByLine(form, writeLine) {
         maxTokens: tokens,
         temperature: draw === 0 ? (form.temperature ?? 0) : REDRAW_TEMPERATURE,
         seed: randomInt(2 ** 30),
-      });
-      const kept = cutOff ? null : await acceptAnswer(field, text);
+      };
+      const { text, cutOff } = await writeLine(request);
+      const kept = cutOff
+        ? null
+        : await acceptAnswer(field, await withEnding(text, field, request));
       if (kept) return kept;
       if (text.trim()) notStarting.push(text);
     }

@@ -33,6 +33,13 @@ test('line by line, a refused answer is drawn again with another start and never
   assert.equal(requests[2].begun, 'Kind: pets\nFirst: dog\nSecond:');
 });
 
+test('line by line, an ending that is missing or translated is asked for again', async () => {
+  const fields = Array(3).fill({ label: '-', tokens: 9, endings: ['small', 'large'] });
+  const lines = [' Nadar | grande', 'large', ' Correr', 'small', ' Andar | small'].values();
+  const answers = await fillByLine({ ...FORM, fields }, async () => ({ text: lines.next().value }));
+  assert.deepEqual(answers, ['Nadar | large', 'Correr | small', 'Andar | small']);
+});
+
 test('as JSON, the answers are the same however the reply is cut into pieces', async () => {
   const reply =
     '{ "1. Kind": "pets",\n"x":"y", "2. First" : "Wolf", "3. Second":"A \\"cat\\" \\uace0"}';

@@ -4,7 +4,7 @@ import { saysTheSame, termsOf } from '../../../../core/suggestions/terms.js';
 import { comparable } from '../../../../core/text.js';
 import { spelledDates } from '../briefs/spelledDates.js';
 import { ENGLISH, isWrittenIn } from '../language.js';
-import { readMarked, writeMarked } from './marks.js';
+import { readMarked, USUAL_MARKS, writeMarked } from './marks.js';
 import { createRepeatCheck } from './sameWork.js';
 import { isRuledOut } from './wish.js';
 import { peculiarTerms } from './workedPlans.js';
@@ -89,7 +89,7 @@ export function createDraft({ task, language, wish, ask, onTodo }) {
         onTodo(todo);
         return writeMarked({ title, marks });
       }
-      return { label, key, tokens: TODO_TOKENS, keep };
+      return { label, key, tokens: TODO_TOKENS, endings: USUAL_MARKS, keep };
     },
   };
 }

@@ -4,6 +4,13 @@ import { SIZES } from '../../../../core/schemas/todo.js';
 
 const WEEKDAYS = ['mon', 'tue', 'wed', 'thu', 'fri', 'sat', 'sun'];
 
+const HOW_OFTEN = ['daily', 'weekly', '2x', '3x', '4x', '5x', 'Sat', 'Sun'];
+
+export const USUAL_MARKS = SIZES.flatMap((size) => [size, `${size} all`]).flatMap((marks) => [
+  marks,
+  ...HOW_OFTEN.map((often) => `${marks} ${often}`),
+]);
+
 function repeatOf(mark) {
   if (mark === 'daily') return { weekdays: [1, 2, 3, 4, 5, 6, 7] };
   if (mark === 'weekly') return { timesPerWeek: 1 };
