@@ -1,7 +1,7 @@
 import { RECORDS_PER_ROOM, TEXT_MEGABYTES_PER_ROOM } from '../limits.js';
 import { conflict } from '../refusal.js';
-import { recordBytes, textBytes, textLength } from '../roomSize.js';
-import { byId, COLLECTIONS } from '../roomState.js';
+import { addedBytes, textBytes, textLength } from '../roomSize.js';
+import { byId } from '../roomState.js';
 
 const MOST_BYTES = TEXT_MEGABYTES_PER_ROOM * 1e6;
 const MOST_BYTES_PER_CODE_UNIT = 3;
@@ -17,16 +17,6 @@ function requireRecordSpace(state, { put = {} }) {
       throw roomIsFull(`${max} ${{ todos: 'to-dos', resources: 'links' }[name] ?? name}`);
     }
   }
-}
-
-function addedBytes(state, { put = {}, remove = {} }) {
-  let bytes = 0;
-  for (const name of COLLECTIONS) {
-    const storedBytes = (id) => recordBytes(byId(state[name]).get(id) ?? {});
-    for (const record of put[name] ?? []) bytes += recordBytes(record) - storedBytes(record.id);
-    for (const id of remove[name] ?? []) bytes -= storedBytes(id);
-  }
-  return bytes;
 }
 
 // Only growth is refused, so a room that is already larger can be worked in, and shrink.

@@ -1,10 +1,13 @@
 import { randomUUID } from 'node:crypto';
+import { setImmediate as nextTurn } from 'node:timers/promises';
 import { LRUCache } from 'lru-cache';
 import { notFound } from '../../../core/refusal.js';
-import { textLength } from '../../../core/roomSize.js';
+import { addedLength, textLength } from '../../../core/roomSize.js';
 import { applyChange, byId, COLLECTIONS, isMember } from '../../../core/roomState.js';
 import { compileOnce } from '../../platform/db/compileOnce.js';
 import { insertRows } from '../../platform/db/insertRows.js';
+import { createFairQueue } from '../../platform/work/fairQueue.js';
+import { changeSize } from './changeSize.js';
 import { describeChange, stampEntries } from './feed/entries.js';
 import { roomChannel } from './feed/channel.js';
 import { loadRoom } from './loadRoom.js';
@@ -13,12 +16,14 @@ import { saveChange } from './saveChange.js';
 const CACHED_RECORDS = 100_000;
 // This much text takes about as much memory as a record without any.
 const TEXT_PER_RECORD = 500;
+// A larger change is streamed as its revision alone. Devices then fetch it, in parts and in turn.
+const LARGEST_STREAMED = 3e6;
 
 const countRecords = (state) => COLLECTIONS.reduce((sum, name) => sum + state[name].length, 1);
 
 // A room that outweighs the whole cache is still kept, alone.
-const weigh = (state) =>
-  Math.min(CACHED_RECORDS, countRecords(state) + Math.floor(textLength(state) / TEXT_PER_RECORD));
+const weigh = (state, length) =>
+  Math.min(CACHED_RECORDS, countRecords(state) + Math.floor(length / TEXT_PER_RECORD));
 
 const selectStamp = (db, { roomId }) =>
   db.selectFrom('rooms').select('stamp').where('id', '=', roomId);
@@ -43,15 +48,18 @@ function pairWithStored(before, put) {
  * the room's row, so neither a rollback nor another server can make the cache answer wrongly.
  */
 export function createRoomStore(database) {
-  const states = new LRUCache({ maxSize: CACHED_RECORDS, sizeCalculation: weigh });
+  const states = new LRUCache({ maxSize: CACHED_RECORDS });
   const stamps = new WeakMap();
+  const lengths = new WeakMap();
+  const loads = createFairQueue({ running: { most: 4, mostEach: 1 }, waiting: { most: 10_000 } });
   const loading = new Map();
   const listeners = [];
   const lockStamp = compileOnce((db, values) => database.locking(selectStamp(db, values)));
 
-  function remember({ stamp, state }) {
-    states.set(stamp, state);
+  function remember({ stamp, state, length = textLength(state) }) {
+    states.set(stamp, state, { size: weigh(state, length) });
     stamps.set(state, stamp);
+    lengths.set(state, length);
     return state;
   }
 
@@ -60,10 +68,20 @@ export function createRoomStore(database) {
     return row && (states.get(row.stamp) ?? remember(await load(row.stamp)));
   }
 
+  // Where a snapshot would hold everyone up, the room is first read without one, with pauses.
+  async function loadInSteps(roomId) {
+    if (database.isOneAtATime) {
+      const loaded = await loadRoom(database.db, roomId, nextTurn);
+      const [row] = await readStamp(database.db, { roomId });
+      if (row?.stamp === loaded.stamp) return loaded;
+    }
+    return database.snapshot((db) => loadRoom(db, roomId));
+  }
+
   // Readers who arrive together share one load, or each would hold its own copy of the room.
-  function loadOnce(roomId, stamp) {
+  function loadOnce(roomId, stamp, asker) {
     if (!loading.has(stamp)) {
-      const load = database.snapshot((db) => loadRoom(db, roomId));
+      const load = loads.run(asker, () => loadInSteps(roomId));
       loading.set(
         stamp,
         load.finally(() => loading.delete(stamp)),
@@ -72,12 +90,19 @@ export function createRoomStore(database) {
     return loading.get(stamp);
   }
 
-  /** The committed state, for anyone; undefined for an unknown room. Not inside a transaction. */
-  const find = (roomId) =>
-    stateAt(readStamp(database.db, { roomId }), (stamp) => loadOnce(roomId, stamp));
+  /**
+   * The committed state, for anyone; undefined for an unknown room. Not inside a transaction.
+   * Each `asker` loads one room at a time.
+   */
+  const find = (roomId, asker = roomId) =>
+    stateAt(readStamp(database.db, { roomId }), (stamp) => loadOnce(roomId, stamp, asker));
 
   /** The same inside a transaction, which then holds the room until it ends. */
-  const lock = (tx, roomId) => stateAt(lockStamp(tx.db, { roomId }), () => loadRoom(tx.db, roomId));
+  const lock = (tx, roomId, asker) =>
+    stateAt(lockStamp(tx.db, { roomId }), () => {
+      tx.stepAside(() => find(roomId, asker));
+      return loadRoom(tx.db, roomId);
+    });
 
   /** Stores a change to a locked room with its feed entries, and publishes both after the commit. */
   async function commit(tx, before, decided, { actorId, entries = [] } = {}) {
@@ -101,13 +126,15 @@ export function createRoomStore(database) {
     const stamp = randomUUID();
     await saveChange(tx.db, { before, change, replaced, stamp });
     await insertRows(tx.db, 'activities', activities);
-    const state = remember({ stamp, state: applyChange(before, change) });
+    const length = (lengths.get(before) ?? textLength(before)) + addedLength(before, change);
+    const state = remember({ stamp, state: applyChange(before, change), length });
     tx.afterCommit(() => states.delete(stamps.get(before)));
 
     const channel = roomChannel(room.id);
     const goneIds = (put.people ?? []).filter(({ leftAt }) => leftAt).map(({ id }) => id);
     for (const owner of goneIds) tx.publish({ close: { owner, channel } });
-    const events = [['change', change], ...activities.map((entry) => ['activity', entry])];
+    const told = changeSize(change) > LARGEST_STREAMED ? { roomId: room.id, revision } : change;
+    const events = [['change', told], ...activities.map((entry) => ['activity', entry])];
     tx.publish({ channel, events });
 
     for (const listener of listeners)
@@ -121,9 +148,10 @@ export function createRoomStore(database) {
     commit,
     versionOf: (state) => ({ revision: state.room.revision, stamp: stamps.get(state) }),
     // Finding a room and being allowed into it are one step.
-    read: async (roomId, userId, noun = 'room') => requireMember(await find(roomId), userId, noun),
+    read: async (roomId, userId, noun = 'room') =>
+      requireMember(await find(roomId, userId), userId, noun),
     enter: async (tx, roomId, userId, noun = 'room') =>
-      requireMember(await lock(tx, roomId), userId, noun),
+      requireMember(await lock(tx, roomId, userId), userId, noun),
     /** Runs inside the transaction of every change, and may refuse it by throwing. */
     onChange: (listener) => listeners.push(listener),
   };

@@ -14,8 +14,9 @@ const LISTS = {
   people: ['earlierZones', 'earlierStays', 'awaySpans'],
   routines: ['weekdays', 'memberIds', 'earlierTerms'],
 };
-// A member's profile is read from their account. Only a leaver's name is kept with the room.
-const FROM_ACCOUNT = new Set(['displayName', 'avatarUrl']);
+// A member's profile is read from their account (only a leaver's name is kept with the room),
+// and a memo from its own table.
+const KEPT_ELSEWHERE = new Set(['displayName', 'avatarUrl', 'memo']);
 
 function toColumn(value) {
   if (typeof value === 'boolean') return Number(value);
@@ -26,7 +27,7 @@ function toColumn(value) {
 export function toRow(record, stored = {}) {
   const row = {};
   for (const name in record) {
-    if (record[name] !== stored[name] && !FROM_ACCOUNT.has(name))
+    if (record[name] !== stored[name] && !KEPT_ELSEWHERE.has(name))
       row[name] = toColumn(record[name]);
   }
   if ('leftAt' in row) row.nameOnLeaving = record.leftAt && record.displayName;

@@ -2,6 +2,7 @@ import { COLLECTIONS } from '../../../core/roomState.js';
 import { compileOnce } from '../../platform/db/compileOnce.js';
 import { insertRows } from '../../platform/db/insertRows.js';
 import { noteChanged, noteRemoved } from './changes/trace.js';
+import { saveMemos } from './memos.js';
 import { toRow } from './rows.js';
 
 // More than one change can add to a collection, so positions of later revisions are always higher.
@@ -47,4 +48,5 @@ export async function saveChange(db, { before, change, replaced, stamp }) {
       removedIds: remove[name] ?? [],
     });
   }
+  await saveMemos(db, replaced.todos);
 }

@@ -11,25 +11,43 @@ async function openEngine({ dataDir, databaseUrl, inMemory }, services) {
   return openSqlite(inMemory ? ':memory:' : sqliteFile({ dataDir }), services);
 }
 
+class StepAside extends Error {
+  constructor(prepare) {
+    super('This transaction is to be run again');
+    this.prepare = prepare;
+  }
+}
+
 /** Gives an engine `transact` in place of its `commit`. */
 export function withTransactions({ commit, locking, ...engine }, services) {
-  /**
-   * Runs work(tx) in one transaction. Inside, use only tx.db, and wait for nothing slow.
-   * tx.publish sends a message to the streams, and tx.afterCommit runs a task, once it is stored.
-   */
-  async function transact(work) {
+  async function attempt(work, mayStepAside) {
     const messages = [];
     const tasks = [];
     const publish = (message) => messages.push(message);
     const afterCommit = (task) => tasks.push(task);
+    function stepAside(prepare) {
+      if (mayStepAside) throw new StepAside(prepare);
+    }
     const result = await commit(
-      (db) => work({ db, now: services.now(), locking, publish, afterCommit }),
+      (db) => work({ db, now: services.now(), locking, publish, afterCommit, stepAside }),
       messages,
     );
     tasks.forEach((task) => task());
     return result;
   }
 
+  /**
+   * Runs work(tx) in one transaction. Inside, use only tx.db, and wait for nothing slow.
+   * tx.publish sends a message to the streams, and tx.afterCommit runs a task, once it is stored.
+   * Where all others wait for it, its first tx.stepAside(prepare) undoes it, and it runs again
+   * after `prepare`.
+   */
+  const transact = (work) =>
+    attempt(work, engine.isOneAtATime).catch(async (error) => {
+      if (!(error instanceof StepAside)) throw error;
+      await error.prepare();
+      return attempt(work, false);
+    });
   return { ...engine, locking, transact };
 }
 

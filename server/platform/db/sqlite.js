@@ -7,6 +7,8 @@ function connect(file) {
   connection.pragma('journal_mode = WAL');
   connection.pragma('synchronous = FULL');
   connection.pragma('foreign_keys = ON');
+  // Or what it takes to undo one job of a commit is written to a file.
+  connection.pragma('temp_store = MEMORY');
   return connection;
 }
 
@@ -67,7 +69,8 @@ export function openSqlite(file, { streams }) {
     db,
     commit,
     snapshot: (work) => db.transaction().execute(work),
-    // Transactions run one at a time, so every row is locked already.
+    isOneAtATime: true,
+    // So every row is locked already.
     locking: (query) => query,
     isDuplicate: (error) => /^SQLITE_CONSTRAINT_(PRIMARYKEY|UNIQUE)$/.test(error.code),
     // An empty job waits for those before it.

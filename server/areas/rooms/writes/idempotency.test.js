@@ -117,7 +117,7 @@ test('keys stored with their answers lose them, and still stop a repeat', async 
 
   await db.transaction().execute(stripKeys);
 
-  assert.deepEqual(await tablesHolding(server, fields.memo), ['todos']);
+  assert.deepEqual(await tablesHolding(server, fields.memo), ['memos']);
   const repeat = await ana.request('POST', `${path}/todos`, fields, { 'idempotency-key': 'old 9' });
   assert.deepEqual([repeat.status, repeat.body], [201, body]);
   assert.deepEqual(await ana.get(`${path}/todos`), [body]);

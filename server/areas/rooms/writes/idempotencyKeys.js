@@ -1,6 +1,7 @@
 // A key remembers how its write ended and which records it named, never what they held.
 import { invalid } from '../../../../core/refusal.js';
 import { compileOnce } from '../../../platform/db/compileOnce.js';
+import { insertRows } from '../../../platform/db/insertRows.js';
 
 const MAX_KEY_LENGTH = 200;
 
@@ -14,13 +15,6 @@ export function readKey({ headers, user, method, routeOptions, params }) {
   return { userId: user.id, key, route };
 }
 
-const insertKey = compileOnce((db, row) =>
-  db
-    .insertInto('idempotencyKeys')
-    .values(row)
-    .onConflict((clash) => clash.doNothing())
-    .returning('key'),
-);
 const selectOutcome = compileOnce((db, key) =>
   db
     .selectFrom('idempotencyKeys')
@@ -30,10 +24,10 @@ const selectOutcome = compileOnce((db, key) =>
 
 const idsIn = (body = []) => [body].flat().map((record) => record.id ?? record.key);
 
-/** False when the key was used before. */
-export async function spendKey(tx, key, { status, body, ids = idsIn(body), roomId, change }) {
+/** Fails when the key was used before. */
+export function spendKey(tx, key, { status, body, ids = idsIn(body), roomId, change }) {
   const outcome = JSON.stringify({ status, roomId, revision: change?.revision, ids });
-  return (await insertKey(tx.db, { ...key, createdAt: tx.now, outcome })).length > 0;
+  return insertRows(tx.db, 'idempotencyKeys', [{ ...key, createdAt: tx.now, outcome }]);
 }
 
 /** { status, roomId?, revision?, ids } of the write that used the key, if one did. */

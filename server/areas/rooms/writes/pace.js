@@ -3,23 +3,15 @@
 import { setTimeout as sleep } from 'node:timers/promises';
 import { LRUCache } from 'lru-cache';
 import { Refusal } from '../../../../core/refusal.js';
-import { recordBytes } from '../../../../core/roomSize.js';
+import { changeSize } from '../changeSize.js';
 
 const PACE = { bytesPerSecond: 4e6, burstBytes: 20e6, longestWaitMs: 15_000 };
-// Storing a record takes about as long as storing this much text.
-const RECORD_BYTES = 1000;
 // A body costs time to read even when it is refused. A small one is left to the rate limits.
 const SMALL_BODY = 16_000;
 
 function weighBody({ headers, routeOptions }) {
   const length = headers['content-type']?.includes('json') ? Number(headers['content-length']) : 0;
   return length > SMALL_BODY ? Math.min(length, routeOptions.bodyLimit) : 0;
-}
-
-function weigh({ put, remove }) {
-  const records = Object.values(put).flat();
-  const count = records.length + Object.values(remove).flat().length;
-  return records.reduce((sum, record) => sum + recordBytes(record), count * RECORD_BYTES);
 }
 
 /** Delays the writes of a user who is ahead of the pace. Returns a check for inside a transaction. */
@@ -40,7 +32,7 @@ export function paceWrites(app) {
   }
 
   app.rooms.onChange((_, { change, actorId }) => {
-    if (actorId) charge(actorId, weigh(change));
+    if (actorId) charge(actorId, changeSize(change));
   });
 
   // Before the body is read, so that a waiting write holds no memory.

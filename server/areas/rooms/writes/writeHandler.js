@@ -3,8 +3,6 @@ import { notSignedIn } from '../../accounts/auth/requireSignIn.js';
 import { lockUser } from '../../accounts/users/queries.js';
 import { findOutcome, readKey, spendKey } from './idempotencyKeys.js';
 
-const KEY_SPENT = new Error('This key was used before');
-
 async function requireSession(db, { sessionId }) {
   const session = db.selectFrom('sessions').select('id').where('id', '=', sessionId);
   if (!(await session.executeTakeFirst())) throw notSignedIn();
@@ -32,7 +30,7 @@ export function writeHandler(app, work, { recall, around, inOneRoom = false } = 
       app.requirePace(request.user.id);
       const outcome = await work(tx, request, prepared);
       outcome.status ??= outcome.body === undefined ? 204 : 200;
-      if (key && !(await spendKey(tx, key, outcome))) throw KEY_SPENT;
+      if (key) await spendKey(tx, key, outcome);
       return outcome;
     });
 
