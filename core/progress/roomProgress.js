@@ -1,5 +1,5 @@
 import { daysBetween } from '../dates.js';
-import { memoizeLatest } from '../memoize.js';
+import { memoizeByObject, memoizeLatest } from '../memoize.js';
 import { isMember, membersOf, nameOf, sortCategories } from '../roomState.js';
 import { routineProgress } from '../routines/routineProgress.js';
 import { dueDayOf } from './dueDay.js';
@@ -11,17 +11,18 @@ import { memberStanding, standingOf, teamStanding, unassignedStanding } from './
 import { addToTally, emptyTally } from './tally.js';
 import { byDueDate, isDone, ownerOf } from './todoFacts.js';
 
-/** Each to-do with its day numbers, worked out once for all the lines that it counts in. */
-function workIn(state, period) {
+/** Gives a to-do its day numbers, worked out once for all the lines that it counts in. */
+function numberingOfWork({ room, categories }, period) {
+  const limits = { room, categories };
   const { startDate, timeZone, todayIndex } = period;
   const dayOf = dayNumbering(period);
-  return state.todos.map((todo) => {
+  return memoizeByObject((todo) => {
     const addedDay = dayOf(todo.createdAt);
     return {
       todo,
       addedDay,
       firstDay: todo.assignedAt > todo.createdAt ? dayOf(todo.assignedAt) : addedDay,
-      dueDay: daysBetween(startDate, dueDayOf(state, todo, timeZone)),
+      dueDay: daysBetween(startDate, dueDayOf(limits, todo, timeZone)),
       // A teammate's clock may run ahead of this device's.
       doneDay: isDone(todo) ? Math.min(dayOf(todo.doneAt), todayIndex) : null,
     };
@@ -53,24 +54,29 @@ function groupsOf(work, keyOf, period) {
   return new Map([...gather(work, keyOf)].map(([key, own]) => [key, groupOf(own)]));
 }
 
-function countWork(state, period) {
-  const work = workIn(state, period);
+function countWork(work, period) {
   return {
     byOwner: groupsOf(work, ({ todo }) => ownerOf(todo), period),
     byCategory: groupsOf(work, ({ todo }) => todo.categoryId, period),
     whole: tallyOf(work.map(asTheRoomSawIt), period),
-    usesSizes: state.todos.some(({ size }) => size),
+    usesSizes: work.some(({ todo }) => todo.size),
     forecast: forecastOf(work, period),
   };
 }
 
-const forTodos = memoizeLatest();
+const recall = memoizeLatest();
 
-/** A nudge, an event, a routine's tick or a new minute changes no to-do, so the count is kept. */
+/**
+ * A nudge, an event, a routine's tick or a new minute changes no to-do, so the count is kept. A
+ * tick changes one, so the day numbers of the rest are kept.
+ */
 function countedWork(state, period, now) {
   const { startDate, endDate, today, timeZone = new Date(now).getTimezoneOffset() } = period;
-  const inputs = [state.categories, startDate, endDate, today, timeZone];
-  return forTodos(state.todos, 'work', inputs, () => countWork(state, period));
+  const days = [startDate, endDate, today, timeZone];
+  const numbered = recall(state.categories, 'days', days, () => numberingOfWork(state, period));
+  return recall(state.todos, 'work', [numbered], () =>
+    countWork(state.todos.map(numbered), period),
+  );
 }
 
 function categoryLines(state, byCategory, period) {

@@ -76,9 +76,12 @@ export const selectPlaces = createSelector([selectRoomState, selectListedTodos],
 });
 
 /** What was added after the places were settled comes last, by the field that it was typed in. */
-function inPlaces(todos, places) {
+function idsInPlaces(todos, places) {
   const placeOf = ({ id, groupId }) => places.get(id) ?? places.get(groupId) ?? places.size;
-  return todos.sort((a, b) => placeOf(a) - placeOf(b));
+  return todos
+    .map((todo) => ({ id: todo.id, place: placeOf(todo) }))
+    .sort((a, b) => a.place - b.place)
+    .map(({ id }) => id);
 }
 
 const MATCHES = {
@@ -111,8 +114,7 @@ export const selectListKeys = createSelector(
       if (todos.length === 0 && filter !== 'all') continue;
       keys.push(HEAD + id);
       if (foldedIds.includes(id)) continue;
-      for (const todo of inPlaces(todos, places)) keys.push(todo.id);
-      keys.push(FOOT + id);
+      keys.push(...idsInPlaces(todos, places), FOOT + id);
     }
     return keys;
   },

@@ -1,5 +1,5 @@
 import { useScrollToTop } from '@react-navigation/native';
-import { useCallback, useRef } from 'react';
+import { memo, useCallback, useDeferredValue, useRef } from 'react';
 import { FlatList, StyleSheet, View } from 'react-native';
 import { shallowEqual, useSelector } from 'react-redux';
 import { selectTrueActivity } from '../../store/feedSelectors.js';
@@ -13,9 +13,7 @@ import HomeSummary from './HomeSummary.js';
 import { useHeldFeed } from './useHeldFeed.js';
 import { useOlderActivity } from './useOlderActivity.js';
 
-export default function HomeScreen() {
-  const feed = useSelector(selectFeed);
-  const items = useSelector(selectTrueActivity, shallowEqual);
+const Home = memo(function Home({ feed, items }) {
   const { hasFailed, loadOlder } = useOlderActivity();
   const list = useRef(null);
   const { rows, newCount, onScroll, onHeaderLayout, showNew } = useHeldFeed(items, list);
@@ -66,6 +64,13 @@ export default function HomeScreen() {
       )}
     </Screen>
   );
+});
+
+// The feed lies below Today and the nudges, so a change is drawn there first.
+export default function HomeScreen() {
+  const feed = useDeferredValue(useSelector(selectFeed));
+  const items = useDeferredValue(useSelector(selectTrueActivity, shallowEqual));
+  return <Home feed={feed} items={items} />;
 }
 
 const styles = StyleSheet.create({

@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSelector } from 'react-redux';
 import { selectWaitingNudges } from '../../store/notifications/nudgeSelectors.js';
@@ -10,26 +11,19 @@ import Touchable from '../../ui/Touchable.js';
 const WAITING = 'A nudge is waiting';
 const DOT_ID = 'waiting-nudge';
 
-export default function TabBar({ state, descriptors, navigation, insets }) {
+const Tab = memo(function Tab({ routeKey, name, title, icon: Icon, isShown, navigation }) {
   const { colors } = useTheme();
   const styles = useStyles();
-  const isNudgeWaiting = useSelector((store) => selectWaitingNudges(store).length > 0);
+  const hasDot = useSelector((state) => name === 'Home' && selectWaitingNudges(state).length > 0);
 
-  function handlePress({ key, name }) {
+  function handlePress() {
     // A list that is already in view hears this and scrolls to its top.
-    navigation.emit({ type: 'tabPress', target: key, canPreventDefault: true });
+    navigation.emit({ type: 'tabPress', target: routeKey, canPreventDefault: true });
     navigation.navigate(name);
   }
 
   return (
-    <View role="tablist" aria-label="Room" style={[styles.bar, { paddingBottom: insets.bottom }]}>
-      {state.routes.map((route, index) => {
-        const { title, icon: Icon } = descriptors[route.key].options;
-        const isShown = index === state.index;
-        const hasDot = isNudgeWaiting && route.name === 'Home';
-        return (
           <Touchable
-            key={route.key}
             role="tab"
             label={title}
             // Phones read the first and browsers the second.
@@ -37,7 +31,7 @@ export default function TabBar({ state, descriptors, navigation, insets }) {
             aria-describedby={hasDot ? DOT_ID : undefined}
             aria-selected={isShown}
             style={styles.tab}
-            onPress={() => handlePress(route)}
+            onPress={handlePress}
           >
             <Icon
               size={24}
@@ -56,8 +50,24 @@ export default function TabBar({ state, descriptors, navigation, insets }) {
             </AppText>
             {hasDot && <UnreadDot id={DOT_ID} label={WAITING} style={styles.dot} />}
           </Touchable>
-        );
-      })}
+  );
+});
+
+export default function TabBar({ state, descriptors, navigation, insets }) {
+  const styles = useStyles();
+  return (
+    <View role="tablist" aria-label="Room" style={[styles.bar, { paddingBottom: insets.bottom }]}>
+      {state.routes.map(({ key, name }, index) => (
+        <Tab
+          key={key}
+          routeKey={key}
+          name={name}
+          title={descriptors[key].options.title}
+          icon={descriptors[key].options.icon}
+          isShown={index === state.index}
+          navigation={navigation}
+        />
+      ))}
     </View>
   );
 }

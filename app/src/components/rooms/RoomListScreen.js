@@ -86,6 +86,8 @@ export default function RoomListScreen({ navigation }) {
         renderItem={({ item }) => <RoomCard room={item} onPress={() => handleOpen(item.id)} />}
         ListHeaderComponent={rooms.length > 0 ? TODAY : null}
         initialNumToRender={3}
+        maxToRenderPerBatch={4}
+        windowSize={5}
         ListEmptyComponent={NoRooms}
         contentContainerStyle={[styles.list, rooms.length === 0 && styles.empty]}
       />

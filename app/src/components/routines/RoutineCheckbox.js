@@ -1,11 +1,11 @@
-import InstantCheckbox from '../shared/InstantCheckbox.js';
+import Checkbox from '../../ui/Checkbox.js';
 import { useMyRoutineDay } from './useMyRoutineDay.js';
 
 /** `day` is what selectMyRoutineToday gives. */
 export default function RoutineCheckbox({ day, ...checkboxProps }) {
   const { set } = useMyRoutineDay(day.routine, day.date);
   return (
-    <InstantCheckbox
+    <Checkbox
       checked={day.state === 'done'}
       onChange={(isDone) => set({ state: isDone ? 'done' : 'open' })}
       {...checkboxProps}

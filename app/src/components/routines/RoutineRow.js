@@ -1,6 +1,7 @@
 import { memo, useState } from 'react';
+import isEqual from 'react-fast-compare';
 import { StyleSheet, View } from 'react-native';
-import { shallowEqual, useSelector } from 'react-redux';
+import { useSelector } from 'react-redux';
 import { factsOfDay } from '../../../../core/routines/routineWords.js';
 import { selectDayNote } from '../../store/olderNotesSlice.js';
 import { selectRoomState } from '../../store/roomSelectors.js';
@@ -43,7 +44,7 @@ function RoutineRow({ roomId, routineId, roomName, divider }) {
   const { colors } = useTheme();
   const styles = useStyles();
   const openRoutine = useOpenRoutine();
-  const day = useSelector((state) => selectMyRoutineToday(state, roomId, routineId), shallowEqual);
+  const day = useSelector((state) => selectMyRoutineToday(state, roomId, routineId), isEqual);
   const facts = useSelector((state) => selectFacts(state, roomId, routineId));
   const [openDate, setOpenDate] = useState(null);
   if (!day) return null;

@@ -1,4 +1,5 @@
 import { useState } from 'react';
+import isEqual from 'react-fast-compare';
 import { useSelector } from 'react-redux';
 import { selectRoomList, selectRoomState } from '../../store/roomSelectors.js';
 import { selectTodayEverywhere, selectTodayHere } from '../../store/todaySelectors.js';
@@ -22,7 +23,7 @@ function ItemRow({ item: { kind, roomId, todo, promisedDay, day, event }, namesR
 
 /** My day in the open room, or `everywhere`. Children close the card. */
 export default function TodayCard({ everywhere, children }) {
-  const day = useSelector(everywhere ? selectTodayEverywhere : selectTodayHere);
+  const day = useSelector(everywhere ? selectTodayEverywhere : selectTodayHere, isEqual);
   const roomCount = useSelector((state) => (everywhere ? selectRoomList(state).length : 1));
   const [extra, setExtra] = useState(0);
   const { rows, hidden } = useSteadyRows(day, extra, roomCount);

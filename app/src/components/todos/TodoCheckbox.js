@@ -1,5 +1,5 @@
 import { isDone } from '../../../../core/progress/todoFacts.js';
-import InstantCheckbox from '../shared/InstantCheckbox.js';
+import Checkbox from '../../ui/Checkbox.js';
 import { useSave } from '../shared/useSave.js';
 
 export default function TodoCheckbox({ todo, ...checkboxProps }) {
@@ -7,5 +7,5 @@ export default function TodoCheckbox({ todo, ...checkboxProps }) {
   const { roomId, id } = todo;
   const handleChange = (done) =>
     save('todo.update', { roomId, id, body: { status: done ? 'done' : 'open' } });
-  return <InstantCheckbox checked={isDone(todo)} onChange={handleChange} {...checkboxProps} />;
+  return <Checkbox checked={isDone(todo)} onChange={handleChange} {...checkboxProps} />;
 }

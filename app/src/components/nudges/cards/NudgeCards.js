@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useMemo, useState } from 'react';
 import { shallowEqual, useSelector } from 'react-redux';
 import { selectUnseenCheers } from '../../../store/notifications/cheerSelectors.js';
 import {
@@ -10,12 +10,23 @@ import {
 import NudgeSheet from '../send/NudgeSheet.js';
 import OpenTodoSheet from '../send/OpenTodoSheet.js';
 import PermissionCard from '../../notifications/PermissionCard.js';
+import { useDeferredSelector } from '../../shared/useDeferredSelector.js';
 import CheersCard from './CheersCard.js';
 import PromiseCard from './PromiseCard.js';
 import ReceivedCard from './ReceivedCard.js';
 import SentCard from './SentCard.js';
 import SuggestionCard from './SuggestionCard.js';
 import { useReplies } from './useReplies.js';
+
+// Finding one reads every open to-do, so a tick does not wait for it.
+function Suggestion({ onNudge, otherwise }) {
+  const suggestion = useDeferredSelector(selectSuggestion);
+  const card = useMemo(
+    () => suggestion && <SuggestionCard suggestion={suggestion} onNudge={onNudge} />,
+    [suggestion, onNudge],
+  );
+  return card ?? otherwise;
+}
 
 /**
  * The one place on Home where something is asked, one card at a time.
@@ -27,9 +38,6 @@ export default function NudgeCards() {
   const offer = useSelector(selectPromiseOffer);
   const sent = useSelector(selectLatestSent);
   const cheers = useSelector(selectUnseenCheers, shallowEqual);
-  // Finding one reads every open to-do, so it is left until it could show.
-  const isPlaceTaken = waiting.length > 0 || offer || sent?.isFresh || cheers.length > 0;
-  const suggestion = useSelector((state) => !isPlaceTaken && selectSuggestion(state));
   const [draft, setDraft] = useState(null);
   const [help, setHelp] = useState(null);
 
@@ -39,12 +47,8 @@ export default function NudgeCards() {
     const isCheerNewer =
       cheers.length > 0 && !(sent?.isFresh && sent.newsAt > cheers.at(-1).createdAt);
     if (isCheerNewer) return <CheersCard cheers={cheers} />;
-    if (sent && (sent.isFresh || !suggestion)) return <SentCard nudges={sent.nudges} />;
-    return suggestion ? (
-      <SuggestionCard suggestion={suggestion} onNudge={setDraft} />
-    ) : (
-      <PermissionCard />
-    );
+    const usual = sent ? <SentCard nudges={sent.nudges} /> : <PermissionCard />;
+    return sent?.isFresh ? usual : <Suggestion onNudge={setDraft} otherwise={usual} />;
   }
 
   return (

@@ -1,4 +1,5 @@
 import { memo } from 'react';
+import isEqual from 'react-fast-compare';
 import { StyleSheet, View } from 'react-native';
 import { shallowEqual, useSelector } from 'react-redux';
 import { percentLabel } from '../../../../../core/progress/percent.js';
@@ -19,11 +20,6 @@ const NUDGE_ACTIONS = [{ name: 'longpress', label: 'Nudge' }];
 
 const selectNames = (state) => selectMembers(state).map(({ displayName }) => displayName);
 
-// Each change to the room makes a member's `routines` and their `lines` anew.
-const isSameLine = (a, b) =>
-  shallowEqual({ ...a, routines: null }, { ...b, routines: null }) &&
-  shallowEqual({ ...a?.routines, lines: null }, { ...b?.routines, lines: null });
-
 function WordMark({ tone, word, style }) {
   const { tones } = useTheme();
   const styles = useStyles();
@@ -40,7 +36,7 @@ function WordMark({ tone, word, style }) {
 function MemberChip({ userId, onPress, onNudge, style }) {
   const styles = useStyles();
   const selectMember = (state) => selectMemberProgress(state, undefined, userId);
-  const member = useSelector(selectMember, isSameLine);
+  const member = useSelector(selectMember, isEqual);
   const today = useSelector(selectToday);
   const names = useSelector(selectNames, shallowEqual);
   if (!member) return null;
