@@ -14,7 +14,7 @@ import { byDueDate, isDone, ownerOf } from './todoFacts.js';
 /** Gives a to-do its day numbers, worked out once for all the lines that it counts in. */
 function numberingOfWork({ room, categories }, period) {
   const limits = { room, categories };
-  const { startDate, timeZone, todayIndex } = period;
+  const { startDate, timeZone } = period;
   const dayOf = dayNumbering(period);
   return memoizeByObject((todo) => {
     const addedDay = dayOf(todo.createdAt);
@@ -23,11 +23,14 @@ function numberingOfWork({ room, categories }, period) {
       addedDay,
       firstDay: todo.assignedAt > todo.createdAt ? dayOf(todo.assignedAt) : addedDay,
       dueDay: daysBetween(startDate, dueDayOf(limits, todo, timeZone)),
-      // A teammate's clock may run ahead of this device's.
-      doneDay: isDone(todo) ? Math.min(dayOf(todo.doneAt), todayIndex) : null,
+      doneDay: isDone(todo) ? dayOf(todo.doneAt) : null,
     };
   });
 }
+
+// A teammate's clock may run ahead of this device's.
+const doneBy = (lastDay, item) =>
+  item.doneDay !== null && item.doneDay > lastDay ? { ...item, doneDay: lastDay } : item;
 
 function tallyOf(work, period) {
   const tally = emptyTally();
@@ -72,10 +75,11 @@ const recall = memoizeLatest();
  */
 function countedWork(state, period, now) {
   const { startDate, endDate, today, timeZone = new Date(now).getTimezoneOffset() } = period;
-  const days = [startDate, endDate, today, timeZone];
+  const days = [startDate, endDate, timeZone];
   const numbered = recall(state.categories, 'days', days, () => numberingOfWork(state, period));
-  return recall(state.todos, 'work', [numbered], () =>
-    countWork(state.todos.map(numbered), period),
+  const workOf = (todo) => doneBy(period.todayIndex, numbered(todo));
+  return recall(state.todos, 'work', [state.categories, today, ...days], () =>
+    countWork(state.todos.map(workOf), period),
   );
 }
 

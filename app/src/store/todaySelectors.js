@@ -1,4 +1,5 @@
 import { createSelector } from '@reduxjs/toolkit';
+import { shallowEqual } from 'react-redux';
 import { memoizeLatest } from '../../../core/memoize.js';
 import { todayAcross, todayIn } from '../../../core/today/today.js';
 import { selectToday } from './deviceSlice.js';
@@ -13,7 +14,13 @@ const rememberedDayIn = (roomState, userId, date, promises) =>
     todayIn(roomState, userId, date, promises),
   );
 
-const selectPromises = createSelector([selectNudges], (nudges) => nudges.filter(({ by }) => by));
+const KEEP_IF_ALIKE = { memoizeOptions: { resultEqualityCheck: shallowEqual } };
+
+const selectPromises = createSelector(
+  [selectNudges],
+  (nudges) => nudges.filter(({ by }) => by),
+  KEEP_IF_ALIKE,
+);
 
 export const selectTodayHere = (state) =>
   rememberedDayIn(
@@ -23,21 +30,30 @@ export const selectTodayHere = (state) =>
     selectPromises(state),
   );
 
-export const selectTodayEverywhere = createSelector(
-  [selectRoomList, selectUserId, selectToday, selectPromises],
-  (rooms, userId, date, promises) =>
-    todayAcross(rooms, userId, date, (room) => rememberedDayIn(room, userId, date, promises)),
+const dayAcross = (rooms, userId, date, promises) =>
+  todayAcross(rooms, userId, date, (room) => rememberedDayIn(room, userId, date, promises));
+
+const OF_MY_DAY = [selectUserId, selectToday, selectPromises];
+
+export const selectTodayEverywhere = createSelector([selectRoomList, ...OF_MY_DAY], dayAcross);
+
+const selectOtherRooms = createSelector(
+  [selectRoomList, selectCurrentRoomId],
+  (rooms, hereId) => rooms.filter(({ room }) => room.id !== hereId),
+  KEEP_IF_ALIKE,
 );
 
 /** How many things the other rooms hold today, in how many `rooms`, and the first one's `name`. */
-export function selectTodayElsewhere(state) {
-  const hereId = selectCurrentRoomId(state);
-  const items = selectTodayEverywhere(state).items.filter(
-    ({ roomId, kind, isLeft }) => roomId !== hereId && (isLeft || kind === 'event'),
-  );
-  return {
-    count: items.length,
-    rooms: new Set(items.map(({ roomId }) => roomId)).size,
-    name: items[0] && selectRoomState(state, items[0].roomId).room.name,
-  };
-}
+export const selectTodayElsewhere = createSelector(
+  [selectOtherRooms, ...OF_MY_DAY],
+  (rooms, ...ofMyDay) => {
+    const items = dayAcross(rooms, ...ofMyDay).items.filter(
+      ({ kind, isLeft }) => isLeft || kind === 'event',
+    );
+    return {
+      count: items.length,
+      rooms: new Set(items.map(({ roomId }) => roomId)).size,
+      name: rooms.find(({ room }) => room.id === items[0]?.roomId)?.room.name,
+    };
+  },
+);

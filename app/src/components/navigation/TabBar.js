@@ -23,33 +23,33 @@ const Tab = memo(function Tab({ routeKey, name, title, icon: Icon, isShown, navi
   }
 
   return (
-          <Touchable
-            role="tab"
-            label={title}
-            // Phones read the first and browsers the second.
-            accessibilityHint={hasDot ? WAITING : undefined}
-            aria-describedby={hasDot ? DOT_ID : undefined}
-            aria-selected={isShown}
-            style={styles.tab}
-            onPress={handlePress}
-          >
-            <Icon
-              size={24}
-              strokeWidth={isShown ? 2.25 : 1.75}
-              color={isShown ? colors.accent : colors.muted}
-            />
-            <AppText
-              variant="meta"
-              tone={isShown ? 'brand' : 'muted'}
-              bold={isShown}
-              numberOfLines={1}
-              maxFontSizeMultiplier={1.1}
-              style={styles.title}
-            >
-              {title}
-            </AppText>
-            {hasDot && <UnreadDot id={DOT_ID} label={WAITING} style={styles.dot} />}
-          </Touchable>
+    <Touchable
+      role="tab"
+      label={title}
+      // Phones read the first and browsers the second.
+      accessibilityHint={hasDot ? WAITING : undefined}
+      aria-describedby={hasDot ? DOT_ID : undefined}
+      aria-selected={isShown}
+      style={styles.tab}
+      onPress={handlePress}
+    >
+      <Icon
+        size={24}
+        strokeWidth={isShown ? 2.25 : 1.75}
+        color={isShown ? colors.accent : colors.muted}
+      />
+      <AppText
+        variant="meta"
+        tone={isShown ? 'brand' : 'muted'}
+        bold={isShown}
+        numberOfLines={1}
+        maxFontSizeMultiplier={1.1}
+        style={styles.title}
+      >
+        {title}
+      </AppText>
+      {hasDot && <UnreadDot id={DOT_ID} label={WAITING} style={styles.dot} />}
+    </Touchable>
   );
 });
 

@@ -1,14 +1,12 @@
-import { useSelector } from 'react-redux';
+import { memo } from 'react';
 import { selectReplanReason } from '../../../store/replanSlice.js';
 import { CalendarClockIcon } from '../../../ui/icons.js';
 import ListRow from '../../../ui/layout/ListRow.js';
+import { useDeferredSelector } from '../../shared/useDeferredSelector.js';
 import { useReplan } from '../../shared/useReplan.js';
 
-/** The offer, at the foot of a card, for as long as there is a reason for it. */
-export default function ReplanRow() {
+const Offer = memo(function Offer({ reason }) {
   const { open } = useReplan();
-  const reason = useSelector(selectReplanReason);
-  if (!reason) return null;
   return (
     <ListRow
       divider
@@ -19,4 +17,10 @@ export default function ReplanRow() {
       onPress={open}
     />
   );
+});
+
+/** The offer, at the foot of a card, for as long as there is a reason for it. */
+export default function ReplanRow() {
+  const reason = useDeferredSelector(selectReplanReason);
+  return reason ? <Offer reason={reason} /> : null;
 }
