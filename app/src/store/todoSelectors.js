@@ -2,6 +2,7 @@ import { createSelector } from '@reduxjs/toolkit';
 import { copiesIn, copyOf, NO_WORK } from '../../../core/copies.js';
 import { memoizeByObject } from '../../../core/memoize.js';
 import { soonestFirst } from '../../../core/progress/dueDay.js';
+import { gather } from '../../../core/progress/gather.js';
 import { isDone, ownerOf } from '../../../core/progress/todoFacts.js';
 import { EVERYONE } from '../../../core/schemas/todo.js';
 import { selectRoomTodos } from './progressSelectors.js';
@@ -42,14 +43,9 @@ const selectListedTodos = createSelector([selectRoomTodos, selectUserId], (todos
     .map((todo) => (todo.groupId ? myCopy(copiesIn(todos, todo.groupId), myId) : todo)),
 );
 
-const selectTodosByCategory = createSelector([selectListedTodos], (todos) => {
-  const groups = new Map();
-  for (const todo of todos) {
-    if (groups.has(todo.categoryId)) groups.get(todo.categoryId).push(todo);
-    else groups.set(todo.categoryId, [todo]);
-  }
-  return groups;
-});
+const selectTodosByCategory = createSelector([selectListedTodos], (todos) =>
+  gather(todos, ({ categoryId }) => categoryId),
+);
 
 export const selectTodosIn = (state, categoryId) =>
   selectTodosByCategory(state).get(categoryId) ?? NONE;
