@@ -108,6 +108,12 @@ export function suggestNudges(userId, nudges, state, progress, now) {
     if (promises.some(({ by }) => by >= theirToday)) return [];
 
     const todos = soonestFirst(state, openOf.get(member.id) ?? []);
+    // What is overdue here can still be due today where they are.
+    const isLateOnlyHere =
+      theirToday < period.today &&
+      member.overdue > 0 &&
+      todos.every((todo) => dueDayOf(state, todo) >= theirToday);
+    if (isLateOnlyHere) return [];
     const stake = stakeOf({ state, member, todos, promises, usesSizes, now, today: period.today });
     if (!stake) return [];
     const sentHere = sent.filter(({ roomId }) => roomId === state.room.id);

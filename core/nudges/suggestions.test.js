@@ -110,6 +110,18 @@ test('work that its holder has asked for help with is no reason to nudge', () =>
   assert.deepEqual(suggest(), []);
 });
 
+test('a teammate further west is not suggested while the due day lasts for them', () => {
+  const { room, give } = start();
+  room.write('Ben', 'member.setTimeZone', null, { timeZone: 'America/Los_Angeles' });
+  give('Ben', 'Hotel', '2027-03-03');
+  const inSeoul = (now) => {
+    const progress = roomProgress(room.state, now, { timeZone: 'Asia/Seoul' });
+    return names(suggestNudges('Ann', [], room.state, progress, now));
+  };
+  assert.deepEqual(inSeoul('2027-03-04T00:30:00.000Z'), []);
+  assert.deepEqual(inSeoul('2027-03-04T08:30:00.000Z'), ['Ben']);
+});
+
 test('missed routine days name the routine', () => {
   const room = routineRoom(WEEKDAYS).does('Ben', 0).on(3);
   const now = '2027-03-04T11:00:00.000Z';

@@ -52,6 +52,15 @@ test('a date moved in the same instant as the tick, but before it, is in force',
   assert.equal(recordLabel(reportIn(room).people[0], {}), '1 of 1 on time · put off 1 date');
 });
 
+test('a tick on the due day where its owner lives is on time for a reader further east', () => {
+  const room = newRoom();
+  room.write('Ann', 'member.setTimeZone', null, { timeZone: 'America/Los_Angeles' });
+  const [id] = room.add(1, { assigneeId: 'Ann', dueDate: march(5) });
+  room.at(`${march(6)}T02:00Z`).tick('Ann', id);
+  assert.deepEqual(figure(room, 'onTime', { timeZone: 'Asia/Seoul' }), [1, 0, 0]);
+  assert.doesNotMatch(reportPage(reportIn(room)), /tick received/);
+});
+
 test('a tick counts on its own day in the reader’s zone, and says when it arrived later', () => {
   const room = newRoom();
   const [id] = room.add(1, { assigneeId: 'Ann', dueDate: march(5) });

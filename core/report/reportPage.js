@@ -155,7 +155,7 @@ ${peopleTable(report)}
 ${progress.team.total > 0 && overTime(report)}
 ${work(report)}
 </main>
-<footer>${notes}<p>Made with Goal Rooms. Days are those of ${progress.period.timeZone ?? 'this device'}.</p></footer>
+<footer>${notes}<p>Made with Goal Rooms. Days are those of ${progress.period.timeZone ?? 'this device'}; a tick has its owner’s, if known.</p></footer>
 </body>
 </html>`);
 }

@@ -2,6 +2,8 @@
 import { daysBetween } from '../dates.js';
 import { dueDayOf } from '../progress/dueDay.js';
 import { isDone, ownerOf } from '../progress/todoFacts.js';
+import { byId } from '../roomState.js';
+import { dateFor } from '../routines/attendance.js';
 import { EVERYONE } from '../schemas/todo.js';
 
 // A line's time may run a little ahead of the clock. A tick older than this was made offline.
@@ -64,7 +66,10 @@ export function storyOf(todo, lines, { state, period, past, dateOf, lateCopyAt }
   const wasOverdueAt = (instant) => past.dueDayAt(todo, instant) < dateOf(instant);
 
   const dueDay = tick ? past.dueDayAt(todo, tick.moment) : dueDayOf(state, todo, period.timeZone);
-  const doneOn = tick && dateOf(todo.doneAt);
+  // Who ticks on the due day is on time, whatever the day is where the report is read.
+  const owner = byId(state.people).get(ownerOf(todo));
+  const ownDateOf = (instant) => (owner?.timeZone ? dateFor(owner, instant) : dateOf(instant));
+  const doneOn = tick && ownDateOf(todo.doneAt);
   const daysPast = Math.max(0, daysBetween(dueDay, doneOn ?? period.today));
   const isExcused = daysPast > 0 && wasTakenOverdue(todo, handOvers, wasOverdueAt, lateCopyAt);
   return {
@@ -73,7 +78,7 @@ export function storyOf(todo, lines, { state, period, past, dateOf, lateCopyAt }
     firstDate: past.firstDateOf(todo),
     dueDay,
     doneOn,
-    receivedOn: tick && dateOf(tick.receivedAt),
+    receivedOn: tick && ownDateOf(tick.receivedAt),
     daysLate: tick && isExcused ? 0 : daysPast,
     wasTakenOverdue: isExcused,
     putOffBy: whileOpen.filter((line) => isPutOff(line, todo, past)).map(({ actorId }) => actorId),
