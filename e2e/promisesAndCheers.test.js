@@ -78,7 +78,7 @@ test('help is asked for without a nudge, and the asker hears who took it', async
   await seeText(bens, 'Ana took it over for you · Biology project');
 });
 
-test('after two unanswered nudges, Re-plan is offered in place of a third', async (t) => {
+test('after two unanswered nudges, Re-plan is offered in place of a third, and hands the work on', async (t) => {
   const { ana, clock, open, inDays, addTodo, nudge } = await start(t);
   await addTodo('Draw the map', { dueDate: inDays(1) });
   for (const days of [2, 2]) {
@@ -89,7 +89,9 @@ test('after two unanswered nudges, Re-plan is offered in place of a third', asyn
   const card = page.getByTestId('nudge-suggestion');
   await seeText(card, 'No answer from Ben');
   await button(card, 'Re-plan').click();
-  await page.getByRole('dialog', { name: 'Re-plan' }).waitFor();
+  await seeText(page.getByRole('dialog', { name: 'Re-plan' }), /Ben → (Ana|Cy)/);
+  await button(page, 'Apply 1 new date and 1 hand-over').click();
+  await card.waitFor({ state: 'detached' });
 });
 
 test('a muted teammate’s nudge shows only in Activity, and My unmutes', async (t) => {

@@ -5,14 +5,16 @@ import { proposePlan } from '../../../core/replan/proposal.js';
 import { selectProgress } from './progressSelectors.js';
 import { selectRoomState } from './roomSelectors.js';
 
-const initialState = { isOpen: false, moved: null };
+const initialState = { isOpen: false, moved: null, withoutId: null };
 
 const slice = createSlice({
   name: 'replan',
   initialState,
   reducers: {
-    replanOpened(replan) {
+    /** With the id of a member whose to-dos the others are to get, or without. */
+    replanOpened(replan, { payload = null }) {
       replan.isOpen = true;
+      replan.withoutId = payload;
     },
     replanClosed: () => initialState,
     /** { roomId, categoryId, from, to }, where a categoryId of null is the room's end. */
@@ -26,6 +28,7 @@ export const replanReducer = slice.reducer;
 export const { replanOpened, replanClosed, limitMoved } = slice.actions;
 
 export const selectIsReplanOpen = (state) => state.replan.isOpen;
+export const selectWithoutId = (state) => state.replan.withoutId;
 
 /** The deadline or end of the open room that this user has just moved, unless it has moved again. */
 export function selectMovedLimit(state) {

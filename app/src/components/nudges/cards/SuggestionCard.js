@@ -15,7 +15,7 @@ export default function SuggestionCard({ suggestion, onNudge }) {
   const { member, why, todoId, routineId, wantsReplan } = suggestion;
   const { id: userId, displayName: name } = member;
   const action = wantsReplan
-    ? { icon: ArrowRightLeftIcon, title: 'Re-plan', onPress: replan.open }
+    ? { icon: ArrowRightLeftIcon, title: 'Re-plan', onPress: () => replan.openWithout(userId) }
     : {
         icon: HandIcon,
         title: `Nudge ${name}`,

@@ -5,7 +5,7 @@ import { reviewPlan } from '../../../../../core/replan/draft.js';
 import { changesLabel, fitWords, moveLimitsLabel } from '../../../../../core/replan/planWords.js';
 import { proposePlan } from '../../../../../core/replan/proposal.js';
 import { selectProgress } from '../../../store/progressSelectors.js';
-import { selectMovedLimit } from '../../../store/replanSlice.js';
+import { selectMovedLimit, selectWithoutId } from '../../../store/replanSlice.js';
 import { selectRoomState } from '../../../store/roomSelectors.js';
 import Button from '../../../ui/Button.js';
 import Banner from '../../../ui/feedback/Banner.js';
@@ -16,10 +16,10 @@ import { useSaveWithUndo } from '../../shared/useSaveWithUndo.js';
 import PlanLines from './PlanLines.js';
 
 /** The plan that keeps every deadline and, if that one cannot fit, one that moves some. */
-function proposals(roomState, progress, moved) {
-  const keeping = proposePlan(roomState, progress, { moved });
+function proposals(roomState, progress, options) {
+  const keeping = proposePlan(roomState, progress, options);
   if (reviewPlan(roomState, progress.period, keeping).fit.fits) return { keeping };
-  const moving = proposePlan(roomState, progress, { moved, movesLimits: true });
+  const moving = proposePlan(roomState, progress, { ...options, movesLimits: true });
   return { keeping, moving: moving.limits.length > 0 && moving };
 }
 
@@ -28,13 +28,14 @@ export default function ReplanSheet({ onClose }) {
   const roomState = useSelector(selectRoomState);
   const progress = useSelector(selectProgress);
   const moved = useSelector(selectMovedLimit);
+  const withoutId = useSelector(selectWithoutId);
   const [edits, setEdits] = useState({});
   const [movesLimits, setMovesLimits] = useState(false);
   const { period } = progress;
 
   const { keeping, moving } = useMemo(
-    () => proposals(roomState, progress, moved),
-    [roomState, progress, moved],
+    () => proposals(roomState, progress, { moved, withoutId }),
+    [roomState, progress, moved, withoutId],
   );
   const proposal = (movesLimits && moving) || keeping;
   const { moves, limits, body, after, fit } = useMemo(
