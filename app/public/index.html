@@ -28,6 +28,10 @@
       #root {
         display: flex;
       }
+      /* As on a phone, an icon keeps its size beside words that wrap. */
+      svg {
+        flex-shrink: 0;
+      }
     </style>
     <!-- The chosen theme, before the first paint. securityHeaders.js allows it by its hash. -->
     <script>

@@ -16,4 +16,7 @@ export const spacing = { xs: 4, sm: 8, gap: 10, md: 12, card: 15, lg: 16, xl: 24
 
 export const radius = { card: 8, field: 10, button: 12, dialog: 16, sheet: 20, round: 999 };
 
+// The header has one line, so its text grows only this far.
+export const HEADER_TEXT_SCALE = 1.15;
+
 export const sizes = { target: 44, field: 50, button: 52, header: 56, column: 480 };

@@ -6,7 +6,7 @@ import { selectRoom } from '../../store/roomSelectors.js';
 import AppText from '../../ui/AppText.js';
 import IconButton from '../../ui/IconButton.js';
 import { ChevronDownIcon, LayoutGridIcon } from '../../ui/icons.js';
-import { sizes, spacing } from '../../ui/theme.js';
+import { HEADER_TEXT_SCALE, sizes, spacing } from '../../ui/theme.js';
 import { useTheme } from '../../ui/useTheme.js';
 import Touchable from '../../ui/Touchable.js';
 import WaitingDot from '../shared/WaitingDot.js';
@@ -38,7 +38,12 @@ export default function RoomHeader({ navigation }) {
         style={styles.switcher}
         onPress={() => setIsSwitching(true)}
       >
-        <AppText variant="cardTitle" numberOfLines={1} style={styles.name}>
+        <AppText
+          variant="cardTitle"
+          numberOfLines={1}
+          maxFontSizeMultiplier={HEADER_TEXT_SCALE}
+          style={styles.name}
+        >
           {name}
         </AppText>
         <ChevronDownIcon size={20} color={colors.accent} style={styles.chevron} />

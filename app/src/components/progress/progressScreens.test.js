@@ -4,7 +4,7 @@ import { act, fireEvent, screen, waitFor, within } from '@testing-library/react-
 import { File } from 'expo-file-system';
 import { printAsync } from 'expo-print';
 import { shareAsync } from 'expo-sharing';
-import { Share } from 'react-native';
+import { Dimensions, Share } from 'react-native';
 import { addDays, dateOf } from '../../../../core/dates.js';
 import { createRoom } from '../../../../server/testing/people.js';
 import { newPerson, renderPart } from '../../../test/renderApp.js';
@@ -129,4 +129,32 @@ test('the report is shared as a PDF and as CSV, and closing the print dialog is 
   printAsync.mockRejectedValueOnce(new Error('No printer'));
   fireEvent.press(screen.getByRole('button', { name: 'Print' }));
   await screen.findByText('Couldn’t make the report');
+});
+
+test('large text moves a person’s facts under their name, where they have the whole width', async () => {
+  const usual = Dimensions.get('window');
+  const { ben } = await renderHome();
+  await pressText('Team progress');
+  const line = within(await screen.findByTestId(`person-${ben.id}`));
+  const besideRing = () => within(line.getAllByRole('button')[0]).queryByText('Behind by 1');
+  expect(besideRing()).not.toBeNull();
+
+  act(() => Dimensions.set({ window: { ...usual, width: 320, fontScale: 1.6 } }));
+  expect(besideRing()).toBeNull();
+  expect(line.getByText('Behind by 1')).toBeOnTheScreen();
+  act(() => Dimensions.set({ window: usual }));
+});
+
+test('no card only repeats the headline, or charts an empty fortnight', async () => {
+  const { ben } = await renderHome();
+  await pressText('Team progress');
+  await screen.findByText('Workload');
+  expect(screen.queryByText('Categories')).toBeNull();
+
+  const cy = await newPerson('Cy');
+  const [{ inviteCode }] = await ben.get('/rooms');
+  await cy.post('/rooms/join', { code: inviteCode });
+  fireEvent.press(within(await screen.findByTestId(`person-${cy.id}`)).getByText('Cy'));
+  await screen.findByText('Mute Cy');
+  expect(screen.queryByText('Last 14 days')).toBeNull();
 });

@@ -3,7 +3,7 @@ import { useSelector } from 'react-redux';
 import { dDayLabel } from '../../../../core/dateLabels.js';
 import { selectToday } from '../../store/deviceSlice.js';
 import AppText from '../../ui/AppText.js';
-import { radius, spacing } from '../../ui/theme.js';
+import { HEADER_TEXT_SCALE, radius, spacing } from '../../ui/theme.js';
 import { themed } from '../../ui/useTheme.js';
 
 export default function DDayBadge({ endDate, style }) {
@@ -12,7 +12,13 @@ export default function DDayBadge({ endDate, style }) {
   const isLastDay = endDate === today;
   return (
     <View style={[styles.pill, isLastDay && styles.lastDay, style]}>
-      <AppText variant="meta" tone={isLastDay ? 'warning' : 'default'} bold numberOfLines={1}>
+      <AppText
+        variant="meta"
+        tone={isLastDay ? 'warning' : 'default'}
+        bold
+        numberOfLines={1}
+        maxFontSizeMultiplier={HEADER_TEXT_SCALE}
+      >
         {dDayLabel(endDate, today)}
       </AppText>
     </View>

@@ -52,6 +52,7 @@ export default function RoutineFeedRow({ entry: { actorId, date }, routine, ...r
       mark={MARK}
       when={dayLabel(date, today)}
       right={photos.length > 0 && <Row gap={4}>{photos}</Row>}
+      isWide={photos.length > 1}
       action={
         <CheerButton
           compact

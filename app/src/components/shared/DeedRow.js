@@ -5,6 +5,7 @@ import { selectName, selectRecord } from '../../store/roomSelectors.js';
 import AppText from '../../ui/AppText.js';
 import IconText from '../../ui/IconText.js';
 import { asSubject, inReadingOrder } from '../../ui/readingOrder.js';
+import { useIsCramped } from '../../ui/layout/useIsCramped.js';
 import { radius, spacing } from '../../ui/theme.js';
 import Touchable from '../../ui/Touchable.js';
 import { themed } from '../../ui/useTheme.js';
@@ -12,6 +13,7 @@ import PersonAvatar from './PersonAvatar.js';
 
 /**
  * Who did what and when, as one row of a card. By default it opens its to-do while that exists.
+ * `right` stands under the words if it `isWide`, or the text is large.
  * A control of its own goes in `action`, outside the row's target.
  */
 export default function DeedRow({
@@ -24,11 +26,13 @@ export default function DeedRow({
   isLast,
   testID,
   right,
+  isWide,
   action,
   onPress,
 }) {
   const styles = useStyles();
   const navigation = useNavigation();
+  const isUnder = useIsCramped() || isWide;
   const name = useSelector((state) => selectName(state, actorId));
   const hasTodo = useSelector((state) => selectRecord(state, 'todos', todoId) !== undefined);
   const openTodo = hasTodo ? () => navigation.navigate('TodoDetail', { todoId }) : undefined;
@@ -50,8 +54,9 @@ export default function DeedRow({
             {inReadingOrder(` ${deed}`)}
           </AppText>
           <IconText {...mark}>{when}</IconText>
+          {isUnder && right}
         </View>
-        {right}
+        {!isUnder && right}
       </Container>
       {action}
     </View>

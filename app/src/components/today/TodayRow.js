@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { useDispatch } from 'react-redux';
 import { roomOpened } from '../../store/roomsSlice.js';
 import AppText from '../../ui/AppText.js';
+import { useIsCramped } from '../../ui/layout/useIsCramped.js';
 import { spacing } from '../../ui/theme.js';
 import Touchable from '../../ui/Touchable.js';
 import { themed } from '../../ui/useTheme.js';
@@ -26,6 +27,7 @@ export default function TodayRow({
   const styles = useStyles();
   const dispatch = useDispatch();
   const navigation = useNavigation();
+  const isCramped = useIsCramped();
 
   function handleOpen() {
     dispatch(roomOpened(roomId));
@@ -37,11 +39,11 @@ export default function TodayRow({
       {box}
       <Touchable onPress={handleOpen} style={styles.main}>
         <View style={styles.words}>
-          <AppText tone={isDone ? 'muted' : 'default'} numberOfLines={2}>
+          <AppText tone={isDone ? 'muted' : 'default'} numberOfLines={isCramped ? 4 : 2}>
             {title}
           </AppText>
-          {/* Work keeps to one line, so that a tick never moves the rows below. */}
-          <AppText variant="meta" tone="muted" numberOfLines={action ? 1 : undefined}>
+          {/* Work keeps to one line where that says enough, so that a tick never moves the rows below. */}
+          <AppText variant="meta" tone="muted" numberOfLines={action && !isCramped ? 1 : undefined}>
             <AppText variant="meta" tone={tone}>
               {facts.filter(Boolean).join(' · ')}
             </AppText>

@@ -2,6 +2,7 @@ import { StyleSheet, View } from 'react-native';
 import AppText from '../AppText.js';
 import { CircleAlertIcon, InfoIcon, TriangleAlertIcon } from '../icons.js';
 import Row from '../layout/Row.js';
+import { useIsCramped } from '../layout/useIsCramped.js';
 import { radius, sizes, spacing } from '../theme.js';
 import { useTheme } from '../useTheme.js';
 import Touchable from '../Touchable.js';
@@ -14,6 +15,14 @@ export default function Banner({ tone = 'info', icon, title, text, action, style
   const look = tone === 'info' ? 'brand' : tone;
   const { ink, ground } = tones[look];
   const Icon = icon ?? ICONS[tone] ?? InfoIcon;
+  const isCramped = useIsCramped();
+  const link = action && (
+    <Touchable onPress={action.onPress} style={[styles.action, !isCramped && styles.beside]}>
+      <AppText variant="label" tone={look} bold center={!isCramped} style={styles.actionText}>
+        {action.label}
+      </AppText>
+    </Touchable>
+  );
   return (
     <Row
       role={tone === 'danger' ? 'alert' : 'status'}
@@ -29,14 +38,9 @@ export default function Banner({ tone = 'info', icon, title, text, action, style
         <AppText variant={title ? 'meta' : 'label'} tone={look}>
           {text}
         </AppText>
+        {isCramped && link}
       </View>
-      {action && (
-        <Touchable onPress={action.onPress} style={styles.action}>
-          <AppText variant="label" tone={look} bold center style={styles.actionText}>
-            {action.label}
-          </AppText>
-        </Touchable>
-      )}
+      {!isCramped && link}
     </Row>
   );
 }
@@ -46,9 +50,9 @@ const styles = StyleSheet.create({
   words: { flex: 1, paddingVertical: spacing.md },
   action: {
     minWidth: sizes.target,
-    maxWidth: '35%',
     minHeight: sizes.target,
     justifyContent: 'center',
   },
+  beside: { maxWidth: '35%' },
   actionText: { textDecorationLine: 'underline' },
 });

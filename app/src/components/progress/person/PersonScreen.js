@@ -26,6 +26,7 @@ function PersonPage({ line, progress }) {
   const { today } = progress.period;
   const work = useMemo(() => workOf(roomState, id, today), [roomState, id, today]);
   const activity = useMemo(() => id && activityByDay(todos, id, today), [todos, id, today]);
+  const hasActivity = activity?.some(({ done, added }) => done + added > 0);
   // The first frame leaves out what the lists above push off the screen.
   const whole = useDeferredValue(true, false);
   const showsAfter = (...lists) => whole || lists.flat().length < ROWS_THAT_FILL_A_PHONE;
@@ -41,7 +42,7 @@ function PersonPage({ line, progress }) {
       )}
       {showsAfter(work.overdue, work.upcoming) && (
         <>
-          {activity && <ActivityCard days={activity} />}
+          {hasActivity && <ActivityCard days={activity} />}
           <WorkList title="Done" todos={work.done} {...listProps} />
           {id && id !== myId && <MuteOrReportCard userId={id} hasLeft={Boolean(line.left)} />}
         </>

@@ -9,7 +9,8 @@ import { selectNow } from '../../../store/deviceSlice.js';
 import { selectUserId } from '../../../store/sessionSlice.js';
 import AppText from '../../../ui/AppText.js';
 import ListRow from '../../../ui/layout/ListRow.js';
-import { sizes } from '../../../ui/theme.js';
+import { useIsCramped } from '../../../ui/layout/useIsCramped.js';
+import { sizes, spacing } from '../../../ui/theme.js';
 import NudgeButton from '../../nudges/send/NudgeButton.js';
 import CountsText from '../CountsText.js';
 import HoursBar from '../HoursBar.js';
@@ -25,15 +26,20 @@ function PersonRow({ line, mostHours, today, divider }) {
   const now = useSelector(selectNow);
   const isMe = useSelector((state) => selectUserId(state) === line.id);
   const { fontScale } = useWindowDimensions();
+  const isCramped = useIsCramped();
   const { id, displayName = UNASSIGNED_NAME, doneThisWeek } = line;
   const isHere = Boolean(id) && !line.left;
 
+  const ring = <PersonRing line={line} size={isCramped ? 40 : 50} />;
+  const percent = (
+    <AppText variant="label" bold>
+      {percentLabel(line.percent)}
+    </AppText>
+  );
   const rate = (
     <View style={[styles.rate, { minWidth: RATE_WIDTH * fontScale }]}>
-      <PersonRing line={line} size={50} />
-      <AppText variant="label" bold>
-        {percentLabel(line.percent)}
-      </AppText>
+      {ring}
+      {percent}
     </View>
   );
   const name = (
@@ -42,27 +48,33 @@ function PersonRow({ line, mostHours, today, divider }) {
       {isMe && <AppText tone="muted"> (you)</AppText>}
     </AppText>
   );
+  const facts = (
+    <>
+      <MarkBadges line={line} today={today} style={styles.marks} />
+      <CountsText line={line}>{doneThisWeek > 0 && ` · ${doneThisWeek} this week`}</CountsText>
+      <AppText variant="meta" tone="muted">
+        {line.routines?.due > 0 ? routinesLabel(line.routines) : null}
+      </AppText>
+      {mostHours && <HoursBar line={line} mostHours={mostHours} />}
+      <AppText variant="meta" tone="muted">
+        {isHere ? activeLabel(line, now) : null}
+      </AppText>
+    </>
+  );
   return (
     <View testID={`person-${id ?? UNASSIGNED}`}>
       <ListRow
         divider={divider}
-        left={rate}
+        left={isCramped ? ring : rate}
         title={name}
-        subtitle={isHere ? activeLabel(line, now) : null}
         action={
           <View style={styles.action}>{isHere && !isMe && <NudgeButton compact toId={id} />}</View>
         }
         onPress={() => navigation.navigate('Person', { userId: id ?? UNASSIGNED })}
       >
-        <MarkBadges line={line} today={today} style={styles.marks} />
-        <CountsText line={line}>{doneThisWeek > 0 && ` · ${doneThisWeek} this week`}</CountsText>
-        {line.routines?.due > 0 && (
-          <AppText variant="meta" tone="muted">
-            {routinesLabel(line.routines)}
-          </AppText>
-        )}
-        {mostHours > 0 && <HoursBar line={line} mostHours={mostHours} />}
+        {isCramped ? percent : facts}
       </ListRow>
+      {isCramped && <View style={styles.under}>{facts}</View>}
     </View>
   );
 }
@@ -73,5 +85,6 @@ const styles = StyleSheet.create({
   rate: { alignItems: 'center', gap: 2 },
   // Kept even when empty, so that every line's bar has the same room.
   action: { width: sizes.target, alignItems: 'center' },
+  under: { paddingHorizontal: spacing.card, paddingBottom: spacing.md },
   marks: { marginVertical: 3 },
 });

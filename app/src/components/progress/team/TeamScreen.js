@@ -60,7 +60,7 @@ export default function TeamScreen() {
           <ForecastCard progress={progress} />
         </Section>
       )}
-      {whole && categories.length > 0 && (
+      {whole && categories.length > 1 && (
         <Section title="Categories">
           <CategoriesCard categories={categories} />
         </Section>

@@ -145,7 +145,12 @@ const useStyles = themed(({ colors }) =>
     choices: { marginTop: -spacing.xs, paddingBottom: spacing.xs },
     icon: { width: 42, paddingLeft: spacing.gap, alignItems: 'center' },
     pills: { gap: 5, paddingRight: spacing.sm },
-    target: { minWidth: sizes.target, minHeight: sizes.target, justifyContent: 'center' },
+    target: {
+      minWidth: sizes.target,
+      minHeight: sizes.target,
+      justifyContent: 'center',
+      paddingVertical: 3,
+    },
     pill: {
       alignItems: 'center',
       paddingHorizontal: 9,
