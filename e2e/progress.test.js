@@ -143,7 +143,7 @@ test("figures follow the device's date and roll over at its midnight", async (t)
   await seeText(newYork, 'Next for you · Due tomorrow');
   const bangkok = await openHome(ana, { now, timezoneId: 'Asia/Bangkok' });
   await seeText(bangkok, 'Due today');
-  await seeText(bangkok, 'To finish on time, do 1 to-do today');
+  await seeText(bangkok, 'To finish by the end, do 1 to-do today');
 
   await bangkok.clock.fastForward('23:01:00');
   await seeText(bangkok, '1 day overdue');
@@ -160,7 +160,7 @@ test('a room that ended across a clock change offers to extend', async (t) => {
   await assertAccessible(page);
   await button(page, 'One more week').click();
   await seeText(page, 'Extended to 22 March');
-  await seeText(page, 'To finish on time, do 4 to-dos a week');
+  await seeText(page, 'To finish by the end, do 4 to-dos a week');
 });
 
 test('a long press on a member and the button on their line both offer a nudge', async (t) => {

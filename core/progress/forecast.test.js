@@ -52,8 +52,8 @@ test('work that is not yet due gets done as dated work has so far', () => {
 });
 
 test('until 3 days and 3 done it gives the pace needed instead', () => {
-  assert.equal(sentenceOn(roomThatDid([5], 30), 2), 'To finish on time, do 1.2 to-dos a day');
-  assert.equal(sentenceOn(roomThatDid([1, 1], 8), 10), 'To finish on time, do 4 to-dos a week');
+  assert.equal(sentenceOn(roomThatDid([5], 30), 2), 'To finish by the end, do 1.2 to-dos a day');
+  assert.equal(sentenceOn(roomThatDid([1, 1], 8), 10), 'To finish by the end, do 4 to-dos a week');
   assert.match(sentenceOn(roomThatDid([1, 1, 1], 8), 3), /^At this pace/);
 });
 
@@ -72,7 +72,7 @@ test('two bursts promise less than the same work done steadily', () => {
 test('has words for an empty, future, last-day, finished and ended room', () => {
   assert.equal(sentenceOn(roomThatDid([], 0), 1), 'Add to-dos to see how the team stands');
   assert.equal(sentenceOn(roomThatDid([], 27), -5), 'You start on 16 March. Aim for 1 to-do a day');
-  assert.equal(sentenceOn(roomThatDid([], 3, START), 0), 'To finish on time, do 3 to-dos today');
+  assert.equal(sentenceOn(roomThatDid([], 3, START), 0), 'To finish by the end, do 3 to-dos today');
   assert.equal(sentenceOn(roomThatDid([1, 1], 0), 40), 'Everything is done');
   assert.equal(sentenceOn(roomThatDid([1], 2), 40), 'The end date has passed with 2 to-dos open');
 });

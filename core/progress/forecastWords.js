@@ -26,7 +26,7 @@ export function forecastSentence(progress) {
   if (period.phase === 'before') {
     return `You start on ${on(period.startDate)}. Aim for ${paceNeeded(progress)}`;
   }
-  if (!forecast) return `To finish on time, do ${paceNeeded(progress)}`;
+  if (!forecast) return `To finish by the end, do ${paceNeeded(progress)}`;
   const share =
     forecast.likely === team.total ? 'most or all of the' : `about ${forecast.likely} of`;
   return `At this pace, ${share} ${team.total} by ${on(period.endDate)}`;

@@ -80,7 +80,7 @@ test('the summary says who did what, a member who left included', () => {
     summaryText(summaryOf(room.state, room.progress())),
     `Study group: Pass the exam
 1 March to 31 March
-3 of 5 done (60%). To finish on time, do 1 to-do every 15 days.
+3 of 5 done (60%). To finish by the end, do 1 to-do every 15 days.
 
 Ann: nothing assigned
 
