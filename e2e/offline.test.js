@@ -125,11 +125,13 @@ test('the text of an edit to a deleted to-do is kept until it is discarded', asy
 test('a refused change offers Try again once it could work', async (t) => {
   const { product, ana, ben, room } = await startTeam(t);
   const todo = await ben.post(`/rooms/${room.id}/todos`, { title: 'Pack' });
-  const page = await product.open(ana, { path: '/app/todos' });
+  const page = await product.open(ana, { path: '/app/todos', now: Date.now() });
   await button(page, /^Assign Pack/).click();
   await page.context().setOffline(true);
   await button(page.getByRole('dialog'), /^Ben/).click();
   await seeText(page, '1 waiting');
+  // A refusal that comes at once is only a toast.
+  await page.clock.setSystemTime(Date.now() + 60_000);
   await page.route(
     `**/todos/${todo.id}`,
     async (route) => {

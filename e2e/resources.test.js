@@ -63,9 +63,9 @@ test('a blocked page and a failed summary offer Retry, and tags filter the list'
   await button(page, 'Retry the summary of Maps').waitFor();
   await assertAccessible(page);
 
-  model.script({ summary: { summary: 'Where to find maps.', tags: ['AI', 'ai', '#AI', 'Guide'] } });
+  model.script({ summary: { summary: 'A guide to maps.', tags: ['AI', 'ai', '#AI', 'Guide'] } });
   await button(page, 'Retry the summary of Maps').click();
-  await seeText(page, 'Where to find maps.');
+  await seeText(page, 'A guide to maps.');
   assert.equal(
     await linkCard(page, 'Maps')
       .getByText(/^#?ai$/i)

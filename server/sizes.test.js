@@ -54,7 +54,7 @@ test('so do a query and a path', async () => {
   for (const start of ['/invites', '/join', '/rooms', '/media']) {
     assert.deepEqual(await refusal(people[0], 'GET', `${start}/${pile}`), [414]);
   }
-  const { body } = await server.guest.request('GET', '/join/%E0%A4%A');
+  const { body } = await server.guest.request('GET', '/invites/%E0%A4%A');
   assert.deepEqual(Object.keys(body), ['code', 'message']);
   assert.equal(body.code, 'invalid');
 });
