@@ -4,12 +4,11 @@ import { SIZES } from '../../../../core/schemas/todo.js';
 
 const WEEKDAYS = ['mon', 'tue', 'wed', 'thu', 'fri', 'sat', 'sun'];
 
-const HOW_OFTEN = ['daily', 'weekly', '2x', '3x', '4x', '5x', 'Sat', 'Sun'];
+const HOW_OFTEN = ['once', 'daily', 'weekly', '2x', '3x', '4x', '5x', 'Sat', 'Sun'];
 
-export const USUAL_MARKS = SIZES.flatMap((size) => [size, `${size} all`]).flatMap((marks) => [
-  marks,
-  ...HOW_OFTEN.map((often) => `${marks} ${often}`),
-]);
+export const USUAL_MARKS = SIZES.flatMap((size) => [size, `${size} all`]).flatMap((marks) =>
+  HOW_OFTEN.map((often) => `${marks} ${often}`),
+);
 
 function repeatOf(mark) {
   if (mark === 'daily') return { weekdays: [1, 2, 3, 4, 5, 6, 7] };
@@ -33,7 +32,8 @@ export function readMarked(line) {
     size,
     everyone,
     ...(often && { repeat: repeatOf(often) }),
-    marks: [size, everyone && 'all', often].filter(Boolean).join(' '),
+    // Where a line may end without saying how often, the model always ends it there.
+    marks: [size, everyone && 'all', often ?? 'once'].filter(Boolean).join(' '),
   };
 }
 
