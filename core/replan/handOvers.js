@@ -8,6 +8,8 @@ import { dayDone, daysUpTo } from './pieces.js';
 const DAYS_WORTH_WAITING = 3;
 
 const canChangeHands = ({ todo }) => !todo.groupId && !isStarted(todo);
+// Work given to someone who has gone silent only looks planned.
+const quietLast = (hand) => Number(hand.isQuiet);
 
 /** The hours that each hand holds, by the latest day on which they may be done. */
 function createLoads(pieces, hands) {
@@ -50,6 +52,7 @@ function shortenWaits(pieces, hands, loads) {
       leastBy(
         some,
         (hand) => Number(!loads.fits(hand, piece, hours)),
+        quietLast,
         dayWith,
         (hand) => loads.perDay(hand, hours),
       );
@@ -60,6 +63,7 @@ function shortenWaits(pieces, hands, loads) {
       const holdersDay = dayWith(holder);
       const relieves = (hand) =>
         dayWith(hand) < holdersDay &&
+        (!hand.isQuiet || holder.isQuiet || !loads.fits(holder, piece, 0)) &&
         (loads.fits(hand, piece, hours) || !loads.fits(holder, piece, -hours)) &&
         (holder.first > Math.max(0, due) ||
           loads.perDay(hand, hours) <= loads.perDay(holder, -hours));
@@ -76,7 +80,7 @@ function relieveOverloads(pieces, hands, loads) {
   for (const piece of pieces.filter(canChangeHands).reverse()) {
     if (loads.fits(piece.hands[0], piece, 0)) continue;
     const withRoom = hands.filter((hand) => loads.fits(hand, piece, piece.hours));
-    const taker = leastBy(withRoom, (hand) => loads.perDay(hand, piece.hours));
+    const taker = leastBy(withRoom, quietLast, (hand) => loads.perDay(hand, piece.hours));
     if (taker) loads.give(piece, taker);
   }
 }

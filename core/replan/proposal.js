@@ -94,7 +94,9 @@ function dealtPieces(state, progress, hands, prepare) {
 export function proposePlan(state, progress, { moved, movesLimits, withoutId } = {}) {
   const start = firstPlanDay(state.room, progress.period.today);
   const dateOf = (day) => addDays(start, day);
-  const hands = handsOf(state, progress.period.today).filter(({ id }) => id !== withoutId);
+  const hands = handsOf(state, progress.period.today)
+    .filter(({ id }) => id !== withoutId)
+    .map((hand) => ({ ...hand, isQuiet: byId(progress.members).get(hand.id).quiet }));
 
   let pieces = dealtPieces(state, progress, hands, (all) => withDatesForUndated(all, progress));
   const gainedDates = pieces.some(({ todo, own }) => !todo.dueDate && own !== Infinity);

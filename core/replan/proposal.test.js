@@ -61,6 +61,18 @@ test('a pile of overdue work is shared with those who have room, but not what is
   assert.equal(byId(room.state.todos).get(ids[3]).assigneeId, 'Ann');
 });
 
+test('a Quiet member is given nothing while the others have room', () => {
+  const room = newRoom(['Ann', 'Ben', 'Cho']);
+  room.add(1, { assigneeId: 'Cho', dueDate: day(1) });
+  room.at(`${TODAY}T09:00`).add(8, { assigneeId: 'Ann', dueDate: day(-3) });
+  assert.deepEqual([room.line('Ann').quiet, room.line('Cho').quiet], [false, true]);
+  apply(room);
+  assert.deepEqual(
+    [room.line('Ann').open, room.line('Ben').open, room.line('Cho').open],
+    [4, 4, 1],
+  );
+});
+
 test('a leaver’s work is dealt out, and work that the team left open stays open', () => {
   const room = newRoom();
   room.add(3, { assigneeId: 'Dev', dueDate: day(9) });
