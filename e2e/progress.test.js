@@ -192,6 +192,8 @@ test('the To-dos tab and the team view count the copies of an Everyone to-do ali
   const { ana, ben, room, add, openHome } = await startPlannedTeam(t);
   await add(2, { assigneeId: EVERYONE, category: 'Reading' });
   const copies = await ana.get(`/rooms/${room.id}/todos`);
+  // The team view lists categories only where there are several.
+  await add(1, { category: 'Writing' });
   await setStatus(
     ben,
     copies.find(({ assigneeId }) => assigneeId === ben.id),
