@@ -5,6 +5,7 @@ import { inboxOf, startTeam } from '../server/areas/nudges/testTeam.js';
 import { assertAccessible, seeText } from './support/page.js';
 import { startProduct } from './support/product.js';
 import { button, checkbox, tab } from './support/steps.js';
+import { clearInbox } from './support/team.js';
 
 async function start(t) {
   const product = await startProduct(t);
@@ -71,6 +72,7 @@ test('Remind the rest says who is left out, and makes one card and one row of Ac
 test('help is asked for without a nudge, and the asker hears who took it', async (t) => {
   const { ana, ben, open, addTodo } = await start(t);
   const todo = await addTodo('Draw the map');
+  await clearInbox(ben);
   const [anas, bens] = [await open(ana), await open(ben, { path: `/app/todos/${todo.id}` })];
   await button(bens, 'Ask for help').click();
   await anas.getByText('Ben could use a hand · Biology project').click();

@@ -57,8 +57,10 @@ test('the theme follows the system until one is chosen in My', async (t) => {
   });
 
   await t.test('text that is too faint only in the dark is found', async () => {
+    const label = page.getByText('Contact us');
+    await label.scrollIntoViewIfNeeded();
     await assertAccessible(page);
-    await page.getByText('Contact us').evaluate(({ style }) => (style.color = 'black'));
+    await label.evaluate(({ style }) => (style.color = 'black'));
     await assert.rejects(assertAccessible(page), /color-contrast \(dark\)/);
   });
 

@@ -2,7 +2,7 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { assertAccessible, seeText } from './support/page.js';
 import { button, choose } from './support/steps.js';
-import { inDays, startTeam } from './support/team.js';
+import { clearInbox, inDays, startTeam } from './support/team.js';
 
 /** Ana looks at Ben's page, where he holds one to-do and needs help with it. */
 async function helpingBen(t) {
@@ -10,6 +10,7 @@ async function helpingBen(t) {
   const { product, ana, ben, todos } = team;
   const edit = (body) => ben.patch(`/todos/${todos[0].id}`, body);
   const todo = await edit({ needsHelp: true });
+  await clearInbox(ana);
   const page = await product.open(ana, { path: `/app/team/${ben.id}` });
   await button(page, 'Take this one').waitFor();
   return { ...team, todo, edit, page };

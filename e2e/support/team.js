@@ -39,3 +39,9 @@ async function storedTodos(person, roomId, holds) {
   });
   return todos;
 }
+
+/** Notifications that wait when a page opens would be gathered into one toast with the next. */
+export async function clearInbox(person) {
+  const ids = (await person.get('/me/notifications')).map(({ id }) => id);
+  await person.post('/me/notifications/ack', { ids });
+}
