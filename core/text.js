@@ -43,11 +43,10 @@ export const utf8Length = (text) => encoder.encode(text).length;
 /** What a text has too many of for its field: 'characters', 'marks' or null. */
 export function excessOf(text, maxCharacters) {
   if (text.length <= maxCharacters) return null;
-  const maxBytes = maxCharacters * BYTES_PER_CHARACTER;
-  if (text.length > maxBytes) return 'characters';
   // Plain emoji take two code units each, and searching them for marks is slow.
-  if ([...text].length <= maxCharacters) return null;
-  if (countGraphemes(text) > maxCharacters) return 'characters';
+  if (text.length <= 2 * maxCharacters && [...text].length <= maxCharacters) return null;
+  const maxBytes = maxCharacters * BYTES_PER_CHARACTER;
+  if (text.length > maxBytes || countGraphemes(text) > maxCharacters) return 'characters';
   return utf8Length(text) > maxBytes || PILED_MARKS.test(text) ? 'marks' : null;
 }
 
