@@ -1,11 +1,11 @@
 // How much text a room holds. Every other field of a record has a small, fixed size.
+import { sumOf } from './lists.js';
 import { memoizeByObject } from './memoize.js';
 import { byId, COLLECTIONS } from './roomState.js';
 import { utf8Length } from './text.js';
 
 const TEXT_FIELDS = ['name', 'title', 'memo', 'note', 'url'];
 
-const sumOf = (items, measure) => items.reduce((sum, item) => sum + measure(item), 0);
 const codeUnits = (text) => text.length;
 
 // A text that stays as it was is not measured.

@@ -1,3 +1,4 @@
+import { countAsSeen } from '../copies.js';
 import { dueDayOf } from '../progress/dueDay.js';
 import { gather } from '../progress/gather.js';
 import { isAwayOn } from '../progress/presence.js';
@@ -13,8 +14,8 @@ export const leaverOf = (state, todo) =>
 export const limitDate = (state, categoryId) =>
   categoryId ? byId(state.categories).get(categoryId)?.dueDate : state.room.endDate;
 
-const countOf = (todos) => new Set(todos.map(({ id, groupId }) => groupId ?? id)).size;
-const todosAre = (todos) => (countOf(todos) === 1 ? '1 to-do is' : `${countOf(todos)} to-dos are`);
+const todosAre = (todos) =>
+  countAsSeen(todos) === 1 ? '1 to-do is' : `${countAsSeen(todos)} to-dos are`;
 
 function firstPersonWith(todos, personOf) {
   const found = [...gather(todos, personOf)].find(([person]) => person);
