@@ -1,4 +1,7 @@
+import { assigneeOf } from '../core/copies.js';
 import { addDays, dateOf } from '../core/dates.js';
+import { roomProgress } from '../core/progress/roomProgress.js';
+import { proposePlan } from '../core/replan/proposal.js';
 import { membersOf } from '../core/roomState.js';
 
 function linkEdits({ folders, resources }, { pick, word, site }) {
@@ -47,21 +50,31 @@ function eventEdits({ events }, { pick, word, date }) {
   return [create, pick([edit, edit, ['event.removeFollowing', { id }]])];
 }
 
+/** What the Re-plan sheet would send, if it has anything to propose. */
+function replans(state, { pick }) {
+  const progress = roomProgress(state, new Date().toISOString());
+  const withoutId = pick([undefined, pick(membersOf(state)).id]);
+  const body = proposePlan(state, progress, { movesLimits: pick([true, false]), withoutId });
+  const replan = ['room.replan', { body }];
+  return body.moves.length + body.limits.length > 0 ? [replan, replan, replan] : [];
+}
+
 /** [type, target] for something that a member looking at `state` might do. */
 export function randomEdit(state, { pick, word, site }) {
   const todo = pick(state.todos);
   const someone = () => pick([null, 'everyone', ...membersOf(state).map(({ id }) => id)]);
   const categoryId = pick(state.categories).id;
-  const date = addDays(state.room.startDate, pick([0, 3, 9, 30]));
+  const date = addDays(state.room.startDate, pick([0, 3, 12, 30]));
   const editTodo = (body) => ['todo.update', { id: todo.id, body }];
 
   const always = [
-    ['todo.create', { body: { title: word, categoryId, assigneeId: someone() } }],
+    ['todo.create', { body: { title: word, categoryId, assigneeId: someone(), dueDate: date } }],
     [
       'todo.createMany',
       { body: { todos: [{ title: word, category: pick(['A', 'B']) }, { title: word }] } },
     ],
     ['category.create', { body: { name: word } }],
+    ['category.update', { id: categoryId, body: { dueDate: pick([null, date]) } }],
     ['category.remove', { id: categoryId }],
     ...eventEdits(state, { pick, word, date }),
     ['room.update', { body: pick([{ name: word }, { endDate: date }]) }],
@@ -81,6 +94,8 @@ export function randomEdit(state, { pick, word, site }) {
     editTodo({ memo: word, baseMemo: todo.memo }),
     editTodo({ assigneeId: someone() }),
     editTodo({ assigneeId: todo.assigneeId, ungroup: true }),
+    editTodo({ started: true, ifHeldBy: assigneeOf(todo) }),
+    editTodo({ needsHelp: true }),
     editTodo({ categoryId }),
     editTodo({ removePhotoKeys: todo.photoKeys.slice(0, 1) }),
     [
@@ -88,6 +103,7 @@ export function randomEdit(state, { pick, word, site }) {
       { body: { assignments: [{ id: todo.id, from: todo.assigneeId, to: null }] } },
     ],
     ['room.replan', { body: { moves: [move] } }],
+    ...replans(state, { pick }),
     ['todo.remove', { id: todo.id }],
   ]);
 }

@@ -4,9 +4,11 @@ import { sql } from 'kysely';
 import { selectFeed } from '../app/src/store/feedSlice.js';
 import { queueImage } from '../app/src/store/mediaUploads.js';
 import { selectRefusedWrites } from '../app/src/store/outbox/outboxSlice.js';
+import { queueUndoable } from '../app/src/store/outbox/undoActions.js';
 import { selectRoomState } from '../app/src/store/roomSelectors.js';
 import { roomOpened } from '../app/src/store/roomsSlice.js';
 import { startDevice } from '../app/src/store/testing/testDevice.js';
+import { addDays } from '../core/dates.js';
 import { seededRandom } from '../core/testing/seededRandom.js';
 import { Refusal } from '../core/refusal.js';
 import { COLLECTIONS } from '../core/roomState.js';
@@ -35,9 +37,13 @@ function saveNow(device) {
 async function play({ server, network, devices, random, newWord }, steps) {
   const pick = (items) => items[Math.floor(random() * items.length)];
   const writes = [];
+  // The latest that a device could undo. Teammates may have changed the same records since.
+  const undos = new Map();
   function save(device, type, target) {
     try {
-      writes.push({ ...device.save(type, target), device });
+      const { write, undo } = device.dispatch(queueUndoable(type, target));
+      writes.push({ ...write, device });
+      if (undo) undos.set(device, type === 'room.undo' ? null : undo);
     } catch (error) {
       // Refused on the spot, as a form would show it.
       if (!(error instanceof Refusal)) throw error;
@@ -63,6 +69,8 @@ async function play({ server, network, devices, random, newWord }, steps) {
     else if (roll < 0.13) device.setVisible(false);
     else if (roll < 0.19) await device.restart();
     else if (roll < 0.26 && state.todos.length > 0) await addPhoto(device, state);
+    else if (roll < 0.5 && undos.get(device))
+      save(device, 'room.undo', { body: undos.get(device) });
     else save(device, ...randomEdit(state, { pick, word: newWord(), site: server.url }));
     await sleep(random() * 6);
   }
@@ -128,7 +136,13 @@ async function assertAppliedOnceOrVisible(server, writes, before, after) {
     assert.ok(applied.has(key) ? !isShown : isShown || wasDeletedFirst, `${type} ${key}`);
     refused += isShown;
   }
-  return { applied: applied.size, refused };
+  const countOf = (wanted) => inRoom.filter(({ type }) => type === wanted).length;
+  return {
+    applied: applied.size,
+    refused,
+    undos: countOf('room.undo'),
+    replans: countOf('room.replan'),
+  };
 }
 
 /**
@@ -140,7 +154,8 @@ export async function simulate(server, seed) {
   // Or each device would send it by itself, as a write that is not counted here.
   for (const person of people)
     await person.post(`${path}/me/time-zone`, { timeZone: deviceTimeZone() });
-  const before = await people[0].get(path);
+  // Under way already, so that work can be overdue.
+  const before = await people[0].patch(path, { startDate: addDays(room.startDate, -10) });
   await noteLinkWork(server);
   const network = await startFaultyProxy(server.url);
   const devices = await Promise.all(
