@@ -23,19 +23,24 @@ function quietAfterHours({ days, daysLeft }) {
   return shortOfTime ? QUIET_HOURS_WHEN_SHORT_OF_TIME : QUIET_HOURS;
 }
 
-/** Whether a member is away or quiet, and for how many whole days they have been quiet. */
-export function presenceOf(member, isAwaited, period, now) {
+/**
+ * Whether a member is away or quiet, and for how many whole days a quiet one has been silent. Only
+ * their silence since `awaitedSince` can make them quiet, and none does while that is null.
+ */
+export function presenceOf(member, awaitedSince, period, now) {
   const silentSince = Math.max(
     timeOf(member.joinedAt),
     timeOf(member.lastActiveAt ?? member.joinedAt),
     midnightOf(period.startDate, period),
     member.awayUntil ? midnightOf(addDays(member.awayUntil, 1), period) : 0,
   );
-  const silentHours = (timeOf(now) - silentSince) / HOUR_MS;
-  const quiet = isAwaited && silentHours >= quietAfterHours(period);
+  const hoursSince = (time) => (timeOf(now) - time) / HOUR_MS;
+  const quiet =
+    awaitedSince !== null &&
+    hoursSince(Math.max(silentSince, timeOf(awaitedSince))) >= quietAfterHours(period);
   return {
     away: isAwayOn(member, period.today),
     quiet,
-    quietDays: quiet ? Math.floor(silentHours / 24) : 0,
+    quietDays: quiet ? Math.floor(hoursSince(silentSince) / 24) : 0,
   };
 }

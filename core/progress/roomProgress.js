@@ -105,7 +105,8 @@ export function roomProgress(state, now, calendar) {
     const { work, tally } = byOwner.get(member.id) ?? NO_WORK;
     const kept = byMember.get(member.id);
     const standing = memberStanding({ ...member, routines: kept }, tally, work, period);
-    const presence = presenceOf(member, standing.awaited > 0 || kept.isAwaited, period, now);
+    const awaitedSince = kept.isAwaited ? member.joinedAt : tally.awaitedSince;
+    const presence = presenceOf(member, awaitedSince, period, now);
     return { ...member, ...standing, ...presence, routines: kept };
   });
   const leavers = [...byOwner]

@@ -118,6 +118,16 @@ test('a silence counts only with work that is overdue, undated or due within thr
   assert.deepEqual(dates.map(isQuietWith), [true, true, true, false]);
 });
 
+test('work that is handed to someone silent makes them quiet only once they have held it', () => {
+  const room = sixWeeks();
+  room.at('2027-03-10T12:00').edit('Ann', room.add(1)[0], { assigneeId: 'Ben' });
+  assert.equal(room.line('Ben').quiet, false);
+  assert.equal(room.at('2027-03-13T11:59').line('Ben').quiet, false);
+  room.at('2027-03-13T12:00').add(1, { assigneeId: 'Ben' });
+  const { quiet, quietDays } = room.line('Ben');
+  assert.deepEqual([quiet, quietDays], [true, 12]);
+});
+
 test('a team that has met every date is on track, however much is due later', () => {
   const room = sixWeeks();
   for (const assigneeId of ['Ann', 'Ben']) {

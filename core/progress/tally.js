@@ -18,8 +18,8 @@ export const emptyTally = () => ({
   hoursOverdue: 0,
   started: 0,
   needsHelp: 0,
-  // Overdue, undated or due within three days: what makes a silence matter.
-  awaited: 0,
+  // When the longest held was assigned, of those that are overdue, undated or due within three days.
+  awaitedSince: null,
   // With three quarters of the time from assignment to due day gone.
   runningOut: 0,
 });
@@ -44,7 +44,10 @@ export function addToTally(tally, { todo, firstDay, dueDay, doneDay }, period) {
   }
   if (todo.startedAt) tally.started += 1;
   if (todo.needsHelp) tally.needsHelp += 1;
-  if (!todo.dueDate || dueDay <= period.todayIndex + SOON_DAYS) tally.awaited += 1;
+  if (!todo.dueDate || dueDay <= period.todayIndex + SOON_DAYS) {
+    const heldSince = todo.assignedAt ?? todo.createdAt;
+    if (!tally.awaitedSince || heldSince < tally.awaitedSince) tally.awaitedSince = heldSince;
+  }
   if (gone >= MOST_TIME_GONE) tally.runningOut += 1;
 }
 

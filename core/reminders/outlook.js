@@ -31,8 +31,7 @@ const openWorkOf = (mine, userId, date) => [
 
 function isQuietByEndOf(mine, date) {
   const lastMoment = new Date(startOfDate(addDays(date, 1)) - 1).toISOString();
-  const todos = mine.todos.filter((todo) => !(todo.assignedAt > lastMoment));
-  return roomProgress({ ...mine, todos }, lastMoment).members[0].quiet;
+  return roomProgress(mine, lastMoment).members[0].quiet;
 }
 
 /** Returns daysQuiet(date): 0 on the day of turning Quiet, and negative before it. */

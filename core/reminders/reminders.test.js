@@ -96,8 +96,8 @@ test('work handed to someone long silent starts their calls anew', () => {
   const room = start();
   room.at(`${day(20)}T07:00`).write('Ben', 'todo.create', 'a', { title: 'A', assigneeId: 'Ann' });
   assert.deepEqual(lines(plan(room, { now: `${day(20)}T08:00` })), [
-    '25 09:00 waiting: You had: A',
-    '29 09:00 waiting: You had: A',
+    '28 09:00 waiting: You had: A',
+    '02 09:00 waiting: You had: A',
   ]);
 });
 
