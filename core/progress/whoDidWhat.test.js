@@ -6,6 +6,7 @@ import { dayInWords } from './chartWords.js';
 import { nextStep } from './nextStep.js';
 import { activityByDay, workOf } from './personWork.js';
 import { summaryOf, summaryText } from '../report/summary.js';
+import { routineRoom, WEEKDAYS } from '../routines/testRoutines.js';
 import { testRoom } from './testRoom.js';
 
 const march = (members) => testRoom({ startDate: '2027-03-01', endDate: '2027-03-31', members });
@@ -90,13 +91,33 @@ Ben: 1 of 2 done (50%)
 민지: 1 of 1 done (100%)
 ✓ Task 5 (2 Mar)
 
-Cy: 1 of 1 done (100%)
+Cy: 1 of 1 done (100%) · left 2 Mar
 ✓ Task 3 (2 Mar)
 
 Still open: 2
 ○ Task 2 (Ben)
 ○ Task 4 (unassigned)`,
   );
+});
+
+test('the summary names someone who left with nothing finished', () => {
+  const room = march(['Ann', 'Ben']);
+  room.add(1, { assigneeId: 'Ben' });
+  room.at('2027-03-09T12:00').write('Ben', 'room.leave');
+  assert.match(summaryText(summaryOf(room.state, room.progress())), /^Ben: left 9 Mar$/m);
+});
+
+test('the summary of a room with only routines says what each person kept', () => {
+  const room = routineRoom(WEEKDAYS).does('Ben', 0).does('Ann', 0, 1, 2).on(3);
+  assert.deepEqual(summaryText(summaryOf(room.state, room.progress())).split('\n').slice(2), [
+    'Routines: 4 of 6 kept.',
+    '',
+    'Ann: no to-dos',
+    '↻ Words (3 of 3 kept)',
+    '',
+    'Ben: no to-dos',
+    '↻ Words (1 of 3 kept)',
+  ]);
 });
 
 test('the summary names an open Everyone to-do once, with those who have yet to do it', () => {

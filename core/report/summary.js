@@ -1,6 +1,8 @@
 import { groupKeyOf } from '../copies.js';
 import { dateOf, longDate, shortDate } from '../dates.js';
-import { nameOf } from '../roomState.js';
+import { byId, nameOf } from '../roomState.js';
+import { hasOnlyRoutines } from '../routines/routineProgress.js';
+import { keptLabel, routinesLabel } from '../routines/routineWords.js';
 import { forecastSentence } from '../progress/forecastWords.js';
 import { gather } from '../progress/gather.js';
 import { percentLabel } from '../progress/percent.js';
@@ -12,10 +14,11 @@ const TITLES_PER_LIST = 30;
 
 const rateOf = (line) => `${doneLabel(line)} (${percentLabel(line.percent)})`;
 
-function doneLists(state, { members, leavers, period }) {
+function doneLists(state, { members, leavers, routines, period }) {
   const byDoneAt = (a, b) => Date.parse(a.doneAt) - Date.parse(b.doneAt);
   const done = state.todos.filter(isDone).sort(byDoneAt);
-  const lists = gather(done, creditedTo, new Map(members.map(({ id }) => [id, []])));
+  const everyone = [...members, ...state.people].map(({ id }) => [id, []]);
+  const lists = gather(done, creditedTo, new Map(everyone));
 
   function asItem(todo) {
     const ticker =
@@ -25,8 +28,22 @@ function doneLists(state, { members, leavers, period }) {
   }
   return [...lists].map(([userId, todos]) => {
     const line = [...members, ...leavers].find(({ id }) => id === userId);
-    const detail = line?.total > 0 ? rateOf(line) : 'nothing assigned';
-    return { userId, name: nameOf(state, userId), detail, items: todos.map(asItem) };
+    const kept = routines.flatMap(({ id, routine, people }) =>
+      people
+        .filter((each) => each.id === userId)
+        .map((each) => ({ id, title: routine.title, note: keptLabel(each), mark: '↻' })),
+    );
+    const leftAt = byId(state.people).get(userId)?.leftAt;
+    const detail = [
+      line?.total > 0 && rateOf(line),
+      leftAt && `left ${shortDate(dateOf(leftAt), period.today)}`,
+    ].filter(Boolean);
+    return {
+      userId,
+      name: nameOf(state, userId),
+      detail: detail.join(' · ') || (kept.length > 0 ? 'no to-dos' : 'nothing assigned'),
+      items: [...kept, ...todos.map(asItem)],
+    };
   });
 }
 
@@ -44,14 +61,19 @@ function openList(state) {
 
 /**
  * Who did what: a list ({ name, detail, items }) for each of the `people`, and one of what is still
- * `open`, or null. People who left keep the credit for what they did.
+ * `open`, or null. People who left stay in it, with the credit for what they did.
  */
 export function summaryOf(state, progress) {
   const { period, team } = progress;
   return {
     title: `${state.room.name}: ${state.room.goal}`,
     dates: `${longDate(period.startDate, period.today)} to ${longDate(period.endDate, period.today)}`,
-    outcome: `${rateOf(team)}. ${forecastSentence(progress)}.`,
+    outcome: [
+      !hasOnlyRoutines(progress) && `${rateOf(team)}. ${forecastSentence(progress)}.`,
+      progress.routines.length > 0 && `${routinesLabel(team.routines)}.`,
+    ]
+      .filter(Boolean)
+      .join(' '),
     people: doneLists(state, progress),
     open: openList(state),
   };
@@ -62,7 +84,9 @@ function listText({ name, detail, record, items }, mark) {
   return [
     `${name}: ${detail}`,
     ...(record ? [record] : []),
-    ...items.slice(0, TITLES_PER_LIST).map(({ title, note }) => `${mark} ${title} (${note})`),
+    ...items
+      .slice(0, TITLES_PER_LIST)
+      .map((item) => `${item.mark ?? mark} ${item.title} (${item.note})`),
     ...(more > 0 ? [`… and ${more} more`] : []),
   ].join('\n');
 }
