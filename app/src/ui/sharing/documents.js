@@ -37,3 +37,9 @@ export function saveCsv(text, name) {
 export async function forgetDocuments() {
   if (sharedFolder().exists) sharedFolder().delete();
 }
+
+/** The system's picker hands over a copy, which would stay in the cache. */
+export function forgetPicked(uri) {
+  const copy = new File(uri);
+  if (copy.exists) copy.delete();
+}

@@ -27,3 +27,5 @@ export function saveCsv(text, name) {
   Object.assign(document.createElement('a'), { href, download: `${name}.csv` }).click();
   setTimeout(() => URL.revokeObjectURL(href), 60_000);
 }
+
+export const forgetPicked = (uri) => URL.revokeObjectURL(uri);

@@ -33,18 +33,19 @@ export default function BriefSheet({ brief = '', onDone, onClose }) {
     (isTooLong && TOO_LONG) || (isEarly && !text && 'Paste the brief, or choose a PDF.');
   const isRemoval = Boolean(brief) && !text;
 
+  async function addTextOf(pdf) {
+    setNote(null);
+    setIsReading(true);
+    reading.current = new AbortController();
+    const read = await dispatch(readBrief(pdf, reading.current.signal));
+    // After what is there, so that nothing typed is lost and two files can be joined.
+    setTyped((before) => [before.trim(), read.text].filter(Boolean).join('\n\n'));
+    if (read.truncated) setNote({ tone: 'warning', title: 'Only its first part fits', text: CUT });
+  }
+
   async function handlePdf() {
     try {
-      const pdf = await pickPdf();
-      if (!pdf) return;
-      setNote(null);
-      setIsReading(true);
-      reading.current = new AbortController();
-      const read = await dispatch(readBrief(pdf, reading.current.signal));
-      // After what is there, so that nothing typed is lost and two files can be joined.
-      setTyped((before) => [before.trim(), read.text].filter(Boolean).join('\n\n'));
-      if (read.truncated)
-        setNote({ tone: 'warning', title: 'Only its first part fits', text: CUT });
+      await pickPdf(addTextOf);
     } catch (failure) {
       const cause = failure instanceof Refusal ? failure.message : NOT_OPENED;
       setNote({ tone: 'danger', title: 'The file was not read', text: cause });

@@ -1,9 +1,10 @@
 import { mkdtempSync, rmSync, writeFileSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
-import { pathToFileURL } from 'node:url';
+import { fileURLToPath, pathToFileURL } from 'node:url';
 import { act, screen } from '@testing-library/react-native';
 import { getDocumentAsync } from 'expo-document-picker';
+import { File } from 'expo-file-system';
 import { pdfOf } from '../../../../../server/areas/ai/testing/pdfOf.js';
 import { setOnline } from '../../../../test/network.js';
 import { fill, newPerson, press, renderPart } from '../../../../test/renderApp.js';
@@ -20,10 +21,13 @@ async function renderSheet() {
   return onDone;
 }
 
+// Uploads read the disk, and the file system's stand-in keeps files in memory.
+const copy = new File(pathToFileURL(path.join(folder, 'chosen')).href);
+
 function choose(bytes, size = bytes.length) {
-  const file = path.join(folder, 'chosen');
-  writeFileSync(file, bytes);
-  const assets = [{ uri: pathToFileURL(file).href, name: '과제.pdf', size }];
+  writeFileSync(fileURLToPath(copy.uri), bytes);
+  copy.create({ intermediates: true, overwrite: true });
+  const assets = [{ uri: copy.uri, name: '과제.pdf', size }];
   getDocumentAsync.mockResolvedValueOnce({ canceled: false, assets });
   return press('Choose a PDF');
 }
@@ -50,6 +54,16 @@ test('a file that is not read names the cause, and what was typed stays', async 
   await choose(pdfOf([TEXT]));
   await screen.findByText(/^This needs a connection/);
   expect(screen.getByLabelText('Brief')).toHaveDisplayValue('Our notes');
+});
+
+test('the copy of a chosen file is deleted, whether or not it could be read', async () => {
+  await renderSheet();
+  await choose(Buffer.from('A Word file'));
+  await screen.findByText(/^This file is not a PDF/);
+  expect(copy.exists).toBe(false);
+  await choose(pdfOf([TEXT]));
+  await screen.findByDisplayValue(/Survey fifty people/);
+  expect(copy.exists).toBe(false);
 });
 
 test('an empty or overlong brief is not sent, and is not cut', async () => {

@@ -1,12 +1,20 @@
 import { getDocumentAsync } from 'expo-document-picker';
+import { forgetPicked } from '../../../ui/sharing/documents';
 
 const PDF = 'application/pdf';
 
-/** { name, size, file } of the chosen document, with `file` as FormData takes it, or null. */
-export async function pickPdf() {
+/**
+ * Hands the chosen document, if any, to `read` as { size, file }, with `file` as FormData takes it.
+ * Nothing of it is kept afterwards.
+ */
+export async function pickPdf(read) {
   const { assets } = await getDocumentAsync({ type: PDF, base64: false });
-  if (!assets?.[0]) return null;
+  if (!assets?.[0]) return;
   // A browser gives the file itself, and a phone its address.
-  const { name, size, uri, file = { uri, name: 'brief.pdf', type: PDF } } = assets[0];
-  return { name, size, file };
+  const { size, uri, file = { uri, name: 'brief.pdf', type: PDF } } = assets[0];
+  try {
+    await read({ size, file });
+  } finally {
+    forgetPicked(uri);
+  }
 }
