@@ -192,7 +192,7 @@ test('Break this down adds steps beside the to-do, for its assignee', async (t) 
   }
 });
 
-test('steps can take the place of their to-do, and keep its memo', async (t) => {
+test('steps can take the place of their to-do and keep its memo, until Undo brings it back', async (t) => {
   const steps = ['Choose a layout', 'Draw the charts'];
   const model = await startModel(t, { plan: [{ name: 'Steps', todos: steps }] });
   const wanted = () => [{ title: 'Make the poster', memo: 'A1, in colour' }];
@@ -208,6 +208,11 @@ test('steps can take the place of their to-do, and keep its memo', async (t) => 
   const left = await stored((all) => all.length === 2);
   assert.deepEqual(titlesOf(left), steps);
   assert.equal(left[0].memo, 'A1, in colour');
+
+  await button(page, 'Undo').click();
+  await checkbox(page, 'Make the poster').waitFor();
+  const [back] = await stored((all) => all.length === 1);
+  assert.deepEqual(back, { ...todos[0], updatedAt: back.updatedAt });
 });
 
 test('a wish shows how it was understood, or that it was not', async (t) => {

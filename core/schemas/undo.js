@@ -18,7 +18,9 @@ const todoAsLeft = todoSchema
   });
 
 const todoAsItWas = todoAsLeft.shape({
+  source: choice('manual', 'ai'),
   createdAt: instant(),
+  createdBy: id().nullable(),
   assignedAt: instant().nullable(),
   startedAt: instant().nullable(),
   doneAt: instant().nullable(),

@@ -8,7 +8,7 @@ import { undoSchema } from '../schemas/undo.js';
 import { emptyCopyFor } from './everyone.js';
 import { checkedCategoryId } from './todoRecord.js';
 import { restoreRoutine } from './undoRoutines.js';
-import { HOLDING, isAs, STAMPS } from './undoSteps.js';
+import { HOLDING, isAs, isReplacedStep, STAMPS } from './undoSteps.js';
 
 const TICK = ['doneAt', 'doneBy', 'creditedTo'];
 
@@ -32,12 +32,18 @@ function withHolding(todo, was, now) {
   return restored;
 }
 
-function addedAgain({ id, was, model }, context) {
+function addedAgain(step, context) {
+  const { id, was, model } = step;
   const source = byId(context.state.todos).get(model?.id);
-  if (!source || !was.groupId || !was.status) return null;
+  if (!source || !was.status || !(was.groupId || isReplacedStep(step))) return null;
   const { memo, photoKeys } = model.withDescription ? source : NO_WORK;
+  const origin = {
+    ...source,
+    source: was.source ?? source.source,
+    createdBy: was.createdBy ?? source.createdBy,
+  };
   const createdAt = was.createdAt < context.now ? was.createdAt : context.now;
-  return { ...emptyCopyFor(null, source, id, context), memo, photoKeys, createdAt };
+  return { ...emptyCopyFor(null, origin, id, context), memo, photoKeys, createdAt };
 }
 
 function sharedFieldsIn(steps, state) {
@@ -64,8 +70,11 @@ function areSound(todos, state) {
   );
 }
 
-/** { put, removed } for the steps of one to-do, or null where it has to stay as it is. */
-function restoreTodo(steps, context) {
+/**
+ * { put, removed } for the steps of one to-do, or null where it has to stay as it is. The words and
+ * photos of one that is removed must live on in its copies or in the `heirs`.
+ */
+function restoreTodo(steps, context, heirs = []) {
   const { state, now } = context;
   const current = byId(state.todos);
   if (!steps.every(({ id, left }) => isAs(current.get(id), left))) return null;
@@ -85,15 +94,31 @@ function restoreTodo(steps, context) {
   const others = [...groupIds]
     .flatMap((groupId) => copiesIn(state.todos, groupId))
     .filter(({ id }) => !named.has(id));
-  const endsSharing = restored.some(({ id, groupId }) => !groupId && current.get(id).groupId);
+  const endsSharing = restored.some(({ id, groupId }) => !groupId && current.get(id)?.groupId);
   if (endsSharing && others.length > 0) return null;
 
   const shared = sharedFieldsIn(steps, state);
   const all = [...restored, ...others].map((todo) => ({ ...todo, ...shared, updatedAt: now }));
   const losesWords = (todo) =>
-    [NO_WORK, ...all].every((kept) => holdsOwnWork({ ...todo, status: 'open' }, kept));
+    [NO_WORK, ...all, ...heirs].every((kept) => holdsOwnWork({ ...todo, status: 'open' }, kept));
   if (removed.some(losesWords) || !areSound(all, state)) return null;
   return { put: Object.keys(shared).length > 0 ? all : all.slice(0, restored.length), removed };
+}
+
+/** A replaced to-do comes back only if all its steps can go, and they go only if it comes back. */
+function restoreTodos(steps, context) {
+  const restoreEach = (some, heirs) =>
+    byTodo(some, context.state).map((set) => restoreTodo(set, context, heirs));
+  if (!steps.some(isReplacedStep)) return restoreEach(steps).filter(Boolean);
+
+  const wholes = restoreEach(steps.filter(isReplacedStep));
+  if (wholes.includes(null)) return [];
+  const heirs = wholes.flatMap(({ put }) => put);
+  const parts = restoreEach(
+    steps.filter((step) => !isReplacedStep(step)),
+    heirs,
+  );
+  return parts.includes(null) ? [] : [...wholes, ...parts];
 }
 
 function restoreDates(record, { left, was }) {
@@ -102,7 +127,7 @@ function restoreDates(record, { left, was }) {
 
 function undo(context) {
   const { state, body } = context;
-  const todos = byTodo(body.todos ?? [], state).flatMap((set) => restoreTodo(set, context) ?? []);
+  const todos = restoreTodos(body.todos ?? [], context);
   const categories = (body.categories ?? []).flatMap(
     (step) => restoreDates(byId(state.categories).get(step.id), step) ?? [],
   );

@@ -87,6 +87,47 @@ test('copies come back with the task’s description, and without anyone else’
   }
 });
 
+function replaceWithSteps(room, replaces, assigneeId) {
+  const todos = ['Sketch', 'Paint'].map((title) => ({ title, assigneeId, source: 'ai' }));
+  return undoable(room, 'todo.createMany', undefined, { todos, replaces });
+}
+
+test('a to-do that steps replaced comes back whole, and the steps go', () => {
+  const asStored = (room) => room.state.todos.map((todo) => ({ ...todo, updatedAt: null }));
+  for (const assigneeId of [null, 'Ben', EVERYONE]) {
+    const room = sixWeeks('Ann', 'Ben');
+    const fields = { memo: 'A1', photoKeys: ['photo'], size: 'large', dueDate: '2027-03-20' };
+    const categoryId = room.addCategory('Fair');
+    room.write('Ben', 'todo.create', 'poster', {
+      title: 'Poster',
+      assigneeId,
+      categoryId,
+      ...fields,
+    });
+    if (assigneeId) room.edit('Ben', 'poster', { needsHelp: true });
+    const before = asStored(room);
+    const undo = replaceWithSteps(room.at('2027-03-10T12:00'), 'poster', assigneeId);
+    assert.equal(each(room, 'title').includes('Poster'), false);
+    undo();
+    assert.deepEqual(asStored(room), before);
+  }
+});
+
+test('steps all stay in place of their to-do once any of them has been worked on', () => {
+  const since = [
+    (room, [first]) => room.tick('Ben', first),
+    (room, [, second]) => room.tick('Ben', second),
+    (room, [, second]) => room.edit('Ben', second, { memo: 'Oils' }),
+    (room, [first]) => room.write('Ben', 'todo.remove', first),
+  ];
+  for (const act of since) {
+    const room = sixWeeks('Ann', 'Ben');
+    const undo = replaceWithSteps(room, room.add(1, { memo: 'A1' })[0], 'Ben');
+    act(room, each(room, 'id'));
+    assert.throws(undo, STAYS);
+  }
+});
+
 test('deleting has no Undo, nor has a write that changed nothing or too much', () => {
   const room = sixWeeks('Ann');
   const [id] = room.add(1);

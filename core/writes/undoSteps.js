@@ -13,6 +13,7 @@ export const HOLDING = { assigneeId: null, groupId: null, status: 'open', needsH
 // The server stamps times by its own clock, so these are restored but never compared.
 export const STAMPS = ['assignedAt', 'startedAt', 'doneAt', 'doneBy', 'creditedTo'];
 
+const ORIGIN = ['source', 'createdAt', 'createdBy'];
 const CATEGORY_FIELDS = ['dueDate'];
 const ROOM_FIELDS = ['startDate', 'endDate'];
 
@@ -66,24 +67,37 @@ function droppedCopyStep(copy, before, after) {
   };
 }
 
+/** A to-do that gave way to steps, of which the `first` has its memo and photos. */
+const replacedStep = (todo, first) => ({
+  id: todo.id,
+  was: { ...heldAs(todo), ...pick(todo, [...SHARED_FIELDS, ...ORIGIN]) },
+  model: { id: first.id, withDescription: describedAlike(todo, first) },
+});
+
+export const isReplacedStep = ({ left, was }) => !left && Boolean(was?.title);
+
 function todoSteps(before, after) {
   if (before.todos === after.todos) return [];
   const [stored, current] = [byId(before.todos), byId(after.todos)];
   const put = after.todos.filter((todo) => todo !== stored.get(todo.id));
   const dropped = before.todos.filter(({ id }) => !current.has(id));
+  const firstAdded = put.find(({ id }) => !stored.has(id));
   return [
     ...put.map((todo) =>
       stored.has(todo.id)
         ? editStep(stored.get(todo.id), todo)
         : { id: todo.id, left: { ...pick(todo, SHARED_FIELDS), ...holdingOf(todo) } },
     ),
-    ...dropped.map((copy) => droppedCopyStep(copy, before, current)),
+    ...dropped.map(
+      (todo) =>
+        droppedCopyStep(todo, before, current) ?? (firstAdded && replacedStep(todo, firstAdded)),
+    ),
   ].filter(Boolean);
 }
 
 /**
  * The body of the 'room.undo' write that takes `after` back to `before`, or null if there is nothing
- * to take back or too much. Memos, photos and deleted to-dos are never part of it.
+ * to take back or too much. It holds no memo or photo, and a deleted to-do only if steps replaced it.
  */
 export function undoBetween(before, after) {
   const todos = todoSteps(before, after);

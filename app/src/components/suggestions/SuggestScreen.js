@@ -21,6 +21,7 @@ import DiscardGuard from '../shared/DiscardGuard.js';
 import { useLastSeen } from '../shared/useLastSeen.js';
 import { useOpenTodos } from '../shared/useOpenTodos.js';
 import { unlessRefused } from '../shared/useSave.js';
+import { useSaveWithUndo } from '../shared/useSaveWithUndo.js';
 import BriefOffer from './brief/BriefOffer.js';
 import EndOffer from './deadlines/EndOffer.js';
 import PlanHeading from './PlanHeading.js';
@@ -47,6 +48,7 @@ function takersOf({ items, today }, state) {
 export default function SuggestScreen({ route }) {
   const { todoId, fromBrief } = route.params ?? {};
   const dispatch = useDispatch();
+  const saveWithUndo = useSaveWithUndo();
   const openTodos = useEffectEvent(useOpenTodos());
   const roomState = useSelector(selectRoomState);
   const categories = useSelector(selectCategories);
@@ -97,9 +99,15 @@ export default function SuggestScreen({ route }) {
   }
 
   function handleAdd() {
-    if (!unlessRefused(() => dispatch(addPlan(roomId, kept, { replaces, endDate: end })))) return;
+    if (!unlessRefused(() => dispatch(addPlan(roomId, kept, { endDate: end })))) return;
     setIsAdded(true);
-    showToast({ title: `Added ${label}`, text: replaces && `In place of “${todo.title}”.` });
+    showToast({ title: `Added ${label}` });
+  }
+
+  function handleReplace() {
+    const target = { roomId, body: { todos: kept.todos, replaces } };
+    const words = { title: `Added ${label}`, text: `In place of “${todo.title}”.` };
+    if (saveWithUndo('todo.createMany', target, words)) setIsAdded(true);
   }
 
   const action = replaces ? `Replace it with ${plural(kept.todos.length, 'step')}` : `Add ${label}`;
@@ -111,7 +119,7 @@ export default function SuggestScreen({ route }) {
       <Button
         title={label ? action : 'Tick the ones to keep'}
         disabled={!label || isAdded}
-        onPress={handleAdd}
+        onPress={replaces ? handleReplace : handleAdd}
       />
     </>
   );

@@ -20,15 +20,15 @@ export const createRoomWithPlan = (fields, kept) => (dispatch) => {
   return write;
 };
 
-/** The to-dos take the place of the one that `replaces` names, and the room moves to `endDate`. */
+/** The room moves to `endDate`. */
 export const addPlan =
-  (roomId, kept, { replaces, endDate }) =>
+  (roomId, kept, { endDate }) =>
   (dispatch, getState) => {
     const queue = (type, target) => dispatch(queueWrite(type, { roomId, ...target }));
     const state = selectRoomState(getState(), roomId);
     requireSpace(state, { put: { routines: kept.routines } });
     if (kept.todos.length + kept.deadlines.length > 0) {
-      queue('todo.createMany', { body: { ...batchOf(kept), replaces } });
+      queue('todo.createMany', { body: batchOf(kept) });
     }
     for (const { moves, dueDate } of kept.deadlines) {
       if (moves) queue('category.update', { id: moves.id, body: { dueDate } });
