@@ -36,11 +36,11 @@ function selectOffer(state) {
 }
 
 /** Offered once when there first is a teammate to hear from, and once for the first reminder. */
-export default function PermissionCard() {
+export default function PermissionCard({ otherwise }) {
   const dispatch = useDispatch();
   const { permission, ask } = usePermission();
   const offer = useSelector((state) => permission === 'askable' && selectOffer(state));
-  if (!offer) return null;
+  if (!offer) return otherwise;
 
   return (
     <Card>

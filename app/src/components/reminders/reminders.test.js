@@ -42,6 +42,17 @@ test('permission is offered again, with its reason, at the first thing to be rem
   expect(channels.includes(morning().trigger.channelId)).toBe(Platform.OS === 'android');
 });
 
+test('the offer comes before a suggestion to nudge, which follows its answer', async () => {
+  const [ana, ben] = await Promise.all(['Ana', 'Ben'].map(newPerson));
+  await addTodo(ben, await createRoom([ana, ben]), 'Read', -1);
+  Notifications.getPermissionsAsync.mockResolvedValue(NOT_ASKED);
+  await renderApp(ana);
+  await screen.findByText('Turn on notifications');
+  expect(screen.queryByText('Check in with Ben?')).toBeNull();
+  await press('Not now');
+  await screen.findByText('Check in with Ben?');
+});
+
 test('the switches in My change the schedule, and Events decides for events', async () => {
   const ana = await newPerson('Ana');
   const room = await createRoom([ana]);

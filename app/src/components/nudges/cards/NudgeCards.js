@@ -47,8 +47,10 @@ export default function NudgeCards() {
     const isCheerNewer =
       cheers.length > 0 && !(sent?.isFresh && sent.newsAt > cheers.at(-1).createdAt);
     if (isCheerNewer) return <CheersCard cheers={cheers} />;
-    const usual = sent ? <SentCard nudges={sent.nudges} /> : <PermissionCard />;
-    return sent?.isFresh ? usual : <Suggestion onNudge={setDraft} otherwise={usual} />;
+    const sentCard = sent && <SentCard nudges={sent.nudges} />;
+    if (sent?.isFresh) return sentCard;
+    // The offer is answered once, while there can be a suggestion every day.
+    return <PermissionCard otherwise={<Suggestion onNudge={setDraft} otherwise={sentCard} />} />;
   }
 
   return (
