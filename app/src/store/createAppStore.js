@@ -1,4 +1,5 @@
 import { combineReducers, configureStore } from '@reduxjs/toolkit';
+import { abuseReportReducer } from './abuseReportSlice.js';
 import { deviceReducer } from './deviceSlice.js';
 import { draftsReducer } from './draftsSlice.js';
 import { feedReducer } from './feedSlice.js';
@@ -23,6 +24,7 @@ const combined = combineReducers({
   outbox: outboxReducer,
   drafts: draftsReducer,
   replan: replanReducer,
+  abuseReport: abuseReportReducer,
   notifications: notificationsReducer,
 });
 

@@ -17,6 +17,7 @@ import LastMemberQuestion from '../my/LastMemberQuestion.js';
 import NotificationHost from '../notifications/NotificationHost.js';
 import ReplanHost from '../progress/replan/ReplanHost.js';
 import ShareHost from '../resources/share/ShareHost.js';
+import ReportAbuseHost from '../safety/ReportAbuseHost.js';
 import { createLinking, stackAt } from './linking.js';
 import RoomHeader from './RoomHeader.js';
 import RoomNavigator from './RoomNavigator.js';
@@ -109,6 +110,7 @@ export default function SessionNavigator({ initialState }) {
       {userId && <NotificationHost key={userId} />}
       <LastMemberQuestion />
       <ReplanHost />
+      <ReportAbuseHost />
       <ShareHost />
     </NavigationContainer>
   );

@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { ActivityIndicator, ScrollView, StyleSheet, View } from 'react-native';
-import { useSelector } from 'react-redux';
+import { useDispatch, useSelector } from 'react-redux';
+import { abuseReportOpened } from '../../store/abuseReportSlice.js';
 import { selectIsOnline } from '../../store/deviceSlice.js';
 import AppText from '../../ui/AppText.js';
 import Button from '../../ui/Button.js';
@@ -9,7 +10,6 @@ import { ChevronLeftIcon, ChevronRightIcon, ShieldAlertIcon, TrashIcon } from '.
 import ConfirmModal from '../../ui/overlays/ConfirmModal.js';
 import { spacing } from '../../ui/theme.js';
 import { useTheme } from '../../ui/useTheme.js';
-import ReportAbuseSheet from '../safety/ReportAbuseSheet.js';
 import FullScreenModal from './FullScreenModal.js';
 import MediaImage from './MediaImage.js';
 
@@ -26,11 +26,19 @@ function Notice({ text, children }) {
   );
 }
 
-export default function PhotoViewerModal({ photoKeys, photoKey, onShow, onRemove, onClose }) {
+/** With `onLeave`, which closes the viewer and any sheet around it, a photo can be reported. */
+export default function PhotoViewerModal({
+  photoKeys,
+  photoKey,
+  onShow,
+  onRemove,
+  onLeave,
+  onClose,
+}) {
   const { colors } = useTheme();
+  const dispatch = useDispatch();
   const isOnline = useSelector(selectIsOnline);
   const [isConfirming, setIsConfirming] = useState(false);
-  const [isReporting, setIsReporting] = useState(false);
   const [attempt, setAttempt] = useState(0);
   const index = photoKeys.indexOf(photoKey);
 
@@ -45,9 +53,14 @@ export default function PhotoViewerModal({ photoKeys, photoKey, onShow, onRemove
     </>
   );
 
+  function handleReport() {
+    onLeave();
+    dispatch(abuseReportOpened({ kind: 'photo', id: photoKey }));
+  }
+
   const actions = (
     <>
-      {control(ShieldAlertIcon, 'Report abuse', () => setIsReporting(true))}
+      {onLeave && control(ShieldAlertIcon, 'Report abuse', handleReport)}
       {onRemove && control(TrashIcon, 'Remove photo', () => setIsConfirming(true))}
     </>
   );
@@ -86,9 +99,6 @@ export default function PhotoViewerModal({ photoKeys, photoKey, onShow, onRemove
         onConfirm={() => onRemove(photoKey)}
         onClose={() => setIsConfirming(false)}
       />
-      {isReporting && (
-        <ReportAbuseSheet kind="photo" id={photoKey} onClose={() => setIsReporting(false)} />
-      )}
     </FullScreenModal>
   );
 }

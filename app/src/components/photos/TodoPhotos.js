@@ -83,6 +83,7 @@ export default function TodoPhotos({ todoId }) {
           photoKey={shownKey}
           onShow={setShownKey}
           onRemove={handleRemove}
+          onLeave={() => setShownKey(null)}
           onClose={() => setShownKey(null)}
         />
       )}

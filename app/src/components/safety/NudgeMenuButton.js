@@ -1,17 +1,19 @@
 import { useState } from 'react';
+import { useDispatch } from 'react-redux';
+import { abuseReportOpened } from '../../store/abuseReportSlice.js';
 import { showToast } from '../../ui/feedback/toast.js';
 import IconButton from '../../ui/IconButton.js';
 import { EllipsisIcon, ShieldAlertIcon } from '../../ui/icons.js';
 import OptionSheet from '../../ui/overlays/OptionSheet.js';
 import { useTheme } from '../../ui/useTheme.js';
-import ReportAbuseSheet from './ReportAbuseSheet.js';
 import { useMuteOption } from './useMuteOption.js';
 
 export default function NudgeMenuButton({ id, fromId, fromName, style }) {
   const { colors } = useTheme();
+  const dispatch = useDispatch();
   const [muteRow, setMuted] = useMuteOption(fromId);
-  const [shown, setShown] = useState(null);
-  const close = () => setShown(null);
+  const [isOpen, setIsOpen] = useState(false);
+  const report = () => dispatch(abuseReportOpened({ kind: 'nudge', id }));
 
   function mute() {
     if (setMuted(true)) showToast({ title: `${fromName} is muted`, text: 'Unmute them in My.' });
@@ -25,19 +27,18 @@ export default function NudgeMenuButton({ id, fromId, fromName, style }) {
         color={colors.muted}
         label={`Mute or report ${fromName}`}
         style={style}
-        onPress={() => setShown('menu')}
+        onPress={() => setIsOpen(true)}
       />
-      {shown === 'menu' && (
+      {isOpen && (
         <OptionSheet
           title={`${fromName}’s nudge`}
           options={[
-            { icon: ShieldAlertIcon, title: 'Report abuse', onPress: () => setShown('report') },
+            { icon: ShieldAlertIcon, title: 'Report abuse', onPress: report },
             { ...muteRow, onPress: mute },
           ]}
-          onClose={close}
+          onClose={() => setIsOpen(false)}
         />
       )}
-      {shown === 'report' && <ReportAbuseSheet kind="nudge" id={id} onClose={close} />}
     </>
   );
 }

@@ -7,8 +7,11 @@ export const BLANK_INQUIRY = { message: '', screenshotUri: null, appVersion: APP
 
 const WAITING = 'It will be sent as soon as the connection allows.';
 
-/** send(values) says in a toast how it went, and resolves with false if the form has to stay. */
-export function useSendInquiry() {
+/**
+ * send(values) says in a toast how it went, and resolves with false if the form has to stay. A
+ * report about something that the server no longer has calls `onTargetGone` instead.
+ */
+export function useSendInquiry({ onTargetGone } = {}) {
   const store = useStore();
   return async (values) => {
     const noun = values.abuse ? 'Report' : 'Message';
@@ -21,7 +24,9 @@ export function useSendInquiry() {
       return true;
     } catch (error) {
       const title = `Couldn’t send your ${noun.toLowerCase()}`;
-      showToast({ type: 'error', title, text: error.message });
+      // The form has checked all else that the server could find invalid.
+      if (values.abuse && error.code === 'invalid') onTargetGone();
+      else showToast({ type: 'error', title, text: error.message });
       return false;
     }
   };

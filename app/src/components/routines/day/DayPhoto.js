@@ -3,7 +3,7 @@ import { View } from 'react-native';
 import PhotoTile from '../../photos/PhotoTile.js';
 import PhotoViewerModal from '../../photos/PhotoViewerModal.js';
 
-export default function DayPhoto({ photoKey, width, onRemove }) {
+export default function DayPhoto({ photoKey, width, onRemove, onLeave }) {
   const [isEnlarged, setIsEnlarged] = useState(false);
   return (
     <View style={{ width }}>
@@ -13,6 +13,7 @@ export default function DayPhoto({ photoKey, width, onRemove }) {
           photoKeys={[photoKey]}
           photoKey={photoKey}
           onRemove={onRemove}
+          onLeave={onLeave}
           onClose={() => setIsEnlarged(false)}
         />
       )}

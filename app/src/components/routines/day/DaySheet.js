@@ -22,7 +22,7 @@ export default function DaySheet({ routine, userId, day, onClose }) {
   return (
     <Sheet title={name} subtitle={subtitle} onClose={onClose}>
       {isMissing && <MissingNote {...loading} />}
-      {photoKey && <DayPhoto photoKey={photoKey} width="60%" />}
+      {photoKey && <DayPhoto photoKey={photoKey} width="60%" onLeave={onClose} />}
       <AppText selectable>{note}</AppText>
       {!isMissing && !note && !photoKey && <AppText tone="muted">No note or photo.</AppText>}
       <CheerButton

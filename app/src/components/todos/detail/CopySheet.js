@@ -50,6 +50,7 @@ export default function CopySheet({ copy, mark, onClose }) {
           photoKeys={photoKeys}
           photoKey={shownKey}
           onShow={setShownKey}
+          onLeave={onClose}
           onClose={() => setShownKey(null)}
         />
       )}
