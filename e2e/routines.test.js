@@ -55,6 +55,30 @@ test('a weekday routine for everyone takes three taps from Home', async (t) => {
   await assertAccessible(page);
 });
 
+test('Remind the rest reaches whoever has yet to do today, and their day can then be cheered', async (t) => {
+  const { ana, ben, grid, does, open } = await startGroup(t);
+  await does(ana, 0);
+  const [anas, bens] = [await open(ana, noonOf(0), grid), await open(ben, noonOf(0), 'home')];
+  await button(anas, 'Remind the rest').click();
+  await seeText(anas, 'Goes to Ben.');
+  await choose(anas, 'Send reminder');
+  const card = bens.getByTestId('received-nudges');
+  await seeText(card, 'Words');
+  await assertAccessible(bens);
+
+  await checkbox(bens, 'Words').last().click();
+  await card.waitFor({ state: 'detached' });
+  await button(anas, 'Remind the rest').waitFor({ state: 'detached' });
+
+  await named(anas, /^Ben, Today, Done/).click();
+  await choose(anas, 'Cheer: Ben');
+  await button(anas, 'Cheered: Ben').waitFor();
+  await seeText(bens.getByTestId('cheers'), 'Ana cheered you');
+  await bens.goto(`/app/${grid}`);
+  await named(bens, /^Ben, Today, Done/).click();
+  await seeText(bens.getByRole('dialog'), 'Ana cheered');
+});
+
 test('the grid fills in a day, and opens a teammate’s older note and photo', async (t) => {
   const { ana, ben, grid, does, open } = await startGroup(t);
   await does(ben, 0, { note: 'Unit 1', photoKey: await uploadPicture(ben) });
