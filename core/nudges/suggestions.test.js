@@ -48,8 +48,8 @@ test('a broken promise comes first, then overdue hours, a near deadline and sile
     found.map(({ member, todoId, why }) => [member.id, todoId, why]),
     [
       ['Fay', promised, 'Promised you “Slides” by 8 Mar.'],
-      ['Eve', large, '2 to-dos are overdue, about 9 h of work.'],
-      ['Dee', small, '“Email” is 7 days overdue, about 1 h of work.'],
+      ['Eve', large, '2 to-dos are overdue, about 9\u00a0h of work.'],
+      ['Dee', small, '“Email” is 7 days overdue, about 1\u00a0h of work.'],
       ['Cy', near, '“Poster” is due tomorrow. No activity for 9 days.'],
       ['Ben', silent, 'No activity for 9 days.'],
     ],

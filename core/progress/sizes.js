@@ -11,4 +11,5 @@ export const hoursOf = ({ size }) => SIZE_HOURS[size ?? 'medium'];
 
 export const totalHours = (todos) => sumOf(todos, hoursOf);
 
-export const hoursLabel = (hours) => `${hours} h`;
+/** No line breaks between the number and its unit. */
+export const hoursLabel = (hours) => `${hours}\u00a0h`;

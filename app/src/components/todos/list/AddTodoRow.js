@@ -8,6 +8,7 @@ import AppText from '../../../ui/AppText.js';
 import Button from '../../../ui/Button.js';
 import IconButton from '../../../ui/IconButton.js';
 import { PlusIcon, XIcon } from '../../../ui/icons.js';
+import { useIsCramped } from '../../../ui/layout/useIsCramped.js';
 import { sizes, spacing, type } from '../../../ui/theme.js';
 import { themed, useTheme } from '../../../ui/useTheme.js';
 import AddChoices from './AddChoices.js';
@@ -38,6 +39,7 @@ function AddTodoRow({ categoryId, isOpen, choices, asksWho, onOpen, onChoose, on
     return readPasted(text, { members: selectMembers(state), today: selectToday(state) });
   }, [text, store]);
   const count = items.filter(({ isHeading }) => !isHeading).length;
+  const isStacked = useIsCramped() && items.length > 0;
   const shared = { categoryId, ...choices };
 
   function handleAdd() {
@@ -68,7 +70,7 @@ function AddTodoRow({ categoryId, isOpen, choices, asksWho, onOpen, onChoose, on
 
   return (
     <View ref={row} style={[groupCard.cell, groupCard.bottom, isOpen && styles.open]}>
-      <View style={styles.line}>
+      <View style={!isStacked && styles.line}>
         <TextInput
           ref={input}
           aria-label={`Add a to-do to ${name}`}
@@ -80,7 +82,7 @@ function AddTodoRow({ categoryId, isOpen, choices, asksWho, onOpen, onChoose, on
           onChangeText={setText}
           onFocus={() => handleFocusChange(true)}
           onBlur={() => handleFocusChange(false)}
-          style={styles.input}
+          style={[styles.input, !isStacked && styles.beside]}
           {...returnKeyProps(handleAdd)}
         />
         <View style={styles.plus}>
@@ -92,7 +94,7 @@ function AddTodoRow({ categoryId, isOpen, choices, asksWho, onOpen, onChoose, on
             title={count > 1 ? `Add ${count}` : 'Add'}
             disabled={Boolean(error)}
             onPress={handleAddPress}
-            style={styles.add}
+            style={isStacked ? styles.addBelow : styles.add}
           />
         )}
         {items.length === 0 && isOpen && (
@@ -134,10 +136,9 @@ const useStyles = themed(({ colors }) =>
     open: { backgroundColor: colors.tint },
     line: { flexDirection: 'row', alignItems: 'flex-end' },
     plus: { position: 'absolute', top: spacing.lg, left: spacing.lg, pointerEvents: 'none' },
+    beside: { flex: 1, minWidth: 0 },
     input: {
       ...type.body,
-      flex: 1,
-      minWidth: 0,
       minHeight: sizes.button,
       maxHeight: 190,
       paddingTop: spacing.card,
@@ -151,6 +152,7 @@ const useStyles = themed(({ colors }) =>
       ...GROWS,
     },
     add: { margin: spacing.xs },
+    addBelow: { marginHorizontal: spacing.lg, marginBottom: spacing.md },
     error: { paddingLeft: TEXT_INSET, paddingRight: spacing.sm, paddingBottom: spacing.sm },
   }),
 );
