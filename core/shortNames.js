@@ -1,5 +1,6 @@
 // Names for places too narrow to hold them whole.
 import { splitGraphemes } from 'unicode-segmenter/grapheme';
+import { sumOf } from './lists.js';
 
 const KOREAN_FULL_NAME = /^[가-힣]{3,4}$/;
 // In Latin letters. A CJK character or an emoji is about as wide as two.
@@ -8,8 +9,7 @@ const SHOWN_BEFORE_THE_CUT = 6;
 const LEAD_IN = 2;
 
 const lettersOf = (name) => [...splitGraphemes(name)];
-const widthOf = (letters) =>
-  letters.reduce((sum, letter) => sum + (letter.codePointAt(0) >= 0x2e80 ? 2 : 1), 0);
+const widthOf = (letters) => sumOf(letters, (letter) => (letter.codePointAt(0) >= 0x2e80 ? 2 : 1));
 
 /** What an avatar shows. Half of Korea shares a few family names, so there it is the given name. */
 export function initialsOf(name) {

@@ -3,6 +3,7 @@ import { ownTimes } from '../events/ownTimes.js';
 import { isDone } from '../progress/todoFacts.js';
 import { includes, lastDayOf } from '../routines/schedule.js';
 import { instantIn } from '../timeZones.js';
+import { KINDS } from '../today/today.js';
 import { outlookOf } from './outlook.js';
 import { eveningWords, eventWords, morningWords, waitingWords } from './reminderWords.js';
 
@@ -25,7 +26,6 @@ export const DEFAULT_SETTINGS = {
   eventMinutes: 30,
 };
 
-const KINDS = ['todo', 'routine', 'event'];
 const byKind = (a, b) =>
   KINDS.indexOf(a.kind) - KINDS.indexOf(b.kind) || (a.own?.startsAt ?? 0) - (b.own?.startsAt ?? 0);
 const byTime = (a, b) => a.at - b.at;

@@ -1,6 +1,7 @@
 // The report as a page that stands alone: no script, and nothing to fetch.
 import { shortDate } from '../dates.js';
 import { markup } from '../html.js';
+import { sumOf } from '../lists.js';
 import { forecastSentence } from '../progress/forecastWords.js';
 import { percentLabel, percentOf } from '../progress/percent.js';
 import { hoursLabel, hoursOf } from '../progress/sizes.js';
@@ -45,7 +46,7 @@ function header({ state: { room }, progress: { period }, firstEndDate }) {
 }
 
 function facts({ progress: { team, usesSizes }, people, deadlines }) {
-  const onTime = people.reduce((sum, person) => sum + person.onTime, 0);
+  const onTime = sumOf(people, (person) => person.onTime);
   const figures = [
     [team.total > 0 && countLabel(team), `to-dos done (${percentLabel(team.percent)})`],
     [team.done > 0 && onTimeLabel({ onTime, done: team.done }), 'done on time'],

@@ -2,7 +2,7 @@
 // one, for which it assumes that nothing more gets done.
 import { byWantedDay, eventItems, routineItems, todoItems } from './items.js';
 
-const KINDS = ['todo', 'routine', 'event'];
+export const KINDS = ['todo', 'routine', 'event'];
 
 const inOrder = (a, b) =>
   a.isDone - b.isDone ||

@@ -1,4 +1,5 @@
 import { addDays, daysBetween } from '../dates.js';
+import { pick } from '../lists.js';
 import { eventEditSchema, eventSchema, newEventSchema, weeklyDates } from '../schemas/event.js';
 import { parse } from '../schemas/fields.js';
 import { collectionWrites, findRecord } from './records.js';
@@ -40,7 +41,7 @@ function followEdit(later, was, edited, body) {
   return {
     ...later,
     ...parse(dateSchema, { date }),
-    ...Object.fromEntries(TIMING.map((field) => [field, timing[field]])),
+    ...pick(timing, TIMING),
     title: body.title ?? later.title,
     timeZone: 'timeZone' in body ? body.timeZone : (later.timeZone ?? null),
     note: later.note === was.note ? edited.note : later.note,

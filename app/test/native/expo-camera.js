@@ -1,4 +1,4 @@
-import { useImperativeHandle, useState } from 'react';
+import { useImperativeHandle } from 'react';
 import { View } from 'react-native';
 import { grantedPermission } from '../permissions.js';
 
@@ -9,16 +9,6 @@ export const takePictureAsync = jest.fn(async () => ({
   width: 4032,
   height: 3024,
 }));
-
-export function useCameraPermissions() {
-  const [permission, setPermission] = useState({ status: 'undetermined', canAskAgain: true });
-  async function request() {
-    const answer = await Camera.requestCameraPermissionsAsync();
-    setPermission(answer);
-    return answer;
-  }
-  return [permission, request];
-}
 
 export function CameraView({ ref, ...props }) {
   useImperativeHandle(ref, () => ({ takePictureAsync }));

@@ -1,7 +1,6 @@
 import { grantedPermission } from '../permissions.js';
 
 const resolving = (value) => jest.fn(async () => value);
-const subscribing = () => jest.fn(() => ({ remove: jest.fn() }));
 
 const SYSTEM_LIMIT = 64;
 
@@ -11,13 +10,11 @@ beforeEach(() => scheduled.clear());
 
 export const AndroidImportance = { DEFAULT: 5, HIGH: 6, MAX: 7 };
 export const SchedulableTriggerInputTypes = { DATE: 'date', TIME_INTERVAL: 'timeInterval' };
-export const DEFAULT_ACTION_IDENTIFIER = 'expo.modules.notifications.actions.DEFAULT';
 
 export const getPermissionsAsync = grantedPermission();
 export const requestPermissionsAsync = grantedPermission();
 export const setNotificationHandler = jest.fn();
 export const setNotificationChannelAsync = resolving(null);
-export const setNotificationCategoryAsync = resolving(null);
 export const scheduleNotificationAsync = jest.fn(async (request) => {
   const { identifier, trigger } = request;
   if (trigger?.type !== SchedulableTriggerInputTypes.DATE) return identifier;
@@ -33,8 +30,6 @@ export const getAllScheduledNotificationsAsync = jest.fn(async () =>
 export const cancelScheduledNotificationAsync = jest.fn(async (id) => void scheduled.delete(id));
 export const getPresentedNotificationsAsync = resolving([]);
 export const dismissNotificationAsync = resolving();
-export const dismissAllNotificationsAsync = resolving();
 export const getLastNotificationResponse = jest.fn(() => null);
 export const clearLastNotificationResponse = jest.fn();
-export const addNotificationReceivedListener = subscribing();
-export const addNotificationResponseReceivedListener = subscribing();
+export const addNotificationResponseReceivedListener = jest.fn(() => ({ remove: jest.fn() }));

@@ -2,4 +2,3 @@
 export const tasks = new Map();
 
 export const defineTask = jest.fn((name, task) => tasks.set(name, task));
-export const isTaskRegisteredAsync = jest.fn(async () => false);

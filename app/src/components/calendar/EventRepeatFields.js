@@ -1,5 +1,4 @@
 import { useFormikContext } from 'formik';
-import { StyleSheet } from 'react-native';
 import { useSelector } from 'react-redux';
 import { addDays } from '../../../../core/dates.js';
 import { lastRepeatOf, weeklyDates } from '../../../../core/schemas/event.js';
@@ -7,7 +6,6 @@ import { plural } from '../../../../core/text.js';
 import { selectRoom } from '../../store/roomSelectors.js';
 import FormDateField from '../../ui/forms/FormDateField.js';
 import SwitchRow from '../../ui/SwitchRow.js';
-import { spacing } from '../../ui/theme.js';
 
 const WEEKS_PAST_THE_END = 4;
 
@@ -23,7 +21,7 @@ export default function EventRepeatFields({ today }) {
       <SwitchRow
         title="Repeat weekly"
         value={repeatUntil !== null}
-        style={styles.switch}
+        amongFields
         onChange={(repeats) => setFieldValue('repeatUntil', repeats ? offered : null)}
       />
       {repeatUntil && (
@@ -40,7 +38,3 @@ export default function EventRepeatFields({ today }) {
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  switch: { marginHorizontal: -spacing.card, marginVertical: -spacing.xs },
-});

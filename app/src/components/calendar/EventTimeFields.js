@@ -25,7 +25,7 @@ export default function EventTimeFields({ timeZone }) {
       <SwitchRow
         title="All day"
         value={values.allDay}
-        style={styles.allDay}
+        amongFields
         onChange={(allDay) => setFieldValue('allDay', allDay)}
       />
       {!values.allDay && (
@@ -58,7 +58,6 @@ export default function EventTimeFields({ timeZone }) {
 }
 
 const styles = StyleSheet.create({
-  allDay: { marginHorizontal: -spacing.card, marginVertical: -spacing.xs },
   times: { alignItems: 'flex-start' },
   time: { flex: 1 },
 });

@@ -18,7 +18,7 @@ export default function RoomHeader({ navigation }) {
   const { colors } = useTheme();
   const name = useSelector((state) => selectRoom(state)?.name);
   const endDate = useSelector((state) => selectRoom(state)?.endDate);
-  const isNudgeWaiting = useSelector((state) => selectIsNudgeWaiting(state));
+  const isNudgeWaiting = useSelector(selectIsNudgeWaiting);
   const [isSwitching, setIsSwitching] = useState(false);
   if (!name) return <HeaderBar />;
 

@@ -1,19 +1,18 @@
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useDispatch, useSelector } from 'react-redux';
-import { Refusal } from '../../../../core/refusal.js';
 import { discardWrite, retryWrite } from '../../store/outbox/outboxActions.js';
 import { addAgain, canAddAgain, clashOf, keepBoth } from '../../store/outbox/rescueWrites.js';
 import { selectRoomState } from '../../store/roomSelectors.js';
 import PhotoThumbnail from '../photos/PhotoThumbnail.js';
 import AppText from '../../ui/AppText.js';
 import Button from '../../ui/Button.js';
-import { showToast } from '../../ui/feedback/toast.js';
 import { copyText } from '../../ui/sharing/copyText.js';
 import ConfirmModal from '../../ui/overlays/ConfirmModal.js';
 import Row from '../../ui/layout/Row.js';
 import { radius, spacing } from '../../ui/theme.js';
 import { themed } from '../../ui/useTheme.js';
+import { unlessRefused } from '../shared/useSave.js';
 import { canRetry } from './canRetry.js';
 import { describeWrite, photosOf, typedText } from './describeWrite.js';
 
@@ -49,15 +48,7 @@ export default function RefusedWriteCard({ write }) {
   const text = typedText(write);
   const photos = photosOf(write);
   const discard = () => dispatch(discardWrite(write));
-
-  function handleRemedy() {
-    try {
-      dispatch(remedy(write));
-    } catch (error) {
-      if (!(error instanceof Refusal)) throw error;
-      showToast({ type: 'error', title: error.message });
-    }
-  }
+  const handleRemedy = () => unlessRefused(() => dispatch(remedy(write)));
 
   return (
     <View testID="refused-write" style={styles.card}>

@@ -18,7 +18,7 @@ const HALF_GAP = spacing.gap / 2;
 export default function ResourcesScreen({ navigation }) {
   const { colors } = useTheme();
   const styles = useStyles();
-  const folders = useSelector((state) => selectFolders(state));
+  const folders = useSelector(selectFolders);
   const hasLinks = useSelector((state) => selectRoomState(state).resources.length > 0);
   const [isAdding, setIsAdding] = useState(false);
   const { width, fontScale } = useWindowDimensions();

@@ -1,4 +1,3 @@
-import { StyleSheet } from 'react-native';
 import { scheduleLabel } from '../../../../core/routines/routineWords.js';
 import { todoSchema } from '../../../../core/schemas/todo.js';
 import ChipGroup from '../../ui/forms/ChipGroup.js';
@@ -7,7 +6,6 @@ import FormSheet from '../../ui/forms/FormSheet.js';
 import FormTextField from '../../ui/forms/FormTextField.js';
 import { UsersIcon } from '../../ui/icons.js';
 import SwitchRow from '../../ui/SwitchRow.js';
-import { spacing } from '../../ui/theme.js';
 import { duePresets } from '../shared/forms/duePresets.js';
 import SizeField from '../shared/forms/SizeField.js';
 
@@ -77,7 +75,7 @@ export default function SuggestionSheet({ item, categories, today, endDate, onSa
                 title="Everyone does it"
                 value={values.everyone}
                 onChange={(next) => setFieldValue('everyone', next)}
-                style={styles.everyone}
+                amongFields
               />
               {categories.length > 1 && (
                 <ChipGroup
@@ -94,7 +92,3 @@ export default function SuggestionSheet({ item, categories, today, endDate, onSa
     </FormSheet>
   );
 }
-
-const styles = StyleSheet.create({
-  everyone: { marginHorizontal: -spacing.card, marginVertical: -spacing.xs },
-});

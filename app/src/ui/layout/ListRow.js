@@ -8,6 +8,7 @@ import Touchable from '../Touchable.js';
 /**
  * `children` go between the title and the subtitle, and `right` after them, all in the row's target.
  * A control of its own goes in `action`, outside it.
+ * `amongFields` lines the row up with a form's fields, which have their padding already.
  */
 export default function ListRow({
   icon: Icon,
@@ -19,6 +20,7 @@ export default function ListRow({
   chevron,
   danger,
   divider,
+  amongFields,
   style,
   children,
   ...touchableProps
@@ -27,7 +29,7 @@ export default function ListRow({
   const styles = useStyles();
   const Container = touchableProps.onPress ? Touchable : View;
   return (
-    <View style={[styles.row, divider && styles.divider, style]}>
+    <View style={[styles.row, divider && styles.divider, amongFields && styles.amongFields, style]}>
       <Container style={styles.main} {...touchableProps}>
         {Icon && <Icon size={22} color={danger ? colors.danger : colors.accent} />}
         {left}
@@ -50,6 +52,7 @@ const useStyles = themed(({ colors }) =>
   StyleSheet.create({
     row: { flexDirection: 'row', alignItems: 'center' },
     divider: { borderTopWidth: StyleSheet.hairlineWidth, borderTopColor: colors.border },
+    amongFields: { marginHorizontal: -spacing.card, marginVertical: -spacing.xs },
     main: {
       flex: 1,
       flexDirection: 'row',

@@ -15,7 +15,7 @@ import NudgeForm from './NudgeForm.js';
 
 export default function RemindRestSheet({ todoId, routineId, title, onClose }) {
   const dispatch = useDispatch();
-  const room = useSelector((state) => selectRoomState(state));
+  const room = useSelector(selectRoomState);
   const rest = useSelector((state) => selectTheRest(state, todoId, routineId));
   const leftOut = leftOutSentence(rest);
   const reached = rest.filter(({ away, retryAt }) => !away && !retryAt);

@@ -1,5 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 import { shortDate, weekdayName } from '../../../../../core/dates.js';
+import { sumOf } from '../../../../../core/lists.js';
 import AppText from '../../../ui/AppText.js';
 import Card from '../../../ui/layout/Card.js';
 import Row from '../../../ui/layout/Row.js';
@@ -21,7 +22,7 @@ function inWords(days) {
 export default function ActivityCard({ days }) {
   const styles = useStyles();
   const scale = Math.max(LOWEST_SCALE, ...days.map(({ done }) => done));
-  const totalOf = (what) => days.reduce((sum, day) => sum + day[what], 0);
+  const totalOf = (what) => sumOf(days, (day) => day[what]);
   return (
     <Card>
       <Row spread wrap>

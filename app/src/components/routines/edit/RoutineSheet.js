@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { useSelector } from 'react-redux';
+import { pick } from '../../../../../core/lists.js';
 import { routineFields } from '../../../../../core/schemas/routine.js';
 import { changedRoutineFields } from '../../../../../core/writes/undoRoutines.js';
 import { selectToday } from '../../../store/deviceSlice.js';
@@ -14,7 +15,6 @@ import { CameraIcon, TrashIcon } from '../../../ui/icons.js';
 import Row from '../../../ui/layout/Row.js';
 import ConfirmModal from '../../../ui/overlays/ConfirmModal.js';
 import SwitchRow from '../../../ui/SwitchRow.js';
-import { spacing } from '../../../ui/theme.js';
 import { useSave } from '../../shared/useSave.js';
 import { useSaveWithUndo } from '../../shared/useSaveWithUndo.js';
 import PeopleField from './PeopleField.js';
@@ -41,7 +41,7 @@ export default function RoutineSheet({ routine, onDeleted, onClose }) {
 
   function saveEdits(values) {
     const fields = changedRoutineFields(opened, values);
-    const body = Object.fromEntries(fields.map((field) => [field, values[field]]));
+    const body = pick(values, fields);
     const words = {
       title: 'Routine changed',
       text: hasBegun ? 'Past days stay as they were.' : '',
@@ -108,7 +108,7 @@ export default function RoutineSheet({ routine, onDeleted, onClose }) {
             title="With a photo"
             value={values.wantsPhoto}
             onChange={(wantsPhoto) => setFieldValue('wantsPhoto', wantsPhoto)}
-            style={styles.photo}
+            amongFields
           />
           {routine && (
             <Button
@@ -137,5 +137,4 @@ export default function RoutineSheet({ routine, onDeleted, onClose }) {
 const styles = StyleSheet.create({
   dates: { alignItems: 'flex-start' },
   date: { flexGrow: 1, flexBasis: 160 },
-  photo: { marginHorizontal: -spacing.card, marginVertical: -spacing.xs },
 });

@@ -1,11 +1,9 @@
 import { useState } from 'react';
-import { StyleSheet } from 'react-native';
 import { firstCharacters } from '../../../../../core/text.js';
 import AppText from '../../../ui/AppText.js';
 import Button from '../../../ui/Button.js';
 import { FileTextIcon } from '../../../ui/icons.js';
 import ListRow from '../../../ui/layout/ListRow.js';
-import { spacing } from '../../../ui/theme.js';
 import BriefSheet from './BriefSheet.js';
 
 const OPENING_LENGTH = 80;
@@ -17,7 +15,7 @@ export default function BriefOffer({ plan: { brief, ask }, startsOpen = false })
   return (
     <>
       {brief ? (
-        <ListRow icon={FileTextIcon} title="Your brief" chevron onPress={open} style={styles.row}>
+        <ListRow icon={FileTextIcon} title="Your brief" chevron onPress={open} amongFields>
           <AppText variant="meta" tone="muted" numberOfLines={1}>
             {firstCharacters(brief, OPENING_LENGTH).split('\n')[0]}
           </AppText>
@@ -41,7 +39,3 @@ export default function BriefOffer({ plan: { brief, ask }, startsOpen = false })
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  row: { marginHorizontal: -spacing.card, marginVertical: -spacing.xs },
-});
