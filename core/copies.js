@@ -2,6 +2,7 @@
 import { pick } from './lists.js';
 import { memoizeByObject } from './memoize.js';
 import { gather } from './progress/gather.js';
+import { byId } from './roomState.js';
 import { EVERYONE } from './schemas/todo.js';
 
 /** The same in every copy. All else is its holder's own. */
@@ -35,6 +36,9 @@ export const withCopies = (todo, { todos }) =>
 
 /** The same for all copies of an Everyone to-do, which people see as one. */
 export const groupKeyOf = ({ id, groupId }) => groupId ?? id;
+
+/** The same for an id, which stands for itself if `todos` lacks it. */
+export const groupKeyIn = (todos, id) => byId(todos).get(id)?.groupId ?? id;
 
 export const countAsSeen = (todos) => new Set(todos.map(groupKeyOf)).size;
 

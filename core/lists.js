@@ -7,6 +7,9 @@ export function leastBy(items, ...measures) {
   return items.reduce((least, item) => (compare(item, least) < 0 ? item : least), items[0]);
 }
 
+/** A Map from each key to the last item that has it. */
+export const lastOfEach = (items, keyOf) => new Map(items.map((item) => [keyOf(item), item]));
+
 /** A field that the record lacks comes as null. */
 export const pick = (record, fields) =>
   Object.fromEntries(fields.map((field) => [field, record[field] ?? null]));

@@ -84,6 +84,7 @@ export function randomEdit(state, { pick, word, site }) {
     ...routineEdits(state, { pick, word }),
   ];
   if (!todo) return pick(always);
+  const step = { title: word, assigneeId: assigneeOf(todo) };
   const to = pick(membersOf(state)).id;
   const move = { id: todo.id, from: todo.assigneeId, to, fromDate: todo.dueDate, toDate: date };
   return pick([
@@ -102,6 +103,7 @@ export function randomEdit(state, { pick, word, site }) {
       'todo.assignMany',
       { body: { assignments: [{ id: todo.id, from: todo.assigneeId, to: null }] } },
     ],
+    ['todo.createMany', { body: { todos: [step, step], replaces: todo.id } }],
     ['room.replan', { body: { moves: [move] } }],
     ...replans(state, { pick }),
     ['todo.remove', { id: todo.id }],

@@ -1,4 +1,5 @@
 // What home shows of a user's nudges in one room. `nudges` is oldest first.
+import { lastOfEach } from '../lists.js';
 import { isDone } from '../progress/todoFacts.js';
 import { byId, isMember } from '../roomState.js';
 import { openPromises } from './promises.js';
@@ -15,7 +16,7 @@ import {
 
 /** The newest nudge for each value of `party`, which is 'fromId' or 'toId'. */
 export function latestBy(party, nudges) {
-  return [...new Map(nudges.map((nudge) => [nudge[party], nudge])).values()];
+  return [...lastOfEach(nudges, (nudge) => nudge[party]).values()];
 }
 
 /** Newest first. Answering a sender's nudge answers their earlier ones. */

@@ -1,4 +1,4 @@
-import { addDays, clockLabel, clockLabelAt, dateOf, shortDate } from '../dates.js';
+import { addDays, clockLabel, clockLabelAt, dateOf, MINUTE_MS, shortDate } from '../dates.js';
 import { ownTimes } from '../events/ownTimes.js';
 import { nameOf } from '../roomState.js';
 import { firstCharacters } from '../text.js';
@@ -65,7 +65,7 @@ export function promiseSentence({ fromId, toId, by }, viewerId, state, today) {
 
 /** Rounded up, so that the minute named is never too early. */
 export function retrySentence(retryAt, today) {
-  const minute = new Date(Math.ceil(Date.parse(retryAt) / 60_000) * 60_000);
+  const minute = new Date(Math.ceil(Date.parse(retryAt) / MINUTE_MS) * MINUTE_MS);
   const day = dateOf(minute) > today ? 'tomorrow ' : '';
   return `You can nudge again ${day}at ${clockLabelAt(minute)}.`;
 }

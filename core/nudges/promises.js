@@ -1,4 +1,5 @@
 // A promise is an "On it" with a date. It moves no due date, and only its two people know of it.
+import { lastOfEach } from '../lists.js';
 import { isDone } from '../progress/todoFacts.js';
 import { byId } from '../roomState.js';
 import { dateFor } from '../routines/attendance.js';
@@ -8,11 +9,11 @@ const OFFER_HOURS = 1;
 
 /** Those in a room whose to-do is still to be done. A later one replaces the same two people's earlier. */
 export function openPromises(nudges, state) {
-  const latest = new Map();
-  for (const nudge of nudges) {
-    if (!nudge.promiseTodoId || nudge.roomId !== state.room?.id) continue;
-    latest.set(`${nudge.fromId} ${nudge.toId} ${nudge.promiseTodoId}`, nudge);
-  }
+  const promises = nudges.filter((each) => each.promiseTodoId && each.roomId === state.room?.id);
+  const latest = lastOfEach(
+    promises,
+    (each) => `${each.fromId} ${each.toId} ${each.promiseTodoId}`,
+  );
   return [...latest.values()].filter(
     (nudge) =>
       isAlive(nudge, state) && isOpenFor(byId(state.todos).get(nudge.promiseTodoId), nudge.toId),

@@ -1,5 +1,6 @@
 // Each line of a re-plan says what its author saw. One that is no longer so is passed over.
-import { copiesIn } from '../copies.js';
+import { copiesIn, groupKeyIn } from '../copies.js';
+import { lastOfEach } from '../lists.js';
 import { isDone } from '../progress/todoFacts.js';
 import { conflict } from '../refusal.js';
 import { byId, isMember } from '../roomState.js';
@@ -23,8 +24,7 @@ function movedTodos({ id, from, to, fromDate, toDate }, context) {
 /** What a re-plan does to a room, which may be nothing. */
 export function replanChange(context) {
   const { state, body } = context;
-  const lastOfEach = (lines, keyOf) => new Map(lines.map((line) => [keyOf(line), line]));
-  const moves = lastOfEach(body.moves, ({ id }) => byId(state.todos).get(id)?.groupId ?? id);
+  const moves = lastOfEach(body.moves, ({ id }) => groupKeyIn(state.todos, id));
   const limits = lastOfEach(body.limits ?? [], ({ categoryId }) => categoryId);
   const newDate = (key, date) => {
     const { from, to } = limits.get(key) ?? {};

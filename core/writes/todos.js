@@ -1,4 +1,5 @@
 import { assigneeOf, copiesIn, copyOf, withCopies } from '../copies.js';
+import { lastOfEach } from '../lists.js';
 import { conflict } from '../refusal.js';
 import { byId } from '../roomState.js';
 import { id, record } from '../schemas/fields.js';
@@ -21,8 +22,8 @@ const NOUN = 'to-do';
 // A to-do that was finished, deleted, handed on or given to everyone meanwhile is left alone.
 function assignMany(context) {
   const current = byId(context.state.todos);
-  const lastOfEach = new Map(context.body.assignments.map((move) => [move.id, move]));
-  const todos = [...lastOfEach.values()].flatMap(({ id, from, to }) => {
+  const moves = lastOfEach(context.body.assignments, ({ id }) => id);
+  const todos = [...moves.values()].flatMap(({ id, from, to }) => {
     const todo = current.get(id);
     return todo?.status === 'open' && assigneeOf(todo) === from ? assign(todo, to, context) : [];
   });

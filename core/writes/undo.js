@@ -1,5 +1,6 @@
 // Applies the steps of undoSteps.js. Whatever a teammate has changed since stays as it is.
-import { copiesIn, holdsOwnWork, NO_WORK, SHARED_FIELDS } from '../copies.js';
+import { copiesIn, groupKeyIn, holdsOwnWork, NO_WORK, SHARED_FIELDS } from '../copies.js';
+import { lastOfEach } from '../lists.js';
 import { gather } from '../progress/gather.js';
 import { isDone } from '../progress/todoFacts.js';
 import { conflict } from '../refusal.js';
@@ -14,9 +15,8 @@ const TICK = ['doneAt', 'doneBy', 'creditedTo'];
 
 /** The steps of one Everyone to-do stand or fall together. */
 function byTodo(steps, { todos }) {
-  const lastOfEach = new Map(steps.map((step) => [step.id, step]));
-  const keyOf = ({ id, was }) => was?.groupId ?? byId(todos).get(id)?.groupId ?? id;
-  return [...gather(lastOfEach.values(), keyOf).values()];
+  const keyOf = ({ id, was }) => was?.groupId ?? groupKeyIn(todos, id);
+  return [...gather(lastOfEach(steps, ({ id }) => id).values(), keyOf).values()];
 }
 
 function withHolding(todo, was, now) {

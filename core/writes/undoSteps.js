@@ -1,6 +1,6 @@
 // An Undo is derived from a room before and after a write. Each of its steps names a record, how
 // the write `left` it, and how it `was`. A step without `was` removes; one without `left` re-adds.
-import { copiesIn, NO_WORK, SHARED_FIELDS } from '../copies.js';
+import { copiesIn, groupKeyIn, NO_WORK, SHARED_FIELDS } from '../copies.js';
 import { pick } from '../lists.js';
 import { creditedTo, isDone } from '../progress/todoFacts.js';
 import { byId } from '../roomState.js';
@@ -116,10 +116,7 @@ export function countUnlike(state, { todos = [], categories = [], room }, side) 
   const keysIn = (records, steps) =>
     steps
       .filter((step) => !isAs(byId(records).get(step.id), step[side]))
-      .map(
-        ({ id, was, left }) =>
-          was?.groupId ?? left?.groupId ?? byId(records).get(id)?.groupId ?? id,
-      );
+      .map(({ id, was, left }) => was?.groupId ?? left?.groupId ?? groupKeyIn(records, id));
   const keys = [
     ...keysIn(state.todos, todos),
     ...keysIn(state.categories, categories),

@@ -143,7 +143,7 @@ export default function SuggestScreen({ route }) {
               subtitle="Deletes it, so the work counts once. Its memo and photos move to the first step."
               value={wantsReplacing}
               onChange={setWantsReplacing}
-              style={styles.replace}
+              amongFields
             />
           )}
           <EndOffer
@@ -173,5 +173,4 @@ export default function SuggestScreen({ route }) {
 
 const styles = StyleSheet.create({
   card: { gap: spacing.md },
-  replace: { marginHorizontal: -spacing.card, marginVertical: -spacing.xs },
 });
