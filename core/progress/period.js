@@ -1,5 +1,5 @@
-import { tzOffset } from '@date-fns/tz/tzOffset';
 import { addDays, DAY_MS, daysBetween, MINUTE_MS, weekOf } from '../dates.js';
+import { dateIn } from '../timeZones.js';
 import { percentOf } from './percent.js';
 
 // Every zone's midnight falls on a quarter of an hour.
@@ -33,24 +33,20 @@ export function periodOf({ startDate, endDate }, now, calendar = {}) {
   };
 }
 
-function numberingIn(timeZone, start) {
-  // Asking for a zone's offset is slow, and to-dos are mostly made together.
+function numberingIn(timeZone, startDate) {
+  // Reading a zone's clock is slow, and to-dos are mostly made together.
   const known = new Map();
   return (instant) => {
-    const moment = new Date(instant);
-    const quarter = Math.floor(moment / QUARTER_MS);
-    if (!known.has(quarter)) {
-      const sinceStart = moment - start + tzOffset(timeZone, moment) * MINUTE_MS;
-      known.set(quarter, Math.floor(sinceStart / DAY_MS));
-    }
+    const quarter = Math.floor(new Date(instant) / QUARTER_MS);
+    if (!known.has(quarter)) known.set(quarter, daysBetween(startDate, dateIn(timeZone, instant)));
     return known.get(quarter);
   };
 }
 
 /** From an instant to its day number, without spelling out a date for each to-do. */
 export function dayNumbering({ startDate, timeZone }) {
+  if (timeZone) return numberingIn(timeZone, startDate);
   const start = Date.parse(startDate);
-  if (timeZone) return numberingIn(timeZone, start);
   return (instant) => {
     const moment = new Date(instant);
     return (Date.UTC(moment.getFullYear(), moment.getMonth(), moment.getDate()) - start) / DAY_MS;
