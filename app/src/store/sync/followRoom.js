@@ -1,3 +1,4 @@
+import { succeeds } from '../../services/succeeds.js';
 import { selectIsVisible, selectWakings } from '../deviceSlice.js';
 import { addNewActivity, catchUpFeed } from '../feedSlice.js';
 import { roomChanged, roomGone } from '../roomsSlice.js';
@@ -17,11 +18,13 @@ export function followRoom(session) {
 
   runWhile(session.store, selectConnectionKey, session.signal, (_, signal) => {
     const roomId = getState().rooms.currentId;
+    // The feed comes a page to a round trip, so it does not wait for the stream to open.
+    const headStart = succeeds(dispatch(catchUpFeed(roomId, signal)));
     const handlers = {
       ready: ({ revision }) =>
         Promise.all([
           dispatch(refreshRoom(roomId, { revision, signal })),
-          dispatch(catchUpFeed(roomId, signal)),
+          headStart.then(() => dispatch(catchUpFeed(roomId, signal))),
         ]),
       async change(change) {
         await dispatch(closeGapBefore(change, signal));
