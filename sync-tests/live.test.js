@@ -112,10 +112,10 @@ test('a device takes a restored room, even when its revision has caught up again
 });
 
 test('a rate follows a teammate’s tick and a deletion without a refresh', async () => {
-  const { room, path, ben, device } = await anasDevice(server);
+  const { path, ben, device } = await anasDevice(server);
   const add = (title) => ben.post(`${path}/todos`, { title, assigneeId: ben.id });
   const [first, second] = [await add('First'), await add('Second')];
-  const rate = (state) => selectMemberProgress(state, room.id, ben.id).percent;
+  const rate = (state) => selectMemberProgress(state, ben.id).percent;
   await ben.patch(`/todos/${first.id}`, { status: 'done' });
   await device.waitFor((state) => rate(state) === 50);
   device.save('todo.remove', { id: second.id });

@@ -69,11 +69,7 @@ function assertShowsEverything(device) {
     ['done', 'open'],
   );
   assert.equal(state.people.find(({ id }) => id === ana.id).awayUntil, '2026-12-27');
-  assertHolds(
-    device.select(selectMemberProgress, state.room.id, ana.id),
-    { done: 3, total: 6 },
-    'Ana',
-  );
+  assertHolds(device.select(selectMemberProgress, ana.id), { done: 3, total: 6 }, 'Ana');
 
   const rooms = [{ room: { name: 'River study' } }, { room: { name: 'Spring exam' }, todos: [{}] }];
   assertHolds(device.select(selectRoomList), rooms, 'rooms');

@@ -1,5 +1,6 @@
 // A status is nothing, onTrack, atRisk, behind or done. Before the start nobody is behind or at risk.
 import { addDays } from '../dates.js';
+import { sumOf } from '../lists.js';
 import { daysThere } from './presence.js';
 import { HOURS_A_DAY, totalHours } from './sizes.js';
 import { figuresOf, SOON_DAYS } from './tally.js';
@@ -62,7 +63,7 @@ export function unassignedStanding(tally, whole, period) {
 
 /** The worst of the room's lines. */
 export function teamStanding(whole, lines, routines) {
-  const behindBy = lines.reduce((sum, line) => sum + line.behindBy, 0);
+  const behindBy = sumOf(lines, (line) => line.behindBy);
   const isAtRisk = lines.some(({ status }) => status === 'atRisk');
   return withStatus(whole, behindBy, isAtRisk, routines);
 }

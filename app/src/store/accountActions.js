@@ -2,7 +2,7 @@ import { conflict } from '../../../core/refusal.js';
 import { selectIsOnline } from './deviceSlice.js';
 import { queueImage } from './mediaUploads.js';
 import { discardWrite, queueWrite } from './outbox/outboxActions.js';
-import { selectPendingWrites, selectRefusedWrites } from './outbox/outboxSlice.js';
+import { selectIsPending, selectRefusedWrites } from './outbox/outboxSlice.js';
 import { forgetSession } from './sessionActions.js';
 import { selectToken, selectUserId } from './sessionSlice.js';
 import { shareEnded } from './shareSlice.js';
@@ -54,7 +54,7 @@ export async function sendInquiry(store, { screenshotUri, ...fields }) {
   const upload = screenshotUri && (await store.dispatch(queueImage(screenshotUri)));
   const body = { ...fields, screenshotKey: upload ? upload.id : null };
   const inquiry = store.dispatch(queueWrite('inquiry.create', { body }));
-  const isWaiting = (state) => selectPendingWrites(state).some(({ key }) => key === inquiry.key);
+  const isWaiting = (state) => selectIsPending(state, inquiry);
 
   const patience = new AbortController();
   const timer = setTimeout(() => patience.abort(), ANSWER_WAIT_MS);

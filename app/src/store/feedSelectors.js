@@ -3,7 +3,7 @@ import { isDone } from '../../../core/progress/todoFacts.js';
 import { byId } from '../../../core/roomState.js';
 import { whoDid } from '../../../core/routines/log.js';
 import { selectFeed } from './feedSlice.js';
-import { selectRoomState } from './roomSelectors.js';
+import { selectOpenRoom } from './roomSelectors.js';
 
 // The entries of one request are a millisecond apart.
 const isSameNudge = (newer, older) =>
@@ -24,7 +24,7 @@ export function selectNudgedIds(state, entry) {
 
 /** The feed less what is no longer true: a to-do is finished once, and a tick counts while it stands. */
 export const selectTrueActivity = createSelector(
-  [(state) => selectFeed(state)?.items, (state) => selectRoomState(state)],
+  [(state) => selectFeed(state)?.items, selectOpenRoom],
   (items, roomState) => {
     const { todos, routines } = roomState;
     const told = new Set();

@@ -1,17 +1,13 @@
 import { memoizeByObject } from '../../../core/memoize.js';
+import { gather } from '../../../core/progress/gather.js';
 import { comparable } from '../../../core/text.js';
 import { selectRoomState } from './roomSelectors.js';
 
 const NO_LINKS = [];
 
-const groupByFolder = memoizeByObject((links) => {
-  const folders = new Map();
-  for (const link of [...links].reverse()) {
-    if (!folders.has(link.folderId)) folders.set(link.folderId, []);
-    folders.get(link.folderId).push(link);
-  }
-  return folders;
-});
+const groupByFolder = memoizeByObject((links) =>
+  gather([...links].reverse(), ({ folderId }) => folderId),
+);
 
 export const selectFolders = (state, roomId) => selectRoomState(state, roomId).folders;
 

@@ -1,5 +1,5 @@
 import { createSelector } from '@reduxjs/toolkit';
-import { memoizeByObject } from '../../../core/memoize.js';
+import { memoizeByObject, memoizeLatest } from '../../../core/memoize.js';
 import { burnUp } from '../../../core/progress/burnUp.js';
 import { namedDueDay, overrunNote } from '../../../core/progress/dueDay.js';
 import { nextStep } from '../../../core/progress/nextStep.js';
@@ -9,21 +9,18 @@ import { selectNow, selectToday } from './deviceSlice.js';
 import { selectRoomState } from './roomSelectors.js';
 import { selectUserId } from './sessionSlice.js';
 
-// Only the latest minute is kept for a room state, and it goes when that state does.
-const latestProgressOf = memoizeByObject(() => ({ now: null, progress: null }));
+const forRoom = memoizeLatest();
 
 /** Every figure of the open room, unless another is named. Null without a room. */
 export function selectProgress(state, roomId) {
   const roomState = selectRoomState(state, roomId);
   if (!roomState.room) return null;
   const now = selectNow(state);
-  const latest = latestProgressOf(roomState);
-  if (latest.now !== now) Object.assign(latest, { now, progress: roomProgress(roomState, now) });
-  return latest.progress;
+  return forRoom(roomState, 'progress', [now], () => roomProgress(roomState, now));
 }
 
-export function selectMemberProgress(state, roomId, userId) {
-  return selectProgress(state, roomId)?.members.find(({ id }) => id === userId);
+export function selectMemberProgress(state, userId) {
+  return selectProgress(state)?.members.find(({ id }) => id === userId);
 }
 
 export const selectRoomTodos = (state) => selectRoomState(state).todos;

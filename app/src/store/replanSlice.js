@@ -3,7 +3,7 @@ import { fitOf } from '../../../core/replan/fit.js';
 import { limitDate, replanReason } from '../../../core/replan/offer.js';
 import { proposePlan } from '../../../core/replan/proposal.js';
 import { selectProgress } from './progressSelectors.js';
-import { selectRoomState } from './roomSelectors.js';
+import { selectOpenRoom, selectRoomState } from './roomSelectors.js';
 
 const initialState = { isOpen: false, moved: null, withoutId: null };
 
@@ -43,7 +43,7 @@ export function selectMovedLimit(state) {
 
 /** Why Re-plan is on offer in the open room, or null. */
 export const selectReplanReason = createSelector(
-  [(state) => selectRoomState(state), (state) => selectProgress(state), selectMovedLimit],
+  [selectOpenRoom, (state) => selectProgress(state), selectMovedLimit],
   (roomState, progress, moved) =>
     moved
       ? `${moved.categoryId ? 'A deadline' : 'The end date'} has moved`

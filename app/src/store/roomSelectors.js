@@ -52,6 +52,9 @@ export function selectRoomState(state, roomId = state.rooms.currentId) {
   return selectRoomStates(state)[roomId] ?? NO_ROOM;
 }
 
+/** For createSelector, which would hand selectRoomState any second argument as a room's id. */
+export const selectOpenRoom = (state) => selectRoomState(state);
+
 /** A room as the server last told of it, without the waiting writes. */
 export const selectConfirmedRoom = (state, roomId) => state.rooms.byId[roomId] ?? NO_ROOM;
 

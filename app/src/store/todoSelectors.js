@@ -1,6 +1,6 @@
 import { createSelector } from '@reduxjs/toolkit';
 import { copiesIn, copyOf, NO_WORK } from '../../../core/copies.js';
-import { memoizeByObject } from '../../../core/memoize.js';
+import { memoizeByObject, memoizeLatest } from '../../../core/memoize.js';
 import { soonestFirst } from '../../../core/progress/dueDay.js';
 import { gather } from '../../../core/progress/gather.js';
 import { isDone, ownerOf } from '../../../core/progress/todoFacts.js';
@@ -80,6 +80,9 @@ function idsInPlaces(todos, places) {
     .map(({ id }) => id);
 }
 
+// A tick sorts its own category again, and no other.
+const forPlaces = memoizeLatest();
+
 const MATCHES = {
   all: () => true,
   mine: (todo, myId) => todo.assigneeId === myId,
@@ -110,7 +113,7 @@ export const selectListKeys = createSelector(
       if (todos.length === 0 && filter !== 'all') continue;
       keys.push(HEAD + id);
       if (foldedIds.includes(id)) continue;
-      keys.push(...idsInPlaces(todos, places), FOOT + id);
+      keys.push(...forPlaces(places, id, todos, () => idsInPlaces(todos, places)), FOOT + id);
     }
     return keys;
   },

@@ -3,7 +3,7 @@ import { cheerable, cheersFor, deedOf } from '../../../../core/nudges/cheers.js'
 import { gather } from '../../../../core/progress/gather.js';
 import { withSeen } from '../outbox/nudgeWrites.js';
 import { selectPendingWrites } from '../outbox/outboxSlice.js';
-import { selectRoomState } from '../roomSelectors.js';
+import { selectOpenRoom, selectRoomState } from '../roomSelectors.js';
 import { selectUserId } from '../sessionSlice.js';
 import { selectMutedIds } from './nudgeSelectors.js';
 
@@ -11,12 +11,7 @@ const NONE = [];
 
 /** Those of the open room whose deed still stands, oldest first, with waiting writes on top. */
 const selectCheers = createSelector(
-  [
-    (state) => state.notifications.cheers,
-    selectPendingWrites,
-    (state) => selectRoomState(state),
-    selectMutedIds,
-  ],
+  [(state) => state.notifications.cheers, selectPendingWrites, selectOpenRoom, selectMutedIds],
   (stored, pending, room, mutedIds) => {
     function withWrite(cheers, write) {
       if (write.type === 'cheer.see') return withSeen(cheers, write);

@@ -14,7 +14,7 @@ import { selectNow, selectToday } from '../deviceSlice.js';
 import { nudgeWrites } from '../outbox/nudgeWrites.js';
 import { selectPendingWrites } from '../outbox/outboxSlice.js';
 import { selectProgress } from '../progressSelectors.js';
-import { selectCurrentRoomId, selectRoomList, selectRoomState } from '../roomSelectors.js';
+import { selectCurrentRoomId, selectOpenRoom, selectRoomList } from '../roomSelectors.js';
 import { selectUserId } from '../sessionSlice.js';
 
 function withAnswer(nudges, write) {
@@ -45,18 +45,18 @@ export const selectNudges = createSelector(
   },
 );
 
-const inOpenRoom = [selectUserId, selectNudges, (state) => selectRoomState(state)];
+const inOpenRoom = [selectUserId, selectNudges, selectOpenRoom];
 
 export const selectWaitingNudges = createSelector(inOpenRoom, waitingFor);
 export const selectSentNudges = createSelector([...inOpenRoom, selectNow], sentBy);
 export const selectLatestSent = createSelector(
-  [selectSentNudges, (state) => selectRoomState(state), selectNow],
+  [selectSentNudges, selectOpenRoom, selectNow],
   latestSent,
 );
 /** { nudges, todo } after a plain On it, while a date can be added in one tap. */
 export const selectPromiseOffer = createSelector([...inOpenRoom, selectNow], promiseOffer);
 
-const selectOpenPromises = createSelector(inOpenRoom.slice(1), openPromises);
+const selectOpenPromises = createSelector([selectNudges, selectOpenRoom], openPromises);
 
 /** The open promise about a to-do that the user made or was given, the earliest if several. */
 export const selectPromiseAbout = (state, todoId) =>
@@ -99,7 +99,7 @@ export const selectSuggestion = (state) =>
   );
 
 export const selectOpenTodosOf = createSelector(
-  [(state) => selectRoomState(state), (_, userId) => userId],
+  [selectOpenRoom, (_, userId) => userId],
   openTodosOf,
 );
 

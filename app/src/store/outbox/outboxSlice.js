@@ -42,6 +42,8 @@ export const { writeQueued, writeConfirmed, writeRefused, writeDiscarded, storin
   slice.actions;
 
 export const selectPendingWrites = (state) => state.outbox.pending;
+export const selectIsPending = (state, { key }) =>
+  selectPendingWrites(state).some((write) => write.key === key);
 export const selectRefusedWrites = (state) => state.outbox.refused;
 /** True while a waiting write is held only in memory, because the device had no space for it. */
 export const selectIsDeviceFull = (state) => state.outbox.deviceFull;

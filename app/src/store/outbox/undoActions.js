@@ -2,7 +2,7 @@ import { undoBetween } from '../../../../core/writes/undoSteps.js';
 import { selectRoomState } from '../roomSelectors.js';
 import { until } from '../sync/watch.js';
 import { discardWrite, queueWrite } from './outboxActions.js';
-import { selectPendingWrites, selectRefusedWrites } from './outboxSlice.js';
+import { selectIsPending, selectRefusedWrites } from './outboxSlice.js';
 
 // For this long after a tap, its author can be expected to be looking still.
 const WATCHED_MS = 10_000;
@@ -21,9 +21,8 @@ export const queueUndoable = (type, target) => (dispatch, getState) => {
 export const answerTo =
   (store, { key, queuedAt }) =>
   async (dispatch, getState, { now }) => {
-    const isIn = (writes) => writes.find((write) => write.key === key);
-    await until(store, (state) => !isIn(selectPendingWrites(state)), new AbortController().signal);
-    const refused = isIn(selectRefusedWrites(getState()));
+    await until(store, (state) => !selectIsPending(state, { key }), new AbortController().signal);
+    const refused = selectRefusedWrites(getState()).find((write) => write.key === key);
     if (refused && now() - Date.parse(queuedAt) < WATCHED_MS) dispatch(discardWrite(refused));
     return refused?.refusal;
   };

@@ -32,28 +32,37 @@ function WordMark({ tone, word, style }) {
   );
 }
 
-// Selects its own figures, so that one person's tick redraws one ring.
+/** Only what the chip shows, so that a tick redraws one ring, and its confirmation none. */
+function selectLook(state, userId) {
+  const member = selectMemberProgress(state, userId);
+  if (!member) return null;
+  const { id, displayName, percent, status, routines } = member;
+  const marks = [statusMark(member), ...presenceMarks(member, selectToday(state))];
+  return {
+    line: { id, percent, status },
+    displayName,
+    spokenRate: percent === null ? marks[0].title : percentLabel(percent),
+    marks: marks.filter(({ word }) => word),
+    isDoneToday: routines.isDoneToday,
+  };
+}
+
 function MemberChip({ userId, onPress, onNudge, style }) {
   const styles = useStyles();
-  const selectMember = (state) => selectMemberProgress(state, undefined, userId);
-  const member = useSelector(selectMember, isEqual);
-  const today = useSelector(selectToday);
+  const look = useSelector((state) => selectLook(state, userId), isEqual);
   const names = useSelector(selectNames, shallowEqual);
-  if (!member) return null;
+  if (!look) return null;
 
+  const { line, displayName, spokenRate, marks, isDoneToday } = look;
   const handleNudge = onNudge && (() => onNudge(userId));
-  const marks = [statusMark(member), ...presenceMarks(member, today)].filter(({ word }) => word);
-  const { isDoneToday } = member.routines;
   const spokenMarks = [
     ...marks.map(({ title }) => title),
     ...(isDoneToday ? ['today’s routines done'] : []),
   ];
-  const rate = percentLabel(member.percent);
-  const spokenRate = member.percent === null ? statusMark(member).title : rate;
 
   return (
     <Touchable
-      label={[member.displayName, spokenRate, ...spokenMarks].join(', ')}
+      label={[displayName, spokenRate, ...spokenMarks].join(', ')}
       accessibilityHint="Invites a teammate"
       accessibilityActions={onNudge && NUDGE_ACTIONS}
       onAccessibilityAction={handleNudge}
@@ -62,7 +71,7 @@ function MemberChip({ userId, onPress, onNudge, style }) {
       style={style}
     >
       <View style={styles.ring}>
-        <PersonRing line={member} size={RING_SIZE} />
+        <PersonRing line={line} size={RING_SIZE} />
         {isDoneToday && (
           <View style={styles.routines}>
             <DayMark state="done" size={19} />
@@ -72,10 +81,10 @@ function MemberChip({ userId, onPress, onNudge, style }) {
         {marks[1] && <WordMark {...marks[1]} style={styles.secondMark} />}
       </View>
       <AppText variant="meta" numberOfLines={1} style={styles.name}>
-        {shortName(member.displayName, names)}
+        {shortName(displayName, names)}
       </AppText>
       <AppText variant="label" bold>
-        {rate}
+        {percentLabel(line.percent)}
       </AppText>
     </Touchable>
   );
