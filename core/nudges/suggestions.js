@@ -42,7 +42,8 @@ const STAKES = {
   },
 
   deadline({ state, todos, today }) {
-    const soon = todos.filter((todo) => dueDayOf(state, todo) <= addDays(today, SOON_DAYS));
+    const lastDay = addDays(today, SOON_DAYS);
+    const soon = todos.filter((todo) => dueDayOf(state, todo) <= lastDay);
     if (soon.length === 0) return null;
     const [first] = soon;
     const due = dueLabel(dueDayOf(state, first), today).replace('Due', 'due');

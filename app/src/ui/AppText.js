@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { StyleSheet, Text } from 'react-native';
 import { fonts } from './fonts';
 import { inReadingOrder } from './readingOrder.js';
@@ -5,7 +6,7 @@ import { type } from './theme.js';
 import { themed } from './useTheme.js';
 
 /** `heading` is the level (1 to 3) at which a screen reader lists the text. No text, no line. */
-export default function AppText({
+function AppText({
   variant = 'body',
   tone = 'default',
   bold,
@@ -29,6 +30,8 @@ export default function AppText({
     </Text>
   );
 }
+
+export default memo(AppText);
 
 const variants = StyleSheet.create(type);
 const useInks = themed(({ colors, tones }) =>

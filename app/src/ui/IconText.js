@@ -1,10 +1,11 @@
+import { memo } from 'react';
 import { StyleSheet } from 'react-native';
 import AppText from './AppText.js';
 import Row from './layout/Row.js';
 import { useTheme } from './useTheme.js';
 
 /** One small fact on a card: an icon and a few words. */
-export default function IconText({ icon: Icon, tone = 'neutral', style, ...textProps }) {
+function IconText({ icon: Icon, tone = 'neutral', style, ...textProps }) {
   const { tones } = useTheme();
   return (
     <Row gap={6} style={[styles.shrink, style]}>
@@ -13,6 +14,8 @@ export default function IconText({ icon: Icon, tone = 'neutral', style, ...textP
     </Row>
   );
 }
+
+export default memo(IconText);
 
 const styles = StyleSheet.create({
   shrink: { flexShrink: 1 },

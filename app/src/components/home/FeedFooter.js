@@ -6,10 +6,11 @@ import { CloudOffIcon } from '../../ui/icons.js';
 import LoadingState from '../../ui/feedback/LoadingState.js';
 import { spacing } from '../../ui/theme.js';
 
-export default function FeedFooter({ feed, hasFailed, onRetry }) {
+/** `status` is that of useOlderActivity. */
+export default function FeedFooter({ hasFeed, status, onRetry }) {
   const isOnline = useSelector(selectIsOnline);
-  if (feed && !feed.hasOlder) return null;
-  if (hasFailed) {
+  if (hasFeed && !status) return null;
+  if (status === 'failed') {
     return (
       <Banner
         icon={CloudOffIcon}
@@ -19,7 +20,7 @@ export default function FeedFooter({ feed, hasFailed, onRetry }) {
       />
     );
   }
-  if (!feed && !isOnline)
+  if (!hasFeed && !isOnline)
     return <Banner icon={CloudOffIcon} text="Activity appears when you are back online." />;
   return <LoadingState text="Loading activity…" />;
 }

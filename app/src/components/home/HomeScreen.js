@@ -5,29 +5,38 @@ import { shallowEqual, useSelector } from 'react-redux';
 import { selectTrueActivity } from '../../store/feedSelectors.js';
 import { selectFeed } from '../../store/feedSlice.js';
 import Button from '../../ui/Button.js';
+import { cellStack } from '../../ui/layout/cellStack.js';
 import Screen from '../../ui/layout/Screen.js';
 import { spacing } from '../../ui/theme.js';
 import FeedFooter from './FeedFooter.js';
 import FeedRow from './FeedRow.js';
 import HomeSummary from './HomeSummary.js';
-import { useHeldFeed } from './useHeldFeed.js';
+import { FIRST_ROWS, useHeldFeed } from './useHeldFeed.js';
 import { useOlderActivity } from './useOlderActivity.js';
 
-const Home = memo(function Home({ feed, items }) {
-  const { hasFailed, loadOlder } = useOlderActivity();
+const Home = memo(function Home({ items, hasOlder }) {
+  const { status, loadOlder } = useOlderActivity();
   const list = useRef(null);
-  const { rows, newCount, onScroll, onHeaderLayout, showNew } = useHeldFeed(items, list);
+  const { rows, isCut, showAll, newCount, onScroll, onHeaderLayout, showNew } = useHeldFeed(
+    items,
+    list,
+  );
   useScrollToTop(list);
 
   const scrollTo = useCallback(
     (offset) => list.current?.scrollToOffset({ offset, animated: false }),
     [],
   );
-  const oldest = feed?.hasOlder ? null : rows?.at(-1);
+  const oldest = hasOlder || isCut ? null : rows?.at(-1);
   const renderItem = useCallback(
     ({ item, index }) => <FeedRow entry={item} isFirst={index === 0} isLast={item === oldest} />,
     [oldest],
   );
+
+  function handleEndReached() {
+    if (isCut) showAll();
+    else if (hasOlder && !status) loadOlder();
+  }
 
   return (
     <Screen scroll={false} edges={[]}>
@@ -41,10 +50,16 @@ const Home = memo(function Home({ feed, items }) {
         ListHeaderComponent={<HomeSummary onLayout={onHeaderLayout} onScrollTo={scrollTo} />}
         onScroll={onScroll}
         scrollEventThrottle={50}
-        ListFooterComponent={<FeedFooter feed={feed} hasFailed={hasFailed} onRetry={loadOlder} />}
-        onEndReached={hasFailed ? undefined : loadOlder}
+        ListFooterComponent={
+          <FeedFooter
+            hasFeed={Boolean(items)}
+            status={hasOlder ? status : null}
+            onRetry={loadOlder}
+          />
+        }
+        onEndReached={handleEndReached}
         onEndReachedThreshold={0.5}
-        initialNumToRender={6}
+        initialNumToRender={FIRST_ROWS}
         maxToRenderPerBatch={4}
         updateCellsBatchingPeriod={10}
         windowSize={5}
@@ -68,12 +83,12 @@ const Home = memo(function Home({ feed, items }) {
 
 // The feed lies below Today and the nudges, so a change is drawn there first.
 export default function HomeScreen() {
-  const feed = useDeferredValue(useSelector(selectFeed));
+  const hasOlder = useDeferredValue(useSelector((state) => selectFeed(state)?.hasOlder));
   const items = useDeferredValue(useSelector(selectTrueActivity, shallowEqual));
-  return <Home feed={feed} items={items} />;
+  return <Home items={items} hasOlder={hasOlder} />;
 }
 
 const styles = StyleSheet.create({
-  content: { padding: spacing.lg },
+  content: { ...cellStack, padding: spacing.lg },
   news: { position: 'absolute', top: spacing.sm, alignSelf: 'center' },
 });

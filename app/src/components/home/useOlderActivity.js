@@ -1,21 +1,19 @@
-import { useRef, useState } from 'react';
+import { useState } from 'react';
 import { useDispatch, useSelector } from 'react-redux';
+import { succeeds } from '../../services/succeeds.js';
 import { loadOlderActivity } from '../../store/feedSlice.js';
 import { selectCurrentRoomId } from '../../store/roomSelectors.js';
 
+/** `status` is 'loading', 'failed' or null. */
 export function useOlderActivity() {
   const dispatch = useDispatch();
   const roomId = useSelector(selectCurrentRoomId);
-  const [hasFailed, setHasFailed] = useState(false);
-  const isLoading = useRef(false);
+  const [status, setStatus] = useState(null);
 
   async function loadOlder() {
-    if (isLoading.current) return;
-    isLoading.current = true;
-    setHasFailed(false);
-    await dispatch(loadOlderActivity(roomId)).catch(() => setHasFailed(true));
-    isLoading.current = false;
+    setStatus('loading');
+    setStatus((await succeeds(dispatch(loadOlderActivity(roomId)))) ? null : 'failed');
   }
 
-  return { hasFailed, loadOlder };
+  return { status, loadOlder };
 }

@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { memo, useState } from 'react';
 import isEqual from 'react-fast-compare';
 import { useSelector } from 'react-redux';
 import { selectRoomList, selectRoomState } from '../../store/roomSelectors.js';
@@ -21,6 +21,11 @@ function ItemRow({ item: { kind, roomId, todo, promisedDay, day, event }, namesR
   return <RoutineRow divider roomId={roomId} routineId={day.routine.id} roomName={roomName} />;
 }
 
+const ShowMore = memo(function ShowMore({ hidden, shown, onShow }) {
+  const title = hidden > NEXT_PAGE ? 'Show more' : `Show ${hidden} more`;
+  return <Button small variant="plain" title={title} onPress={() => onShow(shown + NEXT_PAGE)} />;
+});
+
 /** My day in the open room, or `everywhere`. Children close the card. */
 export default function TodayCard({ everywhere, children }) {
   const day = useSelector(everywhere ? selectTodayEverywhere : selectTodayHere, isEqual);
@@ -34,14 +39,7 @@ export default function TodayCard({ everywhere, children }) {
       {rows.map((item) => (
         <ItemRow key={item.key} item={item} namesRoom={roomCount > 1} />
       ))}
-      {hidden > 0 && (
-        <Button
-          small
-          variant="plain"
-          title={hidden > NEXT_PAGE ? 'Show more' : `Show ${hidden} more`}
-          onPress={() => setExtra(rows.length + NEXT_PAGE)}
-        />
-      )}
+      {hidden > 0 && <ShowMore hidden={hidden} shown={rows.length} onShow={setExtra} />}
       {children}
     </Card>
   );

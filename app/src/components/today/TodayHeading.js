@@ -1,4 +1,4 @@
-import { useEffect, useRef, useState } from 'react';
+import { memo, useEffect, useRef, useState } from 'react';
 import { Animated, Platform, StyleSheet, View } from 'react-native';
 import { useSelector } from 'react-redux';
 import { shortDate, weekdayName } from '../../../../core/dates.js';
@@ -13,7 +13,7 @@ import { themed, useTheme } from '../../ui/useTheme.js';
 const GLOW_MS = 600;
 
 /** The day's reward: the heading turns green, slowly. Nothing moves, and nothing needs closing. */
-function Glow({ isOn }) {
+const Glow = memo(function Glow({ isOn }) {
   const styles = useStyles();
   const [opacity] = useState(() => new Animated.Value(Number(isOn)));
   const wasOn = useRef(isOn);
@@ -28,7 +28,7 @@ function Glow({ isOn }) {
     }).start();
   }, [isOn, opacity]);
   return <Animated.View style={[styles.glow, { opacity }]} />;
-}
+});
 
 function standing(done, left) {
   if (left === 0) return done > 0 ? 'All done' : 'Nothing due';

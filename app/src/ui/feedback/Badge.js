@@ -1,9 +1,10 @@
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import AppText from '../AppText.js';
 import { radius, spacing } from '../theme.js';
 import { useTheme } from '../useTheme.js';
 
-export default function Badge({ title, tone = 'neutral', icon: Icon, style }) {
+function Badge({ title, tone = 'neutral', icon: Icon, style }) {
   const { tones } = useTheme();
   const { ink, ground } = tones[tone];
   return (
@@ -15,6 +16,8 @@ export default function Badge({ title, tone = 'neutral', icon: Icon, style }) {
     </View>
   );
 }
+
+export default memo(Badge);
 
 const styles = StyleSheet.create({
   badge: {

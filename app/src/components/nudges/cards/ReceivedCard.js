@@ -1,11 +1,10 @@
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useSelector } from 'react-redux';
+import { shallowEqual, useSelector } from 'react-redux';
 import { timeAgo } from '../../../../../core/dateLabels.js';
 import { nameList } from '../../../../../core/nudges/nudgeWords.js';
-import { nameOf } from '../../../../../core/roomState.js';
 import { selectNow } from '../../../store/deviceSlice.js';
-import { selectRoomState } from '../../../store/roomSelectors.js';
+import { selectName } from '../../../store/roomSelectors.js';
 import { useSave } from '../../shared/useSave.js';
 import AppText from '../../../ui/AppText.js';
 import Button from '../../../ui/Button.js';
@@ -28,20 +27,19 @@ export default function ReceivedCard({ nudges, onChangeHelp }) {
   const styles = useStyles();
   const save = useSave();
   const now = useSelector(selectNow);
-  const room = useSelector((state) => selectRoomState(state));
+  const names = useSelector(
+    (state) => Object.fromEntries(nudges.map(({ fromId }) => [fromId, selectName(state, fromId)])),
+    shallowEqual,
+  );
   const [showsAll, setShowsAll] = useState(false);
-  const senderIds = [...new Set(nudges.map(({ fromId }) => fromId))];
   const shown = showsAll ? nudges : nudges.slice(0, SHOWN_AT_FIRST);
   const isSingle = nudges.length === 1;
 
   return (
     <Card testID="received-nudges" style={styles.card}>
       <CardHeading
-        left={<PersonAvatar userId={senderIds[0]} size={40} />}
-        title={`${nameList(
-          senderIds.map((id) => nameOf(room, id)),
-          2,
-        )} nudged you`}
+        left={<PersonAvatar userId={nudges[0].fromId} size={40} />}
+        title={`${nameList(Object.values(names), 2)} nudged you`}
         detail={isSingle ? timeAgo(nudges[0].createdAt, now) : 'One reply answers them all'}
         dismissLabel="Dismiss without replying"
         onDismiss={() => nudges.forEach(({ id }) => save('nudge.dismiss', { id }))}
@@ -49,18 +47,13 @@ export default function ReceivedCard({ nudges, onChangeHelp }) {
       {shown.map(({ id, fromId, message, todoId, routineId, createdAt }) => (
         <View key={id} style={styles.nudge}>
           <AppText variant="meta" tone="muted">
-            {isSingle ? null : `${nameOf(room, fromId)}, ${timeAgo(createdAt, now)}`}
+            {isSingle ? null : `${names[fromId]}, ${timeAgo(createdAt, now)}`}
           </AppText>
           <Row gap={0}>
             <View style={styles.words}>
               <WordsBubble message={message} />
             </View>
-            <NudgeMenuButton
-              id={id}
-              fromId={fromId}
-              fromName={nameOf(room, fromId)}
-              style={styles.menu}
-            />
+            <NudgeMenuButton id={id} fromId={fromId} fromName={names[fromId]} style={styles.menu} />
           </Row>
           <TodoLink todoId={todoId} />
           <RoutineLink routineId={routineId} />

@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
-import { useSelector } from 'react-redux';
+import { shallowEqual, useSelector } from 'react-redux';
 import { shortDate } from '../../../../../core/dates.js';
 import { quoted } from '../../../../../core/nudges/nudgeWords.js';
 import { selectToday } from '../../../store/deviceSlice.js';
@@ -15,7 +15,7 @@ import { useReplies } from './useReplies.js';
 export default function ReplyButtons({ nudges, onChangeHelp }) {
   const reply = useReplies();
   const today = useSelector(selectToday);
-  const myTodos = useSelector((state) => selectOpenTodosOf(state, nudges[0].toId));
+  const myTodos = useSelector((state) => selectOpenTodosOf(state, nudges[0].toId), shallowEqual);
   const [isChoosingDate, setIsChoosingDate] = useState(false);
   const [isChoosingTodo, setIsChoosingTodo] = useState(false);
   const namedId = nudges.find(({ todoId }) => todoId)?.todoId;

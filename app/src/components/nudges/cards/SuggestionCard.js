@@ -1,3 +1,5 @@
+import { memo } from 'react';
+import isEqual from 'react-fast-compare';
 import { useDispatch, useSelector } from 'react-redux';
 import { selectToday } from '../../../store/deviceSlice.js';
 import { suggestionSkipped } from '../../../store/notifications/notificationsSlice.js';
@@ -8,7 +10,7 @@ import PersonAvatar from '../../shared/PersonAvatar.js';
 import { useReplan } from '../../shared/useReplan.js';
 import CardHeading from '../../../ui/layout/CardHeading.js';
 
-export default function SuggestionCard({ suggestion, onNudge }) {
+function SuggestionCard({ suggestion, onNudge }) {
   const dispatch = useDispatch();
   const replan = useReplan();
   const today = useSelector(selectToday);
@@ -37,3 +39,6 @@ export default function SuggestionCard({ suggestion, onNudge }) {
     </Card>
   );
 }
+
+// Each change to the room finds the suggestion afresh, and it is mostly the same.
+export default memo(SuggestionCard, isEqual);

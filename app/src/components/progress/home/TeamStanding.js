@@ -17,29 +17,38 @@ function selectStanding(state) {
   return progress && { ...roomMark(progress), facts: roomStanding(progress).facts };
 }
 
-/** How the team stands, in one row under its members. */
-export default function TeamStanding() {
-  const { colors } = useTheme();
+// Apart from the row, so that a tick redraws only these words.
+function Words() {
   const styles = useStyles();
-  const navigation = useNavigation();
   const standing = useSelector(selectStanding, shallowEqual);
   if (!standing) return null;
   const { facts, ...mark } = standing;
 
   return (
-    <Touchable onPress={() => navigation.navigate('Team')} style={styles.row}>
-      <View style={styles.words}>
-        <Row spread wrap gap={spacing.xs}>
-          <AppText variant="label" bold>
-            Team progress
-          </AppText>
-          <Badge {...mark} />
-        </Row>
-        {/* One line, or a tick that changes the facts would move Today under the finger. */}
-        <AppText variant="meta" tone="muted" numberOfLines={1}>
-          {facts}
+    <View style={styles.words}>
+      <Row spread wrap gap={spacing.xs}>
+        <AppText variant="label" bold>
+          Team progress
         </AppText>
-      </View>
+        <Badge {...mark} />
+      </Row>
+      {/* One line, or a tick that changes the facts would move Today under the finger. */}
+      <AppText variant="meta" tone="muted" numberOfLines={1}>
+        {facts}
+      </AppText>
+    </View>
+  );
+}
+
+/** How the team stands, in one row under its members. */
+export default function TeamStanding() {
+  const { colors } = useTheme();
+  const styles = useStyles();
+  const navigation = useNavigation();
+
+  return (
+    <Touchable onPress={() => navigation.navigate('Team')} style={styles.row}>
+      <Words />
       <ChevronRightIcon size={20} color={colors.outline} />
     </Touchable>
   );

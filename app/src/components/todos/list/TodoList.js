@@ -4,6 +4,7 @@ import { shallowEqual, useSelector, useStore } from 'react-redux';
 import { selectCategories } from '../../../store/roomSelectors.js';
 import { selectUserId } from '../../../store/sessionSlice.js';
 import { FOOT, HEAD, selectListKeys, selectPlaces } from '../../../store/todoSelectors.js';
+import { cellStack } from '../../../ui/layout/cellStack.js';
 import { spacing } from '../../../ui/theme.js';
 import { useSettled } from '../../shared/useSettled.js';
 import AddTodoRow from './AddTodoRow.js';
@@ -138,7 +139,7 @@ export default function TodoList({
 }
 
 const styles = StyleSheet.create({
-  content: { paddingHorizontal: spacing.lg },
+  content: { ...cellStack, paddingHorizontal: spacing.lg },
   margin: { height: 1 },
   cap: { height: spacing.sm },
 });
