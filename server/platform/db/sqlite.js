@@ -1,6 +1,7 @@
 import Database from 'better-sqlite3';
 import { Kysely, SqliteDialect } from 'kysely';
 import { LRUCache } from 'lru-cache';
+import { prepareStatement } from './manyRows.js';
 
 function connect(file) {
   const connection = new Database(file);
@@ -39,7 +40,10 @@ async function commitTogether(db, { connection, prepare }, jobs) {
 
 export function openSqlite(file, { streams }) {
   const connection = connect(file);
-  const statements = new LRUCache({ max: 500, memoMethod: (text) => connection.prepare(text) });
+  const statements = new LRUCache({
+    max: 500,
+    memoMethod: (text) => prepareStatement(connection, text),
+  });
   const prepare = (text) => statements.memo(text);
   const database = { prepare, close: () => connection.close() };
   const db = new Kysely({ dialect: new SqliteDialect({ database }) });

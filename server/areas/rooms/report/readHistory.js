@@ -1,5 +1,6 @@
 import { setImmediate as nextTurn } from 'node:timers/promises';
 import { REPORTED_FIELDS } from '../../../../core/report/report.js';
+import { manyRows } from '../../../platform/db/manyRows.js';
 
 export const LINES_REPORTED = 200_000;
 const LINES_AT_ONCE = 1000;
@@ -21,7 +22,7 @@ export async function readHistory(db, room, signal, most = LINES_REPORTED) {
   while (lines.length < most) {
     const size = Math.min(LINES_AT_ONCE, most - lines.length);
     const older = lines.length > 0 ? newestFirst.where('at', '<', lines.at(-1).at) : newestFirst;
-    const page = await older.limit(size).execute();
+    const page = await manyRows(older.limit(size)).execute();
     lines.push(...page);
     await nextTurn();
     signal?.throwIfAborted();
