@@ -52,7 +52,7 @@ export function decideWrite(state, write, situation) {
   if (type !== 'room.create' && !isMember(state, actor.id)) throw notFound('room');
   const deriveId = (name) => derivedId(actor.id, key, type, roomId, name);
   const { apply, isDated, isUnasked } = ROOM_WRITES[type];
-  const applied = apply({ ...situation, state, roomId, id, body, deriveId });
+  const applied = apply({ state, roomId, id, body, deriveId, ...situation });
   requireSpace(state, applied);
   const change = withAuthor(keepRoutinesPast(applied, state, now), state, actor.id, (person) =>
     inTimeZone(person, isDated && body.timeZone, state, now),

@@ -27,7 +27,7 @@ const idsIn = (body = []) => [body].flat().map((record) => record.id ?? record.k
 /** Fails when the key was used before. */
 export function spendKey(tx, key, { status, body, ids = idsIn(body), roomId, change }) {
   const outcome = JSON.stringify({ status, roomId, revision: change?.revision, ids });
-  return insertRows(tx.db, 'idempotencyKeys', [{ ...key, createdAt: tx.now, outcome }]);
+  return insertRows(tx.db, 'idempotencyKeys', [{ createdAt: tx.now, outcome, ...key }]);
 }
 
 /** { status, roomId?, revision?, ids } of the write that used the key, if one did. */

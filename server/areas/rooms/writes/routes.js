@@ -58,7 +58,7 @@ export default async function writeRoutes(app) {
           : await inExistingRoom(app, tx, request, definition);
       const key = request.headers['idempotency-key'] || randomUUID();
       const write = { type, key, roomId, id, body };
-      const decided = decideWrite(state, write, { ...situation, now: tx.now });
+      const decided = decideWrite(state, write, { now: tx.now, ...situation });
       const committed = await app.rooms.commit(tx, state, decided, { actorId: request.user.id });
       if (leaves) return {};
       return {
