@@ -15,10 +15,14 @@ const UNDRAWN = /[\p{Cf}\u115f\u1160\u2800\u3164\uffa0]|\u034f|[\ufe00-\ufe0f]/g
 const DRAWN = /[^\s\p{Cf}\p{Default_Ignorable_Code_Point}\u2800\u{1d159}]/u;
 // No language puts over 30 marks on a letter (UAX #15), and sorting them takes quadratic time.
 const PILED_MARKS = /(?:^|[^\p{M}\uff9e\uff9f])[\p{M}\uff9e\uff9f]{31}/u;
+// That search is slow among emoji. A pile is also 31 code units with no Latin letter, space or emoji.
+const MAY_BE_PILED = /(?:^|[ -\u02ff\ud83c-\ud83e])[^ -\u02ff\ud83c-\ud83e]{31}/;
+
+const hasPiledMarks = (text) => MAY_BE_PILED.test(text) && PILED_MARKS.test(text);
 
 /** `normalize`, in a time that is safe on any text. */
 export function normalised(text, form) {
-  return text.length > QUICK_TO_NORMALISE && PILED_MARKS.test(text) ? text : text.normalize(form);
+  return text.length > QUICK_TO_NORMALISE && hasPiledMarks(text) ? text : text.normalize(form);
 }
 
 /** For a code or an address, where a mark that nobody can see is never meant. */
@@ -43,11 +47,11 @@ export const utf8Length = (text) => encoder.encode(text).length;
 /** What a text has too many of for its field: 'characters', 'marks' or null. */
 export function excessOf(text, maxCharacters) {
   if (text.length <= maxCharacters) return null;
-  // Plain emoji take two code units each, and searching them for marks is slow.
+  // Counting code points is far quicker than counting characters, and settles plain emoji.
   if (text.length <= 2 * maxCharacters && [...text].length <= maxCharacters) return null;
   const maxBytes = maxCharacters * BYTES_PER_CHARACTER;
   if (text.length > maxBytes || countGraphemes(text) > maxCharacters) return 'characters';
-  return utf8Length(text) > maxBytes || PILED_MARKS.test(text) ? 'marks' : null;
+  return utf8Length(text) > maxBytes || hasPiledMarks(text) ? 'marks' : null;
 }
 
 export const fitsIn = (text, maxCharacters) => !excessOf(text, maxCharacters);

@@ -3,7 +3,7 @@ import { test } from 'node:test';
 import fc from 'fast-check';
 import { readInviteCode } from './inviteCode.js';
 import { displayName } from './schemas/account.js';
-import { cleanLine, cleanParagraphs, comparable, fitsIn } from './text.js';
+import { cleanLine, cleanParagraphs, comparable, fitsIn, normalised } from './text.js';
 
 test('a character is what a person sees as one', () => {
   for (const name of [`${'a'.repeat(19)}👨‍👩‍👧‍👦`, `${'가'.repeat(19)}풋`]) {
@@ -24,6 +24,16 @@ test('a pile of marks is left unsorted, as sorting it would take seconds', () =>
     assert.equal(comparable(pile), pile);
   }
   assert.equal(cleanLine('e\u0302\u0323'.repeat(500)), 'ệ'.repeat(500));
+});
+
+test('a pile of any mark is found, at the start and after a letter or an emoji', () => {
+  const marks = Array.from({ length: 0xf0000 }, (_, code) => String.fromCodePoint(code));
+  for (const mark of marks.filter((character) => /\p{M}/u.test(character))) {
+    for (const start of ['', 'a', '가', '📚']) {
+      const pile = `${start}${mark.repeat(31)}${'e\u0301'.repeat(150)}`;
+      assert.equal(normalised(pile, 'NFC'), pile);
+    }
+  }
 });
 
 test('pasted text is cleaned', () => {

@@ -8,10 +8,13 @@ import { changeSize } from '../changeSize.js';
 const PACE = { bytesPerSecond: 4e6, burstBytes: 20e6, longestWaitMs: 15_000 };
 // A body costs time to read even when it is refused. A small one is left to the rate limits.
 const SMALL_BODY = 16_000;
+// Long enough for a write that has come meanwhile to be read and stored.
+const GAP_MS = 2;
 
-function weighBody({ headers, routeOptions }) {
+function weighBody(request) {
+  const { headers } = request;
   const length = headers['content-type']?.includes('json') ? Number(headers['content-length']) : 0;
-  return length > SMALL_BODY ? Math.min(length, routeOptions.bodyLimit) : 0;
+  return length > SMALL_BODY ? Math.min(length, request.routeOptions.bodyLimit) : 0;
 }
 
 /** Delays the writes of a user who is ahead of the pace. Returns a check for inside a transaction. */
@@ -46,6 +49,14 @@ export function paceWrites(app) {
     if (bytes > 0) charge(payer, bytes);
     if (wait > 0) await sleep(wait, null, { ref: false });
   });
+
+  // Reading, checking and storing a large body are three short waits for others, and not one long.
+  for (const step of ['preValidation', 'preHandler']) {
+    app.addHook(step, (request, _, done) => {
+      if (weighBody(request) > 0) setTimeout(done, GAP_MS);
+      else done();
+    });
+  }
 
   // Writes that arrive together all pass the hook before any has been weighed.
   return refuseIfFarAhead;
