@@ -1,6 +1,7 @@
-import { COLLECTIONS } from '../../../core/roomState.js';
+import { COLLECTIONS, NO_ROOM } from '../../../core/roomState.js';
 import { compileOnce } from '../../platform/db/compileOnce.js';
-import { noteChanged } from './changes/trace.js';
+import { manyRows } from '../../platform/db/manyRows.js';
+import { noteChanged, noteTrace, selectLastRemoval } from './changes/trace.js';
 import { selectTodos } from './memos.js';
 import { toRecord } from './rows.js';
 
@@ -22,14 +23,15 @@ function selectCollection(db, name) {
 }
 
 const readRoom = compileOnce((db, { roomId }) =>
-  db.selectFrom('rooms').selectAll().where('id', '=', roomId),
+  db.selectFrom('rooms').selectAll().select(selectLastRemoval).where('id', '=', roomId),
 );
 const readPage = compileOnce((db, { roomId, after, limit }, name) =>
   selectCollection(db, name)
     .where('roomId', '=', roomId)
     .where('position', '>', after)
     .orderBy('position')
-    .limit(limit),
+    .limit(limit)
+    .$call(manyRows),
 );
 
 async function readCollection(db, roomId, name, pause) {
@@ -47,8 +49,9 @@ async function readCollection(db, roomId, name, pause) {
  * afterwards. `pause` is awaited between the pages of a long collection.
  */
 export async function loadRoom(db, roomId, pause) {
-  const [row] = await readRoom(db, { roomId });
-  const state = { room: toRecord('rooms', row) };
+  const [{ stamp, tracedFrom, lastRemoval, ...row }] = await readRoom(db, { roomId });
+  const room = noteTrace(toRecord('rooms', row), { tracedFrom, lastRemoval: lastRemoval ?? 0 });
+  const state = { ...NO_ROOM, room };
   for (const name of COLLECTIONS) state[name] = await readCollection(db, roomId, name, pause);
-  return { stamp: row.stamp, state };
+  return { stamp, state };
 }

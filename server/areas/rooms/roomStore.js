@@ -8,6 +8,7 @@ import { compileOnce } from '../../platform/db/compileOnce.js';
 import { insertRows } from '../../platform/db/insertRows.js';
 import { createFairQueue } from '../../platform/work/fairQueue.js';
 import { changeSize } from './changeSize.js';
+import { traceChange } from './changes/trace.js';
 import { describeChange, stampEntries } from './feed/entries.js';
 import { roomChannel } from './feed/channel.js';
 import { loadRoom } from './loadRoom.js';
@@ -49,8 +50,8 @@ function pairWithStored(before, put) {
  */
 export function createRoomStore(database) {
   const states = new LRUCache({ maxSize: CACHED_RECORDS });
-  const stamps = new WeakMap();
-  const lengths = new WeakMap();
+  // For each state, its { stamp, length }.
+  const facts = new WeakMap();
   const loads = createFairQueue({ running: { most: 4, mostEach: 1 }, waiting: { most: 10_000 } });
   const loading = new Map();
   const listeners = [];
@@ -58,10 +59,25 @@ export function createRoomStore(database) {
 
   function remember({ stamp, state, length = textLength(state) }) {
     states.set(stamp, state, { size: weigh(state, length) });
-    stamps.set(state, stamp);
-    lengths.set(state, length);
+    facts.set(state, { stamp, length });
     return state;
   }
+
+  function rememberChanged(before, change, stamp) {
+    traceChange(before, change);
+    const length = (facts.get(before)?.length ?? 0) + addedLength(before, change);
+    return remember({ stamp, state: applyChange(before, change), length });
+  }
+
+  // Another server's change is applied to the very state that it was made from, if that is here.
+  // Otherwise the next request finds a stamp that is not cached, and loads the room.
+  database.onRelayed?.(({ stamps, events }) => {
+    const before = stamps && !states.has(stamps.after) && states.peek(stamps.before);
+    if (!before) return;
+    const [[, change]] = events;
+    rememberChanged(before, change, stamps.after);
+    states.delete(stamps.before);
+  });
 
   async function stateAt(stampRows, load) {
     const [row] = await stampRows;
@@ -123,19 +139,19 @@ export function createRoomStore(database) {
       put,
       remove,
     };
-    const stamp = randomUUID();
-    await saveChange(tx.db, { before, change, replaced, stamp });
+    const stamps = { before: facts.get(before)?.stamp, after: randomUUID() };
+    await saveChange(tx.db, { before, change, replaced, stamp: stamps.after });
     await insertRows(tx.db, 'activities', activities);
-    const length = (lengths.get(before) ?? textLength(before)) + addedLength(before, change);
-    const state = remember({ stamp, state: applyChange(before, change), length });
-    tx.afterCommit(() => states.delete(stamps.get(before)));
+    const state = rememberChanged(before, change, stamps.after);
+    tx.afterCommit(() => states.delete(stamps.before));
 
     const channel = roomChannel(room.id);
     const goneIds = (put.people ?? []).filter(({ leftAt }) => leftAt).map(({ id }) => id);
     for (const owner of goneIds) tx.publish({ close: { owner, channel } });
-    const told = changeSize(change) > LARGEST_STREAMED ? { roomId: room.id, revision } : change;
+    const isWhole = changeSize(change) <= LARGEST_STREAMED;
+    const told = isWhole ? change : { roomId: room.id, revision };
     const events = [['change', told], ...activities.map((entry) => ['activity', entry])];
-    tx.publish({ channel, events });
+    tx.publish({ channel, events, stamps: isWhole && stamps });
 
     for (const listener of listeners)
       await listener(tx, { before, state, change, replaced, actorId, cause });
@@ -146,7 +162,7 @@ export function createRoomStore(database) {
     find,
     lock,
     commit,
-    versionOf: (state) => ({ revision: state.room.revision, stamp: stamps.get(state) }),
+    versionOf: (state) => ({ revision: state.room.revision, stamp: facts.get(state).stamp }),
     // Finding a room and being allowed into it are one step.
     read: async (roomId, userId, noun = 'room') =>
       requireMember(await find(roomId, userId), userId, noun),

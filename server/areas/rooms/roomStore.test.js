@@ -2,6 +2,8 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { setImmediate as nextTurn } from 'node:timers/promises';
 import { serverForTests } from '../../testing/serverForTests.js';
+import { isTestingPostgres } from '../../testing/testDatabase.js';
+import { changesSince } from './changes/trace.js';
 import { createRoomStore } from './roomStore.js';
 
 const server = await serverForTests();
@@ -72,6 +74,37 @@ test(
     const other = database.transact(() => 'other');
     assert.equal(await Promise.race([loading, other]), 'other');
     assert.equal((await loading).todos.length, 1000);
+  },
+);
+
+test(
+  'a room that another server changes is kept current without being read again',
+  { skip: !isTestingPostgres },
+  async (t) => {
+    const { room, path, people, state } = await longRoom();
+    const [ana, ben] = people;
+    const snapshot = t.mock.fn(database.snapshot);
+    const other = createRoomStore({ ...database, snapshot });
+    await other.find(room.id);
+    const stream = await ana.stream(`${path}/feed`);
+    const { revision } = await stream.next('ready');
+    for (const write of [
+      () => ben.patch(`/todos/${state.todos[0].id}`, { status: 'done' }),
+      () => ben.delete(`/todos/${state.todos[1].id}`),
+      () => ben.post(`${path}/leave`),
+    ]) {
+      await write();
+      while ((await stream.next('change')).revision <= revision);
+    }
+    stream.close();
+    const followed = await other.find(room.id);
+    assert.deepEqual(followed, await createRoomStore(database).find(room.id));
+    assert.deepEqual(
+      structuredClone(await changesSince(database.db, followed, revision)),
+      await ana.get(`${path}/changes?since=${revision}`),
+    );
+    await assert.rejects(other.read(room.id, ben.id), { status: 404 });
+    assert.equal(snapshot.mock.callCount(), 1);
   },
 );
 

@@ -35,7 +35,7 @@ export function toRow(record, stored = {}) {
 }
 
 export function toRecord(table, row) {
-  const { position, changedIn, stamp, tracedFrom, ...record } = row;
+  const { position, changedIn, ...record } = row;
   for (const name of FLAGS[table] ?? []) record[name] = Boolean(record[name]);
   for (const name of LISTS[table] ?? []) record[name] = JSON.parse(record[name]);
   return record;

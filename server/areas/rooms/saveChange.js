@@ -1,7 +1,7 @@
 import { COLLECTIONS } from '../../../core/roomState.js';
 import { compileOnce } from '../../platform/db/compileOnce.js';
 import { insertRows } from '../../platform/db/insertRows.js';
-import { noteChanged, noteRemoved } from './changes/trace.js';
+import { saveRemovals } from './changes/trace.js';
 import { saveMemos } from './memos.js';
 import { toRow } from './rows.js';
 
@@ -18,27 +18,27 @@ const updateRecord = compileOnce((db, { id, roomId, ...row }, table) =>
 async function saveCollection(db, table, room, { replaced, removedIds }) {
   const added = [];
   for (const [stored, record] of replaced) {
-    const row = toRow(noteChanged(record, room.revision), stored);
+    const row = toRow(record, stored);
     row.changedIn = room.revision;
     if (!stored) {
       const position = room.revision * POSITIONS_PER_REVISION + added.length;
-      added.push({ ...row, roomId: room.id, position });
+      added.push({ roomId: room.id, position, ...row });
     } else {
-      await updateRecord(db, { ...row, id: record.id, roomId: room.id }, table);
+      await updateRecord(db, { id: record.id, roomId: room.id, ...row }, table);
     }
   }
   await insertRows(db, table, added);
   if (removedIds.length > 0) {
     const removal = db.deleteFrom(table).where('roomId', '=', room.id);
     await removal.where('id', 'in', removedIds).execute();
-    await noteRemoved(db, room, table, removedIds);
+    await saveRemovals(db, room, table, removedIds);
   }
 }
 
 export async function saveChange(db, { before, change, replaced, stamp }) {
   const { room, remove } = change;
-  const row = { ...toRow(room, before.room ?? undefined), stamp };
-  if (before.room) await updateRoom(db, { ...row, id: room.id });
+  const row = { id: room.id, stamp, ...toRow(room, before.room ?? undefined) };
+  if (before.room) await updateRoom(db, row);
   else await insertRows(db, 'rooms', [row]);
 
   for (const name of COLLECTIONS) {

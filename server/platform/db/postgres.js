@@ -8,7 +8,9 @@ const UNIQUE_VIOLATION = '23505';
 
 export async function openPostgres(connectionString, services) {
   const connection = { connectionString, connectionTimeoutMillis: CONNECT_TIMEOUT_MS };
-  const stopReceiving = await receiveMessages(connection, services);
+  const listeners = [services.streams.deliver];
+  const deliver = (message) => listeners.forEach((listener) => listener(message));
+  const stopReceiving = await receiveMessages(connection, deliver, services);
 
   const pool = new pg.Pool({ ...connection, max: POOL_SIZE });
   // A broken connection fails its next query and is replaced; unheard, it would end the process.
@@ -25,6 +27,8 @@ export async function openPostgres(connectionString, services) {
         if (messages.length > 0) await sendMessages(transaction, messages);
         return result;
       }),
+    /** Hears what any server of this database publishes, once it is stored. */
+    onRelayed: (listener) => listeners.unshift(listener),
     snapshot: (work) => db.transaction().setIsolationLevel('repeatable read').execute(work),
     // Unlike FOR UPDATE, this lets other transactions add rows that refer to the locked one.
     locking: (query) => query.forNoKeyUpdate(),

@@ -34,7 +34,7 @@ function assembleMessages(deliver) {
 }
 
 /** Resolves, once listening, with a function that stops it. */
-export async function receiveMessages(connection, { streams, log }) {
+export async function receiveMessages(connection, deliver, { streams, log }) {
   let client;
   let isStopped = false;
 
@@ -42,7 +42,7 @@ export async function receiveMessages(connection, { streams, log }) {
     const next = new pg.Client({ ...connection, query_timeout: PROBE_MS });
     client = next;
     next.on('error', () => next.end());
-    next.on('notification', assembleMessages(streams.deliver));
+    next.on('notification', assembleMessages(deliver));
     try {
       await next.connect();
       await next.query(`listen ${CHANNEL}`);
