@@ -10,17 +10,14 @@ function colorOf(id, avatarColors) {
   return avatarColors[hash % avatarColors.length];
 }
 
-/** Silent to screen readers unless it has a `label`. With no name it stands for nobody. */
-export default function Avatar({ id, name, imageSource, size = 36, label, style }) {
+/** Silent to screen readers. With no name it stands for nobody. */
+export default function Avatar({ id, name, imageSource, size = 36 }) {
   const { avatarColors, colors } = useTheme();
   const initial = initialsOf(name ?? '');
   const fontSize = size * (initial.length > 1 ? 0.36 : 0.44);
-  const access = label
-    ? { accessible: true, role: 'img', 'aria-label': label }
-    : { 'aria-hidden': true };
   const backgroundColor = id && initial ? colorOf(id, avatarColors) : colors.field;
   return (
-    <View {...access} style={[styles.disc, { width: size, height: size, backgroundColor }, style]}>
+    <View aria-hidden style={[styles.disc, { width: size, height: size, backgroundColor }]}>
       {initial ? (
         <AppText bold allowFontScaling={false} style={{ fontSize, lineHeight: size }}>
           {initial}

@@ -9,8 +9,8 @@ test.each([
   ['민준', '민'],
   ['👨‍👩‍👧‍👦 Kims', '👨‍👩‍👧‍👦'],
 ])('the avatar of %s shows %s', (name, initial) => {
-  render(<Avatar id="user-1" name={name} label={name} />);
-  expect(screen.getByRole('img', { name })).toHaveTextContent(initial);
+  render(<Avatar id="user-1" name={name} />);
+  expect(screen.getByText(initial, { includeHiddenElements: true })).toBeTruthy();
 });
 
 test('a checkbox and a switch state their value and ask for the opposite', () => {

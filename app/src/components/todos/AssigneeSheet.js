@@ -14,9 +14,9 @@ const FOR_EVERYONE = {
 };
 
 /** `value` and the choice are a person's id, EVERYONE or null. Each person shows their load. */
-export default function AssigneeSheet({ visible = true, allowEveryone, ...sheetProps }) {
+export default function AssigneeSheet({ allowEveryone, ...sheetProps }) {
   const myId = useSelector(selectUserId);
-  const progress = useSelector((state) => (visible ? selectProgress(state) : null));
+  const progress = useSelector(selectProgress);
   if (!progress) return null;
 
   const people = [...progress.members]

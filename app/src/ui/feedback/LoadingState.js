@@ -3,10 +3,10 @@ import AppText from '../AppText.js';
 import { spacing } from '../theme.js';
 import { useTheme } from '../useTheme.js';
 
-export default function LoadingState({ text = 'Loading…', style }) {
+export default function LoadingState({ text = 'Loading…' }) {
   const { colors } = useTheme();
   return (
-    <View role="status" style={[styles.state, style]}>
+    <View role="status" style={styles.state}>
       <ActivityIndicator aria-hidden size="large" color={colors.brand} />
       <AppText variant="label" tone="muted" center>
         {text}

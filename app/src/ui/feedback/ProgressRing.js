@@ -9,15 +9,11 @@ export default function ProgressRing({
   thickness = 4,
   tone = 'brand',
   label,
-  style,
   children,
 }) {
   const { colors, tones } = useTheme();
   return (
-    <View
-      {...progressAccess(label, percent)}
-      style={[styles.ring, { width: size, height: size }, style]}
-    >
+    <View {...progressAccess(label, percent)} style={[styles.ring, { width: size, height: size }]}>
       <CircularProgress
         size={size}
         width={thickness}

@@ -12,13 +12,13 @@ export const isWrappingUp = ({ period, team }) =>
 export const hasWork = ({ team, routines }) => team.total > 0 || routines.length > 0;
 
 /** The report, and once the end date has passed, the offer to extend. */
-export default function WrapUpButtons({ progress, style }) {
+export default function WrapUpButtons({ progress }) {
   const [sheet, setSheet] = useState(null);
   const close = () => setSheet(null);
   const look = { small: true, variant: 'secondary', style: styles.button };
 
   return (
-    <Row wrap style={style}>
+    <Row wrap>
       {hasWork(progress) && (
         <Button {...look} icon={ShareIcon} title="Report" onPress={() => setSheet('report')} />
       )}
