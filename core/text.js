@@ -66,6 +66,12 @@ export function firstCharacters(text, count) {
   return kept.join('');
 }
 
+/** With an ellipsis after its first `count` characters, if it has more. */
+export function shortened(text, count) {
+  const start = text.length > count ? firstCharacters(text, count) : text;
+  return start === text ? text : `${start.trimEnd()}…`;
+}
+
 /** Equal for two names that a person would call the same. */
 export function comparable(text) {
   return normalised(text, 'NFKC').toLowerCase().replace(/\s+/g, ' ').trim();
@@ -74,3 +80,6 @@ export function comparable(text) {
 export function plural(count, word) {
   return `${count} ${word}${count === 1 ? '' : 's'}`;
 }
+
+/** "Due today · 3 h". Facts that are empty or false are left out. */
+export const factsLine = (...facts) => facts.filter(Boolean).join(' · ');

@@ -1,7 +1,7 @@
 import { addDays, clockLabel, clockLabelAt, dateOf, MINUTE_MS, shortDate } from '../dates.js';
 import { ownTimes } from '../events/ownTimes.js';
 import { nameOf } from '../roomState.js';
-import { firstCharacters } from '../text.js';
+import { factsLine, shortened } from '../text.js';
 
 /** The first is the default. */
 export const PRESETS = [
@@ -21,10 +21,7 @@ export const WITHOUT_WORDS = 'Just checking in.';
 const QUOTED_LENGTH = 40;
 
 /** A title in quotes, cut short so that a notification stays small. */
-export function quoted(title) {
-  const start = firstCharacters(title, QUOTED_LENGTH);
-  return start === title ? `“${title}”` : `“${start.trimEnd()}…”`;
-}
+export const quoted = (title) => `“${shortened(title, QUOTED_LENGTH)}”`;
 
 const lines = (...parts) => parts.filter(Boolean).join('\n');
 const about = (todoTitle) => todoTitle && `About ${quoted(todoTitle)}`;
@@ -114,5 +111,5 @@ const plainWords = ({ message }) => ['News from your team', message];
 
 export function pushWords(push, today) {
   const [headline, text] = (PUSH_WORDS[push.type] ?? plainWords)(push, today);
-  return { title: [headline, push.roomName].filter(Boolean).join(' · '), text: text ?? '' };
+  return { title: factsLine(headline, push.roomName), text: text ?? '' };
 }

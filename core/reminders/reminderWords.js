@@ -2,24 +2,21 @@
 // so it stays true when a teammate has finished, moved or taken over the work since.
 import { clockLabel, daysBetween } from '../dates.js';
 import { span } from '../events/ownTimes.js';
-import { firstCharacters, plural } from '../text.js';
+import { plural, shortened } from '../text.js';
 
 const NAMED = 5;
 const LONGEST_NAME = 40;
 
-function shortened(name) {
-  const kept = name.length > LONGEST_NAME ? firstCharacters(name, LONGEST_NAME) : name;
-  return kept === name ? name : `${kept.trimEnd()}…`;
-}
+const cut = (name) => shortened(name, LONGEST_NAME);
 
 /** "Label: a, b, c, d, e and 2 more", or nothing for an empty list. */
-function line(label, list, nameOf = ({ title }) => shortened(title)) {
+function line(label, list, nameOf = ({ title }) => cut(title)) {
   const more = list.length > NAMED ? ` and ${list.length - NAMED} more` : '';
   return list.length > 0 && `${label}: ${list.slice(0, NAMED).map(nameOf).join(', ')}${more}`;
 }
 
 const eventName = ({ title, own }) =>
-  own.startTime ? `${clockLabel(own.startTime)} ${shortened(title)}` : shortened(title);
+  own.startTime ? `${clockLabel(own.startTime)} ${cut(title)}` : cut(title);
 const deadlineName = ({ name, isEnd }) => (isEnd ? `the end of ${name}` : `${name} deadline`);
 
 function workLines(items) {
@@ -70,4 +67,4 @@ export function waitingWords(day, date) {
 }
 
 export const eventWords = (event, own, room) =>
-  worded(shortened(event.title), [room], [`Planned for ${span(own)}`]);
+  worded(cut(event.title), [room], [`Planned for ${span(own)}`]);

@@ -2,7 +2,7 @@ import { longDate, shortDate } from '../dates.js';
 import { overrunNote } from '../progress/dueDay.js';
 import { hoursLabel, hoursOf, HOURS_A_DAY } from '../progress/sizes.js';
 import { byId, nameOf } from '../roomState.js';
-import { plural } from '../text.js';
+import { factsLine, plural } from '../text.js';
 
 export const limitName = (state, categoryId) =>
   categoryId ? `Deadline of ${byId(state.categories).get(categoryId)?.name}` : 'End date';
@@ -13,14 +13,12 @@ export const wasNote = (date, today) => (date ? `Was ${shortDate(date, today)}` 
 export function moveNote(state, { id, from, to, fromDate, toDate }, { usesSizes, period }) {
   const todo = byId(state.todos).get(id);
   const name = (userId) => (userId ? nameOf(state, userId) : 'Nobody');
-  return [
+  return factsLine(
     fromDate !== toDate && wasNote(fromDate, period.today),
     from !== to && `${name(from)} → ${name(to)}`,
     usesSizes && hoursLabel(hoursOf(todo)),
     overrunNote(state, { ...todo, dueDate: toDate }, period.today),
-  ]
-    .filter(Boolean)
-    .join(' · ');
+  );
 }
 
 /** "5 new dates and 2 hand-overs", for { moves, limits }. */

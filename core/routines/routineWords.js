@@ -1,6 +1,6 @@
 import { shortDate, weekdayName, WEEKDAYS } from '../dates.js';
 import { membersOf, nameOf } from '../roomState.js';
-import { plural } from '../text.js';
+import { factsLine, plural } from '../text.js';
 import { includes, lastDayOf, phaseOf } from './schedule.js';
 
 const NAMED_DAYS = {
@@ -68,8 +68,6 @@ export function spokenDay(day, today) {
   return [dayLabel(day.date, today), dayStateLabel(day), ...extras].filter(Boolean).join(', ');
 }
 
-const joined = (...facts) => facts.filter(Boolean).join(' · ');
-
 /** "Starts 8 Mar" or "Ended", and null while it runs. */
 function phaseLabel(routine, room, today) {
   const labels = { before: `Starts ${shortDate(routine.startDate, today)}`, ended: 'Ended' };
@@ -82,7 +80,7 @@ export function termsLabel(routine, state, today) {
     includes(routine, each.id) ? each.displayName : [],
   );
   const dates = [routine.startDate, lastDayOf(routine, state.room)];
-  return joined(
+  return factsLine(
     scheduleLabel(routine),
     routine.memberIds ? names.join(', ') : 'Everyone',
     dates[0] <= dates[1] && dates.map((date) => shortDate(date, today)).join(' to '),
@@ -97,7 +95,7 @@ export function factsOfDay({ routine, line, date, state, isTheirs, hasPhoto }, r
     skipped: 'Skipped today',
     away: 'You are away',
   };
-  return joined(
+  return factsLine(
     line.due > 0 && keptLabel(line),
     phaseLabel(routine, room, date) ?? (!isTheirs && 'For others'),
     today[state] || weekLabel(line) || scheduleLabel(routine),
@@ -106,7 +104,7 @@ export function factsOfDay({ routine, line, date, state, isTheirs, hasPhoto }, r
 
 /** What stands beside one person's kept. */
 export const factsOfLine = (routine, line, room) =>
-  joined(
+  factsLine(
     phaseLabel(routine, room, line.today),
     weekLabel(line) ?? scheduleLabel(routine),
     line.isRunning && streakLabel(line),
@@ -115,7 +113,7 @@ export const factsOfLine = (routine, line, room) =>
 /** For one of a room's `progress.routines`. */
 export function factsOfTeam({ routine, people, ...totals }, room, today) {
   const atRisk = people.filter(({ risk }) => risk).length;
-  return joined(
+  return factsLine(
     keptLabel(totals),
     phaseLabel(routine, room, today) ?? scheduleLabel(routine),
     atRisk > 0 && `${atRisk} at risk`,

@@ -7,6 +7,7 @@ import { createStackNavigator } from '@react-navigation/stack';
 import { useEffect, useMemo, useRef } from 'react';
 import { StyleSheet } from 'react-native';
 import { useSelector, useStore } from 'react-redux';
+import { factsLine } from '../../../../core/text.js';
 import { reportError } from '../../services/crashReports';
 import { selectUserId } from '../../store/sessionSlice.js';
 import { clearToasts } from '../../ui/feedback/toast.js';
@@ -39,7 +40,7 @@ const useNavigationTheme = themed(({ colors, scheme }) => ({
   },
 }));
 const DOCUMENT_TITLE = {
-  formatter: (options) => [options?.title, 'Goal Rooms'].filter(Boolean).join(' · '),
+  formatter: (options) => factsLine(options?.title, 'Goal Rooms'),
 };
 
 const drawScreens = (screens) =>

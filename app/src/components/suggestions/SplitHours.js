@@ -6,7 +6,7 @@ import { isDone } from '../../../../core/progress/todoFacts.js';
 import { membersOf } from '../../../../core/roomState.js';
 import { awayLabel } from '../../../../core/progress/standingWords.js';
 import { EVERYONE } from '../../../../core/schemas/todo.js';
-import { plural } from '../../../../core/text.js';
+import { factsLine, plural } from '../../../../core/text.js';
 import AppText from '../../ui/AppText.js';
 import Button from '../../ui/Button.js';
 import ProgressBar from '../../ui/feedback/ProgressBar.js';
@@ -37,7 +37,7 @@ function PersonHours({ load: { member, count, before, hours }, most, today }) {
           percent={Math.round((100 * hours) / most)}
         />
         <AppText variant="meta" tone="muted">
-          {facts.filter(Boolean).join(' · ')}
+          {factsLine(...facts)}
         </AppText>
       </View>
     </Row>

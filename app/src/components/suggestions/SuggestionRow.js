@@ -2,6 +2,7 @@ import { StyleSheet, View } from 'react-native';
 import { useSelector } from 'react-redux';
 import { dueLabel } from '../../../../core/dateLabels.js';
 import { EVERYONE } from '../../../../core/schemas/todo.js';
+import { factsLine } from '../../../../core/text.js';
 import AppText from '../../ui/AppText.js';
 import Checkbox from '../../ui/Checkbox.js';
 import IconButton from '../../ui/IconButton.js';
@@ -27,7 +28,7 @@ export default function SuggestionRow({ item, takerId, today, onTick, onAccept, 
             <AppText>{title}</AppText>
             <View style={styles.facts}>
               <AppText variant="meta" tone="muted">
-                {[when, source === 'manual' && 'Your own'].filter(Boolean).join(' · ')}
+                {factsLine(when, source === 'manual' && 'Your own')}
               </AppText>
               <AppText variant="meta" tone="brand" bold>
                 {taker && `For ${takerId === EVERYONE ? 'everyone' : taker}`}

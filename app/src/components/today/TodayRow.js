@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { StyleSheet, View } from 'react-native';
 import { useDispatch } from 'react-redux';
+import { factsLine } from '../../../../core/text.js';
 import { roomOpened } from '../../store/roomsSlice.js';
 import AppText from '../../ui/AppText.js';
 import { useIsCramped } from '../../ui/layout/useIsCramped.js';
@@ -45,7 +46,7 @@ export default function TodayRow({
           {/* Work keeps to one line where that says enough, so that a tick never moves the rows below. */}
           <AppText variant="meta" tone="muted" numberOfLines={action && !isCramped ? 1 : undefined}>
             <AppText variant="meta" tone={tone}>
-              {facts.filter(Boolean).join(' · ')}
+              {factsLine(...facts)}
             </AppText>
             {roomName ? ` · ${roomName}` : null}
           </AppText>

@@ -1,6 +1,7 @@
 import { useSelector } from 'react-redux';
 import { awayLabel, loadLabel } from '../../../../core/progress/standingWords.js';
 import { EVERYONE } from '../../../../core/schemas/todo.js';
+import { factsLine } from '../../../../core/text.js';
 import { selectProgress } from '../../store/progressSelectors.js';
 import { selectUserId } from '../../store/sessionSlice.js';
 import OptionSheet from '../../ui/overlays/OptionSheet.js';
@@ -24,12 +25,10 @@ export default function AssigneeSheet({ allowEveryone, ...sheetProps }) {
     .map((member) => ({
       value: member.id,
       title: member.id === myId ? `${member.displayName} (you)` : member.displayName,
-      subtitle: [
+      subtitle: factsLine(
         `${loadLabel(member, progress)} open`,
         member.away && awayLabel(member, progress.period.today),
-      ]
-        .filter(Boolean)
-        .join(' · '),
+      ),
     }));
   const options = [
     ...people,

@@ -16,7 +16,7 @@ export default function CheersCard({ cheers }) {
   const { colors } = useTheme();
   const styles = useStyles();
   const save = useSave();
-  const room = useSelector((state) => selectRoomState(state));
+  const room = useSelector(selectRoomState);
   const { fromIds, titles } = gatherCheers(cheers, room);
 
   return (

@@ -22,7 +22,7 @@ export default function SentCard({ nudges }) {
   const dispatch = useDispatch();
   const save = useSave();
   const now = useSelector(selectNow);
-  const room = useSelector((state) => selectRoomState(state));
+  const room = useSelector(selectRoomState);
   const outcome = outcomeOf(nudge, room, dateOf(now));
   const { stage, todo, doneSince } = outcome;
   const { title, detail } =

@@ -11,6 +11,7 @@ import {
   isOverdue,
   isStarted,
 } from '../../../../../core/progress/todoFacts.js';
+import { factsLine } from '../../../../../core/text.js';
 import { selectDueDay } from '../../../store/progressSelectors.js';
 import { selectName } from '../../../store/roomSelectors.js';
 import Badge from '../../../ui/feedback/Badge.js';
@@ -58,7 +59,7 @@ function WorkRow({ todo, today, divider, onMore }) {
         divider={divider}
         left={isDone(todo) && <CircleCheckIcon size={20} color={colors.success} />}
         title={title}
-        subtitle={facts.filter(Boolean).join(' · ')}
+        subtitle={factsLine(...facts)}
         right={isDone(todo) && <PhotoThumbnail photoKey={todo.photoKeys.at(-1)} size={44} />}
         action={
           isDone(todo) ? <CheerButton compact deed={{ todoId: id }} subject={title} /> : actions

@@ -5,7 +5,7 @@ import { namedDueDay } from '../../../../../core/progress/dueDay.js';
 import { hoursLabel, hoursOf, totalHours } from '../../../../../core/progress/sizes.js';
 import { splitPreview } from '../../../../../core/progress/splitEvenly.js';
 import { awayLabel, loadLabel } from '../../../../../core/progress/standingWords.js';
-import { plural } from '../../../../../core/text.js';
+import { factsLine, plural } from '../../../../../core/text.js';
 import { selectToday } from '../../../store/deviceSlice.js';
 import { selectProgress } from '../../../store/progressSelectors.js';
 import { selectRoomState } from '../../../store/roomSelectors.js';
@@ -29,7 +29,7 @@ export default function SplitSheet({ onClose }) {
       progress.usesSizes && hoursLabel(hoursOf(todo)),
       dueDay && dueLabel(dueDay, today),
     ];
-    return { id: todo.id, title: todo.title, note: notes.filter(Boolean).join(' · ') };
+    return { id: todo.id, title: todo.title, note: factsLine(...notes) };
   }
   function changeFor(member, todos) {
     const before = loadLabel(member, progress);

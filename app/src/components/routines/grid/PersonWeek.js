@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { useSelector, useStore } from 'react-redux';
 import { daysOf, describeDay, isChangeable } from '../../../../../core/routines/days.js';
 import { keptLabel, spokenDay, streakLabel } from '../../../../../core/routines/routineWords.js';
+import { factsLine } from '../../../../../core/text.js';
 import { selectToday } from '../../../store/deviceSlice.js';
 import { selectName, selectRoomState } from '../../../store/roomSelectors.js';
 import { selectUserId } from '../../../store/sessionSlice.js';
@@ -56,7 +57,7 @@ function PersonWeek({ routine, line, dates, onOpen }) {
         </AppText>
         {line.risk && <Badge {...statusMark({ status: 'atRisk' })} />}
         <AppText variant="meta" tone="muted" style={styles.kept}>
-          {[keptLabel(line), streakLabel(line)].filter(Boolean).join(' · ')}
+          {factsLine(keptLabel(line), streakLabel(line))}
         </AppText>
       </Row>
       <View style={styles.cells}>{dates.map(renderCell)}</View>

@@ -1,6 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import { shallowEqual, useSelector } from 'react-redux';
 import { keptLabel, termsLabel, weekLabel } from '../../../../../core/routines/routineWords.js';
+import { factsLine } from '../../../../../core/text.js';
 import { selectToday } from '../../../store/deviceSlice.js';
 import { selectRoomState } from '../../../store/roomSelectors.js';
 import { selectMyRoutineToday } from '../../../store/routineSelectors.js';
@@ -46,9 +47,7 @@ export default function RoutineCard({ figures, onEdit }) {
       </AppText>
       {myDay?.isScheduled && (
         <RoutineCheckbox day={myDay} style={styles.tick}>
-          <AppText style={styles.words}>
-            {['Done today', weekLabel(myDay.line)].filter(Boolean).join(' · ')}
-          </AppText>
+          <AppText style={styles.words}>{factsLine('Done today', weekLabel(myDay.line))}</AppText>
         </RoutineCheckbox>
       )}
       <RemindRestButton routineId={routine.id} title={routine.title} />

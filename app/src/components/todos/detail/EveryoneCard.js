@@ -4,7 +4,7 @@ import { shallowEqual, useSelector } from 'react-redux';
 import { copyOf } from '../../../../../core/copies.js';
 import { dateOf, shortDate } from '../../../../../core/dates.js';
 import { isDone, isStarted } from '../../../../../core/progress/todoFacts.js';
-import { plural } from '../../../../../core/text.js';
+import { factsLine, plural } from '../../../../../core/text.js';
 import { selectToday } from '../../../store/deviceSlice.js';
 import { selectName } from '../../../store/roomSelectors.js';
 import { selectUserId } from '../../../store/sessionSlice.js';
@@ -35,9 +35,7 @@ function markOf(copy, today) {
 }
 
 const contentsOf = ({ memo, photoKeys }) =>
-  [memo && 'Memo', photoKeys.length > 0 && plural(photoKeys.length, 'photo')]
-    .filter(Boolean)
-    .join(' · ');
+  factsLine(memo && 'Memo', photoKeys.length > 0 && plural(photoKeys.length, 'photo'));
 
 function CopyRow({ userId, copy, onTake, onRead }) {
   const today = useSelector(selectToday);

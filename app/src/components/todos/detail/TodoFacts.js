@@ -2,6 +2,7 @@ import { Fragment } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSelector } from 'react-redux';
 import { dueLabel } from '../../../../../core/dateLabels.js';
+import { sumOf } from '../../../../../core/lists.js';
 import { hoursLabel, hoursOf } from '../../../../../core/progress/sizes.js';
 import { isDone, isOverdue, isStarted } from '../../../../../core/progress/todoFacts.js';
 import { plural } from '../../../../../core/text.js';
@@ -29,11 +30,9 @@ export default function TodoFacts({ todo, today, dueDay }) {
   const needsHelp = useSelector((state) =>
     groupId ? selectCopies(state, groupId).some((copy) => copy.needsHelp) : todo.needsHelp,
   );
-  const othersPhotos = useSelector((state) =>
-    selectCopies(state, groupId).reduce(
-      (sum, copy) => sum + copy.photoKeys.length,
-      -todo.photoKeys.length,
-    ),
+  const othersPhotos = useSelector(
+    (state) =>
+      sumOf(selectCopies(state, groupId), (copy) => copy.photoKeys.length) - todo.photoKeys.length,
   );
   // A tick keeps the line, so that the rows below stay under the thumb.
   const due = isDone(todo) ? (dueDay || startedAt) && 'Done' : dueDay && dueLabel(dueDay, today);

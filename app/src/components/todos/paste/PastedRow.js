@@ -1,6 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import { useSelector } from 'react-redux';
 import { shortDate } from '../../../../../core/dates.js';
+import { factsLine } from '../../../../../core/text.js';
 import { selectToday } from '../../../store/deviceSlice.js';
 import AppText from '../../../ui/AppText.js';
 import Checkbox from '../../../ui/Checkbox.js';
@@ -34,7 +35,7 @@ export default function PastedRow({ item, todo, isKept, onChange }) {
         <View style={styles.words}>
           <AppText tone={isKept ? 'default' : 'muted'}>{title}</AppText>
           <AppText variant="meta" tone="muted">
-            {facts.filter(Boolean).join(' · ')}
+            {factsLine(...facts)}
           </AppText>
           <AppText variant="meta" tone="warning">
             {isKept ? doubts.filter(Boolean).join('\n') : null}
