@@ -36,7 +36,7 @@ const migrationBorder = [
 const coreBorder = [
   banFolders('app|server', 'Core is imported by the app and the server, and imports neither.'),
   ban(
-    '^(?!\\.|(@date-fns/tz|date-fns|linkifyjs|node-diff3|unicode-segmenter|uuid|yup)(/|$))',
+    '^(?!\\.|(date-fns|linkifyjs|node-diff3|unicode-segmenter|uuid|yup)(/|$))',
     'Core holds pure rules, on the few packages that run everywhere.',
   ),
 ];

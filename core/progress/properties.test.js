@@ -74,6 +74,8 @@ function play({ days, steps }) {
     if (act === 'deadline') room.write('Ann', 'category.update', categoryId, { dueDate });
     if (act === 'leave' && assigneeId && who !== 'Ann') room.write(who, 'room.leave');
     if (act === 'join' && who && !assigneeId) room.join(who);
+    // As a screen does, so that what is remembered between counts is put to the test.
+    room.progress();
   }
   return room;
 }
@@ -86,6 +88,14 @@ const forAnyRoom = (check, extra = fc.constant(null)) =>
     { seed: 20270106, numRuns: 150 },
   );
 const sumOf = (lines, field) => lines.reduce((sum, line) => sum + line[field], 0);
+
+test('a room counted after each write ends with the figures of one counted afresh', () => {
+  forAnyRoom((room) => {
+    const followed = room.progress();
+    room.state = structuredClone(room.state);
+    assert.deepEqual(followed, room.progress());
+  });
+});
 
 test('people, leavers and Unassigned add up to the room, and so do the categories, in any time zone', () => {
   forAnyRoom((room) => {

@@ -1,87 +1,13 @@
-import { daysBetween } from '../dates.js';
-import { memoizeByObject, memoizeLatest } from '../memoize.js';
 import { isMember, membersOf, nameOf, sortCategories } from '../roomState.js';
 import { routineProgress } from '../routines/routineProgress.js';
-import { dueDayOf } from './dueDay.js';
-import { forecastOf } from './forecast.js';
-import { gather } from './gather.js';
-import { dayNumbering, periodOf } from './period.js';
+import { countWork } from './countWork.js';
+import { periodOf } from './period.js';
 import { presenceOf } from './presence.js';
 import { memberStanding, standingOf, teamStanding, unassignedStanding } from './standing.js';
-import { addToTally, emptyTally } from './tally.js';
-import { byDueDate, isDone, ownerOf } from './todoFacts.js';
-
-/** Gives a to-do its day numbers, worked out once for all the lines that it counts in. */
-function numberingOfWork({ room, categories }, period) {
-  const limits = { room, categories };
-  const { startDate, timeZone } = period;
-  const dayOf = dayNumbering(period);
-  return memoizeByObject((todo) => {
-    const addedDay = dayOf(todo.createdAt);
-    return {
-      todo,
-      addedDay,
-      firstDay: todo.assignedAt > todo.createdAt ? dayOf(todo.assignedAt) : addedDay,
-      dueDay: daysBetween(startDate, dueDayOf(limits, todo, timeZone)),
-      doneDay: isDone(todo) ? dayOf(todo.doneAt) : null,
-    };
-  });
-}
-
-// A teammate's clock may run ahead of this device's.
-const doneBy = (lastDay, item) =>
-  item.doneDay !== null && item.doneDay > lastDay ? { ...item, doneDay: lastDay } : item;
-
-function tallyOf(work, period) {
-  const tally = emptyTally();
-  for (const item of work) addToTally(tally, item, period);
-  return tally;
-}
-
-// The room expected a to-do from when it was made, even if nobody had it until the tick.
-const asTheRoomSawIt = (item) =>
-  item.doneDay !== null && item.todo.assignedAt >= item.todo.doneAt
-    ? { ...item, firstDay: item.addedDay }
-    : item;
+import { emptyTally } from './tally.js';
+import { byDueDate } from './todoFacts.js';
 
 const NO_WORK = { work: [], tally: emptyTally(), holders: new Set() };
-
-function groupsOf(work, keyOf, period) {
-  const groupOf = (own) => ({
-    work: own,
-    tally: tallyOf(own, period),
-    holders: new Set(
-      own.filter(({ doneDay }) => doneDay === null).map(({ todo }) => todo.assigneeId),
-    ),
-  });
-  return new Map([...gather(work, keyOf)].map(([key, own]) => [key, groupOf(own)]));
-}
-
-function countWork(work, period) {
-  return {
-    byOwner: groupsOf(work, ({ todo }) => ownerOf(todo), period),
-    byCategory: groupsOf(work, ({ todo }) => todo.categoryId, period),
-    whole: tallyOf(work.map(asTheRoomSawIt), period),
-    usesSizes: work.some(({ todo }) => todo.size),
-    forecast: forecastOf(work, period),
-  };
-}
-
-const recall = memoizeLatest();
-
-/**
- * A nudge, an event, a routine's tick or a new minute changes no to-do, so the count is kept. A
- * tick changes one, so the day numbers of the rest are kept.
- */
-function countedWork(state, period, now) {
-  const { startDate, endDate, today, timeZone = new Date(now).getTimezoneOffset() } = period;
-  const days = [startDate, endDate, timeZone];
-  const numbered = recall(state.categories, 'days', days, () => numberingOfWork(state, period));
-  const workOf = (todo) => doneBy(period.todayIndex, numbered(todo));
-  return recall(state.todos, 'work', [state.categories, today, ...days], () =>
-    countWork(state.todos.map(workOf), period),
-  );
-}
 
 function categoryLines(state, byCategory, period) {
   const lineIds = [...membersOf(state).map(({ id }) => id), null];
@@ -98,7 +24,7 @@ function categoryLines(state, byCategory, period) {
 /** Every figure of a room at `now`. For `calendar`, see periodOf. */
 export function roomProgress(state, now, calendar) {
   const period = periodOf(state.room, now, calendar);
-  const { byOwner, byCategory, whole, usesSizes, forecast } = countedWork(state, period, now);
+  const { byOwner, byCategory, whole, usesSizes, findForecast } = countWork(state, period, now);
   const { routines, byMember, totals } = routineProgress(state, now, period);
 
   const members = membersOf(state).map((member) => {
@@ -130,6 +56,9 @@ export function roomProgress(state, now, calendar) {
     deadlines: categories.filter(({ dueDate }) => dueDate).sort(byDueDate),
     routines,
     usesSizes,
-    forecast,
+    // It reads every to-do, and a tick's own frame does not show it.
+    get forecast() {
+      return findForecast();
+    },
   };
 }

@@ -24,8 +24,10 @@ export const emptyTally = () => ({
   runningOut: 0,
 });
 
+const earlier = (since, other) => (!since || (other && other < since) ? other : since);
+
 /** `firstDay` (of its assignment), `dueDay` and `doneDay` are the to-do's day numbers. */
-export function addToTally(tally, { todo, firstDay, dueDay, doneDay }, period) {
+function addToTally(tally, { todo, firstDay, dueDay, doneDay }, period) {
   const hours = hoursOf(todo);
   const isPast = dueDay < period.todayIndex;
   const gone = shareGone(firstDay, dueDay, period);
@@ -45,10 +47,24 @@ export function addToTally(tally, { todo, firstDay, dueDay, doneDay }, period) {
   if (todo.startedAt) tally.started += 1;
   if (todo.needsHelp) tally.needsHelp += 1;
   if (!todo.dueDate || dueDay <= period.todayIndex + SOON_DAYS) {
-    const heldSince = todo.assignedAt ?? todo.createdAt;
-    if (!tally.awaitedSince || heldSince < tally.awaitedSince) tally.awaitedSince = heldSince;
+    tally.awaitedSince = earlier(tally.awaitedSince, todo.assignedAt ?? todo.createdAt);
   }
   if (gone >= MOST_TIME_GONE) tally.runningOut += 1;
+}
+
+export function tallyOf(work, period) {
+  const tally = emptyTally();
+  for (const item of work) addToTally(tally, item, period);
+  return tally;
+}
+
+export function sumOfTallies(tallies) {
+  const sum = emptyTally();
+  for (const { awaitedSince, ...counts } of tallies) {
+    for (const field in counts) sum[field] += counts[field];
+    sum.awaitedSince = earlier(sum.awaitedSince, awaitedSince);
+  }
+  return sum;
 }
 
 /** A finished tally with the figures that follow from it. */

@@ -21,15 +21,19 @@ function selectFacts(state, roomId, routineId) {
   return day && factsOfDay(day, selectRoomState(state, roomId).room);
 }
 
-function DayButton({ day: { routine, date, line, state: dayState, hasNote }, onPress }) {
+const DayButton = memo(function DayButton({ routine, userId, date, isSkipped, hasNote, onOpen }) {
   const { colors } = useTheme();
   const styles = useStyles();
-  const myDay = { routineId: routine.id, userId: line.id, date };
+  const myDay = { routineId: routine.id, userId, date };
   const photoKey = useSelector((state) => selectDayNote(state, routine.roomId, myDay).photoKey);
-  const lacksPhoto = routine.wantsPhoto && dayState !== 'skipped';
+  const lacksPhoto = routine.wantsPhoto && !isSkipped;
   const Icon = lacksPhoto ? CameraIcon : hasNote ? StickyNoteIcon : EllipsisIcon;
   return (
-    <Touchable label={`Note, photo or skip: ${routine.title}`} onPress={onPress} style={styles.end}>
+    <Touchable
+      label={`Note, photo or skip: ${routine.title}`}
+      onPress={() => onOpen(date)}
+      style={styles.end}
+    >
       {photoKey ? (
         <PhotoThumbnail photoKey={photoKey} size={36} />
       ) : (
@@ -37,7 +41,7 @@ function DayButton({ day: { routine, date, line, state: dayState, hasNote }, onP
       )}
     </Touchable>
   );
-}
+});
 
 /** One routine as it stands for me today, in any room. `roomName` tells rooms apart. */
 function RoutineRow({ roomId, routineId, roomName, divider }) {
@@ -68,7 +72,16 @@ function RoutineRow({ roomId, routineId, roomName, divider }) {
           {roomName ? `${facts} · ${roomName}` : facts}
         </AppText>
       </Touchable>
-      {isTickable && <DayButton day={day} onPress={() => setOpenDate(day.date)} />}
+      {isTickable && (
+        <DayButton
+          routine={routine}
+          userId={day.line.id}
+          date={day.date}
+          isSkipped={state === 'skipped'}
+          hasNote={day.hasNote}
+          onOpen={setOpenDate}
+        />
+      )}
       {openDate && (
         <MyDaySheet routine={routine} date={openDate} onClose={() => setOpenDate(null)} />
       )}

@@ -1,4 +1,4 @@
-import { useMemo, useState } from 'react';
+import { useState } from 'react';
 import { shallowEqual, useSelector } from 'react-redux';
 import { selectUnseenCheers } from '../../../store/notifications/cheerSelectors.js';
 import {
@@ -21,11 +21,7 @@ import { useReplies } from './useReplies.js';
 // Finding one reads every open to-do, so a tick does not wait for it.
 function Suggestion({ onNudge, otherwise }) {
   const suggestion = useDeferredSelector(selectSuggestion);
-  const card = useMemo(
-    () => suggestion && <SuggestionCard suggestion={suggestion} onNudge={onNudge} />,
-    [suggestion, onNudge],
-  );
-  return card ?? otherwise;
+  return suggestion ? <SuggestionCard suggestion={suggestion} onNudge={onNudge} /> : otherwise;
 }
 
 /**

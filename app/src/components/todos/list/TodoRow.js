@@ -18,14 +18,26 @@ import TakeCopyButton from '../TakeCopyButton.js';
 import TodoCheckbox from '../TodoCheckbox.js';
 import TodoFacts from '../detail/TodoFacts.js';
 
+const AssignButton = memo(function AssignButton({ todoId, title, assigneeId, onAssign }) {
+  const styles = useStyles();
+  const name = useSelector((state) => selectAssigneeName(state, assigneeId));
+  return (
+    <Touchable
+      label={`Assign ${title}, now ${name}`}
+      onPress={() => onAssign(todoId)}
+      style={styles.assignee}
+    >
+      <AssigneeAvatar assigneeId={assigneeId} size={30} />
+    </Touchable>
+  );
+});
+
 function TodoRow({ todoId, onOpen, onAssign }) {
   const groupCard = useGroupCard();
   const styles = useStyles();
   const todo = useSelector((state) => selectTodoAsMine(state, todoId));
   const today = useSelector(selectToday);
   const dueDay = useSelector((state) => todo && selectDueDay(state, todo));
-  const assigneeId = todo && assigneeOf(todo);
-  const assigneeName = useSelector((state) => selectAssigneeName(state, assigneeId));
   if (!todo) return null;
 
   const { title, photoKeys } = todo;
@@ -43,13 +55,12 @@ function TodoRow({ todoId, onOpen, onAssign }) {
         </View>
         {photoKeys.length > 0 && <PhotoThumbnail photoKey={photoKeys[0]} />}
       </Touchable>
-      <Touchable
-        label={`Assign ${title}, now ${assigneeName}`}
-        onPress={() => onAssign(todoId)}
-        style={styles.assignee}
-      >
-        <AssigneeAvatar assigneeId={assigneeId} size={30} />
-      </Touchable>
+      <AssignButton
+        todoId={todoId}
+        title={title}
+        assigneeId={assigneeOf(todo)}
+        onAssign={onAssign}
+      />
     </View>
   );
 }
