@@ -6,7 +6,7 @@ import { forecastOf } from './forecast.js';
 import { gather } from './gather.js';
 import { dayNumbering } from './period.js';
 import { sumOfTallies, tallyOf } from './tally.js';
-import { isDone, ownerOf } from './todoFacts.js';
+import { isDone, todosByOwner } from './todoFacts.js';
 
 const recall = memoizeLatest();
 
@@ -50,14 +50,17 @@ function categorysLine(work, period) {
 
 function count(todos, numbered, period) {
   const workOf = (some) => some.map((todo) => doneBy(period.todayIndex, numbered(todo)));
-  function linesBy(keyOf, lineOf) {
+  function linesOf(groups, lineOf) {
     const keptLine = (own) =>
       recall(own[0], lineOf, [numbered, period.today, ...own], () => lineOf(workOf(own), period));
-    return new Map([...gather(todos, keyOf)].map(([key, own]) => [key, keptLine(own)]));
+    return new Map([...groups].map(([key, own]) => [key, keptLine(own)]));
   }
-  const byCategory = linesBy(({ categoryId }) => categoryId, categorysLine);
+  const byCategory = linesOf(
+    gather(todos, ({ categoryId }) => categoryId),
+    categorysLine,
+  );
   return {
-    byOwner: linesBy(ownerOf, ownersLine),
+    byOwner: linesOf(todosByOwner(todos), ownersLine),
     byCategory,
     whole: sumOfTallies([...byCategory.values()].map(({ inWhole }) => inWhole)),
     usesSizes: todos.some(({ size }) => size),

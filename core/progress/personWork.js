@@ -1,13 +1,13 @@
 import { addDays } from '../dates.js';
 import { dueDayOf, soonestFirst } from './dueDay.js';
 import { dayNumbering } from './period.js';
-import { creditedTo, isDone, ownerOf } from './todoFacts.js';
+import { creditedTo, isDone, ownedBy } from './todoFacts.js';
 
 const ACTIVITY_DAYS = 14;
 
 /** One person's to-dos (or with null, the unassigned ones): open by due date, done newest first. */
 export function workOf(state, userId, today) {
-  const theirs = state.todos.filter((todo) => ownerOf(todo) === userId);
+  const theirs = ownedBy(state, userId);
   const open = soonestFirst(
     state,
     theirs.filter((todo) => !isDone(todo)),

@@ -1,3 +1,6 @@
+import { memoizeByObject } from '../memoize.js';
+import { gather } from './gather.js';
+
 export const isDone = (todo) => todo.status === 'done';
 
 export const isStarted = (todo) => !isDone(todo) && Boolean(todo.startedAt);
@@ -11,6 +14,10 @@ export const creditedTo = (todo) => todo.creditedTo ?? todo.assigneeId ?? todo.d
 
 /** Whose line a to-do counts in: who did it, or who holds it. Null is Unassigned. */
 export const ownerOf = (todo) => (isDone(todo) ? creditedTo(todo) : todo.assigneeId);
+
+export const todosByOwner = memoizeByObject((todos) => gather(todos, ownerOf));
+
+export const ownedBy = (state, userId) => todosByOwner(state.todos).get(userId) ?? [];
 
 /** Soonest first, undated last. */
 export function byDueDate(a, b) {

@@ -3,7 +3,7 @@ import { addDays, startOfDate } from '../dates.js';
 import { eventsOn } from '../events/ownTimes.js';
 import { promisedDays } from '../nudges/promises.js';
 import { dueDayOf, soonestFirst } from '../progress/dueDay.js';
-import { isDone, ownerOf } from '../progress/todoFacts.js';
+import { isDone, ownedBy } from '../progress/todoFacts.js';
 import { routinesOn } from '../routines/routinesOn.js';
 
 const itemFor = (kind, { id, roomId, title }, facts) => ({
@@ -37,9 +37,7 @@ export const byWantedDay = (a, b) => (a.wantedDay > b.wantedDay) - (a.wantedDay 
 export function todoItems(state, userId, date, nudges) {
   const dayStart = startOfDate(date).toISOString();
   const promised = promisedDays(userId, nudges, state);
-  const mine = state.todos.filter(
-    (todo) => ownerOf(todo) === userId && (!isDone(todo) || todo.doneAt >= dayStart),
-  );
+  const mine = ownedBy(state, userId).filter((todo) => !isDone(todo) || todo.doneAt >= dayStart);
   const items = soonestFirst(state, mine)
     .map((todo) => todoItem(state, todo, date, promised.get(todo.id)))
     .sort(byWantedDay);

@@ -3,7 +3,7 @@ import { useState } from 'react';
 import { useSelector } from 'react-redux';
 import { dueLabel } from '../../../../../core/dateLabels.js';
 import { isWorthSplitting } from '../../../../../core/progress/splitEvenly.js';
-import { selectDueDay, selectNextStep } from '../../../store/progressSelectors.js';
+import { selectDueDay } from '../../../store/progressSelectors.js';
 import { selectName } from '../../../store/roomSelectors.js';
 import { HandHelpingIcon, ListPlusIcon, ScaleIcon, UserCheckIcon } from '../../../ui/icons.js';
 import ListRow from '../../../ui/layout/ListRow.js';
@@ -32,10 +32,10 @@ function ShareOutRow({ count }) {
   );
 }
 
-export default function NextStepRow({ progress }) {
+/** `step` comes from nextStep. */
+export default function NextStepRow({ progress, step }) {
   const navigation = useNavigation();
   const openTodos = useOpenTodos();
-  const step = useSelector(selectNextStep);
   const assigneeName = useSelector((state) => selectName(state, step?.todo.assigneeId));
   const dueDay = useSelector((state) => step && selectDueDay(state, step.todo));
   const { period, team, unassigned } = progress;

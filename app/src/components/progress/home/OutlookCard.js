@@ -1,19 +1,19 @@
-import { memo, useDeferredValue } from 'react';
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useSelector } from 'react-redux';
 import { nextDeadline } from '../../../../../core/progress/deadlines.js';
 import { forecastSentence } from '../../../../../core/progress/forecastWords.js';
-import { selectProgress } from '../../../store/progressSelectors.js';
+import { selectNextStep, selectProgress } from '../../../store/progressSelectors.js';
 import AppText from '../../../ui/AppText.js';
 import Card from '../../../ui/layout/Card.js';
 import { spacing } from '../../../ui/theme.js';
 import DeadlineRow from '../../shared/DeadlineRow.js';
+import { useDeferredSelector } from '../../shared/useDeferredSelector.js';
 import ReplanRow from '../replan/ReplanRow.js';
 import WorkAgainstTime from '../WorkAgainstTime.js';
 import WrapUpButtons, { isWrappingUp } from '../wrapUp/WrapUpButtons.js';
 import NextStepRow from './NextStepRow.js';
 
-const Outlook = memo(function Outlook({ progress }) {
+const Outlook = memo(function Outlook({ progress, step }) {
   const deadline = nextDeadline(progress);
 
   return (
@@ -30,15 +30,16 @@ const Outlook = memo(function Outlook({ progress }) {
       </View>
       <ReplanRow />
       {deadline && <DeadlineRow divider deadline={deadline} />}
-      <NextStepRow progress={progress} />
+      <NextStepRow progress={progress} step={step} />
     </Card>
   );
 });
 
 // It lies below Today, so a tick there is drawn first.
 export default function OutlookCard() {
-  const progress = useDeferredValue(useSelector(selectProgress));
-  return progress && <Outlook progress={progress} />;
+  const progress = useDeferredSelector(selectProgress);
+  const step = useDeferredSelector(selectNextStep);
+  return progress && <Outlook progress={progress} step={step} />;
 }
 
 const styles = StyleSheet.create({
