@@ -1,7 +1,5 @@
-// A calendar address's id is the hash of its secret, so a copy of the database opens no calendar.
-import { createHash, createHmac, randomBytes } from 'node:crypto';
-
-const idOf = (secret) => createHash('sha256').update(secret).digest('base64url');
+import { createHmac, randomBytes } from 'node:crypto';
+import { idOfSecret } from '../../platform/secrets.js';
 
 /** With an Idempotency-Key it follows from the session's token, so a repeat needs nothing stored. */
 export function secretFor({ headers }) {
@@ -14,7 +12,7 @@ export const removeAddress = (db, userId) =>
 
 export async function replaceAddress({ db, now }, userId, secret) {
   await removeAddress(db, userId);
-  const address = { id: idOf(secret), userId, createdAt: now };
+  const address = { id: idOfSecret(secret), userId, createdAt: now };
   await db.insertInto('calendarAddresses').values(address).execute();
 }
 
@@ -22,4 +20,4 @@ const findBy = (db, column, value) =>
   db.selectFrom('calendarAddresses').selectAll().where(column, '=', value).executeTakeFirst();
 
 export const addressOfUser = (db, userId) => findBy(db, 'userId', userId);
-export const addressWithSecret = (db, secret) => findBy(db, 'id', idOf(secret));
+export const addressWithSecret = (db, secret) => findBy(db, 'id', idOfSecret(secret));

@@ -1,5 +1,6 @@
 import { conflict, notFound } from '../../../core/refusal.js';
 import { instant, object, orNull, text } from '../../platform/http/jsonTypes.js';
+import { originOf } from '../../platform/http/originOf.js';
 import { createFairQueue } from '../../platform/work/fairQueue.js';
 import { writeHandler } from '../rooms/writes/writeHandler.js';
 import {
@@ -26,6 +27,7 @@ const READ = {
 };
 
 const pathOf = (secret) => `/calendars/${secret}/goalrooms.ics`;
+const answerWith = (secret, request) => ({ url: originOf(request) + pathOf(secret) });
 
 export default async function calendarRoutes(app) {
   const { db } = app.database;
@@ -34,10 +36,6 @@ export default async function calendarRoutes(app) {
     waiting: { most: 1000, mostEach: 8 },
   });
   app.addHook('preClose', async () => turns.close());
-
-  const answerWith = (secret, { protocol, host }) => ({
-    url: (app.settings.publicUrl ?? `${protocol}://${host}`) + pathOf(secret),
-  });
 
   async function renew(tx, request) {
     const secret = secretFor(request);

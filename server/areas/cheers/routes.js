@@ -6,7 +6,7 @@ import { invalid, Refusal } from '../../../core/refusal.js';
 import { listOf, ref } from '../../platform/http/jsonTypes.js';
 import { publishToApp } from '../notifications/channels.js';
 import { hasMuted } from '../notifications/mutes.js';
-import { currentRoomIds } from '../rooms/queries.js';
+import { selectOwnRooms } from '../rooms/queries.js';
 import { writeHandler } from '../rooms/writes/writeHandler.js';
 
 const MOST_LISTED = 500;
@@ -39,13 +39,11 @@ async function markSeen(tx, { user, body: { ids } }) {
 }
 
 async function listCheers(db, userId, now) {
-  const roomIds = await currentRoomIds(db, userId);
-  if (roomIds.length === 0) return [];
   const muted = db.selectFrom('mutes').select('mutedId').where('userId', '=', userId);
   const cheers = await selectCheers(db)
     .where((eb) => eb.or({ fromId: userId, toId: userId }))
     .where('createdAt', '>', hoursAfter(now, -CHEER_DAYS * 24))
-    .where('roomId', 'in', roomIds)
+    .where('roomId', 'in', selectOwnRooms(db, userId))
     .where('fromId', 'not in', muted)
     .orderBy('createdAt', 'desc')
     .orderBy('id')

@@ -1,6 +1,7 @@
 // A report of abuse names its target and whose it is. It copies nothing, so what is deleted is gone.
 import { invalid } from '../../../core/refusal.js';
 import { findVisibleMedia } from '../media/access.js';
+import { urlOfKey } from '../media/queries.js';
 import { findNudge } from '../nudges/queries.js';
 import { currentRoomIds, sharesRoomWith } from '../rooms/queries.js';
 
@@ -42,7 +43,7 @@ export function readAbuseReport(db, inquiryId) {
     .leftJoin('nudges', whenKind('nudge', 'nudges.id'))
     .leftJoin('media as photo', whenKind('photo', 'photo.key'))
     .leftJoin('media as avatar', (join) =>
-      join.on((eb) => eb('avatarUrl', '=', eb(eb.val('/media/'), '||', eb.ref('avatar.key')))),
+      join.on((eb) => eb('avatarUrl', '=', urlOfKey(eb, 'avatar.key'))),
     )
     .selectAll('abuseReports')
     .select(['displayName', 'authSubject', 'suspendedAt', 'nudges.message as words'])

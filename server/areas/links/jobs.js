@@ -3,9 +3,7 @@ import { randomUUID } from 'node:crypto';
 
 const UNCLAIMED = { claim: null, claimedAt: null };
 
-const isJob = ({ resourceId, claim }) => {
-  return (eb) => eb.and({ resourceId, claim });
-};
+const isJob = (job) => (eb) => eb.and({ resourceId: job.resourceId, claim: job.claim });
 
 /** Replaces any job that the link has, so that the result of the older one is dropped. */
 export function addJob(tx, { id, roomId, url }, userId) {

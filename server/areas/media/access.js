@@ -1,16 +1,13 @@
 // Who may see an image, and who may attach one.
 import { invalid } from '../../../core/refusal.js';
+import { selectOwnRooms } from '../rooms/queries.js';
 import { avatarOwner, lockMedia, roomsShowing } from './queries.js';
 
 const unavailable = (field) => invalid({ [field]: 'This photo is not available. Add it again.' });
 
 /** The image's row, if this user may see it. */
 export function findVisibleMedia(db, key, userId) {
-  const ownRooms = db
-    .selectFrom('people')
-    .select('people.roomId')
-    .where('people.id', '=', userId)
-    .where('people.leftAt', 'is', null);
+  const ownRooms = selectOwnRooms(db, userId);
   const isOwnUpload = (eb) =>
     eb('uploaderId', '=', userId).and(
       eb.or([eb.not(eb.exists(roomsShowing)), eb.exists(avatarOwner)]),

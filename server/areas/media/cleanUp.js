@@ -2,11 +2,11 @@ import { readdir, rm, stat } from 'node:fs/promises';
 import { join } from 'node:path';
 import { DAY_MS } from '../../../core/dates.js';
 import { IDEMPOTENCY_KEY_DAYS } from '../../../core/limits.js';
+import { batchesOf } from '../../platform/db/batches.js';
 import { mediaFolder, removeImageFiles, uploadsFolder } from './files.js';
 import { isInNoRoom, isUnused, lockMedia, recordedFileNames } from './queries.js';
 import { deleteImages, keysShownIn } from './roomImages.js';
 
-const BATCH_SIZE = 500;
 // Far longer than any server, this one or another, takes over an upload.
 const UPLOAD_LIFE_MS = DAY_MS / 24;
 
@@ -50,8 +50,7 @@ async function removeStrayFiles({ settings, database }, before) {
   const folder = mediaFolder(settings);
   const paths = await listFolder(folder);
   const files = paths.map((path) => /^.{3}([\da-f-]{36})\.\w+\.jpg$/.exec(path)).filter(Boolean);
-  for (let start = 0; start < files.length; start += BATCH_SIZE) {
-    const batch = files.slice(start, start + BATCH_SIZE);
+  for (const batch of batchesOf(files)) {
     const fileNames = batch.map(([, fileName]) => fileName);
     const recorded = await recordedFileNames(database.db, fileNames);
     for (const [path] of batch.filter(([, fileName]) => !recorded.has(fileName))) {

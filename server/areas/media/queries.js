@@ -20,13 +20,16 @@ export async function recordedFileNames(db, fileNames) {
 export const roomsShowing = (eb) =>
   eb.selectFrom('roomMedia').select('roomMedia.roomId').whereRef('roomMedia.key', '=', 'media.key');
 
+/** `mediaUrl` of a column of keys, inside a query. */
+export const urlOfKey = (eb, column) => eb(eb.val('/media/'), '||', eb.ref(column));
+
 /** For a query on media: the uploader, if the image is their avatar. */
 export const avatarOwner = (eb) =>
   eb
     .selectFrom('users')
     .select('users.id')
     .whereRef('users.id', '=', 'media.uploaderId')
-    .where('users.avatarUrl', '=', eb(eb.val('/media/'), '||', eb.ref('media.key')));
+    .where('users.avatarUrl', '=', urlOfKey(eb, 'media.key'));
 
 const inquiriesShowing = (eb) =>
   eb

@@ -1,6 +1,6 @@
 // Keeps the roomMedia table true to what each room's records show.
 import { mediaKeyOf } from '../../../core/media.js';
-import { byId } from '../../../core/roomState.js';
+import { batchesOf } from '../../platform/db/batches.js';
 import { requireAttachable } from './access.js';
 import { removeImageFiles } from './files.js';
 import { isUnused, lockMedia, showInRoom } from './queries.js';
@@ -9,8 +9,6 @@ const KEYS_SHOWN = {
   todos: (todo) => todo.photoKeys,
   resources: (link) => [mediaKeyOf(link.imageUrl)].filter(Boolean),
 };
-// A statement takes only so many values, and one change can delete a room's worth of photos.
-const KEYS_AT_ONCE = 1000;
 
 const without = (keys, others) => keys.filter((key) => !others.includes(key));
 
@@ -28,17 +26,12 @@ export async function keysShownIn(db, state) {
   ]);
 }
 
-function* batchesOf(keys) {
-  for (let at = 0; at < keys.length; at += KEYS_AT_ONCE) yield keys.slice(at, at + KEYS_AT_ONCE);
-}
-
 /** The keys that a change gives to any record, and those that it takes from any. */
-function compareKeys({ before, change, replaced }) {
+function compareKeys({ replaced, removed }) {
   const added = new Set();
   const dropped = new Set();
   for (const [name, keysOf] of Object.entries(KEYS_SHOWN)) {
-    const removed = (change.remove[name] ?? []).map((id) => [byId(before[name]).get(id)]);
-    for (const pair of [...replaced[name], ...removed]) {
+    for (const pair of [...replaced[name], ...removed[name]]) {
       const [had, has] = [pair[0], pair[1]].map((record) => (record ? keysOf(record) : []));
       without(has, had).forEach((key) => added.add(key));
       without(had, has).forEach((key) => dropped.add(key));

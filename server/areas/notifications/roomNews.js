@@ -46,16 +46,13 @@ function helpNews(todos, state, now) {
 }
 
 /** Runs inside every change to a room. */
-export async function notifyOfChange(tx, { state, replaced, actorId, cause }) {
+export async function notifyOfChange(tx, { state, replaced, leaverIds, actorId, cause }) {
   // Getting back what one had a moment ago is no news.
   if (cause === 'undo') return;
   // A reply to a nudge chooses for itself whom it tells.
   if (cause === 'reply') return;
   if (cause === 'replan') return notify(tx, state, actorId, replanNews(replaced.todos, state));
-  for (const [stored, person] of replaced.people) {
-    const isLeaving = person.leftAt && !stored?.leftAt;
-    if (isLeaving) await removeFromInbox(tx, person.id, 'roomId', [state.room.id]);
-  }
+  for (const userId of leaverIds) await removeFromInbox(tx, userId, 'roomId', [state.room.id]);
   const news = [
     ...assignments(replaced.todos),
     ...helpNews(replaced.todos, state, tx.now),

@@ -93,12 +93,9 @@ async function followLeaver(tx, state, userId) {
 }
 
 /** Runs inside every change to a room. */
-export async function followRoom(tx, { before, state, change, replaced, actorId, cause }) {
-  for (const [stored, person] of replaced.people) {
-    if (person.leftAt && !stored?.leftAt) await followLeaver(tx, state, person.id);
-  }
-  const removed = (change.remove.todos ?? []).map((id) => [byId(before.todos).get(id)]);
-  for (const [stored, todo] of [...replaced.todos, ...removed]) {
+export async function followRoom(tx, { state, replaced, removed, leaverIds, actorId, cause }) {
+  for (const userId of leaverIds) await followLeaver(tx, state, userId);
+  for (const [stored, todo] of [...replaced.todos, ...removed.todos]) {
     const holderId = stored?.assigneeId;
     if (holderId && isOpenFor(stored, holderId) && !isOpenFor(todo, holderId)) {
       await leavePlate(tx, state, stored, actorId);

@@ -2,6 +2,7 @@ import { hoursAfter, LATELY_HOURS, UNANSWERED_HOURS } from '../../../core/nudges
 import { isMember } from '../../../core/roomState.js';
 import { compileOnce } from '../../platform/db/compileOnce.js';
 import { publishToApp } from '../notifications/channels.js';
+import { selectOwnRooms } from '../rooms/queries.js';
 
 const selectNudges = (db) => db.selectFrom('nudges').selectAll();
 
@@ -52,12 +53,11 @@ const isOpenPromise = (eb) =>
     ),
   );
 
-/** In these rooms: the user's waiting nudges, open promises and recent ones, and everyone's of today. */
-export async function listNudges(db, userId, roomIds, now) {
-  if (roomIds.length === 0) return [];
+/** In the user's rooms: their waiting nudges, open promises and recent ones, and everyone's of today. */
+export function listNudges(db, userId, now) {
   const since = hoursAfter(now, -UNANSWERED_HOURS);
   return selectNudges(db)
-    .where('roomId', 'in', roomIds)
+    .where('roomId', 'in', selectOwnRooms(db, userId))
     .where((eb) =>
       eb.or([
         eb.and({ toId: userId, reply: null, recipientDismissedAt: null, clearedAt: null }),

@@ -1,7 +1,6 @@
 import { batchSchema, muteSchema, nudgeSchema, replySchema } from '../../../core/nudges/schemas.js';
 import { id, instant, listOf, object, ref } from '../../platform/http/jsonTypes.js';
 import { mutedBy } from '../notifications/mutes.js';
-import { currentRoomIds } from '../rooms/queries.js';
 import { writeHandler } from '../rooms/writes/writeHandler.js';
 import { dismissNudge, replyToNudge } from './answerNudge.js';
 import { followRoom } from './followRoom.js';
@@ -55,7 +54,7 @@ export default async function nudgeRoutes(app) {
 
   const schema = { summary: 'Your waiting and recent nudges, and open promises', answer: NUDGES };
   app.get('/me/nudges', { schema }, async ({ user }) => {
-    const nudges = await listNudges(db, user.id, await currentRoomIds(db, user.id), app.now());
+    const nudges = await listNudges(db, user.id, app.now());
     return nudges.map((nudge) => nudgeView(nudge, user.id));
   });
 

@@ -1,26 +1,29 @@
-import { randomInt } from 'node:crypto';
-import { INVITE_ALPHABET, INVITE_CODE_LENGTH } from '../../../core/inviteCode.js';
+import { INVITE_CODE_LENGTH } from '../../../core/inviteCode.js';
 import { ROOMS_PER_USER } from '../../../core/limits.js';
 import { conflict, notFound, Refusal } from '../../../core/refusal.js';
 import { compileOnce } from '../../platform/db/compileOnce.js';
+import { randomLetters } from '../../platform/secrets.js';
 
 const selectRoomIds = (db, userId) =>
   db.selectFrom('people').select('roomId').where('id', '=', userId);
 const roomIds = async (query) => (await query.execute()).map((row) => row.roomId);
 
+/** For use inside another query: the rooms that the user is in now. */
+export const selectOwnRooms = (db, userId) => selectRoomIds(db, userId).where('leftAt', 'is', null);
+
 export function currentRoomIds(db, userId) {
-  return roomIds(selectRoomIds(db, userId).where('leftAt', 'is', null).orderBy('joinedAt'));
+  return roomIds(selectOwnRooms(db, userId).orderBy('joinedAt'));
 }
 
 /** Whether the other is, or has been, in a room that the user is in. */
 export async function sharesRoomWith(db, userId, otherId) {
-  const own = selectRoomIds(db, userId).where('leftAt', 'is', null);
+  const own = selectOwnRooms(db, userId);
   return Boolean(await selectRoomIds(db, otherId).where('roomId', 'in', own).executeTakeFirst());
 }
 
 export function currentRevisions(db, userId) {
-  const theirs = selectRoomIds(db, userId).where('leftAt', 'is', null);
-  return db.selectFrom('rooms').select(['id', 'revision']).where('id', 'in', theirs).execute();
+  const own = selectOwnRooms(db, userId);
+  return db.selectFrom('rooms').select(['id', 'revision']).where('id', 'in', own).execute();
 }
 
 /** Rooms that were left too, in the one order in which transactions lock several rooms. */
@@ -77,9 +80,8 @@ export async function findInvitedRoom(db, code, getState) {
 }
 
 export async function unusedInviteCode(db) {
-  const randomLetter = () => INVITE_ALPHABET[randomInt(INVITE_ALPHABET.length)];
   for (;;) {
-    const code = Array.from({ length: INVITE_CODE_LENGTH }, randomLetter).join('');
+    const code = randomLetters(INVITE_CODE_LENGTH);
     if (!(await roomWithCode(db, code))) return code;
   }
 }

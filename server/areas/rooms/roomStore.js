@@ -35,13 +35,31 @@ function requireMember(state, userId, noun) {
   return state;
 }
 
-/** For each collection, [stored record or undefined, new record] for all that a change puts. */
-function pairWithStored(before, put) {
-  const pairs = {};
+/**
+ * A change's records beside the stored ones. For each collection, `replaced` has [stored or
+ * undefined, new] for all that it puts, and `removed` has [stored].
+ */
+function compareWithStored(before, put, remove) {
+  const replaced = {};
+  const removed = {};
   for (const name of COLLECTIONS) {
-    pairs[name] = (put[name] ?? []).map((record) => [byId(before[name]).get(record.id), record]);
+    const stored = (id) => byId(before[name]).get(id);
+    replaced[name] = (put[name] ?? []).map((record) => [stored(record.id), record]);
+    removed[name] = (remove[name] ?? []).map((id) => [stored(id)]);
   }
-  return pairs;
+  const leaving = replaced.people.filter(([stored, { leftAt }]) => leftAt && !stored?.leftAt);
+  return { replaced, removed, leaverIds: leaving.map(([, { id }]) => id) };
+}
+
+/** `stamps` let other servers apply the change to their cache. */
+function publish(tx, change, { activities, leaverIds, stamps }) {
+  const { roomId, revision } = change;
+  const channel = roomChannel(roomId);
+  for (const owner of leaverIds) tx.publish({ close: { owner, channel } });
+  const entries = activities.map((entry) => ['activity', entry]);
+  if (changeSize(change) > LARGEST_STREAMED) {
+    tx.publish({ channel, events: [['change', { roomId, revision }], ...entries] });
+  } else tx.publish({ channel, events: [['change', change], ...entries], stamps });
 }
 
 /**
@@ -123,7 +141,7 @@ export function createRoomStore(database) {
   /** Stores a change to a locked room with its feed entries, and publishes both after the commit. */
   async function commit(tx, before, decided, { actorId, entries = [] } = {}) {
     const { room = before.room, put = {}, remove = {}, cause } = decided;
-    const replaced = pairWithStored(before, put);
+    const { replaced, removed, leaverIds } = compareWithStored(before, put, remove);
     const activities = stampEntries(
       [...describeChange(before, replaced, cause), ...entries],
       room,
@@ -145,16 +163,9 @@ export function createRoomStore(database) {
     const state = rememberChanged(before, change, stamps.after);
     tx.afterCommit(() => states.delete(stamps.before));
 
-    const channel = roomChannel(room.id);
-    const goneIds = (put.people ?? []).filter(({ leftAt }) => leftAt).map(({ id }) => id);
-    for (const owner of goneIds) tx.publish({ close: { owner, channel } });
-    const isWhole = changeSize(change) <= LARGEST_STREAMED;
-    const told = isWhole ? change : { roomId: room.id, revision };
-    const events = [['change', told], ...activities.map((entry) => ['activity', entry])];
-    tx.publish({ channel, events, stamps: isWhole && stamps });
-
-    for (const listener of listeners)
-      await listener(tx, { before, state, change, replaced, actorId, cause });
+    publish(tx, change, { activities, leaverIds, stamps });
+    const event = { before, state, change, replaced, removed, leaverIds, actorId, cause };
+    for (const listener of listeners) await listener(tx, event);
     return { state, change };
   }
 

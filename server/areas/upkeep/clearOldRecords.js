@@ -1,5 +1,6 @@
 import { DAY_MS } from '../../../core/dates.js';
 import { IDEMPOTENCY_KEY_DAYS } from '../../../core/limits.js';
+import { pagesOf } from '../../platform/db/batches.js';
 import { removeUnusedMedia } from '../media/cleanUp.js';
 
 export const UNUSED_SESSION_DAYS = 180;
@@ -21,12 +22,9 @@ async function clearFor(tx, userIds) {
 /** May be cut off at any point, and may run on several servers at once. */
 export async function clearOldRecords(app) {
   const { db, transact } = app.database;
-  const page = db.selectFrom('users').select('id').orderBy('id').limit(USERS_PER_STEP);
-  for (let last = ''; ;) {
-    const userIds = (await page.where('id', '>', last).execute()).map(({ id }) => id);
-    if (userIds.length === 0) break;
+  for await (const users of pagesOf(db.selectFrom('users').select('id'), 'id', USERS_PER_STEP)) {
+    const userIds = users.map(({ id }) => id);
     await transact((tx) => clearFor(tx, userIds));
-    last = userIds.at(-1);
   }
   await removeUnusedMedia(app);
 }

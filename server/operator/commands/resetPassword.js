@@ -1,19 +1,14 @@
-import { randomInt } from 'node:crypto';
 import { text } from 'node:stream/consumers';
-import { INVITE_ALPHABET } from '../../../core/inviteCode.js';
 import { email, newPassword } from '../../../core/schemas/account.js';
 import { emailSubject, hashPassword } from '../../areas/accounts/auth/emailAccounts.js';
-import { endSessions } from '../../areas/accounts/auth/sessions.js';
-import { removeAddress } from '../../areas/calendar/addresses.js';
-import { withInstallation } from '../storage/databases.js';
+import { signOutEverywhere } from '../../areas/accounts/auth/signOutEverywhere.js';
 import { findUserBySubject } from '../../areas/accounts/users/queries.js';
+import { randomLetters } from '../../platform/secrets.js';
+import { withInstallation } from '../storage/databases.js';
 
-// Sixteen letters that cannot be mistaken for each other: about 79 bits.
-function randomPassword() {
-  const letter = () => INVITE_ALPHABET[randomInt(INVITE_ALPHABET.length)].toLowerCase();
-  const group = () => Array.from({ length: 4 }, letter).join('');
-  return Array.from({ length: 4 }, group).join('-');
-}
+// Sixteen letters: about 79 bits.
+const randomPassword = () =>
+  Array.from({ length: 4 }, () => randomLetters(4).toLowerCase()).join('-');
 
 async function readPassword() {
   if (process.stdin.isTTY) throw new Error('Pipe the password in, or it would show as you type.');
@@ -30,8 +25,7 @@ export default async function resetPassword(settings, [typedAddress], { stdin })
     const user = await findUserBySubject(db, emailSubject(address));
     if (!user) throw new Error(`No account signs in with ${address} and a password.`);
     await db.updateTable('users').set({ passwordHash }).where('id', '=', user.id).execute();
-    await endSessions(tx, user.id);
-    await removeAddress(db, user.id);
+    await signOutEverywhere(tx, user.id);
   }
   await withInstallation(settings, ({ transact }) => transact(change));
   console.log(`${address} is signed out everywhere.`);

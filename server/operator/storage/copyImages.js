@@ -1,5 +1,6 @@
 import { readFile } from 'node:fs/promises';
 import { imagePath, SIZES, writeImageFiles } from '../../areas/media/files.js';
+import { pagesOf } from '../../platform/db/batches.js';
 
 const AT_ONCE = 16;
 
@@ -23,15 +24,13 @@ async function copyImage(from, to, fileName) {
 
 /** Copies the files of the images that `db` names. Returns how many had none. */
 export async function copyImages(db, from, to) {
-  const page = db.selectFrom('media').select('fileName').orderBy('fileName').limit(AT_ONCE);
+  const images = db.selectFrom('media').select('fileName');
   let missing = 0;
-  for (let last = ''; ;) {
-    const rows = await page.where('fileName', '>', last).execute();
-    if (rows.length === 0) return missing;
-    last = rows.at(-1).fileName;
+  for await (const rows of pagesOf(images, 'fileName', AT_ONCE)) {
     const copies = rows.map(({ fileName }) => copyImage(from, to, fileName));
     // After a failure, no copy may still be writing while the caller cleans up.
     await Promise.allSettled(copies);
     missing += (await Promise.all(copies)).filter((isCopied) => !isCopied).length;
   }
+  return missing;
 }

@@ -1,8 +1,6 @@
 // Copies every table between two databases of one version, of which at least one is SQLite.
 import { sql } from 'kysely';
-
-// Keeps a statement under both databases' limits on parameters.
-const BATCH_SIZE = 500;
+import { BATCH_SIZE, pagesOf } from '../../platform/db/batches.js';
 
 /** Table names, each after those that it refers to. */
 async function tablesInOrder(sqliteDb) {
@@ -31,11 +29,8 @@ async function* postgresBatches(db, table) {
 }
 
 async function* sqliteBatches(db, table) {
-  const page = db.selectFrom(table).selectAll().select('rowid as rowid').orderBy('rowid');
-  for (let last = 0; ;) {
-    const rows = await page.where('rowid', '>', last).limit(BATCH_SIZE).execute();
-    if (rows.length === 0) break;
-    last = rows.at(-1).rowid;
+  const all = db.selectFrom(table).selectAll().select('rowid as rowid');
+  for await (const rows of pagesOf(all, 'rowid', BATCH_SIZE)) {
     yield rows.map(({ rowid, ...row }) => row);
   }
 }

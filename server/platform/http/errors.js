@@ -17,9 +17,7 @@ const refusalFor = (status) => new Refusal(status, ...(BY_STATUS[status] ?? BY_S
 
 function asRefusal(error, { database }) {
   if (error instanceof Refusal) return error;
-  if (database.isDuplicate(error)) {
-    return idTaken();
-  }
+  if (database.isDuplicate(error)) return idTaken();
   if (DISK_FULL.has(error.code)) return serverFull();
   const status = error.statusCode;
   return status >= 400 && status < 500 ? refusalFor(status) : null;

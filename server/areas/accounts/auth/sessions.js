@@ -1,11 +1,9 @@
-import { createHash, randomBytes } from 'node:crypto';
+import { randomBytes } from 'node:crypto';
 import { compileOnce } from '../../../platform/db/compileOnce.js';
-
-// A session's id is the hash of its token, so a copy of the database signs nobody in.
-const sessionIdOf = (token) => createHash('sha256').update(token).digest('base64url');
+import { idOfSecret } from '../../../platform/secrets.js';
 
 export async function startSession(tx, userId, token = randomBytes(32).toString('base64url')) {
-  const session = { id: sessionIdOf(token), userId, createdAt: tx.now, lastUsedAt: tx.now };
+  const session = { id: idOfSecret(token), userId, createdAt: tx.now, lastUsedAt: tx.now };
   await tx.db.insertInto('sessions').values(session).execute();
   return token;
 }
@@ -15,9 +13,12 @@ const readSession = compileOnce((db, { id }) =>
 );
 
 export async function findSession(db, token) {
-  const [session] = await readSession(db, { id: sessionIdOf(token) });
+  const [session] = await readSession(db, { id: idOfSecret(token) });
   return session;
 }
+
+export const hasEnded = async (db, sessionId) =>
+  (await readSession(db, { id: sessionId })).length === 0;
 
 export function markSessionUsed(tx, sessionId) {
   const update = tx.db.updateTable('sessions').set({ lastUsedAt: tx.now });

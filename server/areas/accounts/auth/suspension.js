@@ -1,6 +1,5 @@
 import { Refusal } from '../../../../core/refusal.js';
-import { removeAddress } from '../../calendar/addresses.js';
-import { endSessions } from './sessions.js';
+import { signOutEverywhere } from './signOutEverywhere.js';
 
 const SUSPENDED = 'Whoever runs this server has suspended this account.';
 
@@ -9,8 +8,7 @@ const store = (tx, id, suspendedAt, suspensionReason) =>
 
 export async function suspend(tx, userId, reason) {
   await store(tx, userId, tx.now, reason || null);
-  await endSessions(tx, userId);
-  await removeAddress(tx.db, userId);
+  await signOutEverywhere(tx, userId);
 }
 
 export const reinstate = (tx, userId) => store(tx, userId, null, null);

@@ -1,5 +1,6 @@
 import { readFile } from 'node:fs/promises';
 import { readInviteCode } from '../../../../core/inviteCode.js';
+import { originOf } from '../../../platform/http/originOf.js';
 import { findInvitedRoom } from '../../rooms/queries.js';
 import { ICON_PATH, invitePage, unknownCodePage } from './page.js';
 import { sendPage } from './strayAddresses.js';
@@ -36,10 +37,10 @@ function androidStatements({ androidPackage, androidCertificates }) {
 export default async function invitePageRoutes(app) {
   const { settings, database, rooms } = app;
 
-  async function showInvite({ params, protocol, host }, reply) {
-    const origin = settings.publicUrl ?? `${protocol}://${host}`;
+  async function showInvite(request, reply) {
+    const origin = originOf(request);
     // A messenger may take a closing bracket or full stop into the link.
-    const code = readInviteCode(`/join/${params.code}`);
+    const code = readInviteCode(`/join/${request.params.code}`);
     const state = await findInvitedRoom(database.db, code, rooms.find).catch((error) => {
       if (error.status !== 404) throw error;
     });

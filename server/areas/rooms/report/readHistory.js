@@ -2,7 +2,7 @@ import { setImmediate as nextTurn } from 'node:timers/promises';
 import { REPORTED_FIELDS } from '../../../../core/report/report.js';
 import { manyRows } from '../../../platform/db/manyRows.js';
 
-export const LINES_REPORTED = 200_000;
+const LINES_REPORTED = 200_000;
 const LINES_AT_ONCE = 1000;
 
 const COLUMNS = [

@@ -1,12 +1,8 @@
 import { sendJson } from '../../../platform/http/sendJson.js';
 import { notSignedIn } from '../../accounts/auth/requireSignIn.js';
+import { hasEnded } from '../../accounts/auth/sessions.js';
 import { lockUser } from '../../accounts/users/queries.js';
 import { findOutcome, readKey, spendKey } from './idempotencyKeys.js';
-
-async function requireSession(db, { sessionId }) {
-  const session = db.selectFrom('sessions').select('id').where('id', '=', sessionId);
-  if (!(await session.executeTakeFirst())) throw notSignedIn();
-}
 
 /**
  * A route handler that runs work(tx, request, prepared) in one transaction, once for each
@@ -35,7 +31,7 @@ export function writeHandler(app, work, { recall, around, inOneRoom = false } = 
     });
 
   async function repeatOrFail(request, key, error) {
-    await requireSession(db, request);
+    if (await hasEnded(db, request.sessionId)) throw notSignedIn();
     const first = key && (await findOutcome(db, key));
     if (!first) throw error;
     const { status, roomId, ids } = first;
