@@ -1,7 +1,6 @@
 // An Everyone to-do is one copy for each member, linked by groupId.
-import { pick } from './lists.js';
+import { gather, pick } from './lists.js';
 import { memoizeByObject } from './memoize.js';
-import { gather } from './progress/gather.js';
 import { byId } from './roomState.js';
 import { EVERYONE } from './schemas/todo.js';
 

@@ -7,6 +7,16 @@ export function leastBy(items, ...measures) {
   return items.reduce((least, item) => (compare(item, least) < 0 ? item : least), items[0]);
 }
 
+/** Adds each item to the list of its key, in a Map. */
+export function gather(items, keyOf, lists = new Map()) {
+  for (const item of items) {
+    const key = keyOf(item);
+    if (!lists.has(key)) lists.set(key, []);
+    lists.get(key).push(item);
+  }
+  return lists;
+}
+
 /** A Map from each key to the last item that has it. */
 export const lastOfEach = (items, keyOf) => new Map(items.map((item) => [keyOf(item), item]));
 

@@ -1,7 +1,7 @@
 // An event's date and times are those of its maker's zone. Without a zone they read alike everywhere.
 import { addDays, clockLabel, weekdayName } from '../dates.js';
+import { gather } from '../lists.js';
 import { memoizeByObject } from '../memoize.js';
-import { gather } from '../progress/gather.js';
 import { clockIn, instantIn, placeOf } from '../timeZones.js';
 
 function workOutTimes({ date, startTime, endTime = startTime, timeZone }) {

@@ -1,8 +1,8 @@
 // Whom a nudge would help most, and why. Of all nudges and promises, only the asker's own count.
 import { dueLabel } from '../dateLabels.js';
 import { addDays, shortDate } from '../dates.js';
+import { gather } from '../lists.js';
 import { dueDayOf, soonestFirst } from '../progress/dueDay.js';
-import { gather } from '../progress/gather.js';
 import { hoursLabel, totalHours } from '../progress/sizes.js';
 import { silenceLabel } from '../progress/standingWords.js';
 import { SOON_DAYS } from '../progress/tally.js';

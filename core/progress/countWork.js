@@ -1,9 +1,9 @@
 // A room's to-dos, counted by owner and by category. What a change leaves alone is not counted again.
 import { daysBetween } from '../dates.js';
+import { gather } from '../lists.js';
 import { memoizeByObject, memoizeLatest } from '../memoize.js';
 import { dueDayOf } from './dueDay.js';
 import { forecastOf } from './forecast.js';
-import { gather } from './gather.js';
 import { dayNumbering } from './period.js';
 import { sumOfTallies, tallyOf } from './tally.js';
 import { isDone, todosByOwner } from './todoFacts.js';

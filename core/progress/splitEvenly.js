@@ -1,8 +1,7 @@
 import { daysBetween } from '../dates.js';
-import { leastBy } from '../lists.js';
+import { gather, leastBy } from '../lists.js';
 import { membersOf } from '../roomState.js';
 import { dueDayOf, soonestFirst } from './dueDay.js';
-import { gather } from './gather.js';
 import { daysThere, isAwayOn } from './presence.js';
 import { hoursOf } from './sizes.js';
 import { byDueDate, isDone } from './todoFacts.js';

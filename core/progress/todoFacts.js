@@ -1,5 +1,5 @@
+import { gather } from '../lists.js';
 import { memoizeByObject } from '../memoize.js';
-import { gather } from './gather.js';
 
 export const isDone = (todo) => todo.status === 'done';
 

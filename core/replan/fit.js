@@ -1,6 +1,5 @@
 import { addDays } from '../dates.js';
-import { sumOf } from '../lists.js';
-import { gather } from '../progress/gather.js';
+import { gather, sumOf } from '../lists.js';
 import { HOURS_A_DAY } from '../progress/sizes.js';
 import { daysUpTo, firstPlanDay, handsOf, piecesOf } from './pieces.js';
 

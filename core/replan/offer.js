@@ -1,6 +1,6 @@
 import { countAsSeen } from '../copies.js';
+import { gather } from '../lists.js';
 import { dueDayOf } from '../progress/dueDay.js';
-import { gather } from '../progress/gather.js';
 import { isAwayOn } from '../progress/presence.js';
 import { isDone } from '../progress/todoFacts.js';
 import { byId } from '../roomState.js';

@@ -1,8 +1,8 @@
 // The open work of a room as a plan sees it. Days are numbers from the plan's first day, which is 0.
 import { groupKeyOf } from '../copies.js';
 import { daysBetween } from '../dates.js';
+import { gather } from '../lists.js';
 import { dueDayOf } from '../progress/dueDay.js';
-import { gather } from '../progress/gather.js';
 import { isAwayOn } from '../progress/presence.js';
 import { hoursOf } from '../progress/sizes.js';
 import { isDone } from '../progress/todoFacts.js';

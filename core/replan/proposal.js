@@ -1,5 +1,5 @@
 import { addDays, daysBetween } from '../dates.js';
-import { gather } from '../progress/gather.js';
+import { gather } from '../lists.js';
 import { byId } from '../roomState.js';
 import { handOver } from './handOvers.js';
 import { plannedDays, soonestDays } from './newDates.js';

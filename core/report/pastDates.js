@@ -1,6 +1,6 @@
 // The dates that were in force at a moment, found by walking the history back from today's.
+import { gather } from '../lists.js';
 import { dueDayUnder } from '../progress/dueDay.js';
-import { gather } from '../progress/gather.js';
 import { byId } from '../roomState.js';
 
 const NONE = [];

@@ -1,7 +1,7 @@
 import { copiesIn } from '../copies.js';
 import { addDays } from '../dates.js';
+import { gather } from '../lists.js';
 import { burnUp } from '../progress/burnUp.js';
-import { gather } from '../progress/gather.js';
 import { dayNumbering } from '../progress/period.js';
 import { roomProgress } from '../progress/roomProgress.js';
 import { totalHours } from '../progress/sizes.js';

@@ -1,10 +1,10 @@
 import { groupKeyOf } from '../copies.js';
 import { dateOf, longDate, shortDate } from '../dates.js';
+import { gather } from '../lists.js';
 import { byId, nameOf } from '../roomState.js';
 import { hasOnlyRoutines } from '../routines/routineProgress.js';
 import { keptLabel, routinesLabel } from '../routines/routineWords.js';
 import { forecastSentence } from '../progress/forecastWords.js';
-import { gather } from '../progress/gather.js';
 import { percentLabel } from '../progress/percent.js';
 import { doneLabel } from '../progress/standingWords.js';
 import { byDueDate, creditedTo, isDone } from '../progress/todoFacts.js';

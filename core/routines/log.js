@@ -1,8 +1,8 @@
 // A log holds one person's days of one routine for half a year, as { from, days }. Each day is one
 // hexadecimal digit: its mark, plus 4 with a note and 8 with a photo.
 import { daysBetween } from '../dates.js';
+import { gather } from '../lists.js';
 import { memoizeByObject } from '../memoize.js';
-import { gather } from '../progress/gather.js';
 import { derivedId } from '../writes/derivedId.js';
 
 /** `filledIn` is done, but said on a later day. */

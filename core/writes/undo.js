@@ -1,7 +1,6 @@
 // Applies the steps of undoSteps.js. Whatever a teammate has changed since stays as it is.
 import { copiesIn, groupKeyIn, holdsOwnWork, NO_WORK, SHARED_FIELDS } from '../copies.js';
-import { lastOfEach } from '../lists.js';
-import { gather } from '../progress/gather.js';
+import { gather, lastOfEach } from '../lists.js';
 import { isDone } from '../progress/todoFacts.js';
 import { conflict } from '../refusal.js';
 import { byId, isMember } from '../roomState.js';

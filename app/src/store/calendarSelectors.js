@@ -1,7 +1,7 @@
 import { createSelector } from '@reduxjs/toolkit';
 import { eventsByDate } from '../../../core/events/ownTimes.js';
+import { gather } from '../../../core/lists.js';
 import { memoizeByObject } from '../../../core/memoize.js';
-import { gather } from '../../../core/progress/gather.js';
 import { followingEvents } from '../../../core/writes/events.js';
 import { selectRoomState } from './roomSelectors.js';
 

@@ -1,5 +1,5 @@
+import { gather } from '../../../core/lists.js';
 import { memoizeByObject } from '../../../core/memoize.js';
-import { gather } from '../../../core/progress/gather.js';
 import { comparable } from '../../../core/text.js';
 import { selectRoomState } from './roomSelectors.js';
 

@@ -1,5 +1,6 @@
 // Room states as the server last confirmed them. Screens read them through roomSelectors.js.
 import { createAction } from '@reduxjs/toolkit';
+import { sumOf } from '../../../core/lists.js';
 import { applyChange, COLLECTIONS, NO_ROOM } from '../../../core/roomState.js';
 import { writeConfirmed } from './outbox/outboxSlice.js';
 import { cachedUnder, signedIn } from './sessionEvents.js';
@@ -53,7 +54,7 @@ function withNewJournal(rooms, state, isWhole = true) {
 // A small room is cheap to write whole, and then opens from fewer entries.
 function isJournalFull(changes, state) {
   const records = changes.flatMap(({ room, put = {} }) => [room, ...Object.values(put).flat()]);
-  const held = COLLECTIONS.reduce((sum, name) => sum + state[name].length, 0);
+  const held = sumOf(COLLECTIONS, (name) => state[name].length);
   const { least, most } = RECORDS_PER_JOURNAL;
   return records.length > Math.min(most, Math.max(least, held / 10));
 }

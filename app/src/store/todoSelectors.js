@@ -1,8 +1,8 @@
 import { createSelector } from '@reduxjs/toolkit';
 import { copiesIn, copyOf, NO_WORK } from '../../../core/copies.js';
+import { gather } from '../../../core/lists.js';
 import { memoizeByObject, memoizeLatest } from '../../../core/memoize.js';
 import { soonestFirst } from '../../../core/progress/dueDay.js';
-import { gather } from '../../../core/progress/gather.js';
 import { isDone, ownerOf } from '../../../core/progress/todoFacts.js';
 import { EVERYONE } from '../../../core/schemas/todo.js';
 import { selectRoomTodos } from './progressSelectors.js';

@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { setImmediate as nextTurn } from 'node:timers/promises';
 import { LRUCache } from 'lru-cache';
+import { sumOf } from '../../../core/lists.js';
 import { notFound } from '../../../core/refusal.js';
 import { addedLength, textLength } from '../../../core/roomSize.js';
 import { applyChange, byId, COLLECTIONS, isMember } from '../../../core/roomState.js';
@@ -20,7 +21,7 @@ const TEXT_PER_RECORD = 500;
 // A larger change is streamed as its revision alone. Devices then fetch it, in parts and in turn.
 const LARGEST_STREAMED = 3e6;
 
-const countRecords = (state) => COLLECTIONS.reduce((sum, name) => sum + state[name].length, 1);
+const countRecords = (state) => 1 + sumOf(COLLECTIONS, (name) => state[name].length);
 
 // A room that outweighs the whole cache is still kept, alone.
 const weigh = (state, length) =>

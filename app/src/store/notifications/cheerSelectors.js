@@ -1,6 +1,6 @@
 import { createSelector } from '@reduxjs/toolkit';
+import { gather } from '../../../../core/lists.js';
 import { cheerable, cheersFor, deedOf } from '../../../../core/nudges/cheers.js';
-import { gather } from '../../../../core/progress/gather.js';
 import { withSeen } from '../outbox/nudgeWrites.js';
 import { selectPendingWrites } from '../outbox/outboxSlice.js';
 import { selectOpenRoom, selectRoomState } from '../roomSelectors.js';

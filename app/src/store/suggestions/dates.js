@@ -1,6 +1,6 @@
 // Suggested dates follow the period, the deadlines and the sizes as a person changes them.
 import { addDays, daysBetween } from '../../../../core/dates.js';
-import { gather } from '../../../../core/progress/gather.js';
+import { gather } from '../../../../core/lists.js';
 import { datesBySize, spanBefore } from '../../../../core/suggestions/dueDates.js';
 
 const lengthOf = ({ first, last }) => daysBetween(first, last) + 1;

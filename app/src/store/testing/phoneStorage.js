@@ -1,4 +1,6 @@
 // AsyncStorage in memory, which refuses what the app must not ask of an Android phone.
+import { sumOf } from '../../../../core/lists.js';
+
 export const ENTRY_BYTES = 500_000;
 export const TOTAL_MB = 100;
 
@@ -8,7 +10,7 @@ export function phoneStorage(entries = new Map(), totalBytes = TOTAL_MB * 2 ** 2
     const bytes = Buffer.from(value);
     if (bytes.length >= ENTRY_BYTES) throw new Error(`An entry of ${bytes.length} bytes: ${key}`);
     const others = [...entries].filter(([other]) => other !== key);
-    const used = others.reduce((sum, [, text]) => sum + Buffer.byteLength(text), 0);
+    const used = sumOf(others, ([, text]) => Buffer.byteLength(text));
     if (used + bytes.length > totalBytes) throw new Error('database or disk is full');
     // Through UTF-8, as on a phone.
     entries.set(key, bytes.toString());
