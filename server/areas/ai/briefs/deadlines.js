@@ -3,11 +3,12 @@ import { TEXT_LIMITS } from '../../../../core/limits.js';
 import { cleanCategory } from '../../../../core/suggestions/cleanUp.js';
 import { QUOTE_LENGTH } from '../../../../core/suggestions/requestSchema.js';
 import { termsOf } from '../../../../core/suggestions/terms.js';
-import { comparable, firstCharacters } from '../../../../core/text.js';
+import { comparable, firstCharacters, fitsIn } from '../../../../core/text.js';
 import { examplesOf, joinLines, quote } from '../forms.js';
 
 const MOST_DATES_READ = 40;
 const MOST_DEADLINES = 20;
+const MOST_DATES_OF_A_HEADING = 2;
 const LETTERS_AROUND = 90;
 const BYTES_OF_A_LABEL = 16;
 
@@ -48,11 +49,15 @@ const EXAMPLES = examplesOf(
     ['We will tell the winners on [[12 June]].', 'Winners', 'results'],
     ['중간 발표는 [[10월 21일]]에 합니다.', '중간 발표', 'presentation'],
     ['Entries open on … and close on [[20 July]].', 'Entries', 'deadline'],
+    ['Nothing can start until we have your safety form, by [[2 June]].', 'Safety form', 'deadline'],
+    ['Bands must sign up, with a photo, before [[20 June]].', 'Sign-up', 'deadline'],
+    ['Chosen bands play for the producers on [[7 July]].', 'Audition', 'performance'],
     ['Fieldwork begins [[1 July]].', 'Fieldwork', 'start'],
     ['Am [[3. Oktober]] fällt das Seminar aus.', 'Kein Seminar', 'holiday'],
     ['La prueba escrita será el [[8 de junio]].', 'Prueba escrita', 'exam'],
     ['Week 3 [[May 3]] Soils and water', 'Soils and water', 'lecture'],
     ['Beta version - [[5/16]]', 'Beta version', 'milestone'],
+    ['Week 8 [[June 7]] Study break, no classes', 'Study break', 'holiday'],
     ['Week 9 [[June 14]] Team talks', 'Team talks', 'presentation'],
     ['企業の方の講演は[[6月9日]]です。', '講演', 'lecture'],
     ['기획안 마감: [[5월 7일]]', '기획안', 'deadline'],
@@ -90,7 +95,7 @@ function wordsAround(sentence, date) {
   ].map((words) => words.toWellFormed());
 }
 
-function describeDate(sentence, date, previous) {
+function describeDate({ sentence, date, previous, heading }) {
   const [before, after] = wordsAround(sentence, date);
   const spelled = sentence.text.slice(date.start, date.end);
   // "It is due on 4 May" takes its subject from the sentence or heading before it.
@@ -103,9 +108,26 @@ function describeDate(sentence, date, previous) {
     .reduce((text, other) => text.replace(other, '…'), `${before}\0${after}`)
     .replace('\0', () => `[[${spelled}]]`);
   return {
-    ask: askAbout(isBare && sentence.heading, lead + marked),
+    ask: askAbout(isBare && heading, lead + marked),
     quote: firstCharacters(before + spelled + after, QUOTE_LENGTH),
   };
+}
+
+/** A sentence's heading, unless it stands over so many dates that it can name none. */
+function headingOf({ heading }, sentences) {
+  const dated = sentences.filter((other) => other.heading === heading && other.dates[0]);
+  return dated.length > MOST_DATES_OF_A_HEADING ? '' : heading;
+}
+
+/** "The form is due" under "Ethics form" means the ethics form. */
+function fullName(name, heading) {
+  const terms = termsOf(name);
+  const isPartOfHeading = terms[0] && terms.every((term) => termsOf(heading).includes(term));
+  return isPartOfHeading &&
+    /^[\p{L} ]+$/u.test(heading) &&
+    fitsIn(heading, TEXT_LIMITS.categoryName)
+    ? heading
+    : name;
 }
 
 /** A deadline is not lost for a name that is one long word. */
@@ -149,12 +171,16 @@ export async function findDeadlines(sentences, { ask, today, categories, onDeadl
   for (const { sentence, date, previous } of coming.slice(0, MOST_DATES_READ)) {
     if (deadlines.length === MOST_DEADLINES) break;
     read += 1;
-    const { quote: words, ...question } = describeDate(sentence, date, previous);
+    const heading = headingOf(sentence, sentences);
+    const { quote: words, ...question } = describeDate({ sentence, date, previous, heading });
     const [name, kind, isAwaited] = await ask({
       name: 'deadline',
       instruction: INSTRUCTION,
       examples: EXAMPLES,
-      fields: [{ ...FIELDS[0], keep: (text) => nameFrom(text, categories) }, ...FIELDS.slice(1)],
+      fields: [
+        { ...FIELDS[0], keep: (text) => nameFrom(fullName(text, heading), categories) },
+        ...FIELDS.slice(1),
+      ],
       ...question,
     });
     const isDue = isAwaited === 'yes' || (sentence.isOfGoal && !NOT_DUE_IN_A_GOAL.includes(kind));

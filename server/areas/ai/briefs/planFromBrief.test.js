@@ -164,3 +164,16 @@ test('a brief stays quoted material, and is stored nowhere', async (t) => {
     assert.doesNotMatch(JSON.stringify(await db.selectFrom(name).selectAll().execute()), /zebras/);
   }
 });
+
+test('a deadline takes its heading’s fuller name, and a title over many dates names none', async (t) => {
+  const { ask, model } = await startWithModel(t, { deadlines: { '15 January': 'Form' } });
+  const brief = 'Group study\nEthics form\nThe form must reach the office by\n15 January.';
+  const [{ name, quote }] = (await ask({ ...REQUEST, brief })).deadlines;
+  assert.deepEqual([name, quote], ['Ethics form', 'The form must reach the office by 15 January.']);
+
+  await ask({
+    ...REQUEST,
+    brief: 'Film prize\nScript: 15 January\nCut: 1 February\nFinal: 9 February',
+  });
+  assert.doesNotMatch(model.questions.at(-1).messages.at(-1).content, /Film prize/);
+});

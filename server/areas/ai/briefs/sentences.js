@@ -9,7 +9,7 @@ const MOST_DATES_IN_A_LINE = 200;
 const WORK_WITHOUT_PAUSE_MS = 4;
 // A PDF breaks its lines in mid-sentence.
 const WRAPPED =
-  /(?<=.{40}[^.:!?。\n])\n(?=\p{Ll})|(?<=.{40}(?: (?:on|by|of|the|is|due|until|before|and|am|bis|zum|den|el|del?|le)|,))\n(?=[\p{L}\d])|(?<=.{60} \d\d?)\n(?=\p{L})/gu;
+  /(?<=.{40}[^.:!?。\n])\n(?=\p{Ll})|(?<= (?:by|of|the|until|bis|zum)|.{40}(?: (?:on|is|due|before|and|am|den|el|del?|le)|,))\n(?=[\p{L}\d])|(?<=.{60} \d\d?)\n(?=\p{L})/gu;
 const SENTENCE_END =
   /[。！？]|[.!?](?= [^\p{Ll}])(?<!(?:\b(?:Dr|Prof|Mr|Mr?s|No|pp?|e\.g|i\.e|ca|z\. ?B|bzw|min|max)|^\W{0,4}\d\d?).)/gu;
 const LIST_MARK = /^[\s\-*•·●○■▪#|]+/;
