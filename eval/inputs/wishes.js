@@ -4,51 +4,51 @@ const on = (goal, wishes) => wishes.map(([steer, check]) => ({ goal, steer, ...c
 const isShorter = true;
 
 export const WISHES = [
-  ...on('Give a class presentation on coral reefs', [
-    ['we won’t be using slides', { none: 'slide|powerpoint' }],
-    ['skip the speaker notes', { none: 'speaker notes' }],
-    ['no rehearsal', { none: 'rehears' }],
-    ['add a quiz for the audience', { more: 'quiz|question' }],
-    ['fewer tasks please', { isShorter }],
-    ['needs more research', { more: 'research|source|study|investigat|read|gather' }],
+  ...on('Make a short horror film', [
+    ['we’re not doing auditions', { none: 'audition' }],
+    ['leave out the storyboard', { none: 'storyboard' }],
+    ['add special effects make-up', { more: 'make-?up|effect|prosthetic|blood' }],
+    ['this is too much', { isShorter }],
+    ['we need something about permits', { more: 'permi' }],
+    ['get rid of music and posters', { none: 'music|poster' }],
   ]),
-  ...on('Launch a carpool app', [
-    ['forget about interviews', { none: 'interview' }],
-    ['more on privacy', { more: 'privacy|data|encrypt|consent' }],
-    ['no beta, no store listing', { none: 'beta|listing' }],
-    ['include marketing', { more: 'market|promot|advert|social media|campaign' }],
-    ['just the essentials', { isShorter }],
+  ...on('Open an online shop for used vinyl records', [
+    ['photos are done already', { none: 'photo' }],
+    ['more about shipping', { more: 'ship|packag|deliver|courier|postage' }],
+    ['NO SOCIAL MEDIA', { none: 'social media' }],
+    ['keep it minimal', { isShorter }],
+    ['taxes', { more: 'tax|VAT' }],
     [
-      'drop the database and add accessibility',
-      { none: 'database', more: 'accessib|screen reader|contrast' },
+      'skip pricing, add customer service',
+      { none: 'pric', more: 'customer|support|return|inquir|FAQ' },
     ],
   ]),
-  ...on('Throw a farewell party for Mr Alvarez', [
-    ['we already have a venue', { none: '(book|find|choose|reserve).*venue' }],
-    ['without cake or decorations', { none: 'cake|decorat' }],
-    ['music', { more: 'music|playlist|song|DJ|band|speaker|sound' }],
-    ['nothing about gifts', { none: 'gift' }],
-    ['way too long', { isShorter }],
-    ['can you add some games?', { more: 'game' }],
+  ...on('Take a week-long trip to Iceland', [
+    ['flights are booked', { none: 'flight' }],
+    ['we don’t need insurance', { none: 'insurance' }],
+    ['please cover hiking', { more: 'hik|trail|boots|trek' }],
+    ['half as many', { isShorter }],
+    ['put in some things about saving money', { more: 'sav|budget|cheap|money|cost|discount' }],
   ]),
-  ...on('Run a 10k in May', [
-    ['don’t mention shoes', { none: 'shoe' }],
-    ['focus on nutrition', { more: 'nutri|meal|diet|eat|hydrat|protein|carb|food|fuel' }],
-    ['take out the registration', { none: 'regist' }],
-    ['more stretching', { more: 'stretch|yoga|flexib' }],
+  ...on('Pass the organic chemistry final', [
+    ['remove flashcards', { none: 'flashcard' }],
+    ['more on reaction mechanisms', { more: 'mechanism|reaction' }],
+    ['anything but past papers', { none: 'past paper' }],
+    ['a short list is enough', { isShorter }],
+    ['we should also get enough sleep', { more: 'sleep|rest|bed' }],
   ]),
-  ...on('독도 역사 조별 발표하기', [
-    ['대본은 필요 없어요', { none: '대본' }],
-    ['좀 더 짧게', { isShorter }],
+  ...on('제주도 졸업 여행 다녀오기', [
+    ['숙소는 이미 잡았어요', { none: '숙소' }],
+    ['맛집 관련해서 더 추가해 줘', { more: '맛집|식당|음식|레스토랑' }],
   ]),
-  ...on('Ein Sommerfest für den Verein organisieren', [
-    ['bitte keine Plakate', { none: 'Plakat|Poster' }],
-    ['mehr zum Thema Getränke', { more: 'Getränk|Bier|Wasser|Saft' }],
+  ...on('Einen Spendenlauf organisieren', [
+    ['ohne Sponsoren', { none: 'Sponsor' }],
+    ['bitte kürzer', { isShorter }],
   ]),
-  ...on('Hacer una presentación sobre los mayas', [
-    ['quita las diapositivas', { none: 'diapositiva' }],
-    ['más corto', { isShorter }],
+  ...on('Organizar una fiesta sorpresa para Lucía', [
+    ['nada de decoración', { none: 'decora' }],
+    ['añade algo sobre fotos', { more: 'foto' }],
   ]),
-  ...on('新入生歓迎会を開く', [['ゲームをもっと増やして', { more: 'ゲーム' }]]),
-  ...on('做一次关于长城的课堂展示', [['去掉幻灯片', { none: '幻灯片|PPT' }]]),
+  ...on('環境問題についてクラスで発表する', [['スライドは使いません', { none: 'スライド' }]]),
+  ...on('开发一个记账应用', [['多写一些测试方面的任务', { more: '测试' }]]),
 ];
