@@ -1,6 +1,8 @@
+import { sumOf } from '../core/lists.js';
+
 export const PERIOD = { today: '2027-03-01', startDate: '2027-03-01', endDate: '2027-04-30' };
 
-export const sum = (items, field) => items.reduce((total, item) => total + Number(item[field]), 0);
+export const sum = (items, field) => sumOf(items, (item) => Number(item[field]));
 
 export const outOf = (count, total) =>
   `${count} of ${total}${total > 0 ? ` (${Math.round((100 * count) / total)}%)` : ''}`;

@@ -11,7 +11,7 @@ const LIMITS = {
   longestLine: 5,
   longestBacklog: 200,
   jobMs: 180_000,
-  trialMs: 90_000,
+  trialMs: 120_000,
   lastTrialMs: 300_000,
   retryModelsMs: 600_000,
   checkRemoteMs: 15_000,

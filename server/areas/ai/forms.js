@@ -1,12 +1,13 @@
 // Everything that the model is asked is a form, which an engine fills in with `fill(form, {signal})`.
 //
 //   form     { name, instruction, examples: [{ ask, lines }], ask, fields, temperature? }
-//   field    { label, key?, tokens } for a line of text, or { label, key?, choices }; and `keep?`, `endings?`
-//   line     { label, key?, text }, a field as an example has it filled in
+//   field    { label, key?, tokens } for a line of text, or { label, key?, choices }; and `keep?`, `endings?`, `hint?`
+//   line     { label, key?, hint?, text }, a field as an example has it filled in
 //
 // `keep(text)` hears of each answer as it is written, and resolves to the answer as it should
 // stand, or to null to refuse it. `fill` resolves to the answers, with null for those refused.
 // `endings` are what may follow a line's bar; an engine that can, holds the model to them.
+// A `hint` is a line to read first. An engine that can, shows it only when its field's turn comes.
 // `key` names a field in JSON, where its label would make a poor name.
 //
 // What never changes comes first in a form, because a model keeps the start of its last prompt.

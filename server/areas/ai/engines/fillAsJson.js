@@ -1,4 +1,5 @@
-import { acceptAnswer, toMessages } from '../forms.js';
+import { sumOf } from '../../../../core/lists.js';
+import { acceptAnswer, joinLines, toMessages } from '../forms.js';
 
 const TOKENS_FOR_A_KEY = 60;
 const CHOICE_TOKENS = 24;
@@ -10,6 +11,8 @@ const keyOf = ({ key, label }, at) =>
   `${at + 1}. ${key ?? label.replace(/:$/, '').replaceAll('"', '')}`;
 const byKey = (items, valueOf) =>
   Object.fromEntries(items.map((item, at) => [keyOf(item, at), valueOf(item)]));
+
+const withHints = (ask, items) => joinLines(ask, ...items.map(({ hint }) => hint));
 
 function schemaOf(fields) {
   const properties = byKey(fields, ({ choices }) => ({ type: 'string', enum: choices }));
@@ -50,11 +53,11 @@ async function* pairsIn(pieces, longest) {
 export async function fillAsJson(form, writeJson) {
   const { name, fields, temperature = 0 } = form;
   const keys = fields.map(keyOf);
-  const maxTokens = fields.reduce(
-    (sum, { tokens = CHOICE_TOKENS }) => sum + tokens + TOKENS_FOR_A_KEY,
-    0,
+  const maxTokens = sumOf(fields, ({ tokens = CHOICE_TOKENS }) => tokens + TOKENS_FOR_A_KEY);
+  const examples = form.examples.map(({ ask, lines }) => ({ ask: withHints(ask, lines), lines }));
+  const messages = toMessages({ ...form, examples, ask: withHints(form.ask, fields) }, (lines) =>
+    JSON.stringify(byKey(lines, ({ text }) => text)),
   );
-  const messages = toMessages(form, (lines) => JSON.stringify(byKey(lines, ({ text }) => text)));
   const pieces = writeJson({ name, messages, schema: schemaOf(fields), temperature, maxTokens });
 
   const answers = fields.map(() => null);

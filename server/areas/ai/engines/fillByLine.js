@@ -1,11 +1,12 @@
 import { randomInt } from 'node:crypto';
-import { acceptAnswer, toMessages } from '../forms.js';
+import { acceptAnswer, joinLines, toMessages } from '../forms.js';
 
 const DRAWS = 3;
 const REDRAW_TEMPERATURE = 0.6;
 const CHOICE_TOKENS = 24;
 
-const render = (lines) => lines.map(({ label, text }) => `${label} ${text}\n`).join('');
+const leadOf = ({ hint, label }) => joinLines(hint, label);
+const render = (lines) => lines.map((line) => `${leadOf(line)} ${line.text}\n`).join('');
 
 /**
  * For a model that can go on with a begun reply. The code writes each label and the model the rest
@@ -25,14 +26,14 @@ export async function fillByLine(form, writeLine) {
   }
 
   async function answer(field) {
-    const { label, choices, tokens = CHOICE_TOKENS } = field;
+    const { choices, tokens = CHOICE_TOKENS } = field;
     if (choices?.length === 1) return acceptAnswer(field, choices[0]);
     const notStarting = [];
     for (let draw = 0; draw < (field.keep ? DRAWS : 1); draw += 1) {
       const request = {
         form: form.name,
         messages,
-        begun: render(lines) + label,
+        begun: render(lines) + leadOf(field),
         choices,
         notStarting,
         maxTokens: tokens,
@@ -53,7 +54,7 @@ export async function fillByLine(form, writeLine) {
   for (const field of form.fields) {
     const text = await answer(field);
     answers.push(text);
-    if (text) lines.push({ label: field.label, text });
+    if (text) lines.push({ ...field, text });
   }
   return answers;
 }

@@ -40,6 +40,20 @@ test('line by line, an ending that is missing or translated is asked for again',
   assert.deepEqual(answers, ['Nadar | large', 'Correr | small', 'Andar | small']);
 });
 
+test('line by line, a hint is read when its field comes, and as JSON with the question', async () => {
+  const fields = [FORM.fields[1], { ...FORM.fields[2], hint: 'It purrs.' }];
+  const begun = [];
+  await fillByLine({ ...FORM, fields }, async (request) => {
+    begun.push(request.begun);
+    return { text: 'Dog' };
+  });
+  assert.deepEqual(begun, ['First:', 'First: dog\nIt purrs.\nSecond:']);
+  await fillAsJson({ ...FORM, fields }, ({ messages }) => {
+    assert.equal(messages.at(-1).content, 'Which?\nIt purrs.');
+    return ['{"1. First": "Dog"}'];
+  });
+});
+
 test('as JSON, the answers are the same however the reply is cut into pieces', async () => {
   const reply =
     '{ "1. Kind": "pets",\n"x":"y", "2. First" : "Wolf", "3. Second":"A \\"cat\\" \\uace0"}';

@@ -11,8 +11,10 @@ import { watchFreeCores } from './watchFreeCores.js';
 const CACHE_TOKENS = {
   plan: 3072,
   language: 768,
-  wish: 1024,
-  deadline: 1536,
+  part: 2048,
+  wish: 1280,
+  deadline: 1792,
+  sameKind: 768,
   sameWork: 768,
   other: 3072,
 };

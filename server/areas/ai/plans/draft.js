@@ -7,7 +7,7 @@ import { ENGLISH, isWrittenIn } from '../language.js';
 import { readMarked, USUAL_MARKS, writeMarked } from './marks.js';
 import { createRepeatCheck } from './sameWork.js';
 import { isRuledOut } from './wish.js';
-import { peculiarTerms } from './workedPlans.js';
+import { BLANK, peculiarTerms } from './workedPlans.js';
 
 // Beyond this many of a room's titles, only exact repeats are looked for, to keep the API quick.
 const COMPARED_TITLES = 300;
@@ -34,7 +34,7 @@ export function createDraft({ task, language, wish, ask, onTodo }) {
   }
 
   async function faultIn(title) {
-    if (!title) return 'malformed';
+    if (!title || title.includes(BLANK)) return 'malformed';
     if (!isWrittenIn(language, title)) return 'language';
     if (language === ENGLISH && !title.includes(' ')) return 'malformed';
     if (knownExactly.has(title.toLowerCase())) return 'repeat';

@@ -38,3 +38,6 @@ export function readMarked(line) {
 }
 
 export const writeMarked = ({ title, marks }) => `${title} | ${marks}`;
+
+/** For the model only to read, without the usual "once". */
+export const writeBriefly = (todo) => writeMarked(todo).replace(/ once$/, '');

@@ -1,8 +1,10 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { cleanCategory, cleanTitle } from '../../../../core/suggestions/cleanUp.js';
+import { startWithModel } from '../testing/startWithModel.js';
+import { closestPlan } from './closestPlan.js';
 import { readMarked } from './marks.js';
-import { closestPlan, WORKED_PLANS } from './workedPlans.js';
+import { WORKED_PLANS } from './workedPlans.js';
 
 test('every worked plan would itself pass as a plan', () => {
   assert.ok(WORKED_PLANS.length >= 100);
@@ -11,7 +13,7 @@ test('every worked plan would itself pass as a plan', () => {
     for (const [line] of text.matchAll(/ \| (small|medium|large)[^;\n]*/g)) {
       assert.equal(` | ${readMarked(line).marks.replace(' once', '')}`, line.toLowerCase());
     }
-    assert.ok(kind && stages.length >= 2 && titles.length >= 5 && titles.length <= 10, goal);
+    assert.ok(kind && stages.length === 3 && titles.length >= 5 && titles.length <= 10, goal);
     for (const title of titles) assert.equal(cleanTitle(title), title);
     for (const { name } of stages) assert.equal(cleanCategory(name), name);
   }
@@ -23,8 +25,26 @@ test('the worked plan is chosen by the kind of goal, not by its subject or a com
     'Organize a charity run': /sponsored walk/,
     'Run 10k': /marathon/,
     'Invent a card game': /board game/,
+    'Learn to play the guitar': /ukulele/,
+    'Write the final thesis on tourism': /thesis/,
+    'Raise £1,500 for the food bank': /Raise \$/,
     '토익 900점': /오픽/,
+    '게임 리뷰 유튜브 시작하기': /유튜브/,
   };
-  for (const [goal, kind] of Object.entries(kinds)) assert.match(closestPlan(goal).goal, kind);
-  assert.equal(closestPlan('Make and open something by night'), undefined);
+  for (const [goal, kind] of Object.entries(kinds)) assert.match(closestPlan(goal).plan.goal, kind);
+  for (const goal of ['Make and open something by night', '아이들에게 그림책 읽어 주기']) {
+    assert.deepEqual(closestPlan(goal), {});
+  }
+});
+
+test('a kind that is named only in passing lends its ideas only if the model agrees', async (t) => {
+  const { ask, model } = await startWithModel(t);
+  const isGivenIdeas = async (goal, isOtherKind) => {
+    model.script({ isOtherKind });
+    await ask({ goal });
+    return model.requests.at(-1).messages.at(-1).content.includes('Ideas');
+  };
+  assert.equal(await isGivenIdeas('Bake a wedding cake', true), false);
+  assert.equal(await isGivenIdeas('Bake a wedding cake', false), true);
+  assert.equal(await isGivenIdeas('Plan a wedding', true), true);
 });

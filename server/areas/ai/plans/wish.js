@@ -40,6 +40,13 @@ const EXAMPLES = examplesOf(
     ['홍보를 더 넣어 주세요', '홍보', 'add'],
     ['first aid', 'first aid', 'add'],
     ['bitte weniger Aufgaben', NONE, 'shorter'],
+    ['only the basics', NONE, 'shorter'],
+    ['no banner, no raffle tickets', 'banner', 'remove', 'raffle tickets', 'remove'],
+    ['動画はいらない', '動画', 'remove'],
+    ['could there be something on insurance?', 'insurance', 'add'],
+    ['간단하게 줄여 줘', NONE, 'shorter'],
+    ['it lacks testing', 'testing', 'add'],
+    ['the printing is sorted', 'printing', 'remove'],
     ['no catering please', 'catering', 'remove'],
   ].map(([wish, topic, action, second = NONE, other = 'other']) => [
     quote(wish),
@@ -52,7 +59,8 @@ const EXAMPLES = examplesOf(
 
 /** The topics of an answer that the wish itself names. */
 function topicsIn(answer, steer) {
-  const isNamed = (topic) => termsOf(topic).some((term) => comparable(steer).includes(term));
+  const isInWish = (term) => termsOf(steer).includes(term) || comparable(steer).includes(term);
+  const isNamed = (topic) => termsOf(topic).some(isInWish);
   return answer
     .split(/[;,、；]| (?:and|or) /)
     .map((topic) => cleanLine(topic).replace(/^["']|["'.]$/g, ''))

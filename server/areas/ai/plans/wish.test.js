@@ -13,7 +13,7 @@ const plan = [
 ];
 const titlesOf = (todos) => todos.map(({ title }) => title);
 
-test('what a wish rules out is in no to-do, heading or example', async (t) => {
+test('what a wish rules out is in no to-do, heading or idea', async (t) => {
   const { ask, model } = await startWithModel(t);
   for (const [steer, remove, unwanted, left] of [
     ['remove slides', ['slides'], /slide/i, 6],
@@ -25,7 +25,12 @@ test('what a wish rules out is in no to-do, heading or example', async (t) => {
     assert.deepEqual(events[0], { event: 'wish', data: { add: null, remove, shorter: false } });
     assert.equal(todos.length, left);
     assert.doesNotMatch(JSON.stringify(todos), unwanted);
-    assert.doesNotMatch(model.requests.at(-1).messages.at(-2).content, unwanted);
+    const ideas = model.requests
+      .at(-1)
+      .messages.at(-1)
+      .content.match(/^Ideas.*/gm);
+    assert.equal(ideas.length, 3);
+    assert.doesNotMatch(ideas.join(), unwanted);
   }
 });
 
@@ -43,6 +48,14 @@ test('a topic that is wished for gets a stage of a new plan, and all of an addit
     added.todos.map(({ category }) => category),
     Array(5).fill('User testing'),
   );
+});
+
+test('a topic is found in the wish whatever its ending', async (t) => {
+  const { ask, model } = await startWithModel(t);
+  for (const add of ['quiz', 'activities']) {
+    model.script({ wish: { add } });
+    assert.equal((await ask({ goal, steer: `add some ${add}` })).wish.add, add);
+  }
 });
 
 test('a wish for less gives a shorter plan', async (t) => {

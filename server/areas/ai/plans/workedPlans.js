@@ -1,13 +1,13 @@
-// The library holds one plan for each kind of goal. The model is shown the closest as an example,
-// and writes every line of its own plan. A plan in library/*.txt reads:
+// The library holds one plan for each kind of goal. The model is given the closest one's to-dos as
+// ideas, and writes every line of its own plan. A plan in library/*.txt reads:
 //
 //   The goal, with [what is particular to it] in brackets | words that name its kind | hints
 //   Stage: a to-do | its marks; the next to-do | its marks
 //
 // "board+game" names a kind only when a goal has both words. Hints merely settle ties.
+// A Korean word names a kind wherever the goal has it whole.
 // marks.js says what the marks are.
 import { readdirSync, readFileSync } from 'node:fs';
-import MiniSearch from 'minisearch';
 import { termsOf } from '../../../../core/suggestions/terms.js';
 import { readMarked } from './marks.js';
 
@@ -48,38 +48,15 @@ export function peculiarTerms(plan) {
   return plan.particulars.filter((term) => !isCommon(term));
 }
 
-const pairOf = (terms) => terms.toSorted().join('+');
-const cuesIn = (text) =>
-  text.split(' ').flatMap((cue) => (cue.includes('+') ? pairOf(termsOf(cue)) : termsOf(cue)));
+export const BLANK = '…';
 
-const CUES = new Set(WORKED_PLANS.flatMap(({ kind }) => cuesIn(kind)));
-
-const index = new MiniSearch({
-  fields: ['kind', 'hints'],
-  tokenize: cuesIn,
-  // A long list of words for a kind must not count against it.
-  searchOptions: { boost: { hints: 0.15 }, bm25: { k: 1.2, b: 0, d: 0 } },
-});
-index.addAll(WORKED_PLANS.map((plan, id) => ({ ...plan, id })));
-
-// "A podcast about marathons" is a podcast: what follows these words is only its subject.
-const SUBJECT = /\s(?:about|on|for|with|that)\s.*/is;
-
-/** The worked plan of the most similar kind, if the goal names any. */
-export function closestPlan(goal) {
-  const terms = [...new Set(termsOf(goal))].filter((term) => LIBRARY_TERMS.has(term));
-  const pairs = terms.flatMap((term, at) =>
-    terms.slice(0, at).map((other) => pairOf([term, other])),
-  );
-  const leading = new Set(termsOf(goal.replace(SUBJECT, '')));
-  const weightOf = (term) => (leading.has(term) ? 1 : 0.4);
-  const matches = index.search([...terms, ...pairs.filter((pair) => CUES.has(pair))].join(' '), {
-    tokenize: (query) => query.split(' '),
-    boostTerm: (cue) => cue.split('+').reduce((sum, term) => sum + weightOf(term), 0),
-    filter: ({ match }) => Object.values(match).some((fields) => fields.includes('kind')),
-  });
-  // MiniSearch multiplies a score by the number of terms matched, which would let hints decide.
-  const strength = ({ score, queryTerms }) => score / queryTerms.length;
-  const [best] = matches.sort((a, b) => strength(b) - strength(a));
-  return best && WORKED_PLANS[best.id];
+/** A plan's stages with its subject left blank, since a model would copy it. */
+export function ideasIn({ stages, particulars } = { stages: [] }) {
+  const blanked = (word) =>
+    termsOf(word).some((term) => particulars.includes(term)) ? BLANK : word;
+  const withBlanks = (title) => title.replace(/\S+/g, blanked).replace(/…( …)+/g, BLANK);
+  return stages.map(({ name, todos }) => ({
+    name,
+    todos: todos.map((todo) => ({ ...todo, title: withBlanks(todo.title) })),
+  }));
 }

@@ -11,9 +11,9 @@ import { missingWork } from './forms/missingWork.js';
 import { onePart } from './forms/onePart.js';
 import { steps } from './forms/steps.js';
 import { wholePlan } from './forms/wholePlan.js';
+import { planOfSameKind } from './sameKind.js';
 import { taskFor } from './task.js';
 import { NO_WISH, understandWish } from './wish.js';
-import { closestPlan } from './workedPlans.js';
 
 const FEWEST_IN_A_PLAN = 5;
 const IN_A_PART = { usual: 5, shorter: 3 };
@@ -106,7 +106,7 @@ export async function writePlan(task, { ask, known, onEvent = () => {} }) {
   const translate =
     isAdapted && !task.brief && languageOf(task.goal).name !== 'Korean' && known?.length !== 1;
   const { language, inEnglish } = await askLanguage(task.ownWords, { ask, known, translate });
-  const closest = isAdapted ? closestPlan(inEnglish ?? task.goal) : undefined;
+  const closest = isAdapted ? await planOfSameKind(inEnglish ?? task.goal, ask) : undefined;
 
   const wish = task.steer ? await understandWish(task.steer, ask) : NO_WISH;
   if (task.steer) onEvent('wish', wish);
@@ -156,11 +156,10 @@ export async function requireTrialPlan(engine, signal) {
   if (todos.length < FEWEST_IN_A_PLAN) throw new Error('Its trial plan was too short');
 }
 
-/** Leaves the examples of the small questions in the model's caches, for the first team to ask. */
+/** Leaves the other forms' examples in the model's caches, for the first team to ask. */
 export async function readExamples({ ask }) {
-  const today = '2027-01-01';
-  const sentences = await readSentences('The essay is due on 2 May.', { today });
-  await findDeadlines(sentences, { ask, today, categories: [], onDeadline() {} });
-  await askLanguage('Marathon laufen', { ask });
-  await understandWish('no posters', ask);
+  const brief = 'The essay is due on 2 May. The talk is on 9 May.';
+  const request = { goal: 'Seminar bestehen', brief, steer: 'shorter', today: '2027-01-01' };
+  await writePlan(taskFor(request), { ask });
+  await planOfSameKind('Bake a wedding cake', ask);
 }

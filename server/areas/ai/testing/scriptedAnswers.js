@@ -41,17 +41,18 @@ const ANSWERS = {
     const name = Object.entries(deadlines).find(([spelled]) => marked.includes(spelled))?.[1];
     return name ? [name, 'deadline', 'yes'] : ['Day off', 'holiday', 'no'];
   },
+  sameKind: ({ isOtherKind }) => [isOtherKind ? 'no' : 'yes'],
   sameWork: ({ sameWork = [] }, ask) => [
     sameWork.some((title) => ask.endsWith(`"${title}"`)) ? 'yes' : 'no',
   ],
   plan({ plan = SCRIPTED_PLAN }, _, fields) {
-    const stages = plan.values();
-    let todos;
-    return fields.map(([key, { enum: names }]) => {
-      if (!key.endsWith('Stage')) return todos.shift();
-      const stage = stages.next().value;
-      todos = [...(stage?.todos ?? [])];
-      return names?.[0] ?? stage?.name;
+    const starts = fields.flatMap(([key], at) => (key.endsWith('Stage') ? at : []));
+    return starts.flatMap((start, at) => {
+      const { name, todos = [] } = plan[at] ?? {};
+      const count = (starts[at + 1] ?? fields.length) - start - 1;
+      // Lines to spare stay blank at a stage's start, so that its last to-do is still its last.
+      const blanks = Array(Math.max(0, count - todos.length));
+      return [fields[start][1].enum?.[0] ?? name, ...blanks, ...todos.slice(0, count)];
     });
   },
   part({ parts = {} }, ask) {

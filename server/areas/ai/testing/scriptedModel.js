@@ -18,6 +18,7 @@ const isWriting = (body) => WRITING_FORMS.includes(body.response_format.json_sch
  *   deadlines  { a date as the text spells it: its name }; any other date is no deadline
  *   wish       { add, remove: [topics], shorter }
  *   language   its name, where the model is asked; with `inEnglish`, the goal in English
+ *   isOtherKind  the closest worked plan does not fit, where the model is asked
  *   sameWork   the titles that say an existing to-do in other words
  *   summary    { summary, tags }
  *   text       the raw reply, in place of any of these

@@ -3,10 +3,10 @@
 import { daysBetween } from '../../../../../core/dates.js';
 import { dayAt, spanBefore } from '../../../../../core/suggestions/dueDates.js';
 import { joinLines } from '../../forms.js';
+import { SHOWN_PLANS } from '../shownPlans.js';
 import {
   closingLines,
   exampleLine,
-  GENERAL_PLANS,
   goalLine,
   INSTRUCTION,
   listLine,
@@ -18,6 +18,8 @@ const ADDITIONS = { usual: 5, shorter: 3 };
 const LISTED_TODOS = { done: 5, open: 12 };
 // With more than this share of the period left after the last to-do, the plan stops short.
 const SHARE_LEFT_FOR_MORE = 0.25;
+
+const GENERAL_PLANS = [SHOWN_PLANS[0].plan, SHOWN_PLANS.at(-1).plan];
 
 const before = ({ title }) => ({ label: `Needed before ${shortTitle(title)}:` });
 const AFTERWARDS = { label: 'Needed after all of these:' };
@@ -95,7 +97,7 @@ export function missingWork(planning, notes) {
     askFor({ goal: task.goal, done, open: listed, notes }),
     closingLines(planning),
   );
-  const shown = [...GENERAL_PLANS, closest ?? []].flat();
+  const shown = GENERAL_PLANS.concat(closest ?? []);
   draft.distrust(shown, `${ask} ${planning.inEnglish ?? ''}`);
   const examples = shown.map(exampleOf);
   return { name: 'missing', instruction: INSTRUCTION, examples, ask, fields, temperature: 0.4 };

@@ -1,23 +1,28 @@
-// A plan from nothing, in stages. The model is shown two general plans and the closest worked one.
+// A plan from nothing, in stages. The closest worked plan lends each stage its ideas. They are read
+// only as that stage begins, so that the first to-do does not wait for the reading of them all.
 import { daysBetween } from '../../../../../core/dates.js';
+import { sumOf } from '../../../../../core/lists.js';
 import { spanBefore } from '../../../../../core/suggestions/dueDates.js';
 import { MOST_SUGGESTIONS } from '../../../../../core/suggestions/requestSchema.js';
 import { joinLines } from '../../forms.js';
 import { ENGLISH } from '../../language.js';
+import { writeBriefly } from '../marks.js';
+import { ANY_KIND_IN, SHOWN_IN, SHOWN_PLANS } from '../shownPlans.js';
 import { isRuledOut } from '../wish.js';
+import { ideasIn } from '../workedPlans.js';
 import {
   closingLines,
   exampleLine,
-  GENERAL_IN_KOREAN,
-  GENERAL_PLANS,
   goalLine,
   INSTRUCTION,
   LISTED,
   notesLine,
   shortTitle,
   spreadOver,
+  topicLine,
 } from './common.js';
 
+const USUAL_COUNTS = [3, 4, 3];
 const SHORT_PLAN = 6;
 const TOPIC_TODOS = 3;
 // A goal's last deadline is its end, unless more than this share of the period is left after it.
@@ -33,16 +38,24 @@ function stageLabel(at, count, goal) {
 }
 const FINALLY = { label: 'Last to-do:' };
 
-function exampleOf({ goal, stages }, isWanted = () => true) {
+function hintFrom(ideas, isWanted = () => true) {
+  const todos = ideas?.todos.filter(({ title }) => isWanted(title)) ?? [];
+  if (todos.length === 0) return undefined;
+  const stage = isWanted(ideas.name) ? ` (${ideas.name})` : '';
+  return `Ideas${stage}: ${todos.map(writeBriefly).join('; ')}`;
+}
+
+function exampleOf({ plan: { goal, stages }, similar }) {
+  const ideas = ideasIn(similar);
+  const last = stages.at(-1).todos.at(-1);
   const lines = stages.flatMap(({ name, todos }, at) => [
     {
+      hint: hintFrom(ideas[at]),
       label: stageLabel(at, stages.length, goal),
       key: 'Stage',
-      text: isWanted(name) ? name : 'Make',
+      text: name,
     },
-    ...todos
-      .filter(({ title }) => isWanted(title))
-      .map((todo) => exampleLine(todo, todo === stages.at(-1).todos.at(-1) ? FINALLY : LISTED)),
+    ...todos.map((todo) => exampleLine(todo, todo === last ? FINALLY : LISTED)),
   ]);
   return { ask: goalLine(goal), lines };
 }
@@ -53,26 +66,29 @@ function goesOnAfter({ dueDate }, { span, brief }) {
   return daysAfter > daysBetween(span.first, span.last) * SHARE_LEFT_FOR_MORE;
 }
 
-/** [{ count, name?, deadline? }]: the worked plan's shape, with a stage for each deadline. */
-function stagesFor({ task, deadlines }, model) {
-  const free = model.stages.map(({ todos }) => ({ count: todos.length }));
+/** [{ count, ideas?, name?, deadline? }]: three stages, or one for each deadline. */
+function stagesFor({ task, deadlines, closest, language }) {
+  const ideas = ideasIn(closest ?? ANY_KIND_IN[language.name]);
+  const free = USUAL_COUNTS.map((count, at) => ({ count, ideas: ideas[at] }));
   const fixed = deadlines.map((deadline) => ({ name: deadline.name, count: 3, deadline }));
   if (fixed.length === 0) return free;
   if (goesOnAfter(deadlines.at(-1), task))
     return [...fixed, ...free.slice(Math.min(2, fixed.length))];
-  return fixed.length === 1 ? [...free.slice(0, -1), ...fixed] : fixed;
+  return fixed.length === 1 ? [...free.slice(0, -1), { ...free.at(-1), ...fixed[0] }] : fixed;
 }
 
-function outlineFor(planning, model) {
+const todosIn = (stages) => sumOf(stages, ({ count }) => count);
+
+function outlineFor(planning) {
   const { wish, draft } = planning;
-  const stages = stagesFor(planning, model);
+  const stages = stagesFor(planning);
   const topic = wish.add && draft.categoryFor(wish.add);
   if (topic && !stages.some(({ name }) => name === topic)) {
     stages.splice(-1, 0, { name: topic, count: TOPIC_TODOS, isTopic: true });
   }
   const most = wish.shorter ? SHORT_PLAN : MOST_SUGGESTIONS;
   const weight = ({ count, isTopic }) => count - (isTopic ? 1 : 0);
-  while (stages.reduce((sum, { count }) => sum + count, 0) > most) {
+  while (todosIn(stages) > most) {
     stages.reduce((largest, stage) => (weight(stage) > weight(largest) ? stage : largest)).count -=
       1;
   }
@@ -87,7 +103,7 @@ function placersFor(outline, { task, deadlines }) {
   return outline.map((_, at) => {
     const deadline = deadlineOf(at);
     const sharing = outline.filter((__, other) => deadlineOf(other) === deadline);
-    const count = sharing.reduce((sum, stage) => sum + stage.count, 0);
+    const count = todosIn(sharing);
     const span = spanBefore(deadline ? deadline.dueDate : task.span?.last, dates, task.firstDay);
     if (!placers.has(deadline)) placers.set(deadline, spreadOver(span, count));
     return placers.get(deadline);
@@ -96,21 +112,23 @@ function placersFor(outline, { task, deadlines }) {
 
 export function wholePlan(planning, notes) {
   const { task, draft, wish, language, closest } = planning;
-  const nearest = closest ?? (language.name === 'Korean' ? GENERAL_IN_KOREAN : undefined);
-  const outline = outlineFor(planning, nearest ?? GENERAL_PLANS.at(-1));
+  const outline = outlineFor(planning);
   const placers = placersFor(outline, planning);
   const named = outline.flatMap(({ name }) => name ?? []);
   const goesOn = planning.deadlines.length > 0 && !outline.at(-1).deadline;
+  const isWanted = (title) =>
+    !isRuledOut(wish, title, ENGLISH) && !isRuledOut(wish, title, language);
   let category;
   const enter = (name) => (category = name);
 
-  const fields = outline.flatMap(({ name, count }, at) => {
+  const fields = outline.flatMap(({ name, count, ideas, isTopic }, at) => {
     const label = stageLabel(at, outline.length, goesOn ? null : task.goal);
+    const heading = name
+      ? { label, key: 'Stage', choices: [name], keep: enter }
+      : draft.heading(label, named, enter);
     const isLast = (line) => at === outline.length - 1 && line === count - 1;
     return [
-      name
-        ? { label, key: 'Stage', choices: [name], keep: enter }
-        : draft.heading(label, named, enter),
+      { ...heading, hint: isTopic ? topicLine(wish) : hintFrom(ideas, isWanted) },
       ...Array.from({ length: count }, (_, line) =>
         draft.todo({
           ...(isLast(line) ? FINALLY : LISTED),
@@ -120,16 +138,17 @@ export function wholePlan(planning, notes) {
     ];
   });
 
-  const ask = joinLines(
-    goalLine(task.goal),
-    notesLine(notes),
-    closest && 'Adapt the last plan to this goal.',
-    closingLines(planning),
+  // Named from the start, an added topic takes over the whole plan.
+  const closing = closingLines({
+    ...planning,
+    hasTopicStage: outline.some(({ isTopic }) => isTopic),
+  });
+  const ask = joinLines(goalLine(task.goal), notesLine(notes), closing);
+  const shown = SHOWN_PLANS.concat(SHOWN_IN[language.name] ?? []);
+  draft.distrust(
+    shown.map(({ plan }) => plan).concat(closest ?? []),
+    joinLines(ask, wish.add, planning.inEnglish),
   );
-  draft.distrust([...GENERAL_PLANS, nearest ?? []].flat(), `${ask} ${planning.inEnglish ?? ''}`);
-  const isWanted = (title) =>
-    !isRuledOut(wish, title, ENGLISH) && !isRuledOut(wish, title, language);
-  const examples = GENERAL_PLANS.map((plan) => exampleOf(plan));
-  if (nearest) examples.push(exampleOf(nearest, isWanted));
+  const examples = shown.map(exampleOf);
   return { name: 'plan', instruction: INSTRUCTION, examples, ask, fields, temperature: 0.2 };
 }

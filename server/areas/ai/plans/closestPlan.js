@@ -1,0 +1,83 @@
+import MiniSearch from 'minisearch';
+import { sumOf } from '../../../../core/lists.js';
+import { termsOf, wordsOf } from '../../../../core/suggestions/terms.js';
+import { LIBRARY_TERMS, WORKED_PLANS } from './workedPlans.js';
+
+const KOREAN = /\p{sc=Hangul}/u;
+const WEIGHTS = { head: 1.5, leading: 1, other: 0.4 };
+// "A podcast about marathons" is a podcast: what follows these words is only its subject.
+const SUBJECT = /(?<=\s\S+)\s(?:about|and|at|by|for|from|in|on|that|to|with)\s.*/is;
+
+const pairOf = (terms) => terms.toSorted().join('+');
+
+function cuesIn(text) {
+  return text.split(' ').flatMap((cue) => {
+    if (KOREAN.test(cue)) return cue;
+    return cue.includes('+') ? pairOf(termsOf(cue)) : termsOf(cue);
+  });
+}
+
+const CUES = new Set(WORKED_PLANS.flatMap(({ kind, hints }) => cuesIn(`${kind} ${hints}`)));
+
+const index = new MiniSearch({
+  fields: ['kind', 'hints'],
+  tokenize: cuesIn,
+  // A long list of words for a kind must not count against it.
+  searchOptions: { boost: { hints: 0.15 }, bm25: { k: 1.2, b: 0, d: 0 } },
+});
+index.addAll(WORKED_PLANS.map((plan, id) => ({ ...plan, id })));
+
+/** Korean names the thing itself last, so a later word counts for more. */
+function koreanCues(goal) {
+  const holds = (word, cue) =>
+    cue.length > 1 ? word.includes(cue) : /^.[을를]?$/.test(word) && word[0] === cue;
+  const words = wordsOf(goal);
+  return new Map(
+    words.flatMap((word, at) =>
+      [...CUES]
+        .filter((cue) => holds(word, cue) && (KOREAN.test(cue) || termsOf(word).includes(cue)))
+        .map((cue) => [cue, 1 + at / words.length]),
+    ),
+  );
+}
+
+/** The weight of each cue that a goal has. Its verb and the last word of its object say most. */
+function englishCues(goal) {
+  const terms = [...new Set(termsOf(goal))].filter((term) => LIBRARY_TERMS.has(term));
+  const pairs = terms.flatMap((term, at) =>
+    terms.slice(0, at).map((other) => pairOf([term, other])),
+  );
+  const leading = termsOf(goal.replace(SUBJECT, ''));
+  function weightOf(term) {
+    if (term === leading.at(-1)) return WEIGHTS.head;
+    return leading.includes(term) ? WEIGHTS.leading : WEIGHTS.other;
+  }
+  const weights = [...terms, ...pairs]
+    .filter((cue) => CUES.has(cue))
+    .map((cue) => [cue, sumOf(cue.split('+'), weightOf)]);
+  return { weights: new Map(weights), telling: [leading[0], leading.at(-1)] };
+}
+
+/**
+ * { plan, isSure }: the worked plan of the most similar kind, if the goal names any. It is not sure
+ * where the kind is named only in passing, as in "Bake a wedding cake".
+ */
+export function closestPlan(written) {
+  const goal = written.replace(/\p{Sc}/gu, ' money ');
+  const { weights, telling } = KOREAN.test(goal)
+    ? { weights: koreanCues(goal) }
+    : englishCues(goal);
+  const kindsIn = ({ match }) => Object.keys(match).filter((cue) => match[cue].includes('kind'));
+  const matches = index.search([...weights.keys()].join(' '), {
+    tokenize: (query) => query.split(' '),
+    boostTerm: (cue) => weights.get(cue),
+    filter: (found) => kindsIn(found).length > 0,
+  });
+  // MiniSearch multiplies a score by the number of terms matched, which would let hints decide.
+  const strength = ({ score, queryTerms }) => score / queryTerms.length;
+  const [best] = matches.sort((a, b) => strength(b) - strength(a));
+  if (!best) return {};
+  const isTelling = (cue) =>
+    cue.includes('+') ? cue.split('+').includes(telling[1]) : telling.includes(cue);
+  return { plan: WORKED_PLANS[best.id], isSure: !telling || kindsIn(best).some(isTelling) };
+}
