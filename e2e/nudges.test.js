@@ -48,6 +48,7 @@ test('quiet, suggested, nudged, Need help, taken over, done', async (t) => {
   clock.advance(4 * DAY_MS + HOUR_MS);
   const [anas, bens] = [await open(ana), await open(ben)];
 
+  await button(anas, 'Not now').click();
   await seeText(
     anas.getByTestId('nudge-suggestion'),
     '2 to-dos are overdue. No activity for 4 days.',
@@ -135,6 +136,7 @@ test('Away stops a person counting as quiet, and ends on their own page', async 
 
   clock.advance(5 * DAY_MS);
   const anas = await open(ana);
+  await button(anas, 'Not now').click();
   await seeText(await openSheetFor(anas, 'Ben'), 'Ben is away until 14 Apr.');
   assert.equal(await anas.getByTestId('nudge-suggestion').count(), 0);
 

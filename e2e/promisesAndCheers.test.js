@@ -88,6 +88,7 @@ test('after two unanswered nudges, Re-plan is offered in place of a third, and h
     clock.advance(days * DAY_MS);
   }
   const page = await open(ana);
+  await button(page, 'Not now').click();
   const card = page.getByTestId('nudge-suggestion');
   await seeText(card, 'No answer from Ben');
   await button(card, 'Re-plan').click();
