@@ -79,6 +79,18 @@ test('Remind the rest reaches whoever has yet to do today, and their day can the
   await seeText(bens.getByRole('dialog'), 'Ana cheered');
 });
 
+test('a room that runs on routines is never asked for to-dos, and ends with what was kept', async (t) => {
+  const { ana, ben, does, open } = await startGroup(t);
+  await does(ben, 0);
+  const page = await open(ana, noonOf(56), 'home');
+  await seeText(page, 'Days kept');
+  assert.equal(await page.getByText(/Plan the work|Add to-dos/).count(), 0);
+  await named(page, /^Team progress/).click();
+  await seeText(page.getByTestId(`person-${ben.id}`), 'Routines ended');
+  await button(page, 'Report').filter({ visible: true }).click();
+  await seeText(page.getByRole('dialog'), '1 of 40 kept');
+});
+
 test('the grid fills in a day, and opens a teammate’s older note and photo', async (t) => {
   const { ana, ben, grid, does, open } = await startGroup(t);
   await does(ben, 0, { note: 'Unit 1', photoKey: await uploadPicture(ben) });

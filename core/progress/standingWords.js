@@ -12,8 +12,12 @@ export const STATUS_NAMES = {
   done: 'All done',
 };
 
-export const statusLabel = ({ status, behindBy }) =>
-  status === 'behind' ? `Behind by ${behindBy}` : STATUS_NAMES[status];
+const ROUTINES_ENDED = 'Routines ended';
+
+export function statusLabel({ status, behindBy, routines }) {
+  if (status === 'nothing' && routines?.due > 0) return ROUTINES_ENDED;
+  return status === 'behind' ? `Behind by ${behindBy}` : STATUS_NAMES[status];
+}
 
 export const countLabel = ({ done, total }) => `${done} of ${total}`;
 
@@ -71,8 +75,7 @@ function riskFacts({ members }) {
 export function roomStanding(progress) {
   const { period, team } = progress;
   const kept = team.routines.due > 0 ? routinesLabel(team.routines) : '';
-  if (team.status === 'nothing')
-    return { title: kept ? 'Routines ended' : 'No to-dos', facts: kept };
+  if (team.status === 'nothing') return { title: kept ? ROUTINES_ENDED : 'No to-dos', facts: kept };
   if (team.status === 'done') return { title: STATUS_NAMES.done, facts: 'Nothing is open' };
   if (period.phase === 'before') {
     return { title: 'Not started', facts: `Starts ${shortDate(period.startDate, period.today)}` };

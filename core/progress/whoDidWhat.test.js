@@ -112,10 +112,10 @@ test('the summary of a room with only routines says what each person kept', () =
   assert.deepEqual(summaryText(summaryOf(room.state, room.progress())).split('\n').slice(2), [
     'Routines: 4 of 6 kept.',
     '',
-    'Ann: no to-dos',
+    'Ann: 3 of 3 kept',
     '↻ Words (3 of 3 kept)',
     '',
-    'Ben: no to-dos',
+    'Ben: 1 of 3 kept',
     '↻ Words (1 of 3 kept)',
   ]);
 });

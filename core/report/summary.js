@@ -35,13 +35,13 @@ function doneLists(state, { members, leavers, routines, period }) {
     );
     const leftAt = byId(state.people).get(userId)?.leftAt;
     const detail = [
-      line?.total > 0 && rateOf(line),
+      line?.total > 0 ? rateOf(line) : line?.routines?.due > 0 && keptLabel(line.routines),
       leftAt && `left ${shortDate(dateOf(leftAt), period.today)}`,
     ].filter(Boolean);
     return {
       userId,
       name: nameOf(state, userId),
-      detail: detail.join(' · ') || (kept.length > 0 ? 'no to-dos' : 'nothing assigned'),
+      detail: detail.join(' · ') || 'nothing assigned',
       items: [...kept, ...todos.map(asItem)],
     };
   });

@@ -6,7 +6,7 @@ import { CircleCheckIcon, CircleDashedIcon } from '../../ui/icons.js';
 import ListRow from '../../ui/layout/ListRow.js';
 import { spacing } from '../../ui/theme.js';
 
-export default function FirstStepsCard({ hasTodos, onInvite }) {
+export default function FirstStepsCard({ hasPlan, onInvite }) {
   const navigation = useNavigation();
 
   return (
@@ -16,10 +16,10 @@ export default function FirstStepsCard({ hasTodos, onInvite }) {
       </AppText>
       <ListRow
         chevron
-        icon={hasTodos ? CircleCheckIcon : CircleDashedIcon}
+        icon={hasPlan ? CircleCheckIcon : CircleDashedIcon}
         title="Split the goal into to-dos"
         subtitle={
-          hasTodos ? 'Done. Add more at any time.' : 'Write your own, or ask for suggestions.'
+          hasPlan ? 'Done. Add more at any time.' : 'Write your own, or ask for suggestions.'
         }
         onPress={() => navigation.navigate('Todos')}
       />

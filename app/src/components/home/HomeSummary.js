@@ -27,18 +27,21 @@ function selectIsNew(state) {
   return people.length === 1 && todos.every((todo) => todo.status === 'open');
 }
 
+function selectHasPlan(state) {
+  const { todos, routines } = selectRoomState(state);
+  return todos.length + routines.length > 0;
+}
+
 /** All of home that stands above the feed. */
 function HomeSummary({ onLayout, onScrollTo }) {
   const summary = useRef(null);
   const navigation = useNavigation();
   const isNew = useSelector(selectIsNew);
-  const hasTodos = useSelector((state) => selectRoomState(state).todos.length > 0);
-  const hasBegun = useSelector(
-    (state) => hasTodos || !isNew || selectRoomState(state).routines.length > 0,
-  );
+  const hasPlan = useSelector(selectHasPlan);
+  const hasBegun = hasPlan || !isNew;
   const [isInviting, setIsInviting] = useState(false);
   const handleInvite = useCallback(() => setIsInviting(true), []);
-  const firstSteps = <FirstStepsCard hasTodos={hasTodos} onInvite={handleInvite} />;
+  const firstSteps = <FirstStepsCard hasPlan={hasPlan} onInvite={handleInvite} />;
 
   return (
     <View ref={summary} style={styles.summary} onLayout={onLayout}>

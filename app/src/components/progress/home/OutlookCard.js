@@ -2,6 +2,7 @@ import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { nextDeadline } from '../../../../../core/progress/deadlines.js';
 import { forecastSentence } from '../../../../../core/progress/forecastWords.js';
+import { hasOnlyRoutines } from '../../../../../core/routines/routineProgress.js';
 import { selectNextStep, selectProgress } from '../../../store/progressSelectors.js';
 import AppText from '../../../ui/AppText.js';
 import Card from '../../../ui/layout/Card.js';
@@ -15,6 +16,8 @@ import NextStepRow from './NextStepRow.js';
 
 const Outlook = memo(function Outlook({ progress, step }) {
   const deadline = nextDeadline(progress);
+  // Routines are a whole plan, so such a room is not asked for to-dos.
+  const isKept = hasOnlyRoutines(progress);
 
   return (
     <Card flush>
@@ -24,13 +27,13 @@ const Outlook = memo(function Outlook({ progress, step }) {
         </AppText>
         <WorkAgainstTime progress={progress} />
         <AppText variant="meta" tone="muted">
-          {forecastSentence(progress)}
+          {isKept ? null : forecastSentence(progress)}
         </AppText>
         {isWrappingUp(progress) && <WrapUpButtons progress={progress} />}
       </View>
       <ReplanRow />
       {deadline && <DeadlineRow divider deadline={deadline} />}
-      <NextStepRow progress={progress} step={step} />
+      {!isKept && <NextStepRow progress={progress} step={step} />}
     </Card>
   );
 });
