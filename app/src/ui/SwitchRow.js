@@ -1,13 +1,16 @@
 import { StyleSheet, View } from 'react-native';
 import ListRow from './layout/ListRow.js';
+import { useIsCramped } from './layout/useIsCramped.js';
 import { radius } from './theme.js';
 import { themed } from './useTheme.js';
 
 /** The whole row is the switch, so that it is one large target with one name. */
-export default function SwitchRow({ value, onChange, ...rowProps }) {
+export default function SwitchRow({ icon, value, onChange, ...rowProps }) {
   const styles = useStyles();
+  const isCramped = useIsCramped();
   return (
     <ListRow
+      icon={!isCramped && icon}
       role="switch"
       aria-checked={value}
       onPress={() => onChange(!value)}

@@ -8,6 +8,7 @@ import { selectToday } from '../../store/deviceSlice.js';
 import AppText from '../../ui/AppText.js';
 import Card from '../../ui/layout/Card.js';
 import Row from '../../ui/layout/Row.js';
+import Columns from '../../ui/layout/Columns.js';
 import DayMarks from '../../ui/pickers/DayMarks.js';
 import { radius, sizes, spacing } from '../../ui/theme.js';
 import { themed, useTheme } from '../../ui/useTheme.js';
@@ -58,14 +59,14 @@ function DayEntries({ date, today, deadlines = [], events = [], onPress }) {
       </AppText>
       <View style={styles.list}>
         {shown.map(({ id, title, when, isDeadline }) => (
-          <Row key={id}>
+          <Columns key={id}>
             <AppText variant="label" numberOfLines={1} style={styles.title}>
               {title}
             </AppText>
             <AppText variant="meta" tone={isDeadline ? 'brand' : 'muted'} bold={isDeadline}>
               {when}
             </AppText>
-          </Row>
+          </Columns>
         ))}
         <AppText variant="meta" tone="muted">
           {more}

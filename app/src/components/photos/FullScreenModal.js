@@ -6,7 +6,7 @@ import IconButton from '../../ui/IconButton.js';
 import { XIcon } from '../../ui/icons.js';
 import Overlay from '../../ui/overlays/Overlay.js';
 import Row from '../../ui/layout/Row.js';
-import { sizes, spacing } from '../../ui/theme.js';
+import { HEADER_TEXT_SCALE, sizes, spacing } from '../../ui/theme.js';
 import { useTheme } from '../../ui/useTheme.js';
 
 /** The black frame that the viewer and the camera share. */
@@ -21,7 +21,13 @@ export default function FullScreenModal({ title, actions, controls, onClose, chi
           <View style={styles.side}>
             <IconButton icon={XIcon} label="Close" color={colors.white} onPress={onClose} />
           </View>
-          <AppText tone="white" center aria-live="polite" style={styles.fill}>
+          <AppText
+            tone="white"
+            center
+            aria-live="polite"
+            maxFontSizeMultiplier={HEADER_TEXT_SCALE}
+            style={styles.fill}
+          >
             {title}
           </AppText>
           <View style={[styles.side, styles.actions]}>{actions}</View>

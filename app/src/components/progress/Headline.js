@@ -4,7 +4,7 @@ import { doneLabel, roomStanding } from '../../../../core/progress/standingWords
 import { hasOnlyRoutines } from '../../../../core/routines/routineProgress.js';
 import AppText from '../../ui/AppText.js';
 import ProgressRing from '../../ui/feedback/ProgressRing.js';
-import Row from '../../ui/layout/Row.js';
+import Columns from '../../ui/layout/Columns.js';
 import { spacing } from '../../ui/theme.js';
 import { barTone, roomMark } from '../shared/marks.js';
 
@@ -16,7 +16,7 @@ export default function Headline({ progress }) {
   const isKept = hasOnlyRoutines(progress);
   const { percent } = isKept ? team.routines : team;
   return (
-    <Row gap={spacing.card}>
+    <Columns gap={spacing.card} stackedGap={spacing.sm}>
       <ProgressRing
         percent={percent}
         size={68}
@@ -37,7 +37,7 @@ export default function Headline({ progress }) {
           {`${isKept ? 'No to-dos' : doneLabel(team)} · ${period.percentGone}% of time gone`}
         </AppText>
       </View>
-    </Row>
+    </Columns>
   );
 }
 

@@ -3,14 +3,16 @@ import AppText from '../AppText.js';
 import IconButton from '../IconButton.js';
 import { XIcon } from '../icons.js';
 import Row from './Row.js';
+import { useIsCramped } from './useIsCramped.js';
 import { spacing } from '../theme.js';
 import { useTheme } from '../useTheme.js';
 
 export default function CardHeading({ left, title, detail, dismissLabel, onDismiss }) {
   const { colors } = useTheme();
+  const isCramped = useIsCramped();
   return (
     <Row gap={spacing.gap}>
-      {left}
+      {!isCramped && left}
       <View style={styles.words}>
         <AppText bold heading={2}>
           {title}

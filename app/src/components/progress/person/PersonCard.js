@@ -14,6 +14,7 @@ import Button from '../../../ui/Button.js';
 import Card from '../../../ui/layout/Card.js';
 import { UserCheckIcon } from '../../../ui/icons.js';
 import Row from '../../../ui/layout/Row.js';
+import Columns from '../../../ui/layout/Columns.js';
 import { spacing } from '../../../ui/theme.js';
 import AwayControl from '../../nudges/AwayControl.js';
 import NudgeButton from '../../nudges/send/NudgeButton.js';
@@ -38,7 +39,7 @@ export default function PersonCard({ line, progress: { period, unassigned, usesS
 
   return (
     <Card style={styles.card}>
-      <Row gap={spacing.card}>
+      <Columns gap={spacing.card} stackedGap={spacing.sm}>
         <PersonRing line={line} size={92} thickness={7} />
         <View style={styles.words}>
           <AppText variant="cardTitle" heading={2}>
@@ -56,7 +57,7 @@ export default function PersonCard({ line, progress: { period, unassigned, usesS
             </AppText>
           )}
         </View>
-      </Row>
+      </Columns>
       {usesSizes && <HoursBar line={line} />}
       <MarkBadges line={line} today={period.today} />
       <AppText variant="label">{statusReason(line, period)}</AppText>

@@ -3,6 +3,7 @@ import AppText from '../../../ui/AppText.js';
 import Card from '../../../ui/layout/Card.js';
 import ProgressBar from '../../../ui/feedback/ProgressBar.js';
 import Row from '../../../ui/layout/Row.js';
+import Columns from '../../../ui/layout/Columns.js';
 import { spacing } from '../../../ui/theme.js';
 import CountsText from '../CountsText.js';
 import Countdown from '../../shared/Countdown.js';
@@ -13,7 +14,7 @@ export default function CategoriesCard({ categories }) {
     <Card style={styles.card}>
       {categories.map((category) => (
         <View key={category.id} style={styles.category}>
-          <Row>
+          <Columns>
             <Row wrap style={styles.name}>
               <AppText variant="label" style={styles.shrink}>
                 {category.name}
@@ -21,7 +22,7 @@ export default function CategoriesCard({ categories }) {
               <Countdown line={category} />
             </Row>
             <CountsText line={category} />
-          </Row>
+          </Columns>
           <ProgressBar percent={category.percent} tone={barTone(category)} label={category.name} />
         </View>
       ))}

@@ -3,6 +3,8 @@ import AppText from '../../../ui/AppText.js';
 import { CircleDashedIcon } from '../../../ui/icons.js';
 import Row from '../../../ui/layout/Row.js';
 import ShortList from '../../../ui/layout/ShortList.js';
+import Columns from '../../../ui/layout/Columns.js';
+import { useIsCramped } from '../../../ui/layout/useIsCramped.js';
 import { spacing } from '../../../ui/theme.js';
 import { useTheme } from '../../../ui/useTheme.js';
 import PersonAvatar from '../../shared/PersonAvatar.js';
@@ -13,6 +15,7 @@ const FIRST_PAGE = 6;
 /** A name, usually a person's, over to-dos for reading only. `items` are { id, title, note }. */
 export default function TitleList({ userId, name, detail, record, items }) {
   const { colors } = useTheme();
+  const isCramped = useIsCramped();
   return (
     <View style={styles.list}>
       <Row>
@@ -35,14 +38,14 @@ export default function TitleList({ userId, name, detail, record, items }) {
       </AppText>
       <ShortList items={items} first={FIRST_PAGE}>
         {({ id, title, note }) => (
-          <Row key={id} style={styles.item}>
+          <Columns key={id} style={styles.item}>
             <AppText variant="label" style={styles.title}>
               {title}
             </AppText>
-            <AppText variant="meta" tone="muted" style={styles.note}>
+            <AppText variant="meta" tone="muted" style={!isCramped && styles.note}>
               {note}
             </AppText>
-          </Row>
+          </Columns>
         )}
       </ShortList>
     </View>

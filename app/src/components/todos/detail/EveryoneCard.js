@@ -14,7 +14,9 @@ import Badge from '../../../ui/feedback/Badge.js';
 import { CheckIcon } from '../../../ui/icons.js';
 import Card from '../../../ui/layout/Card.js';
 import ListRow from '../../../ui/layout/ListRow.js';
+import Row from '../../../ui/layout/Row.js';
 import SectionHeader from '../../../ui/layout/SectionHeader.js';
+import { useIsCramped } from '../../../ui/layout/useIsCramped.js';
 import { spacing } from '../../../ui/theme.js';
 import RemindRestButton from '../../nudges/send/RemindRestButton.js';
 import { selectEveryoneCount } from '../../shared/assignees.js';
@@ -41,18 +43,25 @@ function CopyRow({ userId, copy, onTake, onRead }) {
   const today = useSelector(selectToday);
   const isMe = useSelector(selectUserId) === userId;
   const name = useSelector((state) => selectName(state, userId));
-  const canTake = !copy && isMe;
   const canRead = Boolean(copy) && !isMe;
+  const isCramped = useIsCramped();
+  const standing =
+    !copy && isMe ? (
+      <Button small title="Add my copy" onPress={onTake} />
+    ) : (
+      <Badge {...markOf(copy, today)} />
+    );
   return (
     <ListRow
       divider
       left={<PersonAvatar userId={userId} size={32} />}
       title={isMe ? `${name} (you)` : name}
       subtitle={canRead ? contentsOf(copy) : undefined}
-      right={!canTake && <Badge {...markOf(copy, today)} />}
-      action={canTake && <Button small title="Add my copy" onPress={onTake} />}
+      right={!isCramped && standing}
       onPress={canRead ? onRead : undefined}
-    />
+    >
+      {isCramped && <Row>{standing}</Row>}
+    </ListRow>
   );
 }
 
@@ -86,5 +95,10 @@ export default function EveryoneCard({ todo }) {
 
 const styles = StyleSheet.create({
   remind: { margin: spacing.card, marginTop: spacing.sm },
-  header: { paddingHorizontal: spacing.card },
+  header: {
+    flexWrap: 'wrap',
+    rowGap: 0,
+    paddingHorizontal: spacing.card,
+    paddingVertical: spacing.sm,
+  },
 });

@@ -1,5 +1,5 @@
 import { memo, useMemo, useRef, useState } from 'react';
-import { Keyboard, StyleSheet, TextInput, View } from 'react-native';
+import { Keyboard, StyleSheet, TextInput, useWindowDimensions, View } from 'react-native';
 import { useSelector, useStore } from 'react-redux';
 import { selectToday } from '../../../store/deviceSlice.js';
 import { selectMembers, selectRecord } from '../../../store/roomSelectors.js';
@@ -26,6 +26,7 @@ function AddTodoRow({ categoryId, isOpen, choices, asksWho, onOpen, onChoose, on
   const groupCard = useGroupCard();
   const { colors } = useTheme();
   const styles = useStyles();
+  const { fontScale } = useWindowDimensions();
   const save = useSave();
   const name = useSelector((state) => selectRecord(state, 'categories', categoryId)?.name);
   const [text, setText] = useDraft(categoryId);
@@ -85,7 +86,7 @@ function AddTodoRow({ categoryId, isOpen, choices, asksWho, onOpen, onChoose, on
           style={[styles.input, !isStacked && styles.beside]}
           {...returnKeyProps(handleAdd)}
         />
-        <View style={styles.plus}>
+        <View style={[styles.plus, { height: type.body.lineHeight * fontScale }]}>
           <PlusIcon size={20} color={colors.accent} />
         </View>
         {items.length > 0 && (
@@ -135,7 +136,13 @@ const useStyles = themed(({ colors }) =>
   StyleSheet.create({
     open: { backgroundColor: colors.tint },
     line: { flexDirection: 'row', alignItems: 'flex-end' },
-    plus: { position: 'absolute', top: spacing.lg, left: spacing.lg, pointerEvents: 'none' },
+    plus: {
+      position: 'absolute',
+      top: spacing.card,
+      left: spacing.lg,
+      justifyContent: 'center',
+      pointerEvents: 'none',
+    },
     beside: { flex: 1, minWidth: 0 },
     input: {
       ...type.body,
