@@ -87,6 +87,21 @@ test('after a long absence the feed starts from the newest page and pages back w
   );
 });
 
+test('the feed catches up before its stream opens, and misses nothing in between', async () => {
+  const { path, ben, device, network } = await anasDevice(server);
+  const newest = (state) => selectFeed(state).items[0].text;
+  device.setVisible(false);
+  network.faultFor = ({ url }) => url === `${path}/feed` && { dropRequest: true };
+  await ben.post(`${path}/todos`, { title: 'Missed' });
+  device.setVisible(true);
+  await device.waitFor((state) => newest(state) === 'added “Missed”');
+
+  await ben.post(`${path}/todos`, { title: 'Between' });
+  network.faultFor = () => null;
+  await device.waitFor((state) => newest(state) === 'added “Between”');
+  assert.deepEqual(device.select(selectFeed).items, await ben.get(`${path}/activity`));
+});
+
 test('a device takes a restored room, even when its revision has caught up again', async () => {
   const { path, ben, device } = await anasDevice(server);
   const file = sqliteFile(server.settings);
