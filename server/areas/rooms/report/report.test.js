@@ -35,6 +35,10 @@ test('the page and the figures follow the history, in the asker’s zone', async
   assert.equal(headers.get('content-type'), 'text/html; charset=utf-8');
   assert.match(String(body), /민지[^]*&#60;b&#62;자료[^]*first due 5 Mar/);
   assert.equal((await minji.request('GET', `${path}/report?timeZone=Mars`)).status, 400);
+
+  await minji.patch(`/todos/${todo.id}`, { status: 'open' });
+  await minji.patch(`/todos/${todo.id}`, { dueDate: march('12') });
+  assert.equal((await hers('')).putOff, 2);
 });
 
 test('the CSV has a row for each to-do, opens as UTF-8, and holds no formula or memo', async () => {

@@ -1,5 +1,6 @@
 import { setImmediate as nextTurn } from 'node:timers/promises';
 import { stringify } from 'csv-stringify/sync';
+import { LRUCache } from 'lru-cache';
 import { pick } from '../../../../core/lists.js';
 import { reportOf } from '../../../../core/report/report.js';
 import { reportPage } from '../../../../core/report/reportPage.js';
@@ -25,6 +26,14 @@ const FIGURES = schemaOf('The report’s figures for each person', {
 // Excel needs the byte order mark to read UTF-8, and would run a title that starts as a formula does.
 const CSV = { bom: true, escape_formulas: true, record_delimiter: 'windows', quoted_string: true };
 
+// The app asks for the figures first, and then for the page or the table of the same room.
+const RECENT_HISTORIES = {
+  maxSize: 100_000,
+  sizeCalculation: ({ lines }) => lines.length + 1,
+  ttl: 120_000,
+  ttlAutopurge: true,
+};
+
 const figuresOf = (person) => pick(person, Object.keys(PERSON));
 
 export default async function reportRoutes(app) {
@@ -34,12 +43,21 @@ export default async function reportRoutes(app) {
   });
   app.addHook('preClose', async () => turns.close());
 
+  const histories = new LRUCache(RECENT_HISTORIES);
+
+  async function historyOf(state, signal) {
+    const { stamp } = app.rooms.versionOf(state);
+    const history =
+      histories.get(stamp) ?? (await readHistory(app.database.db, state.room, signal));
+    histories.set(stamp, history);
+    return history;
+  }
+
   async function report({ params, user, query }, reply, present) {
     await app.rooms.read(params.roomId, user.id);
     async function work(signal) {
       const state = await app.rooms.read(params.roomId, user.id);
-      const history = await readHistory(app.database.db, state.room, signal);
-      const made = reportOf(state, history, app.now(), calendarOf(query));
+      const made = reportOf(state, await historyOf(state, signal), app.now(), calendarOf(query));
       await nextTurn();
       return present(made);
     }
