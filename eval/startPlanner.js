@@ -27,7 +27,9 @@ export async function startPlanner(fixedThreads) {
   }
 
   // A summary waits behind the reading of examples, so the model is then as teams find it.
-  await server.app.ai.summariseLink({ title: 'Tides', text: 'The Moon pulls on the oceans.' });
+  await Promise.allSettled([
+    server.app.ai.summariseLink({ title: 'Tides', text: 'The Moon pulls on the oceans.' }),
+  ]);
 
   /** Reads and writes in a room, as a teammate would, while `isBusy()`. */
   async function probe(isBusy) {
