@@ -41,7 +41,7 @@ function koreanCues(goal) {
   );
 }
 
-/** The weight of each cue that a goal has. Its verb and the last word of its object say most. */
+/** The weight of each cue that a goal has. The last word of its object says most. */
 function englishCues(goal) {
   const terms = [...new Set(termsOf(goal))].filter((term) => LIBRARY_TERMS.has(term));
   const pairs = terms.flatMap((term, at) =>
@@ -55,7 +55,7 @@ function englishCues(goal) {
   const weights = [...terms, ...pairs]
     .filter((cue) => CUES.has(cue))
     .map((cue) => [cue, sumOf(cue.split('+'), weightOf)]);
-  return { weights: new Map(weights), telling: [leading[0], leading.at(-1)] };
+  return { weights: new Map(weights), head: leading.at(-1) };
 }
 
 /**
@@ -64,9 +64,8 @@ function englishCues(goal) {
  */
 export function closestPlan(written) {
   const goal = written.replace(/\p{Sc}/gu, ' money ');
-  const { weights, telling } = KOREAN.test(goal)
-    ? { weights: koreanCues(goal) }
-    : englishCues(goal);
+  const isKorean = KOREAN.test(goal);
+  const { weights, head } = isKorean ? { weights: koreanCues(goal) } : englishCues(goal);
   const kindsIn = ({ match }) => Object.keys(match).filter((cue) => match[cue].includes('kind'));
   const matches = index.search([...weights.keys()].join(' '), {
     tokenize: (query) => query.split(' '),
@@ -77,7 +76,6 @@ export function closestPlan(written) {
   const strength = ({ score, queryTerms }) => score / queryTerms.length;
   const [best] = matches.sort((a, b) => strength(b) - strength(a));
   if (!best) return {};
-  const isTelling = (cue) =>
-    cue.includes('+') ? cue.split('+').includes(telling[1]) : telling.includes(cue);
-  return { plan: WORKED_PLANS[best.id], isSure: !telling || kindsIn(best).some(isTelling) };
+  const isSure = isKorean || kindsIn(best).some((cue) => cue.split('+').includes(head));
+  return { plan: WORKED_PLANS[best.id], isSure };
 }

@@ -1,9 +1,11 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { cleanCategory, cleanTitle } from '../../../../core/suggestions/cleanUp.js';
+import { languagesOf, MODELS } from '../models/catalogue.js';
 import { startWithModel } from '../testing/startWithModel.js';
 import { closestPlan } from './closestPlan.js';
 import { readMarked } from './marks.js';
+import { SHOWN_IN } from './shownInLanguages.js';
 import { WORKED_PLANS } from './workedPlans.js';
 
 test('every worked plan would itself pass as a plan', () => {
@@ -17,6 +19,17 @@ test('every worked plan would itself pass as a plan', () => {
     for (const title of titles) assert.equal(cleanTitle(title), title);
     for (const { name } of stages) assert.equal(cleanCategory(name), name);
   }
+});
+
+test('each language of the default model has an example of its own', () => {
+  const languages = languagesOf(MODELS.default.name).filter((name) => name !== 'English');
+  assert.deepEqual(Object.keys(SHOWN_IN).sort(), languages.sort());
+});
+
+test('a first stage without a usable name loses none of its to-dos', async (t) => {
+  const { ask } = await startWithModel(t, { plan: [{ name: '<b>', todos: ['Dig the pond'] }] });
+  const [{ category, title }] = (await ask({ goal: 'Frog pond' })).todos;
+  assert.deepEqual([category, title], ['Frog pond', 'Dig the pond']);
 });
 
 test('the worked plan is chosen by the kind of goal, not by its subject or a common word', () => {

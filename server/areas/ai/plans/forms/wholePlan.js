@@ -4,10 +4,12 @@ import { daysBetween } from '../../../../../core/dates.js';
 import { sumOf } from '../../../../../core/lists.js';
 import { spanBefore } from '../../../../../core/suggestions/dueDates.js';
 import { MOST_SUGGESTIONS } from '../../../../../core/suggestions/requestSchema.js';
+import { writeIn } from '../../askLanguage.js';
 import { joinLines } from '../../forms.js';
 import { ENGLISH } from '../../language.js';
 import { writeBriefly } from '../marks.js';
-import { ANY_KIND_IN, SHOWN_IN, SHOWN_PLANS } from '../shownPlans.js';
+import { ANY_KIND_IN, SHOWN_IN } from '../shownInLanguages.js';
+import { SHOWN_PLANS } from '../shownPlans.js';
 import { isRuledOut } from '../wish.js';
 import { ideasIn } from '../workedPlans.js';
 import {
@@ -45,7 +47,7 @@ function hintFrom(ideas, isWanted = () => true) {
   return `Ideas${stage}: ${todos.map(writeBriefly).join('; ')}`;
 }
 
-function exampleOf({ plan: { goal, stages }, similar }) {
+function exampleOf({ plan: { goal, stages }, similar, closing }) {
   const ideas = ideasIn(similar);
   const last = stages.at(-1).todos.at(-1);
   const lines = stages.flatMap(({ name, todos }, at) => [
@@ -57,7 +59,7 @@ function exampleOf({ plan: { goal, stages }, similar }) {
     },
     ...todos.map((todo) => exampleLine(todo, todo === last ? FINALLY : LISTED)),
   ]);
-  return { ask: goalLine(goal), lines };
+  return { ask: joinLines(goalLine(goal), closing), lines };
 }
 
 function goesOnAfter({ dueDate }, { span, brief }) {
@@ -118,7 +120,8 @@ export function wholePlan(planning, notes) {
   const goesOn = planning.deadlines.length > 0 && !outline.at(-1).deadline;
   const isWanted = (title) =>
     !isRuledOut(wish, title, ENGLISH) && !isRuledOut(wish, title, language);
-  let category;
+  // Until a stage has a name that can be used.
+  let category = draft.categoryFor(task.goal);
   const enter = (name) => (category = name);
 
   const fields = outline.flatMap(({ name, count, ideas, isTopic }, at) => {
@@ -144,7 +147,8 @@ export function wholePlan(planning, notes) {
     hasTopicStage: outline.some(({ isTopic }) => isTopic),
   });
   const ask = joinLines(goalLine(task.goal), notesLine(notes), closing);
-  const shown = SHOWN_PLANS.concat(SHOWN_IN[language.name] ?? []);
+  const own = SHOWN_IN[language.name];
+  const shown = SHOWN_PLANS.concat(own ? { ...own, closing: writeIn(language) } : []);
   draft.distrust(
     shown.map(({ plan }) => plan).concat(closest ?? []),
     joinLines(ask, wish.add, planning.inEnglish),
