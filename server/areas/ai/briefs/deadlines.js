@@ -3,7 +3,7 @@ import { TEXT_LIMITS } from '../../../../core/limits.js';
 import { cleanCategory } from '../../../../core/suggestions/cleanUp.js';
 import { QUOTE_LENGTH } from '../../../../core/suggestions/requestSchema.js';
 import { termsOf } from '../../../../core/suggestions/terms.js';
-import { comparable, firstCharacters, fitsIn } from '../../../../core/text.js';
+import { comparable, firstCharacters, fitsIn, shortened } from '../../../../core/text.js';
 import { examplesOf, joinLines, quote } from '../forms.js';
 
 const MOST_DATES_READ = 40;
@@ -133,7 +133,7 @@ function fullName(name, heading) {
 /** A deadline is not lost for a name that is one long word. */
 const nameFrom = (text, categories) =>
   cleanCategory(text, categories) ??
-  cleanCategory(firstCharacters(text, TEXT_LIMITS.categoryName), categories);
+  cleanCategory(shortened(text, TEXT_LIMITS.categoryName - 1), categories);
 
 const datesOf = ({ dueDate, dateChoices }) => (dueDate ? [dueDate] : Object.values(dateChoices));
 

@@ -177,3 +177,9 @@ test('a deadline takes its heading’s fuller name, and a title over many dates 
   });
   assert.doesNotMatch(model.questions.at(-1).messages.at(-1).content, /Film prize/);
 });
+
+test('a name that is one word past the limit shows that it was cut', async (t) => {
+  const { ask } = await startWithModel(t, { deadlines: { '15 January': 'Abschlusspräsentation' } });
+  const [{ name }] = (await ask({ ...REQUEST, brief: 'It is due on 15 January.' })).deadlines;
+  assert.equal(name, 'Abschlusspräsentati…');
+});

@@ -8,6 +8,8 @@ const NONE = 'none';
 const MOST_REMOVED = 5;
 // From this length a stem is also looked for inside a word, as in "Vortragsfolien".
 const STEM_IN_A_COMPOUND = 5;
+// "Decoración" also rules out "decoraciones" and "decorar".
+const LETTERS_OF_AN_ENDING = 4;
 
 export const NO_WISH = { add: null, remove: [], shorter: false };
 
@@ -92,7 +94,9 @@ export function isRuledOut({ remove }, text, language) {
   const terms = termsOf(text);
   const joinsWords = language.name !== 'English';
   const isInside = (term) => joinsWords && (language.letters || term.length >= STEM_IN_A_COMPOUND);
+  const rootOf = (term) =>
+    term.slice(0, Math.max(STEM_IN_A_COMPOUND, term.length - LETTERS_OF_AN_ENDING));
   const holds = (term) =>
-    terms.includes(term) || (isInside(term) && comparable(text).includes(term));
+    terms.includes(term) || (isInside(term) && comparable(text).includes(rootOf(term)));
   return remove.some((topic) => termsOf(topic).every(holds));
 }

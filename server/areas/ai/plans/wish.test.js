@@ -71,9 +71,13 @@ test('a topic that the wish does not name is not enforced, and the wish goes to 
   assert.match(model.requests[0].messages.at(-1).content, /make it funnier/);
 });
 
-test('a topic is found inside a word only in languages that join words', () => {
+test('a topic is found inside a word, or by its root, only in languages that join or bend words', () => {
   const rulesOut = (topic, title, language) => isRuledOut({ remove: [topic] }, title, language);
   assert.ok(rulesOut('Folien', 'Vortragsfolien gestalten', { name: 'German' }));
+  for (const title of ['Comprar las decoraciones', 'Decorar la sala']) {
+    assert.ok(rulesOut('decoración', title, { name: 'Spanish' }));
+  }
+  assert.ok(!rulesOut('decoración', 'Decidir la fecha', { name: 'Spanish' }));
   assert.ok(rulesOut('대본', '발표대본을 쓰기', languageOf('대본')));
   assert.ok(rulesOut('スライド', '発表スライドを作る', languageOf('スライド')));
   assert.ok(!rulesOut('script', 'Write a description', { name: 'English' }));
