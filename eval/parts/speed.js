@@ -1,4 +1,4 @@
-// About three minutes on four free cores.
+// About six minutes on four free cores.
 import { percentile, PERIOD } from '../figures.js';
 import { BRIEFS } from '../inputs/briefs.js';
 import { GOALS } from '../inputs/goals.js';
