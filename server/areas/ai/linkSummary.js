@@ -3,7 +3,7 @@ import { cleanLine, comparable, fitsIn } from '../../../core/text.js';
 import { AiUnavailableError } from './AiUnavailableError.js';
 import { askLanguage, writeIn } from './askLanguage.js';
 import { examplesOf, firstBytes, joinLines } from './forms.js';
-import { isWrittenIn } from './language.js';
+import { ENGLISH, isWrittenIn } from './language.js';
 
 const MOST_TAGS = 5;
 const TAG_LENGTH = 24;
@@ -94,12 +94,14 @@ export async function writeLinkSummary(link, { ask, known }) {
     return (why === 'failed' && cleanSummary(text, isBorneOut)) || null;
   }
 
+  // Told only in the question, the model summarises a German page in English.
+  const label = language === ENGLISH ? FIELDS[0].label : `Summary, written in ${language.name}:`;
   const [summary, tags] = await ask({
     name: 'summary',
     instruction: INSTRUCTION,
     examples: EXAMPLES,
     ask: joinLines(describePage(page), writeIn(language)),
-    fields: [{ ...FIELDS[0], keep }, FIELDS[1]],
+    fields: [{ ...FIELDS[0], label, keep }, FIELDS[1]],
   });
   if (!summary) throw new AiUnavailableError(why);
   return { summary, tags: cleanTags((tags ?? '').split(/[,，、،]/)) };

@@ -73,3 +73,12 @@ test('an English summary of a Korean page fails', async (t) => {
     ({ details }) => details.why === 'language',
   );
 });
+
+test('the line for the summary names the page’s language', async (t) => {
+  const text = 'Im Winter öffnet man die Fenster mehrmals am Tag für fünf Minuten.';
+  const summary = { summary: text, tags: ['Winter'] };
+  const { server, model } = await startWithModel(t, { language: 'German', summary });
+  assert.equal((await server.app.ai.summariseLink({ title: 'Lüften', text })).summary, text);
+  const [key] = model.requests[0].response_format.json_schema.schema.required;
+  assert.match(key, /written in German/);
+});
