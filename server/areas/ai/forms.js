@@ -31,6 +31,22 @@ export const examplesOf = (fields, rows) =>
     lines: fields.map(({ label }, at) => ({ label, text: answers[at] })),
   }));
 
+/**
+ * Returns `(first, second, ask)`, which has the model answer yes or no about two texts, as `pair`
+ * words them. Each example is [first, second, answer].
+ */
+export function yesOrNoAbout({ name, instruction, label, pair, examples: rows }) {
+  const fields = [{ label, choices: ['yes', 'no'] }];
+  const examples = examplesOf(
+    fields,
+    rows.map(([first, second, answer]) => [pair(first, second), answer]),
+  );
+  return async (first, second, ask) => {
+    const [answer] = await ask({ name, instruction, examples, ask: pair(first, second), fields });
+    return answer === 'yes';
+  };
+}
+
 /** The form as a chat, with each example's lines as `render` writes them. */
 export function toMessages({ instruction, examples, ask }, render) {
   return [

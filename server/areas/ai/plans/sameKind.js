@@ -1,15 +1,15 @@
 // The model follows a worked plan closely, and a shared word can find the wrong one.
-import { examplesOf } from '../forms.js';
+import { yesOrNoAbout } from '../forms.js';
 import { closestPlan } from './closestPlan.js';
 import { shortTitle } from './forms/common.js';
 
-const FIELDS = [{ label: 'Alike:', choices: ['yes', 'no'] }];
-
-const pair = (goal, other) => `${shortTitle(goal)}\n${shortTitle(other)}`;
-
-const EXAMPLES = examplesOf(
-  FIELDS,
-  [
+const isSameKind = yesOrNoAbout({
+  name: 'sameKind',
+  instruction:
+    'Say whether the two goals are the same kind of project, so that they take much the same steps. Their subjects may differ.',
+  label: 'Alike:',
+  pair: (goal, other) => `${shortTitle(goal)}\n${shortTitle(other)}`,
+  examples: [
     ['Pass the HSK 4 Chinese test', 'Pass the DELF B2 French exam', 'yes'],
     ['Knit scarves for the marathon stewards', 'Run the Lisbon marathon', 'no'],
     [
@@ -22,20 +22,12 @@ const EXAMPLES = examplesOf(
     ['Measure noise on our street and write an essay', 'Write a group paper on heat islands', 'no'],
     ['Put on a birthday party for Omar', 'Throw a surprise party for Nadia’s 40th', 'yes'],
     ['Carve a garden bench', 'Start a rooftop herb garden', 'no'],
-  ].map(([goal, other, answer]) => [pair(goal, other), answer]),
-);
+  ],
+});
 
 /** The worked plan that takes much the same steps as a goal, if there is one. */
 export async function planOfSameKind(goal, ask) {
   const { plan, isSure } = closestPlan(goal);
   if (!plan || isSure) return plan;
-  const [answer] = await ask({
-    name: 'sameKind',
-    instruction:
-      'Say whether the two goals are the same kind of project, so that they take much the same steps. Their subjects may differ.',
-    examples: EXAMPLES,
-    ask: pair(goal, plan.goal),
-    fields: FIELDS,
-  });
-  return answer === 'yes' ? plan : undefined;
+  return (await isSameKind(goal, plan.goal, ask)) ? plan : undefined;
 }

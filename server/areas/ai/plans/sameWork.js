@@ -1,15 +1,15 @@
 import { termsOf } from '../../../../core/suggestions/terms.js';
-import { examplesOf } from '../forms.js';
+import { yesOrNoAbout } from '../forms.js';
 import { shortTitle } from './forms/common.js';
 
 const MOST_ASKED_ABOUT = 2;
-const FIELDS = [{ label: 'Same work:', choices: ['yes', 'no'] }];
 
-const pair = (planned, added) => `Planned: ${shortTitle(planned)}\nNew: ${shortTitle(added)}`;
-
-const EXAMPLES = examplesOf(
-  FIELDS,
-  [
+const isSameWork = yesOrNoAbout({
+  name: 'sameWork',
+  instruction: 'Say whether the new to-do is the same work as the planned one, in other words.',
+  label: 'Same work:',
+  pair: (planned, added) => `Planned: ${shortTitle(planned)}\nNew: ${shortTitle(added)}`,
+  examples: [
     ['Make the poster', 'Design and create a poster', 'yes'],
     ['Book the hall', 'Decorate the hall', 'no'],
     ['Publish the website', 'Put the new website live', 'yes'],
@@ -18,8 +18,8 @@ const EXAMPLES = examplesOf(
     ['Sit the exam', 'Take a mock exam', 'no'],
     ['Send the invitations', 'Invite the guests by e-mail', 'yes'],
     ['Record the songs', 'Choose which songs to record', 'no'],
-  ].map(([planned, added, answer]) => [pair(planned, added), answer]),
-);
+  ],
+});
 
 /**
  * Returns a function that says whether a title is one of `titles` in other words. Code picks those
@@ -37,15 +37,7 @@ export function createRepeatCheck(titles, ask) {
       .filter(({ likeness }) => likeness > 0)
       .sort((a, b) => b.likeness - a.likeness);
     for (const other of nearest.slice(0, MOST_ASKED_ABOUT)) {
-      const [answer] = await ask({
-        name: 'sameWork',
-        instruction:
-          'Say whether the new to-do is the same work as the planned one, in other words.',
-        examples: EXAMPLES,
-        ask: pair(other.title, title),
-        fields: FIELDS,
-      });
-      if (answer === 'yes') return true;
+      if (await isSameWork(other.title, title, ask)) return true;
     }
     return false;
   };
