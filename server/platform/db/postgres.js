@@ -10,7 +10,7 @@ export async function openPostgres(connectionString, services) {
   const connection = { connectionString, connectionTimeoutMillis: CONNECT_TIMEOUT_MS };
   const listeners = [services.streams.deliver];
   const deliver = (message) => listeners.forEach((listener) => listener(message));
-  const stopReceiving = await receiveMessages(connection, deliver, services);
+  const relay = await receiveMessages(connection, deliver, services);
 
   const pool = new pg.Pool({ ...connection, max: POOL_SIZE });
   // A broken connection fails its next query and is replaced; unheard, it would end the process.
@@ -29,10 +29,11 @@ export async function openPostgres(connectionString, services) {
       }),
     /** Hears what any server of this database publishes, once it is stored. */
     onRelayed: (listener) => listeners.unshift(listener),
+    hearPending: relay.hearPending,
     snapshot: (work) => db.transaction().setIsolationLevel('repeatable read').execute(work),
     // Unlike FOR UPDATE, this lets other transactions add rows that refer to the locked one.
     locking: (query) => query.forNoKeyUpdate(),
     isDuplicate: (error) => error.code === UNIQUE_VIOLATION,
-    close: () => Promise.all([stopReceiving(), db.destroy()]),
+    close: () => Promise.all([relay.stop(), db.destroy()]),
   };
 }

@@ -33,9 +33,22 @@ function assembleMessages(deliver) {
   };
 }
 
-/** Resolves, once listening, with a function that stops it. */
+/** Each call waits for a run that begins after it. Calls during one run share the next. */
+function sharingRuns(run) {
+  let running = Promise.resolve();
+  let waiting;
+  function begin() {
+    waiting = undefined;
+    running = run();
+    return running;
+  }
+  return () => (waiting ??= running.then(begin));
+}
+
+/** Resolves once listening. `hearPending` waits until all that is committed has been delivered. */
 export async function receiveMessages(connection, deliver, { streams, log }) {
   let client;
+  let roundTrip;
   let isStopped = false;
 
   async function listen() {
@@ -50,8 +63,9 @@ export async function receiveMessages(connection, deliver, { streams, log }) {
       await next.end();
       throw error;
     }
+    roundTrip = sharingRuns(() => next.query('select 1').catch(() => next.end()));
     // A connection that died without a word shows itself only when used.
-    const probe = setInterval(() => next.query('select 1').catch(() => next.end()), PROBE_MS);
+    const probe = setInterval(roundTrip, PROBE_MS);
     next.once('end', () => {
       clearInterval(probe);
       if (!isStopped) recover();
@@ -73,8 +87,12 @@ export async function receiveMessages(connection, deliver, { streams, log }) {
   }
 
   await listen();
-  return () => {
-    isStopped = true;
-    return client.end();
+  return {
+    // PostgreSQL sends a listener its pending notifications before it ends an answer.
+    hearPending: () => roundTrip(),
+    stop() {
+      isStopped = true;
+      return client.end();
+    },
   };
 }

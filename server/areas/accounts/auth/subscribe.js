@@ -7,6 +7,8 @@ export const STREAMS_PER_USER = 40;
 export async function subscribe(request, reply, channel, greet = async () => ({})) {
   const { streams, database } = request.server;
   const owner = request.user.id;
+  // On PostgreSQL a write is answered before its messages are back, and they are not for this stream.
+  await database.hearPending?.();
   if (streams.countFor(owner) >= STREAMS_PER_USER) {
     throw new Refusal(429, 'too_often', 'This account is open in too many places at once.');
   }
