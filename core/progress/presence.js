@@ -25,7 +25,8 @@ function quietAfterHours({ days, daysLeft }) {
 
 /**
  * Whether a member is away or quiet, and for how many whole days a quiet one has been silent. Only
- * their silence since `awaitedSince` can make them quiet, and none does while that is null.
+ * their silence since `awaitedSince` can make them quiet, and none does while that is null or once
+ * the room has ended.
  */
 export function presenceOf(member, awaitedSince, period, now) {
   const silentSince = Math.max(
@@ -36,6 +37,7 @@ export function presenceOf(member, awaitedSince, period, now) {
   );
   const hoursSince = (time) => (timeOf(now) - time) / HOUR_MS;
   const quiet =
+    period.phase !== 'ended' &&
     awaitedSince !== null &&
     hoursSince(Math.max(silentSince, timeOf(awaitedSince))) >= quietAfterHours(period);
   return {

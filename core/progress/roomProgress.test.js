@@ -88,6 +88,14 @@ test('quiet takes open to-dos and 72 hours without a write of their own', () => 
   assert.equal(room.line('Ben').quiet, false);
 });
 
+test('nobody is quiet once the room has ended, though they stay behind', () => {
+  const room = sixWeeks({ endDate: '2027-04-11' });
+  room.add(1, { assigneeId: 'Ben' });
+  assert.equal(room.at('2027-04-11T23:59').line('Ben').quiet, true);
+  const { status, quiet, quietDays } = room.at('2027-04-12T00:00').line('Ben');
+  assert.deepEqual([status, quiet, quietDays], ['behind', false, 0]);
+});
+
 test('quiet takes 48 hours in the last week, and in a room of 14 days or less', () => {
   const quietTwoDaysAfter = (endDate, lastWrite, twoDaysOn) => {
     const room = sixWeeks({ endDate });
