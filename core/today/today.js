@@ -7,6 +7,7 @@ export const KINDS = ['todo', 'routine', 'event'];
 const inOrder = (a, b) =>
   a.isDone - b.isDone ||
   KINDS.indexOf(a.kind) - KINDS.indexOf(b.kind) ||
+  b.isLeft - a.isLeft ||
   (a.kind === 'event' ? a.own.startsAt - b.own.startsAt : byWantedDay(a, b));
 
 function dayFrom(items, later) {
@@ -18,12 +19,14 @@ function dayFrom(items, later) {
     done,
     left,
     isFinished: done > 0 && left === 0,
+    hasOptional: items.some(({ day, isLeft }) => day?.state === 'open' && !isLeft),
   };
 }
 
 /**
- * { items, next, done, left, isFinished } in one room. An item `isLeft` while the day still asks
- * for it. With none left, `next` is the to-do that is due soonest. `nudges` hold the user's promises.
+ * { items, next, done, left, isFinished, hasOptional } in one room. An item `isLeft` while the day
+ * still asks for it; a routine that can wait for another day of its week is optional. With none left,
+ * `next` is the to-do that is due soonest. `nudges` hold the user's promises.
  */
 export function todayIn(state, userId, date, nudges = []) {
   const { due, later } = todoItems(state, userId, date, nudges);

@@ -61,8 +61,8 @@ test('of an Everyone to-do it holds my own copy, whatever the others do', () => 
 
 test('a skipped routine, or one that can wait this week, does not hold up the day', () => {
   const { room, add, day } = start();
-  room.write('Ben', 'routine.create', 'words', { title: 'Words', weekdays: [3] });
   room.write('Ben', 'routine.create', 'run', { title: 'Run', timesPerWeek: 2 });
+  room.write('Ben', 'routine.create', 'words', { title: 'Words', weekdays: [3] });
   const due = add('Due', WEDNESDAY);
   room.at(`${WEDNESDAY}T10:00`).tick('Ann', due);
   assert.deepEqual(
@@ -78,7 +78,10 @@ test('a skipped routine, or one that can wait this week, does not hold up the da
     today: WEDNESDAY,
     state: 'skipped',
   });
-  assert.deepEqual(counts(day()), [1, 0, true]);
+  assert.deepEqual([...counts(day()), day().hasOptional], [1, 0, true, true]);
+
+  room.write('Ann', 'routine.setDay', 'run', { date: WEDNESDAY, today: WEDNESDAY, state: 'done' });
+  assert.deepEqual([...counts(day()), day().hasOptional], [2, 0, true, false]);
 });
 
 test('what is left in an ended room shows only in that room', () => {

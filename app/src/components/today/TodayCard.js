@@ -35,7 +35,12 @@ export default function TodayCard({ everywhere, children }) {
 
   return (
     <Card flush role="region" aria-label="Today" testID={everywhere ? 'today-everywhere' : 'today'}>
-      <TodayHeading done={day.done} left={day.left} isFinished={day.isFinished} />
+      <TodayHeading
+        done={day.done}
+        left={day.left}
+        isFinished={day.isFinished}
+        hasOptional={day.hasOptional}
+      />
       {rows.map((item) => (
         <ItemRow key={item.key} item={item} namesRoom={roomCount > 1} />
       ))}

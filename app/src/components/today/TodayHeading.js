@@ -30,12 +30,13 @@ const Glow = memo(function Glow({ isOn }) {
   return <Animated.View style={[styles.glow, { opacity }]} />;
 });
 
-function standing(done, left) {
-  if (left === 0) return done > 0 ? 'All done' : 'Nothing due';
-  return done > 0 ? `${done} of ${done + left} done` : `${left} to do`;
+function standing(done, left, hasOptional) {
+  if (left > 0) return done > 0 ? `${done} of ${done + left} done` : `${left} to do`;
+  if (done === 0) return 'Nothing due';
+  return hasOptional ? 'Done for now' : 'All done';
 }
 
-export default function TodayHeading({ done, left, isFinished }) {
+export default function TodayHeading({ done, left, isFinished, hasOptional }) {
   const { colors } = useTheme();
   const styles = useStyles();
   const today = useSelector(selectToday);
@@ -52,7 +53,7 @@ export default function TodayHeading({ done, left, isFinished }) {
         <Row gap={6} aria-live="polite">
           {isFinished && <CheckCheckIcon size={18} color={colors.success} />}
           <AppText variant="meta" bold tone={isFinished ? 'success' : 'brand'}>
-            {standing(done, left)}
+            {standing(done, left, hasOptional)}
           </AppText>
         </Row>
       </Row>
