@@ -84,11 +84,22 @@ test('a room that runs on routines is never asked for to-dos, and ends with what
   await does(ben, 0);
   const page = await open(ana, noonOf(56), 'home');
   await seeText(page, 'Days kept');
+  await seeText(named(page.getByTestId('member-row'), /^Ben, .*1 of 40 kept/), '1/40');
   assert.equal(await page.getByText(/Plan the work|Add to-dos/).count(), 0);
   await named(page, /^Team progress/).click();
   await seeText(page.getByTestId(`person-${ben.id}`), 'Routines ended');
   await button(page, 'Report').filter({ visible: true }).click();
   await seeText(page.getByRole('dialog'), '1 of 40 kept');
+});
+
+test('a day with a routine that can wait is done for now, and all done with it', async (t) => {
+  const { ana, path, does, open } = await startGroup(t);
+  await ana.post(`${path}/routines`, { title: 'Listening', timesPerWeek: 2 });
+  await does(ana, 0);
+  const today = (await open(ana, noonOf(0), 'home')).getByTestId('today');
+  await seeText(today, 'Done for now');
+  await checkbox(today, 'Listening').click();
+  await seeText(today, 'All done');
 });
 
 test('the grid fills in a day, and opens a teammate’s older note and photo', async (t) => {

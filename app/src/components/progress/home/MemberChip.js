@@ -2,12 +2,16 @@ import { memo } from 'react';
 import isEqual from 'react-fast-compare';
 import { StyleSheet, View } from 'react-native';
 import { shallowEqual, useSelector } from 'react-redux';
+import { pick } from '../../../../../core/lists.js';
 import { percentLabel } from '../../../../../core/progress/percent.js';
+import { keptLabel } from '../../../../../core/routines/routineWords.js';
 import { shortName } from '../../../../../core/shortNames.js';
 import { selectToday } from '../../../store/deviceSlice.js';
 import { selectMemberProgress } from '../../../store/progressSelectors.js';
 import { selectMembers } from '../../../store/roomSelectors.js';
 import AppText from '../../../ui/AppText.js';
+import { RepeatIcon } from '../../../ui/icons.js';
+import IconText from '../../../ui/IconText.js';
 import { radius, spacing } from '../../../ui/theme.js';
 import { themed, useTheme } from '../../../ui/useTheme.js';
 import Touchable from '../../../ui/Touchable.js';
@@ -38,8 +42,10 @@ function selectLook(state, userId) {
   if (!member) return null;
   const { id, displayName, percent, status, routines } = member;
   const marks = [statusMark(member), ...presenceMarks(member, selectToday(state))];
+  const keptDays =
+    percent === null && routines.due > 0 ? pick(routines, ['kept', 'due', 'percent']) : null;
   return {
-    line: { id, percent, status },
+    line: { id, percent, status, routines: keptDays },
     displayName,
     spokenRate: percent === null ? marks[0].title : percentLabel(percent),
     marks: marks.filter(({ word }) => word),
@@ -56,6 +62,7 @@ function MemberChip({ userId, onPress, onNudge, style }) {
   const { line, displayName, spokenRate, marks, isDoneToday } = look;
   const handleNudge = onNudge && (() => onNudge(userId));
   const spokenMarks = [
+    ...(line.routines ? [keptLabel(line.routines)] : []),
     ...marks.map(({ title }) => title),
     ...(isDoneToday ? ['today’s routines done'] : []),
   ];
@@ -86,6 +93,11 @@ function MemberChip({ userId, onPress, onNudge, style }) {
       <AppText variant="label" bold>
         {percentLabel(line.percent)}
       </AppText>
+      {line.routines && (
+        <IconText icon={RepeatIcon} style={styles.kept}>
+          {`${line.routines.kept}/${line.routines.due}`}
+        </IconText>
+      )}
     </Touchable>
   );
 }
@@ -96,6 +108,7 @@ const useStyles = themed(({ colors }) =>
   StyleSheet.create({
     ring: { width: 66, alignItems: 'center', marginBottom: spacing.xs },
     name: { maxWidth: 66 },
+    kept: { gap: 3, paddingHorizontal: spacing.xs },
     mark: {
       position: 'absolute',
       paddingHorizontal: 6,
