@@ -1,5 +1,6 @@
 import { addDays, clockLabel, clockLabelAt, dateOf, MINUTE_MS, shortDate } from '../dates.js';
 import { ownTimes } from '../events/ownTimes.js';
+import { gather } from '../lists.js';
 import { nameOf } from '../roomState.js';
 import { factsLine, shortened } from '../text.js';
 
@@ -51,13 +52,17 @@ export function replyHeadline(name, { reply, until, by }, today) {
   return by ? `${name} will do it ${byWhen(by, today)}` : `${name} ${REPLIES[reply] ?? 'replied'}`;
 }
 
-/** For either of its two people. */
-export function promiseSentence({ fromId, toId, by }, viewerId, state, today) {
-  const who =
-    toId === viewerId
-      ? `You promised ${nameOf(state, fromId)}`
-      : `${nameOf(state, toId)} promised you`;
-  return `${who} to do it ${byWhen(by, today)}`;
+/** Of the promises about one to-do that the viewer made or was given: a sentence a day, soonest first. */
+export function promiseSentences(promises, viewerId, state, today) {
+  const inOrder = [...promises].sort((a, b) => a.by.localeCompare(b.by));
+  return [...gather(inOrder, ({ by }) => by)].map(([by, ofDay]) => {
+    const [{ toId }] = ofDay;
+    const who =
+      toId === viewerId
+        ? `You promised ${nameList(ofDay.map(({ fromId }) => nameOf(state, fromId)))}`
+        : `${nameOf(state, toId)} promised you`;
+    return `${who} to do it ${byWhen(by, today)}`;
+  });
 }
 
 /** Rounded up, so that the minute named is never too early. */

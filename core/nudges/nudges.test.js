@@ -3,7 +3,7 @@ import { test } from 'node:test';
 import { inTimeZone } from '../progress/testRoom.js';
 import { nextTryAt, outcomeOf, waitingFor } from './cards.js';
 import { outcomeWords } from './outcomeWords.js';
-import { pushWords, retrySentence } from './nudgeWords.js';
+import { promiseSentences, pushWords, retrySentence } from './nudgeWords.js';
 
 const SENT_AT = '2027-04-09T12:00:00.000Z';
 const LATER = '2027-04-09T13:00:00.000Z';
@@ -27,6 +27,18 @@ test('a nudge about a to-do waits only while that to-do is open and theirs', () 
   const count = (state) => waitingFor('Ben', [nudge({ todoId: 'slides' })], state).length;
   const states = [room(todo()), room(done()), room(todo({ assigneeId: 'Cy' })), room()];
   assert.deepEqual(states.map(count), [1, 0, 0, 0]);
+});
+
+test('a to-do names everyone to whom it was promised, by the day that each was told', () => {
+  const read = (viewerId, ...promises) =>
+    promiseSentences(promises.map(nudge), viewerId, room(), '2027-04-09');
+  const [toAna, toCy] = ['Ana', 'Cy'].map((fromId) => ({ fromId, by: '2027-04-10' }));
+  assert.deepEqual(read('Ben', toAna, toCy), ['You promised Ana and Cy to do it tomorrow']);
+  assert.deepEqual(read('Ben', toAna, { ...toCy, by: '2027-04-09' }), [
+    'You promised Cy to do it today',
+    'You promised Ana to do it tomorrow',
+  ]);
+  assert.deepEqual(read('Cy', toCy), ['Ben promised you to do it tomorrow']);
 });
 
 test("a reply answers that sender's earlier nudges, but not later ones or anyone else's", () => {

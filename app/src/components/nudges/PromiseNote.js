@@ -1,22 +1,26 @@
-import { useSelector } from 'react-redux';
-import { promiseSentence } from '../../../../core/nudges/nudgeWords.js';
+import { shallowEqual, useSelector } from 'react-redux';
+import { promiseSentences } from '../../../../core/nudges/nudgeWords.js';
 import { selectToday } from '../../store/deviceSlice.js';
-import { selectPromiseAbout } from '../../store/notifications/nudgeSelectors.js';
+import { selectPromisesAbout } from '../../store/notifications/nudgeSelectors.js';
 import { selectRoomState } from '../../store/roomSelectors.js';
 import { selectUserId } from '../../store/sessionSlice.js';
 import { ThumbsUpIcon } from '../../ui/icons.js';
 import IconText from '../../ui/IconText.js';
 
-function selectSentence(state, todoId) {
-  const promise = selectPromiseAbout(state, todoId);
-  return (
-    promise &&
-    promiseSentence(promise, selectUserId(state), selectRoomState(state), selectToday(state))
+const selectSentences = (state, todoId) =>
+  promiseSentences(
+    selectPromisesAbout(state, todoId),
+    selectUserId(state),
+    selectRoomState(state),
+    selectToday(state),
   );
-}
 
-/** Shows only to the two people of an open promise about this to-do. */
+/** Shows only to the two people of each open promise about this to-do. */
 export default function PromiseNote({ todoId }) {
-  const sentence = useSelector((state) => selectSentence(state, todoId));
-  return sentence ? <IconText icon={ThumbsUpIcon}>{sentence}</IconText> : null;
+  const sentences = useSelector((state) => selectSentences(state, todoId), shallowEqual);
+  return sentences.map((sentence) => (
+    <IconText key={sentence} icon={ThumbsUpIcon}>
+      {sentence}
+    </IconText>
+  ));
 }

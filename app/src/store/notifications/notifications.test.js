@@ -16,8 +16,8 @@ import { selectCheerState, selectUnseenCheers } from './cheerSelectors.js';
 import {
   selectIsNudgeWaiting,
   selectMutedIds,
-  selectPromiseAbout,
   selectPromiseOffer,
+  selectPromisesAbout,
   selectSentNudges,
   selectWaitingNudges,
 } from './nudgeSelectors.js';
@@ -239,7 +239,7 @@ test('a promise, a cheer and a mute show at once offline, and then arrive', asyn
   device.save('mute.set', { body: { userId: ana.id, muted: true } });
   const shown = (state) => [
     selectPromiseOffer(state),
-    selectPromiseAbout(state, todo.id)?.by,
+    selectPromisesAbout(state, todo.id)[0]?.by,
     selectCheerState(state, { todoId: kept.id }),
     selectMutedIds(state),
   ];

@@ -58,11 +58,9 @@ export const selectPromiseOffer = createSelector([...inOpenRoom, selectNow], pro
 
 const selectOpenPromises = createSelector([selectNudges, selectOpenRoom], openPromises);
 
-/** The open promise about a to-do that the user made or was given, the earliest if several. */
-export const selectPromiseAbout = (state, todoId) =>
-  selectOpenPromises(state)
-    .filter(({ promiseTodoId }) => promiseTodoId === todoId)
-    .sort((a, b) => a.by.localeCompare(b.by))[0];
+/** The open promises about a to-do that the user made or was given. */
+export const selectPromisesAbout = (state, todoId) =>
+  selectOpenPromises(state).filter(({ promiseTodoId }) => promiseTodoId === todoId);
 
 export const selectAllWaitingNudges = createSelector(
   [selectUserId, selectNudges, selectRoomList],
