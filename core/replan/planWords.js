@@ -9,13 +9,17 @@ export const limitName = (state, categoryId) =>
 
 export const wasNote = (date, today) => (date ? `Was ${shortDate(date, today)}` : 'Had no date');
 
-/** What a move changes: "Was 15 Mar · Ann → Ben · 3 h". */
-export function moveNote(state, { id, from, to, fromDate, toDate }, { usesSizes, period }) {
+/** What a move changes: "Was 15 Mar · Ann → Ben (quiet) · 3 h". */
+export function moveNote(
+  state,
+  { id, from, to, fromDate, toDate },
+  { members, usesSizes, period },
+) {
   const todo = byId(state.todos).get(id);
   const name = (userId) => (userId ? nameOf(state, userId) : 'Nobody');
   return factsLine(
     fromDate !== toDate && wasNote(fromDate, period.today),
-    from !== to && `${name(from)} → ${name(to)}`,
+    from !== to && `${name(from)} → ${name(to)}${byId(members).get(to)?.quiet ? ' (quiet)' : ''}`,
     usesSizes && hoursLabel(hoursOf(todo)),
     overrunNote(state, { ...todo, dueDate: toDate }, period.today),
   );

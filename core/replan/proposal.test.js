@@ -10,7 +10,7 @@ import { seededRandom } from '../testing/seededRandom.js';
 import { undoBetween } from '../writes/undoSteps.js';
 import { reviewPlan } from './draft.js';
 import { replanReason } from './offer.js';
-import { fitWords, moveLimitsLabel } from './planWords.js';
+import { fitWords, moveLimitsLabel, moveNote } from './planWords.js';
 import { proposePlan } from './proposal.js';
 
 const FOUR = ['Ann', 'Ben', 'Cho', 'Dev'];
@@ -71,6 +71,15 @@ test('a Quiet member is given nothing while the others have room', () => {
     [room.line('Ann').open, room.line('Ben').open, room.line('Cho').open],
     [4, 4, 1],
   );
+});
+
+test('a Quiet member gets only what the others have no time for, and the line says so', () => {
+  const room = newRoom(['Ann', 'Cho'], day(2));
+  room.add(1, { assigneeId: 'Cho', dueDate: day(2) });
+  room.at(`${TODAY}T09:00`).add(5, { assigneeId: 'Ann', dueDate: day(2) });
+  const { moves, fit } = plan(room);
+  const notes = moves.map((move) => moveNote(room.state, move, room.progress()));
+  assert.deepEqual([notes, fit.fits], [['Ann → Cho (quiet)'], true]);
 });
 
 test('a leaver’s work is dealt out, and work that the team left open stays open', () => {

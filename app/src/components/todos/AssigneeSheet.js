@@ -1,5 +1,5 @@
 import { useSelector } from 'react-redux';
-import { awayLabel, loadLabel } from '../../../../core/progress/standingWords.js';
+import { awayLabel, loadLabel, silenceLabel } from '../../../../core/progress/standingWords.js';
 import { EVERYONE } from '../../../../core/schemas/todo.js';
 import { factsLine } from '../../../../core/text.js';
 import { selectProgress } from '../../store/progressSelectors.js';
@@ -27,6 +27,7 @@ export default function AssigneeSheet({ allowEveryone, ...sheetProps }) {
       title: member.id === myId ? `${member.displayName} (you)` : member.displayName,
       subtitle: factsLine(
         `${loadLabel(member, progress)} open`,
+        member.quiet && silenceLabel(member),
         member.away && awayLabel(member, progress.period.today),
       ),
     }));

@@ -5,12 +5,13 @@ import MonthGrid from './MonthGrid.js';
 export default function DatePickerModal({
   visible,
   title = 'Choose a date',
+  subtitle,
   onPick,
   onClose,
   ...gridProps
 }) {
   return (
-    <Sheet flush visible={visible} title={title} onClose={onClose}>
+    <Sheet flush visible={visible} title={title} subtitle={subtitle} onClose={onClose}>
       <MonthGrid
         sixWeeks
         onChange={(date) => closeThen(onClose, () => onPick(date))}

@@ -18,29 +18,30 @@ export default function PlanLines({ roomState, progress, limits, moves, onEdit }
   const close = () => setPicker(null);
   const pick = (value) => onEdit(picker.key, { [picker.field]: value });
 
-  function sharedProps(line, field) {
+  function sharedProps(line, field, title) {
     const key = keyOfLine(line);
     return {
+      title,
       today,
       date: line[field],
       isLeftOut: line.isLeftOut,
       onKeep: (isKept) => onEdit(key, { isLeftOut: !isKept }),
-      onDate: () => setPicker({ key, field, date: line[field] }),
+      onDate: () => setPicker({ key, field, title, date: line[field] }),
     };
   }
 
   function drawMove(move) {
     const { title, groupId } = byId(roomState.todos).get(move.id);
     const name = move.to ? nameOf(roomState, move.to) : 'Nobody';
-    const chooseHolder = () => setPicker({ key: move.id, field: 'to', holder: { id: move.to } });
+    const chooseHolder = () =>
+      setPicker({ key: move.id, field: 'to', title, holder: { id: move.to } });
     return (
       <PlanLine
         key={move.id}
-        title={title}
         note={moveNote(roomState, move, progress)}
         holder={{ id: groupId ? EVERYONE : move.to, name }}
         onHolder={groupId ? undefined : chooseHolder}
-        {...sharedProps(move, 'toDate')}
+        {...sharedProps(move, 'toDate', title)}
       />
     );
   }
@@ -50,19 +51,26 @@ export default function PlanLines({ roomState, progress, limits, moves, onEdit }
       {limits.map((limit) => (
         <PlanLine
           key={keyOfLine(limit)}
-          title={limitName(roomState, limit.categoryId)}
           note={wasNote(limit.from, today)}
-          {...sharedProps(limit, 'to')}
+          {...sharedProps(limit, 'to', limitName(roomState, limit.categoryId))}
         />
       ))}
       <ShortList items={moves} first={FIRST_LINES}>
         {drawMove}
       </ShortList>
-      {picker?.holder && <AssigneeSheet value={picker.holder.id} onSelect={pick} onClose={close} />}
+      {picker?.holder && (
+        <AssigneeSheet
+          subtitle={picker.title}
+          value={picker.holder.id}
+          onSelect={pick}
+          onClose={close}
+        />
+      )}
       {picker && !picker.holder && (
         <DatePickerModal
           visible
           title="New date"
+          subtitle={picker.title}
           value={picker.date}
           today={today}
           min={today}
