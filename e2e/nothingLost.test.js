@@ -5,7 +5,7 @@ import { colourAt } from '../server/areas/media/testImages.js';
 import { createRoom } from '../server/testing/people.js';
 import { assertAccessible, seeText } from './support/page.js';
 import { chooseFiles, jpegFile, seeImages } from './support/photos.js';
-import { button, choose, field, roomSwitcher, tab } from './support/steps.js';
+import { button, choose, field, roomSwitcher, tab, waitUntilStored } from './support/steps.js';
 import { inDays, startTeam } from './support/team.js';
 
 const setOffline = (page, isOffline) => page.context().setOffline(isOffline);
@@ -120,6 +120,25 @@ test('a half-typed to-do and name outlast a visit to another room', async (t) =>
   assert.equal(await field(page, 'Display name').inputValue(), 'Anabel');
   await tab(page, 'To-dos').click();
   assert.equal(await addField.inputValue(), 'Book the la');
+});
+
+test('a half-typed to-do outlasts a restart, and is gone once added', async (t) => {
+  const { ana, openList, stored } = await startTeam(t);
+  const page = await openList(ana);
+  const addField = field(page, /^Add a to-do/);
+  await addField.fill('Book the la');
+  await waitUntilStored(page, 'Book the la');
+  await page.reload();
+  assert.equal(await addField.inputValue(), 'Book the la');
+
+  await addField.fill('Book the lab');
+  await addField.press('Enter');
+  await stored((todos) => todos.length === 1);
+  await page.waitForFunction(
+    () => !Object.keys(globalThis.localStorage).some((key) => key.endsWith('/drafts')),
+  );
+  await page.reload();
+  assert.equal(await addField.inputValue(), '');
 });
 
 test('a notification asks before it leaves a form', async (t) => {

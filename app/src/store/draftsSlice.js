@@ -1,12 +1,16 @@
 // What is typed in the add fields, which unmount when scrolled away, filtered out or in another room.
+// The device's cache keeps it through a restart.
 import { createSlice } from '@reduxjs/toolkit';
 import { checkedCategoryId } from '../../../core/writes/todoRecord.js';
 import { selectCurrentRoomId, selectRoomState } from './roomSelectors.js';
+import { signedIn } from './sessionEvents.js';
 
 const slice = createSlice({
   name: 'drafts',
   initialState: [],
   reducers: { draftsSet: (_, { payload: drafts }) => drafts },
+  extraReducers: (builder) =>
+    builder.addCase(signedIn, (_, { payload: { cache } }) => cache.drafts ?? []),
 });
 
 export const draftsReducer = slice.reducer;

@@ -37,13 +37,14 @@ function roomEntries({ rooms, feeds }, roomId) {
 
 /** What the device keeps, most needed first, by the names under which `signedIn` hands it back. */
 export function cacheGroups(state) {
-  const { session, rooms, notifications } = state;
+  const { session, rooms, notifications, drafts } = state;
   const account = {
     user: session.user,
     publicUrl: session.publicUrl,
     roomsLoaded: rooms.loaded,
     currentRoomId: rooms.currentId,
     notifications,
+    drafts: drafts.length > 0 && drafts,
   };
   return [account, ...byNeed(state).map(({ id }) => roomEntries(state, id))];
 }
