@@ -18,7 +18,7 @@ test('Acceptance check 8: a shared page gets its title and image, then a summary
   const page = await product.open(ana, { path: sharing(`${site.url}/rivers`) });
   await button(page, 'Room: Biology project').waitFor();
   await assertAccessible(page);
-  for (const name of ['Room: Biology project', 'Thesis', 'Folder: General', 'Papers', 'Save']) {
+  for (const name of ['Room: Biology project', /^Thesis/, 'Folder: General', 'Papers', 'Save']) {
     await button(page.getByRole('dialog'), name).click();
   }
 
@@ -36,6 +36,16 @@ test('Acceptance check 8: a shared page gets its title and image, then a summary
   await button(page, 'Back').click();
   await button(page, 'Papers, 1 link').waitFor();
   await roomSwitcher(page, 'Thesis').waitFor();
+});
+
+test('rooms under way are offered before one that has ended', async (t) => {
+  const { product, site, ana } = await startWithLinks(t);
+  await createRoom([ana], { name: 'Last term', startDate: '2020-01-01', endDate: '2020-02-01' });
+  const page = await product.open(ana, { path: sharing(site.url) });
+  await button(page, 'Room: Biology project').click();
+  const rooms = page.getByRole('dialog', { name: 'Choose a room' });
+  await rooms.getByText(/^Ended/).waitFor();
+  assert.match(await rooms.innerText(), /Biology project\s+D-\d+\s+Last term\s+Ended/);
 });
 
 test('the link is taken out of shared text, and a reload does not share it again', async (t) => {

@@ -13,7 +13,7 @@ import Row from '../../ui/layout/Row.js';
 import Screen from '../../ui/layout/Screen.js';
 import { spacing } from '../../ui/theme.js';
 import TodayCard from '../today/TodayCard.js';
-import { selectListedRooms } from './listedRooms.js';
+import { selectListedRooms } from '../shared/listedRooms.js';
 import RoomCard from './RoomCard.js';
 import RoomsLoading from './RoomsLoading.js';
 

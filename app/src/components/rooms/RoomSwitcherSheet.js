@@ -5,8 +5,8 @@ import { selectCurrentRoomId } from '../../store/roomSelectors.js';
 import { roomOpened } from '../../store/roomsSlice.js';
 import { KeyRoundIcon, PlusIcon } from '../../ui/icons.js';
 import OptionSheet from '../../ui/overlays/OptionSheet.js';
+import { selectListedRooms } from '../shared/listedRooms.js';
 import WaitingDot from '../shared/WaitingDot.js';
-import { selectListedRooms } from './listedRooms.js';
 
 export default function RoomSwitcherSheet({ navigation, onClose }) {
   const dispatch = useDispatch();

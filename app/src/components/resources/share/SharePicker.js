@@ -1,26 +1,27 @@
 import { useNavigation } from '@react-navigation/native';
 import { useDispatch, useSelector } from 'react-redux';
 import { selectIsOnline } from '../../../store/deviceSlice.js';
-import {
-  selectRoomList,
-  selectRoomsLoaded,
-  selectRoomState,
-} from '../../../store/roomSelectors.js';
+import { selectRoomsLoaded, selectRoomState } from '../../../store/roomSelectors.js';
 import { roomOpened } from '../../../store/roomsSlice.js';
 import { showToast } from '../../../ui/feedback/toast.js';
+import { selectListedRooms } from '../../shared/listedRooms.js';
 import LinkSheet from '../LinkSheet.js';
 import ShareNotice, { SHARE_TITLE } from './ShareNotice.js';
 
+const selectIsLoading = (state) => !selectRoomsLoaded(state) && selectIsOnline(state);
+
+// Rooms arrive one by one, so the first of the list is known only once all have.
 function selectLikelyRoom(state) {
   const open = selectRoomState(state);
-  return open.room ? open : selectRoomList(state)[0];
+  if (open.room || selectIsLoading(state)) return open;
+  return selectRoomState(state, selectListedRooms(state)[0]?.id);
 }
 
 export default function SharePicker({ url, onClose }) {
   const dispatch = useDispatch();
   const navigation = useNavigation();
   const likely = useSelector(selectLikelyRoom);
-  const isLoading = useSelector((state) => !selectRoomsLoaded(state) && selectIsOnline(state));
+  const isLoading = useSelector(selectIsLoading);
 
   function handleSaved({ roomId, body: { folderId } }) {
     dispatch(roomOpened(roomId));
@@ -29,7 +30,7 @@ export default function SharePicker({ url, onClose }) {
     showToast({ title: 'Link saved' });
   }
 
-  if (likely) {
+  if (likely.room) {
     return (
       <LinkSheet
         title={SHARE_TITLE}
