@@ -155,6 +155,16 @@ test('each person’s routines are in the page, also in a room without to-dos', 
   assert.doesNotMatch(page, /NaN|undefined/);
 });
 
+test('the table of people has their days kept, and to-dos only where there are any', () => {
+  const room = routineRoom(WEEKDAYS).does('Ann', 0, 1, 2);
+  const page = () => reportPage(reportIn(room));
+  assert.match(page(), /Days kept.*Ann.*3 of 18<[^]*<b>Kept/);
+  assert.doesNotMatch(page(), /On time|Handed on/);
+  room.add(1, { assigneeId: 'Ann' });
+  assert.match(page(), /On time.*Days kept.*Ann.*0 of 1 \(0%\).*3 of 18</);
+  assert.doesNotMatch(reportPage(reportIn(newRoom())), /kept<|<b>Kept/);
+});
+
 test('the routine days of a deleted account are listed, as they count in the total', () => {
   const room = routineRoom(WEEKDAYS).does('Ben', 0, 1);
   room.state = { ...room.state, people: room.state.people.filter(({ id }) => id !== 'Ben') };

@@ -18,6 +18,7 @@ import {
   reportFileName,
   stayLabel,
   storyNote,
+  tellsOfTodos,
 } from './reportWords.js';
 
 const CHART_WIDTH = { alone: 680, besideDeadlines: 400 };
@@ -60,22 +61,32 @@ function facts({ progress: { team, usesSizes }, people, deadlines }) {
   return markup`<div class="facts">${figures.map(([figure, what]) => markup`<p><b>${figure}</b>${what}</p>`)}</div>`;
 }
 
-function peopleTable({ progress: { period, usesSizes }, people }) {
+function daysKeptLabel({ routines }) {
+  const total = sumOf(routines, ({ due }) => due);
+  return total > 0 ? countLabel({ done: sumOf(routines, ({ kept }) => kept), total }) : '—';
+}
+
+function peopleTable(report) {
+  const { period, team, usesSizes } = report.progress;
   const rate = ({ done, total }) => percentLabel(percentOf(done, total));
   const who = (person) =>
     markup`<b>${typed(person.name)}</b>${small(stayLabel(person, period.today))}`;
+  const ofTodos = [
+    ['Done', (person) => (person.total > 0 ? `${countLabel(person)} (${rate(person)})` : '—')],
+    usesSizes && ['Hours done', ({ hoursDone }) => hoursDone],
+    ['On time', onTimeLabel],
+    ['Put off', ({ putOff }) => putOff],
+    ['Took over', ({ tookOver }) => tookOver],
+    ['Handed on', ({ handedOn }) => handedOn],
+    ['Open', ({ open, overdue }) => (overdue > 0 ? `${open} (${overdue} overdue)` : open)],
+  ];
   return table(
     [
       ['Person', who],
-      ['Done', (person) => (person.total > 0 ? `${countLabel(person)} (${rate(person)})` : '—')],
-      usesSizes && ['Hours done', ({ hoursDone }) => hoursDone],
-      ['On time', onTimeLabel],
-      ['Put off', ({ putOff }) => putOff],
-      ['Took over', ({ tookOver }) => tookOver],
-      ['Handed on', ({ handedOn }) => handedOn],
-      ['Open', ({ open, overdue }) => (overdue > 0 ? `${open} (${overdue} overdue)` : open)],
+      ...(tellsOfTodos(report) ? ofTodos : []),
+      team.routines.due > 0 && ['Days kept', daysKeptLabel],
     ],
-    people,
+    report.people,
   );
 }
 

@@ -2,6 +2,7 @@ import { longDate, shortDate } from '../dates.js';
 import { hoursLabel, SIZE_HOURS } from '../progress/sizes.js';
 import { countLabel, doneLabel } from '../progress/standingWords.js';
 import { nameOf } from '../roomState.js';
+import { hasOnlyRoutines } from '../routines/routineProgress.js';
 import { plural } from '../text.js';
 
 const REPLANS_NAMED = 5;
@@ -74,12 +75,16 @@ function replanNote({ replannedOn, progress: { period } }) {
   return `The team re-planned on ${when}; dates moved that way are not counted.`;
 }
 
+/** A room of routines alone has nothing to say of to-dos, unless one was put off and then deleted. */
+export const tellsOfTodos = ({ progress, people }) =>
+  !hasOnlyRoutines(progress) || people.some(({ putOff }) => putOff > 0);
+
 /** How to read a report, as [term, explanation]. */
 export function readingNotes(report) {
   const { progress, historyFrom, isHistoryWhole } = report;
   const { small, medium, large } = SIZE_HOURS;
   const since = `It was kept from ${fullDate(historyFrom)}`;
-  return [
+  const ofTodos = [
     progress.usesSizes && [
       'Hours',
       `come from sizes, which are the team’s own estimates and not time measured: small ${small}, medium ${medium}, large ${large}. A to-do without a size counts as medium.`,
@@ -103,6 +108,13 @@ export function readingNotes(report) {
       isHistoryWhole
         ? `cannot be edited. ${since}, when the room was made.`
         : `cannot be edited. ${since}; earlier changes of dates and owners are not known.`,
+    ],
+  ];
+  return [
+    ...(tellsOfTodos(report) ? ofTodos : []),
+    progress.team.routines.due > 0 && [
+      'Kept',
+      'is a routine’s days done of days due, by each person’s own ticks. A day skipped or away is not due.',
     ],
   ].filter(Boolean);
 }
