@@ -33,6 +33,7 @@ export default function PlanReview({ plan, categories, share, children }) {
   return (
     <View style={styles.review}>
       {children}
+      {plan.wish && <WishNote wish={plan.wish} steer={request.steer} />}
       {lacksDeadlines && (
         <Banner text="No deadline still to come was found in the brief, so the plan follows the room’s dates." />
       )}
@@ -54,7 +55,6 @@ export default function PlanReview({ plan, categories, share, children }) {
           text="The brief has more than can be read at once. Add these, then plan from the rest of it."
         />
       )}
-      {plan.wish && <WishNote wish={plan.wish} steer={request.steer} />}
       {!isPartListed && (
         <PlanStatus status={status} isFromBrief={Boolean(plan.brief)} onStop={plan.stop} />
       )}
