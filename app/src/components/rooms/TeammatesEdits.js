@@ -8,6 +8,8 @@ import { changedFields } from '../../utils/changedFields.js';
 
 const DATES = { startDate: 'start', endDate: 'end' };
 
+const unbroken = (text) => text.replaceAll(' ', '\u00a0');
+
 /** Keeps the fields that have not been edited as the `room` has them, and says when a date has moved. */
 export default function TeammatesEdits({ room }) {
   const today = useSelector(selectToday);
@@ -32,6 +34,6 @@ export default function TeammatesEdits({ room }) {
 
   const moves = Object.entries(DATES)
     .filter(([field]) => status?.[field])
-    .map(([field, word]) => `the ${word} to ${longDate(status[field], today)}`);
+    .map(([field, word]) => `the ${word} to ${unbroken(longDate(status[field], today))}`);
   return moves.length > 0 && <Banner text={`A teammate has moved ${moves.join(' and ')}.`} />;
 }
