@@ -7,12 +7,16 @@ import { createApiClient } from '../app/src/services/apiClient.js';
 import { loadOlderActivity, selectFeed } from '../app/src/store/feedSlice.js';
 import { keepInvite, selectPendingInvite } from '../app/src/store/inviteSlice.js';
 import { selectMemberProgress } from '../app/src/store/progressSelectors.js';
-import { selectRoom, selectRoomState } from '../app/src/store/roomSelectors.js';
+import {
+  selectConfirmedRoom,
+  selectRoom,
+  selectRoomState,
+} from '../app/src/store/roomSelectors.js';
 import { startDevice } from '../app/src/store/testing/testDevice.js';
 import { waitUntil } from '../server/areas/ai/testing/waitUntil.js';
 import { sqliteFile } from '../server/platform/db/openDatabase.js';
 import { serverForTests } from '../server/testing/serverForTests.js';
-import { anasDevice, isSettled } from './team.js';
+import { anasDevice, isSettled, isWrite } from './team.js';
 
 const server = await serverForTests();
 
@@ -135,6 +139,25 @@ test('a rate follows a teammate’s tick and a deletion without a refresh', asyn
   await device.waitFor((state) => rate(state) === 50);
   device.save('todo.remove', { id: second.id });
   assert.equal(device.select(rate), 100);
+});
+
+test('a tick that the stream has told of leaves its answer nothing to redraw', async () => {
+  const { room, path, ben, device, network } = await anasDevice(server);
+  const { id } = await ben.post(`${path}/todos`, { title: 'Read' });
+  const confirmed = (state) => selectConfirmedRoom(state, room.id);
+  await device.waitFor((state) => confirmed(state).todos.length === 1);
+  let letThrough;
+  const held = new Promise((resolve) => (letThrough = resolve));
+  network.faultFor = (request) => isWrite(request) && { holdReply: () => held };
+
+  device.save('todo.update', { id, body: { status: 'done' } });
+  assert.equal(device.select(selectRoomState).todos[0].status, 'done');
+  await device.waitFor((state) => confirmed(state).todos[0].status === 'done');
+  const shown = device.select(selectRoomState);
+  assert.equal(device.select(isSettled), false);
+  letThrough();
+  await device.waitFor(isSettled);
+  assert.equal(device.select(selectRoomState), shown);
 });
 
 test('a room left on another device goes from this one', async () => {

@@ -1,4 +1,5 @@
 import { createSelector } from '@reduxjs/toolkit';
+import isEqual from 'react-fast-compare';
 import { memoizeByObject } from '../../../core/memoize.js';
 import { Refusal } from '../../../core/refusal.js';
 import {
@@ -13,11 +14,26 @@ import {
 import { decideWrite, ROOM_WRITES } from '../../../core/writes/catalog.js';
 import { selectUserId } from './sessionSlice.js';
 
+// Every write renews these, and the server does so by its own clock.
+const unstamped = (record) => ({ ...record, updatedAt: null, lastActiveAt: null });
+
+function holdsAlready(state, { room = state.room, put = {}, remove = {} }) {
+  const holds = (name) => (record) =>
+    isEqual(unstamped(record), unstamped(byId(state[name]).get(record.id)));
+  return (
+    room === state.room &&
+    Object.values(remove).flat().length === 0 &&
+    Object.entries(put).every(([name, records]) => records.every(holds(name)))
+  );
+}
+
 /** The room after a queued write, or a thrown Refusal. Remembered, so a new write replays only itself. */
 export const replay = memoizeByObject((state) =>
-  memoizeByObject((write) =>
-    applyChange(state, decideWrite(state, write, { actor: write.actor, now: write.queuedAt })),
-  ),
+  memoizeByObject((write) => {
+    const change = decideWrite(state, write, { actor: write.actor, now: write.queuedAt });
+    // The stream tells of a write before its answer does, which then has nothing to redraw.
+    return holdsAlready(state, change) ? state : applyChange(state, change);
+  }),
 );
 
 /** Every room by id as the user sees it: confirmed, with waiting writes on top. */
