@@ -10,6 +10,8 @@ export default function Checkbox({ checked, onChange, style, children, ...toucha
     <Touchable
       role="checkbox"
       aria-checked={checked}
+      // As on a phone. A browser would wait 50 ms, and be drawing the press as a quick tap ends.
+      delayPressIn={0}
       onPress={() => onChange(!checked)}
       style={[styles.target, style]}
       {...touchableProps}
