@@ -1,5 +1,5 @@
 import { useScrollToTop } from '@react-navigation/native';
-import { memo, useCallback, useDeferredValue, useRef } from 'react';
+import { memo, useCallback, useDeferredValue, useMemo, useRef } from 'react';
 import { FlatList, StyleSheet, View } from 'react-native';
 import { shallowEqual, useSelector } from 'react-redux';
 import { selectTrueActivity } from '../../store/feedSelectors.js';
@@ -14,8 +14,11 @@ import HomeSummary from './HomeSummary.js';
 import { FIRST_ROWS, useHeldFeed } from './useHeldFeed.js';
 import { useOlderActivity } from './useOlderActivity.js';
 
-const Home = memo(function Home({ items, hasOlder }) {
-  const { status, loadOlder } = useOlderActivity();
+// A cell, and always drawn as one of the first. On the web, a list leaves its header out when it
+// guesses where new rows lie, and would then draw a dozen at once and drop those in view.
+const SUMMARY = { id: 'summary' };
+
+const Home = memo(function Home({ items, hasOlder, status, loadOlder }) {
   const list = useRef(null);
   const { rows, isCut, showAll, newCount, onScroll, onHeaderLayout, showNew } = useHeldFeed(
     items,
@@ -28,9 +31,15 @@ const Home = memo(function Home({ items, hasOlder }) {
     [],
   );
   const oldest = hasOlder || isCut ? null : rows?.at(-1);
+  const cells = useMemo(() => [SUMMARY, ...(rows ?? [])], [rows]);
   const renderItem = useCallback(
-    ({ item, index }) => <FeedRow entry={item} isFirst={index === 0} isLast={item === oldest} />,
-    [oldest],
+    ({ item, index }) =>
+      item === SUMMARY ? (
+        <HomeSummary onLayout={onHeaderLayout} onScrollTo={scrollTo} />
+      ) : (
+        <FeedRow entry={item} isFirst={index === 1} isLast={item === oldest} />
+      ),
+    [oldest, onHeaderLayout, scrollTo],
   );
 
   function handleEndReached() {
@@ -43,11 +52,10 @@ const Home = memo(function Home({ items, hasOlder }) {
       <FlatList
         ref={list}
         testID="home"
-        data={rows}
+        data={cells}
         renderItem={renderItem}
         // Keeps `renderItem` as it is, so that a new page redraws none of the rows before it.
         strictMode
-        ListHeaderComponent={<HomeSummary onLayout={onHeaderLayout} onScrollTo={scrollTo} />}
         onScroll={onScroll}
         scrollEventThrottle={50}
         ListFooterComponent={
@@ -59,7 +67,7 @@ const Home = memo(function Home({ items, hasOlder }) {
         }
         onEndReached={handleEndReached}
         onEndReachedThreshold={0.5}
-        initialNumToRender={FIRST_ROWS}
+        initialNumToRender={1 + FIRST_ROWS}
         maxToRenderPerBatch={4}
         updateCellsBatchingPeriod={10}
         windowSize={5}
@@ -85,7 +93,12 @@ const Home = memo(function Home({ items, hasOlder }) {
 export default function HomeScreen() {
   const hasOlder = useDeferredValue(useSelector((state) => selectFeed(state)?.hasOlder));
   const items = useDeferredValue(useSelector(selectTrueActivity, shallowEqual));
-  return <Home items={items} hasOlder={hasOlder} />;
+  const { status, loadOlder } = useOlderActivity();
+  // A page is loading until its rows are drawn, or the list would ask for the next one at once.
+  const lastStatus = useDeferredValue(status);
+  return (
+    <Home items={items} hasOlder={hasOlder} status={status ?? lastStatus} loadOlder={loadOlder} />
+  );
 }
 
 const styles = StyleSheet.create({

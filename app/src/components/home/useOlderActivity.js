@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useCallback, useState } from 'react';
 import { useDispatch, useSelector } from 'react-redux';
 import { succeeds } from '../../services/succeeds.js';
 import { loadOlderActivity } from '../../store/feedSlice.js';
@@ -10,10 +10,10 @@ export function useOlderActivity() {
   const roomId = useSelector(selectCurrentRoomId);
   const [status, setStatus] = useState(null);
 
-  async function loadOlder() {
+  const loadOlder = useCallback(async () => {
     setStatus('loading');
     setStatus((await succeeds(dispatch(loadOlderActivity(roomId)))) ? null : 'failed');
-  }
+  }, [dispatch, roomId]);
 
   return { status, loadOlder };
 }
