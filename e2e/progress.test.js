@@ -67,6 +67,8 @@ test('when someone leaves, their work stays theirs and the chart does not move',
   await ben.post(`/rooms/${room.id}/leave`);
   for (const text of ['100%', 'Left the room']) await seeText(lineOf(page, ben), text);
   await seeText(lineOf(page, null), '0 of 2');
+  // The chart is redrawn with the workload, after the people.
+  await page.getByRole('img', { name: 'Unassigned: 2 open' }).waitFor();
   assert.equal(await chart.innerHTML(), drawing);
   await openPageOf(page, ben);
   for (const day of [5, 10, 15]) await seeText(page, `Done ${day} Mar`);

@@ -1,8 +1,6 @@
 import { StyleSheet, View } from 'react-native';
-import { useSelector } from 'react-redux';
 import { growthSentence } from '../../../../../core/progress/chartWords.js';
 import { forecastSentence, rangeSentence } from '../../../../../core/progress/forecastWords.js';
-import { selectBurnUp } from '../../../store/progressSelectors.js';
 import AppText from '../../../ui/AppText.js';
 import Card from '../../../ui/layout/Card.js';
 import { ListPlusIcon } from '../../../ui/icons.js';
@@ -11,9 +9,8 @@ import { spacing } from '../../../ui/theme.js';
 import { useTheme } from '../../../ui/useTheme.js';
 import BurnUpChart from '../chart/BurnUpChart.js';
 
-export default function ForecastCard({ progress }) {
+export default function ForecastCard({ progress, chart }) {
   const { colors } = useTheme();
-  const chart = useSelector(selectBurnUp);
 
   return (
     <Card style={styles.card}>

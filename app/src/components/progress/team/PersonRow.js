@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { memo } from 'react';
+import isEqual from 'react-fast-compare';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSelector } from 'react-redux';
 import { percentLabel } from '../../../../../core/progress/percent.js';
@@ -79,7 +80,8 @@ function PersonRow({ line, mostHours, today, divider }) {
   );
 }
 
-export default memo(PersonRow);
+// Every change to the room makes all lines anew.
+export default memo(PersonRow, isEqual);
 
 const styles = StyleSheet.create({
   rate: { alignItems: 'center', gap: 2 },
