@@ -1,11 +1,12 @@
 import os from 'node:os';
+import { sumOf } from '../../../../core/lists.js';
 
 const SAMPLE_MS = 400;
 // A core that is a third in use is still worth a thread.
 const TOLERATED_USE = 0.35;
 
 function sample() {
-  const idleMs = os.cpus().reduce((sum, { times }) => sum + times.idle, 0);
+  const idleMs = sumOf(os.cpus(), ({ times }) => times.idle);
   const { user, system } = process.cpuUsage();
   return { at: performance.now(), oursForTheTakingMs: idleMs + (user + system) / 1000 };
 }

@@ -4,6 +4,7 @@ import { mkdir, readdir, readFile, rename, rm, stat, statfs, writeFile } from 'n
 import path from 'node:path';
 import { downloadFile } from 'ipull';
 import lockfile from 'proper-lockfile';
+import { sumOf } from '../../../../core/lists.js';
 import { repackAsGguf } from './repackAsGguf.js';
 
 const WAIT_FOR_OTHER_SERVER = { forever: true, minTimeout: 200, maxTimeout: 2000 };
@@ -12,7 +13,7 @@ const DOWNLOAD_RETRY = { retries: 5, factor: 2, minTimeout: 200, maxTimeout: 500
 // The database may be on the same disk.
 const SPARE_BYTES = 1e9;
 
-const totalOf = (sources) => sources.reduce((sum, { bytes }) => sum + bytes, 0);
+const totalOf = (sources) => sumOf(sources, ({ bytes }) => bytes);
 
 async function checksumOf(file) {
   const hash = createHash('sha256');
@@ -56,7 +57,7 @@ async function requireSpace(folder, bytes) {
 async function bytesTakenIn(folder) {
   const files = await readdir(folder);
   const stats = await Promise.all(files.map((file) => stat(path.join(folder, file))));
-  return stats.reduce((sum, { blocks }) => sum + blocks * 512, 0);
+  return sumOf(stats, ({ blocks }) => blocks * 512);
 }
 
 /** Sources stay in a folder of their own until the file is whole, so a cut-off download resumes. */
