@@ -1,4 +1,4 @@
-// Model-written and model-labelled. None was used to tune a prompt.
+// Model-written and model-labelled. None was used to tune the prompt that it scores.
 // Today is 1 March 2027. `due` are the deadlines and `others` the text's other dates to come. Each of
 // the `requirements` is a pattern that one to-do must match; a brief without them is read only as far
 // as its deadlines.
@@ -37,15 +37,7 @@ A mapping tutorial is offered on 23 March for anyone new to the software. The de
 
 Small print
 Grades are released on 10 May. Credit all photographs and data that are not your own. Extensions are granted to whole teams only, and only if requested before the day. Printing is at your own expense, so keep colour for where it counts.`,
-    {
-      isOnePage: true,
-      requirements: [
-        'pedestrian|crossing',
-        '15',
-        '12.page|2 options|two options',
-        '10.minute|ten.minute',
-      ],
-    },
+    { isOnePage: true },
   ),
   brief(
     'Win the schools water challenge',
@@ -73,10 +65,7 @@ Ask the caretaker before you touch a meter or a valve. Do not enter plant rooms 
 
 Prizes
 Winners are announced on April 30. The first prize is a rainwater tank, fitted free of charge, and each finalist receives a book token. Entries stay the property of their authors, though we may quote from them in our newsletter and on our website.`,
-    {
-      isOnePage: true,
-      requirements: ['150.word|expression of interest', 'meter', '60', '5.minute|five.minute'],
-    },
+    { isOnePage: true },
   ),
   brief(
     'Get through Introduction to Sociology',
@@ -128,7 +117,9 @@ The essay is due 4/5.`,
     `Each team picks one routine on its ward and suggests how it could be made safer. Your plan for the
 audit has to be emailed to your supervisor by
 Thu 18 Mar. The library holds a drop-in on searching databases on Wed 31 Mar. The written evaluation,
-with its references, is due on Tue 20 Apr.`,
+with its references, is due on Tue 20 Apr. For the evaluation, observe 20 handovers and talk to 4 ward
+managers. Keep it under 2,500 words.`,
+    { requirements: ['20|twenty', '4|four', '2,?500'] },
   ),
   brief(
     'Make our game for the studio class',
@@ -156,7 +147,8 @@ with its references, is due on Tue 20 Apr.`,
     'Finish the translation seminar',
     '03-26, 04-23',
     '04-02',
-    `Our first class was on 8 February. Please bring a finished draft of your chapter on Friday, March 26, when we will swap them. There is no class on Friday, April 2. Revised translations with a commentary are due Friday, April 23 at 5pm.`,
+    `Our first class was on 8 February. Please bring a finished draft of your chapter on Friday, March 26, when we will swap them. There is no class on Friday, April 2. Revised translations with a commentary are due Friday, April 23 at 5pm. The draft should cover 18 pages of the original. In the commentary, compare 2 published translations and add a glossary of 40 terms.`,
+    { requirements: ['18', '2 |two', '40'] },
   ),
   brief(
     'Publish our conference paper',
@@ -175,7 +167,6 @@ Early registration opens: 21 June 2027`,
     '03-25',
     `마케팅원론 팀 프로젝트 안내
 주제 제안서는 3월 18일까지 제출하세요. 3월 25일에는 현직 마케터 특강이 있습니다. 소비자 30명을 설문한 뒤 분석 보고서를 4월 15일까지 올려야 합니다. 최종 발표는 4월 29일이며 팀당 15분입니다.`,
-    { requirements: ['30', '15'] },
   ),
   brief(
     '창업 경진대회 나가기',
@@ -185,7 +176,9 @@ Early registration opens: 21 June 2027`,
 - 사전 설명회: 2027. 3. 10.(수)
 - 사업계획서 마감: 2027. 3. 24.(수)
 - 서류 결과 발표: 2027. 4. 7.(수)
-- 결선 발표 심사: 2027. 4. 21.(수)`,
+- 결선 발표 심사: 2027. 4. 21.(수)
+사업계획서에는 경쟁사 5곳을 분석한 내용이 들어가야 합니다. 결선 발표는 슬라이드 12장 이내로 준비하세요.`,
+    { requirements: ['5', '12'] },
   ),
   brief(
     '物理実験のレポートを仕上げる',
@@ -216,7 +209,8 @@ Early registration opens: 21 June 2027`,
     'Terminar el trabajo de historia del arte',
     '03-17, 04-21',
     '03-24',
-    `El esquema del trabajo se entrega el 17 de marzo. El 24 de marzo visitaremos el museo. La versión definitiva debe subirse al campus virtual antes del 21 de abril.`,
+    `El esquema del trabajo se entrega el 17 de marzo. El 24 de marzo visitaremos el museo. La versión definitiva debe subirse al campus virtual antes del 21 de abril. En la versión definitiva hay que comentar 6 cuadros y citar 10 libros.`,
+    { requirements: ['6|seis', '10|diez'] },
   ),
   brief(
     'Réussir notre projet de chimie',

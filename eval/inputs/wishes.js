@@ -4,51 +4,51 @@ const on = (goal, wishes) => wishes.map(([steer, check]) => ({ goal, steer, ...c
 const isShorter = true;
 
 export const WISHES = [
-  ...on('Make a short horror film', [
-    ['we’re not doing auditions', { none: 'audition' }],
-    ['leave out the storyboard', { none: 'storyboard' }],
-    ['add special effects make-up', { more: 'make-?up|effect|prosthetic|blood' }],
-    ['this is too much', { isShorter }],
-    ['we need something about permits', { more: 'permi' }],
-    ['get rid of music and posters', { none: 'music|poster' }],
+  ...on('Stage a school musical', [
+    ['costumes are taken care of', { none: 'costume' }],
+    ['scrap the tickets', { none: 'ticket' }],
+    ['add something on lighting', { more: 'light' }],
+    ['way too long', { isShorter }],
+    ['we forgot about fundraising', { more: 'fund|sponsor|donat|rais' }],
+    ['without auditions or posters', { none: 'audition|poster' }],
   ]),
-  ...on('Open an online shop for used vinyl records', [
-    ['photos are done already', { none: 'photo' }],
-    ['more about shipping', { more: 'ship|packag|deliver|courier|postage' }],
-    ['NO SOCIAL MEDIA', { none: 'social media' }],
-    ['keep it minimal', { isShorter }],
-    ['taxes', { more: 'tax|VAT' }],
+  ...on('Launch a study timer app', [
+    ['we have the designs already', { none: 'design' }],
+    ['more about privacy', { more: 'priva|data|GDPR|encrypt|consent' }],
+    ['NO BETA TESTING', { none: 'beta' }],
+    ['just the essentials', { isShorter }],
+    ['accessibility', { more: 'accessib|screen reader|contrast|WCAG' }],
     [
-      'skip pricing, add customer service',
-      { none: 'pric', more: 'customer|support|return|inquir|FAQ' },
+      'forget the store, add marketing',
+      { none: 'store', more: 'market|promot|social|advert|campaign' },
     ],
   ]),
-  ...on('Take a week-long trip to Iceland', [
-    ['flights are booked', { none: 'flight' }],
-    ['we don’t need insurance', { none: 'insurance' }],
-    ['please cover hiking', { more: 'hik|trail|boots|trek' }],
-    ['half as many', { isShorter }],
-    ['put in some things about saving money', { more: 'sav|budget|cheap|money|cost|discount' }],
+  ...on('Hold a charity quiz night for 80 people', [
+    ['the venue is booked', { none: 'venue' }],
+    ['we don’t want prizes', { none: 'prize' }],
+    ['please include food', { more: 'food|snack|cater|menu|drink|refresh' }],
+    ['fewer tasks', { isShorter }],
+    ['can you put in some bits about safety', { more: 'safe|fire|first.aid|emergenc|risk' }],
   ]),
-  ...on('Pass the organic chemistry final', [
-    ['remove flashcards', { none: 'flashcard' }],
-    ['more on reaction mechanisms', { more: 'mechanism|reaction' }],
-    ['anything but past papers', { none: 'past paper' }],
-    ['a short list is enough', { isShorter }],
-    ['we should also get enough sleep', { more: 'sleep|rest|bed' }],
+  ...on('Write a group report on microplastics', [
+    ['take out proofreading', { none: 'proofread' }],
+    ['more on interviews', { more: 'interview' }],
+    ['everything except citations', { none: 'citation' }],
+    ['trim it a bit', { isShorter }],
+    ['it should have charts too', { more: 'chart|graph|visual' }],
   ]),
-  ...on('제주도 졸업 여행 다녀오기', [
-    ['숙소는 이미 잡았어요', { none: '숙소' }],
-    ['맛집 관련해서 더 추가해 줘', { more: '맛집|식당|음식|레스토랑' }],
+  ...on('학과 사진 전시회 열기', [
+    ['포스터는 필요 없어요', { none: '포스터' }],
+    ['예산 관련 할 일도 넣어 줘', { more: '예산|비용|지출|후원' }],
   ]),
-  ...on('Einen Spendenlauf organisieren', [
-    ['ohne Sponsoren', { none: 'Sponsor' }],
-    ['bitte kürzer', { isShorter }],
+  ...on('Eine Klassenfahrt nach Prag planen', [
+    ['keine Versicherung', { none: 'Versicherung' }],
+    ['das ist zu viel', { isShorter }],
   ]),
-  ...on('Organizar una fiesta sorpresa para Lucía', [
-    ['nada de decoración', { none: 'decora' }],
-    ['añade algo sobre fotos', { more: 'foto' }],
+  ...on('Grabar un pódcast sobre ciencia', [
+    ['quita la portada', { none: 'portada' }],
+    ['más cosas sobre patrocinadores', { more: 'patrocin' }],
   ]),
-  ...on('環境問題についてクラスで発表する', [['スライドは使いません', { none: 'スライド' }]]),
-  ...on('开发一个记账应用', [['多写一些测试方面的任务', { more: '测试' }]]),
+  ...on('文化祭でクレープの屋台を出す', [['看板は作りません', { none: '看板' }]]),
+  ...on('举办一场班级篮球赛', [['再加一些宣传方面的任务', { more: '宣传|海报|推广' }]]),
 ];

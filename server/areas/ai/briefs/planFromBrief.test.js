@@ -50,7 +50,8 @@ test('each deadline of a brief is a category with its words, and with work that 
 });
 
 test('a to-do holds no date or number that the brief lacks', async (t) => {
-  const parts = { Report: ['Survey 50 people', 'Survey 200 teachers', 'Draft it by 2 February'] };
+  const invented = ['Read 15 books', 'Survey 200 teachers', 'Draft it by 2 February'];
+  const parts = { Report: ['Survey 50 people', ...invented] };
   const { ask } = await startWithModel(t, { deadlines, parts });
   const { todos } = await ask({ ...REQUEST, brief: BRIEF });
   const kept = todos.filter(({ category }) => category === 'Report');

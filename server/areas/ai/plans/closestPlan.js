@@ -7,6 +7,9 @@ const KOREAN = /\p{sc=Hangul}/u;
 const WEIGHTS = { head: 1.5, leading: 1, other: 0.4 };
 // "A podcast about marathons" is a podcast: what follows these words is only its subject.
 const SUBJECT = /(?<=\s\S+)\s(?:about|and|at|by|for|from|in|on|that|to|with)\s.*/is;
+const FITS_ANY_KIND = new Set(
+  termsOf('complete create do finish get hold host launch make organise plan prepare start take'),
+);
 
 const pairOf = (terms) => terms.toSorted().join('+');
 
@@ -55,17 +58,18 @@ function englishCues(goal) {
   const weights = [...terms, ...pairs]
     .filter((cue) => CUES.has(cue))
     .map((cue) => [cue, sumOf(cue.split('+'), weightOf)]);
-  return { weights: new Map(weights), head: leading.at(-1) };
+  return { weights: new Map(weights), head: leading.at(-1), verb: leading[0] };
 }
 
 /**
- * { plan, isSure }: the worked plan of the most similar kind, if the goal names any. It is not sure
- * where the kind is named only in passing, as in "Bake a wedding cake".
+ * [{ plan, isSure }]: the worked plans of the kinds that the goal names, the most similar first.
+ * One is not sure where its kind is named in passing ("Bake a wedding cake"), or the goal does
+ * something else with it ("Sell the piano").
  */
-export function closestPlan(written) {
+export function closestPlans(written) {
   const goal = written.replace(/\p{Sc}/gu, ' money ');
   const isKorean = KOREAN.test(goal);
-  const { weights, head } = isKorean ? { weights: koreanCues(goal) } : englishCues(goal);
+  const { weights, head, verb } = isKorean ? { weights: koreanCues(goal) } : englishCues(goal);
   const kindsIn = ({ match }) => Object.keys(match).filter((cue) => match[cue].includes('kind'));
   const matches = index.search([...weights.keys()].join(' '), {
     tokenize: (query) => query.split(' '),
@@ -74,8 +78,12 @@ export function closestPlan(written) {
   });
   // MiniSearch multiplies a score by the number of terms matched, which would let hints decide.
   const strength = ({ score, queryTerms }) => score / queryTerms.length;
-  const [best] = matches.sort((a, b) => strength(b) - strength(a));
-  if (!best) return {};
-  const isSure = isKorean || kindsIn(best).some((cue) => cue.split('+').includes(head));
-  return { plan: WORKED_PLANS[best.id], isSure };
+  return matches
+    .sort((a, b) => strength(b) - strength(a))
+    .map((found) => {
+      const plan = WORKED_PLANS[found.id];
+      const namesKind = kindsIn(found).some((cue) => cue.split('+').includes(head));
+      const doesTheSame = FITS_ANY_KIND.has(verb) || termsOf(plan.text).includes(verb);
+      return { plan, isSure: isKorean || (namesKind && doesTheSame) };
+    });
 }

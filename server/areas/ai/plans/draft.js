@@ -4,10 +4,11 @@ import { saysTheSame, termsOf } from '../../../../core/suggestions/terms.js';
 import { comparable } from '../../../../core/text.js';
 import { spelledDates } from '../briefs/spelledDates.js';
 import { ENGLISH, isWrittenIn } from '../language.js';
+import { BLANK } from './ideas.js';
 import { readMarked, USUAL_MARKS, writeMarked } from './marks.js';
 import { createRepeatCheck } from './sameWork.js';
 import { isRuledOut } from './wish.js';
-import { BLANK, peculiarTerms } from './workedPlans.js';
+import { holdsWord, peculiarWords } from './workedPlans.js';
 
 // Beyond this many of a room's titles, only exact repeats are looked for, to keep the API quick.
 const COMPARED_TITLES = 300;
@@ -25,7 +26,7 @@ export function createDraft({ task, language, wish, ask, onTodo }) {
   const others = existing.slice(-COMPARED_TITLES).filter((title) => title !== task.todo?.title);
   const repeatsExisting = createRepeatCheck(others, ask);
   const headings = [];
-  const stray = new Set();
+  const stray = [];
 
   // A date in a title is made up, or goes stale when its deadline moves, unless it is the goal's subject.
   async function holdsDate(title) {
@@ -39,7 +40,8 @@ export function createDraft({ task, language, wish, ask, onTodo }) {
     if (language === ENGLISH && !title.includes(' ')) return 'malformed';
     if (knownExactly.has(title.toLowerCase())) return 'repeat';
     if (taken.some((other) => saysTheSame(title, other))) return 'repeat';
-    if (termsOf(title).some((term) => stray.has(term)) || (await holdsDate(title))) return 'stray';
+    const terms = new Set(termsOf(title));
+    if (stray.some((word) => holdsWord(terms, word)) || (await holdsDate(title))) return 'stray';
     if (isRuledOut(wish, title, language)) return 'unwanted';
     return (await repeatsExisting(title)) ? 'repeat' : null;
   }
@@ -55,7 +57,7 @@ export function createDraft({ task, language, wish, ask, onTodo }) {
     /** Refuses what belongs to these worked plans' goals and not to this one, such as "Lisbon". */
     distrust(plans, ownText) {
       const own = new Set(termsOf(ownText));
-      for (const term of plans.flatMap(peculiarTerms)) if (!own.has(term)) stray.add(term);
+      stray.push(...plans.flatMap(peculiarWords).filter((word) => !holdsWord(own, word)));
     },
     /** A field for a stage's name, which `onName` hears. No name comes twice, nor one of `reserved`. */
     heading(label, reserved, onName) {
@@ -73,12 +75,12 @@ export function createDraft({ task, language, wish, ask, onTodo }) {
     },
     /**
      * A field for a to-do. `place(todo)` gives its category and date, and anything else that code
-     * decides. `isAllowed(title)` is a check of the form's own.
+     * decides. `isAllowed(title)` is a check of the form's own. With `marks`, the title is enough.
      */
-    todo({ label, key, place, isAllowed = () => true }) {
+    todo({ label, key, marks: given, place, isAllowed = () => true }) {
       async function keep(text) {
         if (todos.length === MOST_SUGGESTIONS) return null;
-        const { marks, ...written } = readMarked(text);
+        const { marks, ...written } = readMarked(text, given);
         const title = cleanTitle(written.title);
         const fault = title && !isAllowed(title) ? 'stray' : await faultIn(title);
         if (fault) faults.push(fault);
@@ -87,9 +89,9 @@ export function createDraft({ task, language, wish, ask, onTodo }) {
         taken.push(title);
         todos.push(todo);
         onTodo(todo);
-        return writeMarked({ title, marks });
+        return given ? title : writeMarked({ title, marks });
       }
-      return { label, key, tokens: TODO_TOKENS, endings: USUAL_MARKS, keep };
+      return { label, key, tokens: TODO_TOKENS, endings: !given && USUAL_MARKS, keep };
     },
   };
 }

@@ -17,13 +17,10 @@ function repeatOf(mark) {
   return WEEKDAYS.includes(mark) ? { weekdays: [WEEKDAYS.indexOf(mark) + 1] } : undefined;
 }
 
-/** { title, size, everyone, repeat?, marks }. A line without a size counts as medium. */
-export function readMarked(line) {
+/** { title, size, everyone, repeat?, marks }. A line without marks has the `usual` ones. */
+export function readMarked(line, usual = 'medium') {
   const [title, ...rest] = line.split(/[|｜]/);
-  const words = rest
-    .join(' ')
-    .toLowerCase()
-    .split(/[\s,.]+/);
+  const words = (rest.join(' ').trim() || usual).toLowerCase().split(/[\s,.]+/);
   const size = words.find((word) => SIZES.includes(word)) ?? 'medium';
   const everyone = words.includes('all');
   const often = words.find(repeatOf);
@@ -38,6 +35,3 @@ export function readMarked(line) {
 }
 
 export const writeMarked = ({ title, marks }) => `${title} | ${marks}`;
-
-/** For the model only to read, without the usual "once". */
-export const writeBriefly = (todo) => writeMarked(todo).replace(/ once$/, '');

@@ -3,7 +3,7 @@ import { test } from 'node:test';
 import { cleanCategory, cleanTitle } from '../../../../core/suggestions/cleanUp.js';
 import { languagesOf, MODELS } from '../models/catalogue.js';
 import { startWithModel } from '../testing/startWithModel.js';
-import { closestPlan } from './closestPlan.js';
+import { closestPlans } from './closestPlan.js';
 import { readMarked } from './marks.js';
 import { SHOWN_IN } from './shownInLanguages.js';
 import { WORKED_PLANS } from './workedPlans.js';
@@ -44,9 +44,10 @@ test('the worked plan is chosen by the kind of goal, not by its subject or a com
     '토익 900점': /오픽/,
     '게임 리뷰 유튜브 시작하기': /유튜브/,
   };
-  for (const [goal, kind] of Object.entries(kinds)) assert.match(closestPlan(goal).plan.goal, kind);
+  for (const [goal, kind] of Object.entries(kinds))
+    assert.match(closestPlans(goal)[0].plan.goal, kind);
   for (const goal of ['Make and open something by night', '아이들에게 그림책 읽어 주기']) {
-    assert.deepEqual(closestPlan(goal), {});
+    assert.deepEqual(closestPlans(goal), []);
   }
 });
 
@@ -55,9 +56,69 @@ test('a kind that is named only in passing lends its ideas only if the model agr
   const isGivenIdeas = async (goal, isOtherKind) => {
     model.script({ isOtherKind });
     await ask({ goal });
-    return model.requests.at(-1).messages.at(-1).content.includes('Ideas');
+    return model.requests.at(-1).messages.at(-1).content.includes('Idea:');
   };
   assert.equal(await isGivenIdeas('Bake a wedding cake', true), false);
   assert.equal(await isGivenIdeas('Bake a wedding cake', false), true);
   assert.equal(await isGivenIdeas('Plan a wedding', true), true);
+  assert.equal(await isGivenIdeas('Sell our old piano', true), false);
+  assert.equal(await isGivenIdeas('Learn the piano', true), true);
+});
+
+const ideasGiven = (model) =>
+  model.requests
+    .at(-1)
+    .messages.at(-1)
+    .content.match(/(?<=^Idea: ).*/gm);
+
+test('a to-do has the marks of its idea, unless the model writes its own', async (t) => {
+  const plan = [
+    { name: 'Prepare', todos: ['Write the ghost story', 'Sketch each shot | small all'] },
+    { name: 'Shoot', todos: ['Borrow a camera', 'Rehearse in the cellar', 'Film at night'] },
+  ];
+  const { ask } = await startWithModel(t, { plan });
+  const { todos } = await ask({ goal: 'Make a short horror film' });
+  assert.deepEqual(
+    todos.slice(1).map(({ size, everyone }) => [size, everyone]),
+    [
+      ['small', true],
+      ['small', false],
+      ['medium', true],
+      ['large', true],
+    ],
+  );
+});
+
+test('a stage that is cut short keeps the idea that it leads up to', async (t) => {
+  const { ask, model } = await startWithModel(t, { wish: { shorter: true } });
+  await ask({ goal: 'Make a short horror film', steer: 'shorter' });
+  assert.deepEqual(ideasGiven(model).slice(3, 6), [
+    'Shoot',
+    'Borrow camera and sound gear',
+    'Shoot every scene',
+  ]);
+});
+
+test('a Korean goal of an unknown kind gets the ideas for its last verb', async (t) => {
+  const plan = [{ name: '준비', todos: ['자료 찾아보기'] }];
+  const { ask, model } = await startWithModel(t, { plan });
+  for (const [goal, firstStage] of [
+    ['낡은 소파 고치기', '진단'],
+    ['지명 유래 조사해서 안내판 세우기', '설계'],
+    ['아이들에게 그림책 읽어 주기', '준비'],
+  ]) {
+    await ask({ goal });
+    assert.equal(ideasGiven(model)[0], firstStage);
+  }
+});
+
+test('a line is refused for a word of an example, not for sharing letters with it', async (t) => {
+  const wanted = ['ポスターを作る', 'プランを選ぶ'];
+  const plan = [{ name: '準備', todos: [...wanted, 'スタンプラリーを開く'] }];
+  const { ask } = await startWithModel(t, { plan, inEnglish: 'Hang nameplates' });
+  const { todos } = await ask({ goal: '桜の木に名札を付ける' });
+  assert.deepEqual(
+    todos.map(({ title }) => title),
+    wanted,
+  );
 });

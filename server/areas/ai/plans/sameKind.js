@@ -1,7 +1,9 @@
 // The model follows a worked plan closely, and a shared word can find the wrong one.
 import { yesOrNoAbout } from '../forms.js';
-import { closestPlan } from './closestPlan.js';
+import { closestPlans } from './closestPlan.js';
 import { shortTitle } from './forms/common.js';
+
+const MOST_TRIED = 2;
 
 const isSameKind = yesOrNoAbout({
   name: 'sameKind',
@@ -21,13 +23,15 @@ const isSameKind = yesOrNoAbout({
     ['Get our parking app into the stores', 'Launch a recipe sharing app', 'yes'],
     ['Measure noise on our street and write an essay', 'Write a group paper on heat islands', 'no'],
     ['Put on a birthday party for Omar', 'Throw a surprise party for Nadia’s 40th', 'yes'],
-    ['Carve a garden bench', 'Start a rooftop herb garden', 'no'],
+    ['Dig a frog pond in the kitchen garden', 'Start a rooftop herb garden', 'no'],
+    ['Come in the top ten at the lake triathlon', 'Finish a sprint triathlon', 'yes'],
+    ['Scan the old school newspapers', 'Start a newsletter on personal finance', 'no'],
   ],
 });
 
 /** The worked plan that takes much the same steps as a goal, if there is one. */
 export async function planOfSameKind(goal, ask) {
-  const { plan, isSure } = closestPlan(goal);
-  if (!plan || isSure) return plan;
-  return (await isSameKind(goal, plan.goal, ask)) ? plan : undefined;
+  for (const { plan, isSure } of closestPlans(goal).slice(0, MOST_TRIED)) {
+    if (isSure || (await isSameKind(goal, plan.goal, ask))) return plan;
+  }
 }

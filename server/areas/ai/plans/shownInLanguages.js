@@ -1,7 +1,6 @@
 // Among English examples and ideas, the model writes English unless its last example is in the
 // goal's own language.
 import { shown } from './shownPlans.js';
-import { readPlan } from './workedPlans.js';
 
 const jam = (plan) =>
   shown(
@@ -52,7 +51,7 @@ export const SHOWN_IN = {
   Korean: shown(
     `[동네 책방] 지도 만들기
     기획: 소개할 책방 정하기 | small all; 책방 주인에게 허락 받기 | small; 재료 구입하기 | small
-    제작: 동네 책방 방문해 조사하기 | medium; 소개 글 쓰기 | large; 지도 그리기 | large; 틀린 정보 점검하기 | small
+    제작: 동네 책방 방문해 조사하기 | medium; 소개 글 쓰기 | large; 틀린 정보 점검하기 | small; 지도 그리기 | large
     배포: SNS에 홍보하기 | small; 지도 인쇄하기 | small; 동네 책방 지도 나눠 주기 | medium all`,
     `[학교 맛집] 지도 만들기
     기획: 소개할 맛집 정하기 | small all; 맛집 주인에게 허락 받기 | small; 재료 구입하기 | small
@@ -63,18 +62,10 @@ export const SHOWN_IN = {
     `[商店街]で[スタンプラリー]を開く
     準備: 商店街の許可をもらう | small; 日程とコースを決める | small all; スタンプと景品を買う | small
     制作: 地図をデザインする | large; 各店にスタンプ台を置く | medium; コースを試しに歩く | medium all; チラシで告知する | medium
-    本番: スタンプラリーを実施する | large all; 景品を渡す | small; 結果を報告する | small`,
+    本番: スタンプラリーを実施する | large all; 参加者を数える | small; 景品を渡す | small`,
     `Hold a [treasure hunt]
     Prepare: Get permission | small; Set the date and route | small all; Buy prizes | small
     Make: Design the map | large; Hide the clues | medium; Advertise with flyers | medium
     Hold: Hold the treasure hunt | large all; Hand out the prizes | small`,
   ),
-};
-
-/** For a goal of a kind that the library lacks. With no ideas to follow, the model's Korean rambles. */
-export const ANY_KIND_IN = {
-  Korean: readPlan(`[무엇]
-    준비: 방법과 사례 조사하기 | medium; 장소 정하고 허락 받기 | small; 재료와 도구 구입하기 | small
-    실행: 역할과 규칙 정하기 | small all; 무엇 시작하기 | large; 점검하고 보완하기 | medium
-    마무리: 무엇 완성하기 | large all; 결과 정리하기 | medium; 주변에 알리기 | small`),
 };

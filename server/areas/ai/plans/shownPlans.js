@@ -22,14 +22,14 @@ export const SHOWN_PLANS = [
     Race: Invite supporters | small; Race the soapbox cart down Mill Hill | medium all; Post the results and photos | small`,
     `Enter a [model boat] regatta
     Plan: Read the rules and register | small; Design the model boat | medium all; Buy the materials | small
-    Build: Build the hull | large; Test it on a pond | medium all; Fix what broke | medium
+    Build: Build the hull | large; Fit the rudder | medium; Test it on a pond | medium all; Fix what broke | medium
     Race: Invite supporters | small; Race the model boat | medium all; Post the results and photos | small`,
   ),
   shown(
     `Digitise [Grandpa's 600 negatives]
-    Gather: Ask for Grandpa's negatives | small; Pick the best negatives | medium all; Borrow a film scanner | small
-    Scan: Test the scanner's settings | small; Scan the 600 negatives | large; Correct faded colours | large; Write the captions | medium
-    Share: Back up the files | small; Order the prints | small; Hand over Grandpa's digitised negatives | small`,
+    Gather: Ask for Grandpa's negatives | small; Borrow a film scanner | small; Pick the best negatives | medium all
+    Scan: Scan the 600 negatives | large; Correct faded colours | large; Write the captions | medium
+    Share: Order the prints | small; Back up the files | small; Hand over Grandpa's digitised negatives | small`,
     `Make a [wedding] photo album
     Gather: Ask for wedding photos | small; Pick the best shots | medium all
     Lay out: Lay out the wedding pages | large; Write the captions | medium

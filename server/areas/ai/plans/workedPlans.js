@@ -8,7 +8,7 @@
 // A Korean word names a kind wherever the goal has it whole.
 // marks.js says what the marks are.
 import { readdirSync, readFileSync } from 'node:fs';
-import { termsOf } from '../../../../core/suggestions/terms.js';
+import { termsOf, wordsOf } from '../../../../core/suggestions/terms.js';
 import { readMarked } from './marks.js';
 
 const LIBRARY = new URL('./library/', import.meta.url);
@@ -21,10 +21,10 @@ export function readPlan(text) {
     kind,
     hints,
     goal: goal.replace(/[[\]]/g, ''),
-    particulars: termsOf((goal.match(/\[.*?\]/g) ?? []).join(' ')),
+    particulars: wordsOf((goal.match(/\[.*?\]/g) ?? []).join(' ')).map(termsOf),
     stages: stages.map((stage) => {
       const [name, todos] = stage.split(': ');
-      return { name, todos: todos.split('; ').map(readMarked) };
+      return { name, todos: todos.split('; ').map((line) => readMarked(line)) };
     }),
   };
 }
@@ -41,22 +41,12 @@ export const WORKED_PLANS = readdirSync(LIBRARY)
 const termsByPlan = WORKED_PLANS.map((plan) => [plan, new Set(termsOf(plan.text))]);
 export const LIBRARY_TERMS = new Set(termsByPlan.flatMap(([, terms]) => [...terms]));
 
-/** The terms that only this plan's subject calls for: "Lisbon", but not "slides" or "book". */
-export function peculiarTerms(plan) {
-  const isCommon = (term) =>
-    termsByPlan.some(([other, terms]) => other !== plan && terms.has(term));
-  return plan.particulars.filter((term) => !isCommon(term));
-}
+/** A word is its terms, which outside English are pairs of letters that many words share. */
+export const holdsWord = (terms, word) => word.every((term) => terms.has(term));
 
-export const BLANK = '…';
-
-/** A plan's stages with its subject left blank, since a model would copy it. */
-export function ideasIn({ stages, particulars } = { stages: [] }) {
-  const blanked = (word) =>
-    termsOf(word).some((term) => particulars.includes(term)) ? BLANK : word;
-  const withBlanks = (title) => title.replace(/\S+/g, blanked).replace(/…( …)+/g, BLANK);
-  return stages.map(({ name, todos }) => ({
-    name,
-    todos: todos.map((todo) => ({ ...todo, title: withBlanks(todo.title) })),
-  }));
+/** The words that only this plan's subject calls for: "Lisbon", but not "slides" or "book". */
+export function peculiarWords(plan) {
+  const isCommon = (word) =>
+    termsByPlan.some(([other, terms]) => other !== plan && holdsWord(terms, word));
+  return plan.particulars.filter((word) => !isCommon(word));
 }

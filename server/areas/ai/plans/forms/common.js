@@ -23,11 +23,10 @@ export const listLine = (label, todos) =>
 
 export const topicLine = ({ add }) => add && `The team wants to-dos about ${quote(add)}.`;
 
-/** What ends every request for to-dos: the team's wish, and the language. */
-export const closingLines = ({ task, wish, language, hasTopicStage }) =>
+/** What ends every request for to-dos: the rest of the team's wish, and the language. */
+export const closingLines = ({ task, wish, language }) =>
   joinLines(
     task.steer && !isUnderstood(wish) && `The team's wish: ${quote(task.steer)}`,
-    !hasTopicStage && topicLine(wish),
     wish.remove.length > 0 && `Do without ${wish.remove.map(quote).join(' and ')}.`,
     writeIn(language),
   );

@@ -1,4 +1,6 @@
 // The to-dos for one deadline, category or topic.
+import { writeIn } from '../../askLanguage.js';
+import { withoutDates } from '../../briefs/sentences.js';
 import { joinLines, quote } from '../../forms.js';
 import { readPlan } from '../workedPlans.js';
 import {
@@ -10,6 +12,7 @@ import {
   listLine,
   notesLine,
   spreadOver,
+  topicLine,
 } from './common.js';
 
 const MOST_LISTED = 6;
@@ -22,7 +25,14 @@ const askFor = ({ goal, name, notes, planned = [], count }) =>
     notesLine(notes),
   );
 
+const withPlanRead = (example) => ({ ...example, plan: readPlan(example.plan) });
+
+// A model follows the last example most, so that one keeps a brief's numbers.
 const SHOWN = [
+  {
+    plan: `Open a [tool] library
+    Insurance: List the risks of lending tools | small; Compare three liability quotes | medium; Write a waiver for borrowers | medium; Buy the policy | small`,
+  },
   {
     plan: `Study the [mosses] of [Hollin Wood]
     Outline: Agree on a question about the mosses | small all; Write the two-page outline with 5 sources | medium`,
@@ -37,21 +47,29 @@ const SHOWN = [
   },
   {
     plan: `Design a [ferry] terminal
-    Final review: Build the 1:200 model | large; Rehearse the 8-minute talk | small all`,
-    notes: 'Final review: …. Bring a 1:200 model. Every member speaks, 8 minutes in all.',
+    Final review: Interview 25 ferry passengers | large all; Build 2 models of the terminal | large; Rehearse the 8-minute talk | small all`,
+    notes:
+      'Final review: …. Interview 25 passengers, and bring 2 models. Every member speaks, 8 minutes in all.',
     planned: [{ title: 'Survey the site' }, { title: 'Draw the floor plans' }],
   },
-  {
-    plan: `Open a [tool] library
-    Insurance: List the risks of lending tools | small; Compare three liability quotes | medium; Write a waiver for borrowers | medium; Buy the policy | small`,
-  },
-].map(({ plan, ...about }) => ({ ...about, plan: readPlan(plan) }));
+].map(withPlanRead);
 
-const EXAMPLES = SHOWN.map(({ plan: { goal, stages }, ...about }) => {
+// Without one, the model's Korean runs to whole sentences.
+const SHOWN_IN = {
+  Korean: withPlanRead({
+    plan: `[갯벌] 생태 과제 끝내기
+    답사 보고서: 주민 12명 인터뷰하기 | large all; 답사 보고서 5쪽 쓰기 | large; 7분 발표 연습하기 | small all`,
+    notes:
+      '주민 12명을 인터뷰한 뒤 …까지 보고서를 내세요. 분량은 5쪽입니다. 발표는 조별로 7분입니다.',
+    closing: writeIn({ name: 'Korean' }),
+  }),
+};
+
+function exampleOf({ plan: { goal, stages }, closing, ...about }) {
   const [{ name, todos }] = stages;
-  const ask = askFor({ ...about, goal, name, count: todos.length });
+  const ask = joinLines(askFor({ ...about, goal, name, count: todos.length }), closing);
   return { ask, lines: todos.map((todo) => exampleLine(todo)) };
-});
+}
 
 const numbersIn = (text) =>
   (text.match(/\d[\d,.]*\d|\d/g) ?? []).map((n) => n.replace(/[,.]/g, ''));
@@ -63,14 +81,16 @@ export function onePart(planning, { name, category = name, span, ...part }) {
   const planned = [...task.work.filter((todo) => !own.includes(todo)), ...draft.todos, ...own];
   const ask = joinLines(
     askFor({ goal: task.goal, name, planned, ...part }),
+    topicLine(planning.wish),
     closingLines(planning),
   );
+  const shown = SHOWN.concat(SHOWN_IN[planning.language.name] ?? []);
   draft.distrust(
-    SHOWN.map(({ plan }) => plan),
+    shown.map(({ plan }) => plan),
     ask,
   );
   // Beside a brief, a number would be taken for one of its requirements.
-  const given = numbersIn(`${task.goal} ${name} ${task.brief}`);
+  const given = [task.goal, name, ...planning.sentences.map(withoutDates)].flatMap(numbersIn);
   const isAllowed = (title) => !task.brief || numbersIn(title).every((n) => given.includes(n));
   const placeNext = spreadOver(span, count);
   const fields = Array.from({ length: count }, () =>
@@ -79,7 +99,7 @@ export function onePart(planning, { name, category = name, span, ...part }) {
   return {
     name: 'part',
     instruction: INSTRUCTION,
-    examples: EXAMPLES,
+    examples: shown.map(exampleOf),
     ask,
     fields,
     temperature: 0.2,

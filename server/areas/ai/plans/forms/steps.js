@@ -9,6 +9,7 @@ import {
   INSTRUCTION,
   shortTitle,
   spreadOver,
+  topicLine,
 } from './common.js';
 
 const STEPS = { usual: 4, shorter: 2 };
@@ -51,7 +52,7 @@ export function steps(planning) {
   const { task, draft, wish } = planning;
   const { todo } = task;
   const count = wish.shorter ? STEPS.shorter : STEPS.usual;
-  const ask = joinLines(askFor(task.goal, todo), closingLines(planning));
+  const ask = joinLines(askFor(task.goal, todo), topicLine(wish), closingLines(planning));
   draft.distrust(SHOWN, ask);
   const placeNext = spreadOver(spanFor(task), count);
   // A step is smaller than the whole, and is done once, by whoever does the whole.

@@ -1,17 +1,13 @@
-// A plan from nothing, in stages. The closest worked plan lends each stage its ideas. They are read
-// only as that stage begins, so that the first to-do does not wait for the reading of them all.
+// A plan from nothing, in stages.
 import { daysBetween } from '../../../../../core/dates.js';
 import { sumOf } from '../../../../../core/lists.js';
 import { spanBefore } from '../../../../../core/suggestions/dueDates.js';
 import { MOST_SUGGESTIONS } from '../../../../../core/suggestions/requestSchema.js';
 import { writeIn } from '../../askLanguage.js';
-import { joinLines } from '../../forms.js';
-import { ENGLISH } from '../../language.js';
-import { writeBriefly } from '../marks.js';
-import { ANY_KIND_IN, SHOWN_IN } from '../shownInLanguages.js';
+import { joinLines, quote } from '../../forms.js';
+import { hintOf, ideasFor, ideasIn, oneEach } from '../ideas.js';
+import { SHOWN_IN } from '../shownInLanguages.js';
 import { SHOWN_PLANS } from '../shownPlans.js';
-import { isRuledOut } from '../wish.js';
-import { ideasIn } from '../workedPlans.js';
 import {
   closingLines,
   exampleLine,
@@ -21,10 +17,10 @@ import {
   notesLine,
   shortTitle,
   spreadOver,
-  topicLine,
 } from './common.js';
 
 const USUAL_COUNTS = [3, 4, 3];
+const FEWEST_IN_A_STAGE = 2;
 const SHORT_PLAN = 6;
 const TOPIC_TODOS = 3;
 // A goal's last deadline is its end, unless more than this share of the period is left after it.
@@ -40,24 +36,20 @@ function stageLabel(at, count, goal) {
 }
 const FINALLY = { label: 'Last to-do:' };
 
-function hintFrom(ideas, isWanted = () => true) {
-  const todos = ideas?.todos.filter(({ title }) => isWanted(title)) ?? [];
-  if (todos.length === 0) return undefined;
-  const stage = isWanted(ideas.name) ? ` (${ideas.name})` : '';
-  return `Ideas${stage}: ${todos.map(writeBriefly).join('; ')}`;
-}
-
 function exampleOf({ plan: { goal, stages }, similar, closing }) {
   const ideas = ideasIn(similar);
   const last = stages.at(-1).todos.at(-1);
   const lines = stages.flatMap(({ name, todos }, at) => [
     {
-      hint: hintFrom(ideas[at]),
+      hint: hintOf(ideas[at]?.name),
       label: stageLabel(at, stages.length, goal),
       key: 'Stage',
       text: name,
     },
-    ...todos.map((todo) => exampleLine(todo, todo === last ? FINALLY : LISTED)),
+    ...oneEach(ideas[at]?.todos, todos.length).map((idea, line) => ({
+      ...exampleLine(todos[line], todos[line] === last ? FINALLY : LISTED),
+      ...(idea && { hint: hintOf(idea.title), text: todos[line].title }),
+    })),
   ]);
   return { ask: joinLines(goalLine(goal), closing), lines };
 }
@@ -69,9 +61,14 @@ function goesOnAfter({ dueDate }, { span, brief }) {
 }
 
 /** [{ count, ideas?, name?, deadline? }]: three stages, or one for each deadline. */
-function stagesFor({ task, deadlines, closest, language }) {
-  const ideas = ideasIn(closest ?? ANY_KIND_IN[language.name]);
-  const free = USUAL_COUNTS.map((count, at) => ({ count, ideas: ideas[at] }));
+function stagesFor(planning) {
+  const { task, deadlines } = planning;
+  const ideas = ideasFor(planning);
+  // A line beyond a stage's ideas is mostly filler.
+  const free = USUAL_COUNTS.map((usual, at) => ({
+    count: ideas[at] ? Math.max(FEWEST_IN_A_STAGE, ideas[at].todos.length) : usual,
+    ideas: ideas[at],
+  }));
   const fixed = deadlines.map((deadline) => ({ name: deadline.name, count: 3, deadline }));
   if (fixed.length === 0) return free;
   if (goesOnAfter(deadlines.at(-1), task))
@@ -85,9 +82,9 @@ function outlineFor(planning) {
   const { wish, draft } = planning;
   const stages = stagesFor(planning);
   const topic = wish.add && draft.categoryFor(wish.add);
-  if (topic && !stages.some(({ name }) => name === topic)) {
-    stages.splice(-1, 0, { name: topic, count: TOPIC_TODOS, isTopic: true });
-  }
+  const ofTopic = topic && stages.find(({ name }) => name === topic);
+  if (ofTopic) ofTopic.isTopic = true;
+  else if (topic) stages.splice(-1, 0, { name: topic, count: TOPIC_TODOS, isTopic: true });
   const most = wish.shorter ? SHORT_PLAN : MOST_SUGGESTIONS;
   const weight = ({ count, isTopic }) => count - (isTopic ? 1 : 0);
   while (todosIn(stages) > most) {
@@ -118,8 +115,6 @@ export function wholePlan(planning, notes) {
   const placers = placersFor(outline, planning);
   const named = outline.flatMap(({ name }) => name ?? []);
   const goesOn = planning.deadlines.length > 0 && !outline.at(-1).deadline;
-  const isWanted = (title) =>
-    !isRuledOut(wish, title, ENGLISH) && !isRuledOut(wish, title, language);
   // Until a stage has a name that can be used.
   let category = draft.categoryFor(task.goal);
   const enter = (name) => (category = name);
@@ -130,23 +125,24 @@ export function wholePlan(planning, notes) {
       ? { label, key: 'Stage', choices: [name], keep: enter }
       : draft.heading(label, named, enter);
     const isLast = (line) => at === outline.length - 1 && line === count - 1;
+    const todos = isTopic
+      ? Array(count).fill({ title: `a to-do about ${quote(wish.add)}` })
+      : ideas?.todos;
     return [
-      { ...heading, hint: isTopic ? topicLine(wish) : hintFrom(ideas, isWanted) },
-      ...Array.from({ length: count }, (_, line) =>
-        draft.todo({
+      { ...heading, hint: hintOf(ideas?.name) },
+      ...oneEach(todos, count).map((idea, line) => ({
+        ...draft.todo({
           ...(isLast(line) ? FINALLY : LISTED),
+          marks: idea?.marks,
           place: placers[at](() => name ?? category),
         }),
-      ),
+        hint: hintOf(idea?.title),
+      })),
     ];
   });
 
-  // Named from the start, an added topic takes over the whole plan.
-  const closing = closingLines({
-    ...planning,
-    hasTopicStage: outline.some(({ isTopic }) => isTopic),
-  });
-  const ask = joinLines(goalLine(task.goal), notesLine(notes), closing);
+  // Named here, an added topic would take over the whole plan.
+  const ask = joinLines(goalLine(task.goal), notesLine(notes), closingLines(planning));
   const own = SHOWN_IN[language.name];
   const shown = SHOWN_PLANS.concat(own ? { ...own, closing: writeIn(language) } : []);
   draft.distrust(
