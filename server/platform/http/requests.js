@@ -29,7 +29,9 @@ export function readRequests(app) {
   });
 
   const parseJson = app.getDefaultJsonParser('error', 'error');
+  app.decorateRequest('jsonLength', null);
   app.addContentTypeParser('application/json', { parseAs: 'string' }, (request, text, done) => {
+    request.jsonLength = Buffer.byteLength(text);
     // Many clients label a request as JSON even when it has no body.
     if (text === '') return done(null, undefined);
     return nestsTooDeeply(text) ? done(tooDeep()) : parseJson(request, text, done);

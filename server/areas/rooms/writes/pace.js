@@ -11,9 +11,12 @@ const SMALL_BODY = 16_000;
 // Long enough for a write that has come meanwhile to be read and stored.
 const GAP_MS = 2;
 
+// A chunked body does not say its length, so until it is read it weighs the most that it may.
 function weighBody(request) {
-  const { headers } = request;
-  const length = headers['content-type']?.includes('json') ? Number(headers['content-length']) : 0;
+  const { headers, jsonLength } = request;
+  if (!headers['content-type']?.includes('json')) return 0;
+  const isChunked = 'transfer-encoding' in headers;
+  const length = isChunked ? (jsonLength ?? Infinity) : Number(headers['content-length']);
   return length > SMALL_BODY ? Math.min(length, request.routeOptions.bodyLimit) : 0;
 }
 
@@ -38,6 +41,8 @@ export function paceWrites(app) {
     if (actorId) charge(actorId, changeSize(change));
   });
 
+  app.decorateRequest('charged', null);
+
   // Before the body is read, so that a waiting write holds no memory.
   app.addHook('onRequest', async (request) => {
     const bytes = weighBody(request);
@@ -46,8 +51,17 @@ export function paceWrites(app) {
     if (!payer || request.method === 'GET') return;
     refuseIfFarAhead(payer);
     const wait = waitMs(payer);
-    if (bytes > 0) charge(payer, bytes);
+    if (bytes > 0) {
+      charge(payer, bytes);
+      request.charged = { payer, bytes };
+    }
     if (wait > 0) await sleep(wait, null, { ref: false });
+  });
+
+  app.addHook('preValidation', (request, _, done) => {
+    const { charged } = request;
+    if (charged) charge(charged.payer, weighBody(request) - charged.bytes);
+    done();
   });
 
   // Reading, checking and storing a large body are three short waits for others, and not one long.

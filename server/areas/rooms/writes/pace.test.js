@@ -46,3 +46,22 @@ test('large bodies count even when refused, and do not stop a sign-in from that 
     [400, 429, 200],
   );
 });
+
+test('a body that is sent in chunks counts for what it holds', async () => {
+  const server = await serverForTests(LIMITED, { pace: { bytesPerSecond: 1, burstBytes: 0 } });
+  const { email } = await server.signUp('Ana');
+  async function signIn(password) {
+    const response = await fetch(`${server.url}/auth/email`, {
+      method: 'POST',
+      headers: { 'content-type': 'application/json' },
+      body: new Blob([JSON.stringify({ email, password })]).stream(),
+      duplex: 'half',
+    });
+    return response.status;
+  }
+  const long = 'a'.repeat(20_000);
+  assert.deepEqual(
+    [await signIn(PASSWORD), await signIn(PASSWORD), await signIn(long), await signIn(long)],
+    [200, 200, 400, 429],
+  );
+});
