@@ -20,9 +20,9 @@ export const GOALS = [
   ),
   known(
     'en',
-    'Pass the AWS Developer Associate certification',
-    'AWS; Developer',
-    'guide|syllabus|domain|objective|blueprint; regist|book|schedul; study|course|lab|hands-on|learn; practice|mock; (take|sit|pass).*(exam|certif)',
+    'Score 110 on the TOEFL',
+    'TOEFL; 110',
+    'diagnostic|baseline|assess|mock|weak; regist|book|schedul; vocab|words|grammar; listening|reading|speaking|writing|essay; (take|sit|pass).*(TOEFL|real|actual|official)',
   ),
   fresh(
     'en',
@@ -44,9 +44,9 @@ export const GOALS = [
   ),
   known(
     'en',
-    'Launch a podcast about women in polar science',
-    'podcast|episode; polar',
-    'format|name|topic|concept|plan; mic|gear|equipment|guest; record; edit; publish|launch|release|upload',
+    'Start a YouTube channel about repairing old radios',
+    'YouTube|channel|video; radio',
+    'niche|name|topic|concept|plan|idea; camera|gear|equipment|mic|light; film|record|shoot; edit; publish|launch|release|upload',
   ),
   fresh(
     'en',
@@ -80,9 +80,9 @@ export const GOALS = [
   ),
   fresh(
     'ko',
-    '학교 연못에 수달 관찰 안내판 달기',
-    '수달|안내판; 연못|학교',
-    '조사|자료; 허락|허가|승인; 디자인|설계|도안; 재료|제작|만들; 설치|달기|완성|부착',
+    '학교 복도에 분실물 보관함 만들기',
+    '분실물|보관함; 복도|학교',
+    '조사|자료; 허락|허가|승인; 디자인|설계|도안; 재료|구입|구매; 설치|완성|배치',
   ),
   known(
     'ko',
@@ -92,9 +92,9 @@ export const GOALS = [
   ),
   fresh(
     'ko',
-    '폐건전지 500개 수거해서 주민센터에 가져다주기',
-    '건전지; 500|주민센터',
-    '협의|문의|허락|연락; 수거함|상자|보관; 홍보|안내|알리; 모으|수거하|수집; 전달|가져다|제출',
+    '버려진 자전거 10대 손봐서 타고 다니기',
+    '자전거; 10|버려진',
+    '상태|점검|확인; 부품|도구|공구; 청소|세척|분해; 고치|수리|교체|손보; 시험|시운전|타 보|타고|타기',
   ),
   fresh(
     'ko',

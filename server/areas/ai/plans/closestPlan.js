@@ -70,6 +70,7 @@ export function closestPlans(written) {
   const goal = written.replace(/\p{Sc}/gu, ' money ');
   const isKorean = KOREAN.test(goal);
   const { weights, head, verb } = isKorean ? { weights: koreanCues(goal) } : englishCues(goal);
+  const lastWords = wordsOf(goal).slice(-2).join(' ');
   const kindsIn = ({ match }) => Object.keys(match).filter((cue) => match[cue].includes('kind'));
   const matches = index.search([...weights.keys()].join(' '), {
     tokenize: (query) => query.split(' '),
@@ -84,6 +85,7 @@ export function closestPlans(written) {
       const plan = WORKED_PLANS[found.id];
       const namesKind = kindsIn(found).some((cue) => cue.split('+').includes(head));
       const doesTheSame = FITS_ANY_KIND.has(verb) || termsOf(plan.text).includes(verb);
-      return { plan, isSure: isKorean || (namesKind && doesTheSame) };
+      const isNearEnd = kindsIn(found).some((cue) => lastWords.includes(cue));
+      return { plan, isSure: isKorean ? isNearEnd : namesKind && doesTheSame };
     });
 }

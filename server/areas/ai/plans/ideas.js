@@ -20,6 +20,8 @@ export function ideasIn({ stages, particulars } = { stages: [] }) {
 
 /** For each stage, the ideas that suit the goal and the wish. */
 export function ideasFor({ task, closest, language, wish }) {
+  // Ideas would leave no line for what a brief asks.
+  if (task.brief) return [];
   const plan = closest ?? (language.name === 'Korean' ? broadKoreanPlan(task.goal) : undefined);
   const isWanted = (text) => !isRuledOut(wish, text, ENGLISH) && !isRuledOut(wish, text, language);
   return ideasIn(plan).map(({ name, todos }) => ({

@@ -101,8 +101,9 @@ test('a stage that is cut short keeps the idea that it leads up to', async (t) =
 
 test('a Korean goal of an unknown kind gets the ideas for its last verb', async (t) => {
   const plan = [{ name: '준비', todos: ['자료 찾아보기'] }];
-  const { ask, model } = await startWithModel(t, { plan });
+  const { ask, model } = await startWithModel(t, { plan, isOtherKind: true });
   for (const [goal, firstStage] of [
+    ['여행 가방 바퀴 고치기', '진단'],
     ['낡은 소파 고치기', '진단'],
     ['지명 유래 조사해서 안내판 세우기', '설계'],
     ['아이들에게 그림책 읽어 주기', '준비'],
@@ -110,6 +111,12 @@ test('a Korean goal of an unknown kind gets the ideas for its last verb', async 
     await ask({ goal });
     assert.equal(ideasGiven(model)[0], firstStage);
   }
+});
+
+test('a plan from a brief follows no worked plan', async (t) => {
+  const { ask, model } = await startWithModel(t);
+  await ask({ goal: 'Make a short horror film', brief: 'Interview 5 projectionists.' });
+  assert.equal(ideasGiven(model), null);
 });
 
 test('a line is refused for a word of an example, not for sharing letters with it', async (t) => {

@@ -101,7 +101,7 @@ async function readTexts(task, language, ask) {
  * `onEvent(name, data)` hears of the wish, each deadline and each to-do as it is written.
  */
 export async function writePlan(task, { ask, known, onEvent = () => {} }) {
-  const isAdapted = !task.todo && !task.part;
+  const isAdapted = !task.todo && !task.part && (!task.brief || hasPlan(task));
   // The library is in English and Korean. A goal in another language finds its kind through English.
   const translate =
     isAdapted && !task.brief && languageOf(task.goal).name !== 'Korean' && known?.length !== 1;

@@ -34,7 +34,8 @@ function stageLabel(at, count, goal) {
     ? `Last stage, reaching ${shortTitle(goal)}:`
     : 'Last stage, once those are handed in:';
 }
-const FINALLY = { label: 'Last to-do:' };
+// Told of the end after an idea, it writes what comes after that idea.
+const labelOf = (isLast, idea) => (isLast && !idea ? { label: 'Last to-do:' } : LISTED);
 
 function exampleOf({ plan: { goal, stages }, similar, closing }) {
   const ideas = ideasIn(similar);
@@ -47,7 +48,7 @@ function exampleOf({ plan: { goal, stages }, similar, closing }) {
       text: name,
     },
     ...oneEach(ideas[at]?.todos, todos.length).map((idea, line) => ({
-      ...exampleLine(todos[line], todos[line] === last ? FINALLY : LISTED),
+      ...exampleLine(todos[line], labelOf(todos[line] === last, idea)),
       ...(idea && { hint: hintOf(idea.title), text: todos[line].title }),
     })),
   ]);
@@ -132,7 +133,7 @@ export function wholePlan(planning, notes) {
       { ...heading, hint: hintOf(ideas?.name) },
       ...oneEach(todos, count).map((idea, line) => ({
         ...draft.todo({
-          ...(isLast(line) ? FINALLY : LISTED),
+          ...labelOf(isLast(line), idea),
           marks: idea?.marks,
           place: placers[at](() => name ?? category),
         }),
