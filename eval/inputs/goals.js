@@ -14,9 +14,9 @@ const fresh = labelled(true);
 export const GOALS = [
   fresh(
     'en',
-    'Build an insect hotel for the Hillcrest nursery',
-    'insect|hotel|bug; Hillcrest|nursery',
-    'permi|approv|consult|locat|site|spot; design|sketch|plan|research; material|wood|supplies|bamboo|tools; build|assembl|construct; install|mount|place|set up|hang|deliver|present',
+    'Build a cold frame for the Greenway allotment club',
+    'cold frame|frame; Greenway|allotment',
+    'permi|approv|consult|locat|site|spot; design|sketch|plan|research|measur; material|wood|supplies|timber|tools; build|assembl|construct; install|mount|place|set up|position|deliver|present',
   ),
   known(
     'en',
@@ -26,9 +26,9 @@ export const GOALS = [
   ),
   fresh(
     'en',
-    'Map every public drinking fountain in Dunmore',
-    'fountain; Dunmore',
-    'research|list|existing|council|identify; area|route|zone|divide|tool|app|GPS|software|equipment; visit|survey|walk|locat|find; record|photo|coordinates|document|data; (creat|mak|draw|publish|shar|print|compil|design).*map',
+    'Count the street trees of Ashgrove and rate their health',
+    'tree; Ashgrove|health',
+    'research|guide|learn|train|criteria|scale; map|route|zone|divide|area|street; (count|survey|walk|inspect|assess|visit); record|photo|document|data; report|present|share|publish|submit',
   ),
   known(
     'en',
@@ -38,9 +38,9 @@ export const GOALS = [
   ),
   fresh(
     'en',
-    'Hatch a dozen duck eggs in the biology lab',
-    'duck|egg; lab|dozen|12',
-    'permi|approv|research|learn; incubator; (buy|source|obtain|get|order|purchase|collect|acquire|procure).*egg; temperature|humid|turn|monitor|candl; brooder|duckling|home|care|feed',
+    'Raise a tank of salmon fry and release them in the Tay',
+    'salmon|fry; Tay|tank',
+    'permi|approv|licen|regulat; tank|aquarium|equipment; (buy|source|obtain|get|order|purchase|collect|acquire|procure|introduce).*(egg|fry|salmon); feed|temperature|water|monitor; releas',
   ),
   known(
     'en',
@@ -50,9 +50,9 @@ export const GOALS = [
   ),
   fresh(
     'en',
-    'Bury a time capsule to be opened in 2052',
-    'capsule; 2052',
-    'permi|approv|locat|site|spot; container|box|waterproof|(buy|choose|select|purchase|get|design|obtain).*capsule; item|letter|content|memor; seal|pack|preserv|protect; bury|dig',
+    'Fold 1,000 paper cranes for Mrs Okafor',
+    'crane; 1,?000|Okafor',
+    'paper; learn|tutorial|practi[cs]e|teach|research|instruction; fold; count|string|thread|pack|box|arrange|organi[sz]e|assembl; deliver|give|present|hand|gift',
   ),
   known(
     'en',
@@ -62,15 +62,15 @@ export const GOALS = [
   ),
   fresh(
     'en',
-    'Launch a weather balloon and recover its camera',
-    'balloon; camera',
-    'permi|approv|regulat|authorit; helium|material|equipment|buy|purchase|supplies; payload|assembl|attach|build|mount|install; GPS|track|predict|forecast|weather cond; recover|retriev',
+    'Set up a rain gauge network across six schools',
+    'gauge|rain; six|6|school',
+    'permi|approv|contact|agree|identify.*school; (buy|purchase|order|build|acquire|procure|obtain|gather|choose|select|research).*(gauge|equipment|material); install|place|set up; train|teach|instruct|calibrat|test; data|reading|record',
   ),
   fresh(
     'en',
-    'Make a tactile map of our campus for blind students',
-    'tactile|map; blind|campus',
-    'consult|interview|research|needs|standard; survey|measur|layout|plan|sketch|design; material|braille|textur|print; test|feedback; install|distribut|present|share|deliver|hand',
+    'Make a giant puppet for the Lantern Night march',
+    'puppet; Lantern|giant',
+    'design|sketch; material|supplies|fabric|willow|buy|gather; frame|build|construct|assembl|structure; paint|decorat|dress|costume|detail; rehears|practi[cs]e|test',
   ),
   known(
     'ko',
@@ -80,9 +80,9 @@ export const GOALS = [
   ),
   fresh(
     'ko',
-    '학교 복도에 분실물 보관함 만들기',
-    '분실물|보관함; 복도|학교',
-    '조사|자료; 허락|허가|승인; 디자인|설계|도안; 재료|구입|구매; 설치|완성|배치',
+    '운동장에 미끄럼 주의 표지판 세우기',
+    '표지판; 미끄럼|운동장',
+    '조사|자료; 허락|허가|승인; 디자인|설계|도안; 재료|구입|구매; 설치|완성|세우',
   ),
   known(
     'ko',
@@ -92,15 +92,15 @@ export const GOALS = [
   ),
   fresh(
     'ko',
-    '버려진 자전거 10대 손봐서 타고 다니기',
-    '자전거; 10|버려진',
-    '상태|점검|확인; 부품|도구|공구; 청소|세척|분해; 고치|수리|교체|손보; 시험|시운전|타 보|타고|타기',
+    '안 쓰는 안경 200개 모아 기증하기',
+    '안경; 200|기증',
+    '협의|문의|허락|연락; 수거함|상자|보관; 홍보|안내|알리; 분류|확인|점검|세척; 전달|기증|보내',
   ),
   fresh(
     'ko',
-    '마을 어르신께 스마트폰 사용법 알려 드리기',
-    '어르신; 스마트폰',
-    '수요|조사|필요; 장소|경로당|허락|일정; 자료|교재|교안|도구; 수업|교육|알려|가르|강의|시작; 복습|점검|피드백|설문|결과|보완',
+    '외국인 유학생에게 캠퍼스 길 안내해 주기',
+    '유학생|외국인; 캠퍼스|안내',
+    '수요|조사|필요; 경로|코스|장소|동선; 자료|지도|재료|도구; 역할|당번|일정; 안내|진행|투어',
   ),
   known(
     'ja',
@@ -110,9 +110,9 @@ export const GOALS = [
   ),
   fresh(
     'ja',
-    '校庭に日時計を作る',
-    '日時計; 校庭',
-    '許可|場所|位置; 調べ|調査|設計|デザイン|計算; 材料|道具|資材; 作る|作成|製作|制作|組み立|設置|立て; 確認|調整|テスト|試',
+    '教室に手作りのプラネタリウムを作る',
+    'プラネタリウム; 教室|手作り',
+    '調べ|調査|設計|デザイン|研究; 材料|道具|資材; ドーム|組み立|作る|作成|製作|制作; 投影|星|ライト|光; テスト|試|調整|確認',
   ),
   known(
     'ja',
@@ -122,15 +122,15 @@ export const GOALS = [
   ),
   fresh(
     'ja',
-    '商店街の古い看板を写真に残す',
-    '看板; 商店街|写真',
-    '許可|店主|連絡; リスト|調べ|調査|探|場所|選; 撮影|撮る; 整理|編集|選|保存|バックアップ; 公開|展示|共有|発表|アルバム|印刷',
+    '通学路の危ない場所を調べて市に伝える',
+    '通学路; 市|危',
+    '計画|ルート|範囲|地図|方法|リスト; 歩|現地|調査|調べ|観察|確認; 写真|記録; まとめ|報告書|整理|分析; 提出|伝え|報告する|連絡|送',
   ),
   fresh(
     'ja',
-    '使わなくなったランドセルを集めて海外に送る',
-    'ランドセル; 海外|送',
-    '団体|送り先|寄付先|受け入れ|調べ|調査|連絡|宛先; 告知|呼びかけ|募集|チラシ|宣伝|依頼; 集め|回収|収集; 点検|確認|清掃|洗|検品|状態|整理|梱包; 発送|送る|輸送|配送',
+    'おばあちゃんの着物をほどいてバッグにする',
+    '着物; バッグ',
+    '許可|相談|選|確認|状態; デザイン|型紙|設計; ほど|解|洗|分解; 切|裁; 縫|仕上|完成',
   ),
   known(
     'zh',
@@ -140,9 +140,9 @@ export const GOALS = [
   ),
   fresh(
     'zh',
-    '在宿舍楼下搭一个流浪猫窝',
-    '猫; 宿舍|窝',
-    '许可|同意|批准|申请|位置|地点; 设计|研究|了解|调查; 材料|工具; 搭建|组装|制作|建造|安装|搭; 检查|清洁|维护|喂|观察|食物',
+    '在教学楼门口设一个共享雨伞架',
+    '伞; 教学楼|共享',
+    '许可|同意|批准|申请|位置|地点; 设计|研究|了解|调查; 材料|购买|采购|收集; 安装|搭建|组装|制作|放置; 规则|宣传|通知|说明|标识',
   ),
   known(
     'zh',
@@ -152,15 +152,15 @@ export const GOALS = [
   ),
   fresh(
     'zh',
-    '给校园里的五十棵树做二维码名牌',
-    '树; 二维码|名牌',
-    '许可|同意|批准|清单|统计|确定|选择; 资料|信息|识别|研究|品种|树种; 二维码; 制作|打印|印刷|设计; 安装|挂|贴|固定',
+    '把外婆的老菜谱整理成册',
+    '菜谱|食谱; 外婆|册',
+    '收集|采访|询问|找; 整理|分类|录入|记录|输入; 照片|拍|插图|试做; 排版|设计|编辑|校对; 打印|印刷|装订',
   ),
   fresh(
     'zh',
-    '测量学校池塘一个月的水质',
-    '水质|水; 池塘',
-    '许可|指标|方法|参数|计划|研究; 工具|设备|试纸|仪器|器材; 采样|取样|水样|测量|检测; 记录|分析; 报告|结果|汇报',
+    '连续三十天观察月相并画下来',
+    '月; 三十|30|月相',
+    '研究|了解|学习|查|计划|时间; 工具|画纸|笔|材料|望远镜|设备; 观察|观测; 画|绘|记录; 整理|总结|展示|分享',
   ),
   known(
     'de',
@@ -170,9 +170,9 @@ export const GOALS = [
   ),
   fresh(
     'de',
-    'Einen Lehmbackofen auf dem Schulhof bauen',
-    'ofen; Lehm|Schulhof',
-    'Genehmigung|Erlaubnis|Standort|Platz|Ort; Plan|entw|Design|recherch; Material|Lehm (be|kauf)|Werkzeug; bauen|formen|mauern|errichten|Fundament; trockn|test|prob|backen|heizen',
+    'Ein Floß aus Fässern bauen und den Baggersee überqueren',
+    'Floß; Fäss|see',
+    'Genehmigung|Erlaubnis|Sicherheit|Schwimmweste; Plan|entw|Design|recherch; Material|Fässer|Werkzeug; bauen|montier|zusammen|befestig; test|prob|prüf',
   ),
   known(
     'de',
@@ -182,15 +182,15 @@ export const GOALS = [
   ),
   fresh(
     'de',
-    'Die Stolpersteine in unserem Viertel putzen und dokumentieren',
-    'Stolperstein|Steine; Viertel|dokument',
-    'Liste|Standort|recherch|Karte|finden|identifiz|lokalis; Putzmittel|Material|Reinigungsmittel|Werkzeug|Ausrüstung; putzen|reinigen|säubern; Foto|fotograf; Bericht|veröffentlich|präsentier|teilen|Dokumentation',
+    'Die alten Obstsorten in unserem Dorf kartieren',
+    'Obst; Dorf|Karte|kartier',
+    'recherch|Liste|befrag|Interview|Gespräch|informier; Material|Werkzeug|Ausrüstung|Gebiet|Route|Plan; besuch|begeh|such|finden|identifiz|bestimm; Foto|notier|dokument|erfass|Daten; Karte',
   ),
   fresh(
     'de',
-    'Einen Krötenzaun an der Landstraße betreuen',
-    'Kröte|zaun; straße',
-    'Genehmigung|Erlaubnis|Behörde|Naturschutz|Kontakt|informier|recherch; Material|Eimer|Ausrüstung|Werkzeug; aufbau|aufstell|installier|errichten|reparier; kontroll|überprüf|inspiz|überwach; zähl|dokument|Daten|Bericht|notier',
+    'Eine Tauschbox für Spielzeug im Kindergarten aufstellen',
+    'Tausch|box; Spielzeug|Kindergarten',
+    'Genehmigung|Erlaubnis|Standort|Platz|Ort|Leitung; Box.*(bauen|kaufen|besorg|entw|gestalt)|Material; Regel; Eltern|informier|bekannt|Werbung|bewerb; aufstell|installier|eröffn|platzier',
   ),
   known(
     'es',
@@ -200,9 +200,9 @@ export const GOALS = [
   ),
   fresh(
     'es',
-    'Construir un telescopio con tubos de PVC',
-    'telescopio; PVC|tubo',
-    'investig|diseñ|plan|aprend; lente|espejo|material; cort|ensambl|mont|constru; aline|ajust|enfo|colim|calibr; prob|prueba|observ',
+    'Fabricar un horno solar con cajas de cartón',
+    'horno; solar|cartón',
+    'investig|diseñ|plan|aprend; material|caja; cort|ensambl|mont|constru; aluminio|reflect|aisl|pint|forr; prob|prueba|cocin',
   ),
   known(
     'es',
@@ -212,14 +212,14 @@ export const GOALS = [
   ),
   fresh(
     'es',
-    'Montar un banco de semillas en la biblioteca del pueblo',
-    'semilla; biblioteca',
-    'permiso|acuerdo|hablar|autoriz|contact|espacio; (recog|recolect|reun|conseg|compr|obten|adquir|recopil).*semilla|donac; etiquet|clasific|catalog|organiz|inventario; almacen|sobre|frasco|conserv|estant|contenedor; inaugur|anunci|promo|abrir|difund|taller|comunidad',
+    'Rescatar las canciones tradicionales de nuestro valle',
+    'cancion|canción; valle|tradicional',
+    'investig|lista|identific; entrevist|contact|mayores|ancian|visit; grab; transcrib|document|catalog|organiz|archiv; public|compart|present|concierto|difund',
   ),
   fresh(
     'es',
-    'Contar las aves de la laguna durante la primavera',
-    'aves; laguna',
-    'identific|guía|especie|aprend|investig; prismático|binocular|equipo|material; horario|calendario|punto|ruta|fecha|zona|plan|lugar; contar|conteo|observ|censo; datos|informe|resultado',
+    'Instalar cajas nido para vencejos en el ayuntamiento',
+    'nido|caja; vencejo|ayuntamiento',
+    'permiso|autoriz|aprobación; investig|diseñ|ubicaci|lugar; material|madera|compr|adquir; instal|coloc|fij; revis|observ|monitor|seguimiento|manten',
   ),
 ];

@@ -16,7 +16,7 @@ const BY_VERB = [
   준비: 받을 곳과 협의하기 | small; 수거함과 보관 장소 마련하기 | small; 안내문 만들어 홍보하기 | medium
   수거: 무엇 모으기 | large all; 상태 확인하고 분류하기 | medium all; 손질하고 포장하기 | medium
   전달: 전달 일정 알리기 | small; 무엇 전달하기 | medium all`,
-  `[무엇] 고치기 | 고치 고쳐 수리 복원 보수 되살리 정비
+  `[무엇] 고치기 | 고치 고쳐 수리 복원 보수 손보 손봐 되살리 정비
   진단: 무엇 상태 살펴보기 | small; 고치는 방법 알아보기 | medium; 허락과 예산 받기 | small
   수리: 부품과 도구 구입하기 | small; 분해하고 청소하기 | medium all; 망가진 곳 고치기 | large
   마무리: 다시 조립하고 손질하기 | medium; 무엇 시험해 보기 | small all`,
@@ -36,8 +36,9 @@ const BY_VERB = [
 
 const FOR_ANY_VERB = readPlan(`[무엇]
   준비: 방법과 사례 조사하기 | medium; 장소 정하고 허락 받기 | small; 재료와 도구 구입하기 | small
-  실행: 역할과 규칙 정하기 | small all; 무엇 시작하기 | large; 점검하고 보완하기 | medium
-  마무리: 결과 정리하기 | medium; 무엇 완성하기 | large all`);
+  실행: 역할과 규칙 정하기 | small all; 본격적으로 무엇 진행하기 | large; 점검하고 보완하기 | medium`);
+// How such a goal ends is left to the model.
+FOR_ANY_VERB.stages.push({ name: '마무리', todos: [] });
 
 const planForVerb = (word) =>
   BY_VERB.find(({ kind }) => kind.split(' ').some((verb) => word.startsWith(verb)));

@@ -13,7 +13,7 @@ export const SHOWN_PLANS = [
     `Keep [bees] behind [the Elm Street library]
     Prepare: Get the Elm Street library's permission | small; Take a beekeeping course | large all; Buy hives, suits and a smoker | small
     Set up: Assemble the hives | medium; Install a bee colony | medium; Write safety rules | small; Tell the Elm Street neighbours | small
-    Care: Inspect the hives | medium weekly; Harvest the honey | medium all; Share out the jars | small`,
+    Care: Inspect the hives | medium weekly; Harvest the honey | medium all; Show visitors the bees behind the Elm Street library | small`,
   ),
   shown(
     `Race a [soapbox] cart down [Mill Hill]

@@ -35,7 +35,8 @@ function stageLabel(at, count, goal) {
     : 'Last stage, once those are handed in:';
 }
 // Told of the end after an idea, it writes what comes after that idea.
-const labelOf = (isLast, idea) => (isLast && !idea ? { label: 'Last to-do:' } : LISTED);
+const labelOf = (isLast, idea) =>
+  isLast && !idea ? { label: 'Last to-do, naming the goal:', key: 'Last to-do' } : LISTED;
 
 function exampleOf({ plan: { goal, stages }, similar, closing }) {
   const ideas = ideasIn(similar);
