@@ -4,6 +4,8 @@ import { termsOf, wordsOf } from '../../../../core/suggestions/terms.js';
 import { LIBRARY_TERMS, WORKED_PLANS } from './workedPlans.js';
 
 const KOREAN = /\p{sc=Hangul}/u;
+// 운동 is exercise, but 운동장 is a playground; 유학 is study abroad, but 유학생 a student.
+const MAKES_PLACE_OR_PERSON = /^[장실관생자사]/;
 const WEIGHTS = { head: 1.5, leading: 1, other: 0.4 };
 // "A podcast about marathons" is a podcast: what follows these words is only its subject.
 const SUBJECT = /(?<=\s\S+)\s(?:about|and|at|by|for|from|in|on|that|to|with)\s.*/is;
@@ -33,7 +35,9 @@ index.addAll(WORKED_PLANS.map((plan, id) => ({ ...plan, id })));
 /** Korean names the thing itself last, so a later word counts for more. */
 function koreanCues(goal) {
   const holds = (word, cue) =>
-    cue.length > 1 ? word.includes(cue) : /^.[을를]?$/.test(word) && word[0] === cue;
+    cue.length > 1
+      ? word.includes(cue) && !MAKES_PLACE_OR_PERSON.test(word.split(cue)[1])
+      : /^.[을를]?$/.test(word) && word[0] === cue;
   const words = wordsOf(goal);
   return new Map(
     words.flatMap((word, at) =>

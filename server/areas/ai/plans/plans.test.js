@@ -46,7 +46,12 @@ test('the worked plan is chosen by the kind of goal, not by its subject or a com
   };
   for (const [goal, kind] of Object.entries(kinds))
     assert.match(closestPlans(goal)[0].plan.goal, kind);
-  for (const goal of ['Make and open something by night', '아이들에게 그림책 읽어 주기']) {
+  for (const goal of [
+    'Make and open something by night',
+    '아이들에게 그림책 읽어 주기',
+    '운동장에 표지판 세우기',
+    '유학생에게 길 안내해 주기',
+  ]) {
     assert.deepEqual(closestPlans(goal), []);
   }
 });
