@@ -11,7 +11,7 @@ import { watchFreeCores } from './watchFreeCores.js';
 const CACHE_TOKENS = {
   plan: 3072,
   language: 768,
-  part: 2048,
+  part: 2560,
   wish: 1280,
   deadline: 1792,
   sameKind: 768,
