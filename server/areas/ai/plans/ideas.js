@@ -9,8 +9,8 @@ export const BLANK = '…';
 
 /** A plan's stages with its subject left blank, since a model would copy it. */
 export function ideasIn({ stages, particulars } = { stages: [] }) {
-  const blanked = (word) =>
-    termsOf(word).some((term) => particulars.flat().includes(term)) ? BLANK : word;
+  const subject = new Set(particulars?.flat());
+  const blanked = (word) => (termsOf(word).some((term) => subject.has(term)) ? BLANK : word);
   const withBlanks = (title) => title.replace(/\S+/g, blanked).replace(/…( …)+/g, BLANK);
   return stages.map(({ name, todos }) => ({
     name,

@@ -17,8 +17,8 @@ function repeatOf(mark) {
   return WEEKDAYS.includes(mark) ? { weekdays: [WEEKDAYS.indexOf(mark) + 1] } : undefined;
 }
 
-/** { title, size, everyone, repeat?, marks }. A line without marks has the `usual` ones. */
-export function readMarked(line, usual = 'medium') {
+/** { title, size, everyone, repeat?, marks }. A line without marks has the `usual` ones, and with no size is medium. */
+export function readMarked(line, usual = '') {
   const [title, ...rest] = line.split(/[|｜]/);
   const words = (rest.join(' ').trim() || usual).toLowerCase().split(/[\s,.]+/);
   const size = words.find((word) => SIZES.includes(word)) ?? 'medium';
